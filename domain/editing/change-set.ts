@@ -1,0 +1,71 @@
+import { sameFields, type Row, type TableName } from '@/domain/rows';
+
+/** One row before and after an edit. No `before` means that it is added; no `after`, that it is deleted. */
+export type RowChange<T extends TableName = TableName> = {
+  [K in T]: { table: K; id: string; before: Row<K> | null; after: Row<K> | null };
+}[T];
+
+/** Stored in the queue, so a released verb is never renamed. */
+export type ActionVerb =
+  | 'add'
+  | 'edit'
+  | 'delete'
+  | 'facings'
+  | 'move'
+  | 'resize'
+  | 'mirror'
+  | 'duplicate'
+  | 'closeGaps'
+  | 'import'
+  | 'undo'
+  | 'redo';
+
+/** What the user did, and to which item, so that the queue can say it in words. */
+export interface Action {
+  verb: ActionVerb;
+  table: TableName;
+  rowId: string;
+}
+
+/**
+ * One action: one undo step, one pending item and one group on the wire. It changes each row at most once,
+ * adds parents before their children and deletes children before their parents.
+ */
+export interface ChangeSet {
+  action: Action;
+  changes: RowChange[];
+}
+
+export type NewId = () => string;
+
+export function added<T extends TableName>(table: T, row: Row<T>): RowChange {
+  return { table, id: row.id, before: null, after: row } as RowChange;
+}
+
+export function updated<T extends TableName>(table: T, row: Row<T>, patch: Partial<Row<T>>): RowChange {
+  return { table, id: row.id, before: row, after: { ...row, ...patch } } as RowChange;
+}
+
+export function removed<T extends TableName>(table: T, row: Row<T>): RowChange {
+  return { table, id: row.id, before: row, after: null } as RowChange;
+}
+
+function changesAnything({ table, before, after }: RowChange): boolean {
+  return before === null || after === null || !sameFields(table, before, after);
+}
+
+/** Leaves out rows that stay as they are, since writing them would invent conflicts. */
+export function changeSet(action: Action, changes: RowChange[]): ChangeSet {
+  return { action, changes: changes.filter(changesAnything) };
+}
+
+/** The action that consists of one row's change. */
+export function singleChange(change: RowChange): ChangeSet {
+  const verb = change.before === null ? 'add' : change.after === null ? 'delete' : 'edit';
+  return changeSet({ verb, table: change.table, rowId: change.id }, [change]);
+}
+
+/** The changes that take these back, in the opposite order so that references still hold. */
+export function reversed(changes: readonly RowChange[]): RowChange[] {
+  return changes.map((change) => ({ ...change, before: change.after, after: change.before }) as RowChange).reverse();
+}

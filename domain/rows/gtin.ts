@@ -1,0 +1,37 @@
+const GTIN_LENGTH = 14;
+
+export const GTIN_PATTERN = /^\d{8,14}$/;
+
+/** The digit that completes `digits` to a valid code. */
+export function checkDigitFor(digits: string): number {
+  let sum = 0;
+  for (let fromRight = 0; fromRight < digits.length; fromRight++) {
+    sum += Number(digits[digits.length - 1 - fromRight]) * (fromRight % 2 === 0 ? 3 : 1);
+  }
+  return (10 - (sum % 10)) % 10;
+}
+
+function passesCheckDigit(code: string): boolean {
+  return checkDigitFor(code.slice(0, -1)) === Number(code.slice(-1));
+}
+
+/** The UPC-A that an 8-digit UPC-E abbreviates, or null if it cannot be one. */
+function expandUpcE(code: string): string | null {
+  if (!/^[01]\d{7}$/.test(code)) return null;
+  const pattern = Number(code[6]);
+  const check = code.slice(7);
+  if (pattern <= 2) return `${code.slice(0, 3)}${pattern}0000${code.slice(3, 6)}${check}`;
+  if (pattern <= 4) return `${code.slice(0, pattern + 1)}00000${code.slice(pattern + 1, 6)}${check}`;
+  return `${code.slice(0, 6)}0000${pattern}${check}`;
+}
+
+export function isValidGtin(code: string): boolean {
+  if (!GTIN_PATTERN.test(code)) return false;
+  const expanded = expandUpcE(code);
+  return passesCheckDigit(code) || (expanded !== null && passesCheckDigit(expanded));
+}
+
+/** Codes that differ only in leading zeros name the same product and share this key. */
+export function gtinKey(code: string): string {
+  return code.padStart(GTIN_LENGTH, '0');
+}

@@ -1,0 +1,19 @@
+const alias = { '^@/(.*)$': '<rootDir>/$1' };
+
+/** Runs in plain Node: no React Native, and the quickest transform. */
+function nodeProject(displayName, folders, overrides = {}) {
+  return {
+    displayName,
+    testEnvironment: 'node',
+    testMatch: folders.map((folder) => `<rootDir>/__tests__/${folder}/**/*.test.ts`),
+    transform: { '\\.[jt]s$': ['@swc/jest', { jsc: { target: 'es2022' } }] },
+    moduleNameMapper: alias,
+    modulePathIgnorePatterns: ['<rootDir>/bench/peer', '<rootDir>/dist'],
+    ...overrides,
+  };
+}
+
+module.exports = {
+  testTimeout: 120_000,
+  projects: [nodeProject('node', ['domain', 'server', 'services']), nodeProject('browser', ['acceptance', 'browser'])],
+};
