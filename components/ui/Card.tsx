@@ -1,0 +1,68 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Pressable, View, type ViewProps } from 'react-native';
+
+import { Copy } from './Copy';
+import { IconSquare, type IconName } from './Icon';
+
+const SURFACE = 'rounded-card border border-line bg-card';
+
+export function Card({ className = '', ...rest }: ViewProps): ReactElement {
+  return <View className={`${SURFACE} gap-3 p-4 ${className}`} {...rest} />;
+}
+
+interface ListCardProps {
+  title: string;
+  subtitle?: string;
+  /** An icon's name, or something to show in its place, such as a picture. */
+  leading: IconName | ReactElement;
+  /** Tags under the subtitle. */
+  children?: ReactNode;
+  /** Controls of its own, outside the pressable part. */
+  trailing?: ReactNode;
+  onPress?: () => void;
+  /** Makes the card this tall, with one line for each text, so that a long list can skip measuring. */
+  height?: number;
+  testID?: string;
+}
+
+export function ListCard({
+  title,
+  subtitle,
+  leading,
+  children,
+  trailing,
+  onPress,
+  height,
+  testID,
+}: ListCardProps): ReactElement {
+  const lines = height ? 1 : 2;
+  const layout = 'flex-1 flex-row items-center gap-3 self-stretch px-4 py-3';
+  const content = (
+    <>
+      {typeof leading === 'string' ? <IconSquare name={leading} /> : leading}
+      <View className="flex-1 gap-0.5">
+        <Copy variant="strong" numberOfLines={lines}>
+          {title}
+        </Copy>
+        {subtitle ? (
+          <Copy variant="note" ink="neutral" numberOfLines={lines}>
+            {subtitle}
+          </Copy>
+        ) : null}
+        {children ? <View className="mt-1 flex-row flex-wrap items-center gap-1.5">{children}</View> : null}
+      </View>
+    </>
+  );
+  return (
+    <View className={`${SURFACE} flex-row items-center overflow-hidden`} style={{ height }} testID={testID}>
+      {onPress ? (
+        <Pressable role="button" onPress={onPress} className={`${layout} active:bg-fill`}>
+          {content}
+        </Pressable>
+      ) : (
+        <View className={layout}>{content}</View>
+      )}
+      {trailing ? <View className="flex-row items-center pr-2">{trailing}</View> : null}
+    </View>
+  );
+}

@@ -1,0 +1,67 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from './Button';
+import { Notice } from './Notice';
+import { Sheet, type SheetProps } from './Sheet';
+
+interface SubmitProps<Values extends FieldValues> {
+  form: UseFormReturn<Values>;
+  submitLabel?: string;
+  /**
+   * Gets every value, and the ones that the user changed. It closes the sheet itself when it has saved.
+   * What it throws is shown above the button, and the typed text stays.
+   */
+  onSubmit: (values: Values, touched: Partial<Values>) => Promise<unknown> | void;
+}
+
+/** A form's button, with the reason why the last save failed. */
+export function SubmitButton<Values extends FieldValues>({
+  form,
+  submitLabel,
+  onSubmit,
+}: SubmitProps<Values>): ReactElement {
+  const { t } = useTranslation();
+  const { dirtyFields, errors, isSubmitting } = useFormState({ control: form.control });
+
+  async function save(values: Values): Promise<void> {
+    const touched = Object.fromEntries(Object.entries(values).filter(([name]) => name in dirtyFields));
+    try {
+      await onSubmit(values, touched as Partial<Values>);
+    } catch (error) {
+      form.setError('root', { message: (error as Error).message });
+    }
+  }
+
+  return (
+    <>
+      {errors.root?.message ? <Notice text={errors.root.message} /> : null}
+      <Button label={submitLabel ?? t('common.save')} busy={isSubmitting} onPress={() => form.handleSubmit(save)()} />
+    </>
+  );
+}
+
+interface FormSheetProps<Values extends FieldValues> extends SubmitProps<Values>, Omit<SheetProps, 'tall'> {
+  /** Further actions under the button, such as Delete. */
+  footer?: ReactNode;
+}
+
+export function FormSheet<Values extends FieldValues>({
+  form,
+  submitLabel,
+  onSubmit,
+  footer,
+  unsaved,
+  children,
+  ...sheet
+}: FormSheetProps<Values>): ReactElement {
+  const { isDirty } = useFormState({ control: form.control });
+  return (
+    <Sheet {...sheet} unsaved={isDirty || unsaved}>
+      {children}
+      <SubmitButton form={form} submitLabel={submitLabel} onSubmit={onSubmit} />
+      {footer}
+    </Sheet>
+  );
+}

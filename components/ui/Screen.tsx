@@ -1,0 +1,70 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { IconButton } from './Button';
+import { Copy } from './Copy';
+
+interface ScreenHeaderProps {
+  title: string;
+  subtitle?: string;
+  onBack?: () => void;
+  /** Controls at the right. */
+  actions?: ReactNode;
+}
+
+export function ScreenHeader({ title, subtitle, onBack, actions }: ScreenHeaderProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View className={`min-h-16 flex-row items-center gap-1 py-2 pr-4 ${onBack ? 'pl-1' : 'pl-4'}`}>
+      {onBack && <IconButton icon="arrow-left" label={t('common.back')} onPress={onBack} />}
+      <View className="flex-1">
+        <Copy role="heading" variant={onBack ? 'heading' : 'display'} numberOfLines={1}>
+          {title}
+        </Copy>
+        {subtitle ? (
+          <Copy variant="note" ink="neutral" numberOfLines={1}>
+            {subtitle}
+          </Copy>
+        ) : null}
+      </View>
+      {actions}
+    </View>
+  );
+}
+
+/** A titled page of readable width. The app frame has already kept it clear of the status bar and notches. */
+export function Screen({ children, ...header }: ScreenHeaderProps & { children: ReactNode }): ReactElement {
+  return (
+    <View className="flex-1 items-center bg-page">
+      <View className="w-full max-w-content flex-1">
+        <ScreenHeader {...header} />
+        {children}
+      </View>
+    </View>
+  );
+}
+
+/** The scrolling body of a Screen that is not a list. */
+export function ScreenBody({ children }: { children: ReactNode }): ReactElement {
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <ScrollView
+      tabIndex={0}
+      keyboardShouldPersistTaps="handled"
+      automaticallyAdjustKeyboardInsets
+      contentContainerStyle={{ flexGrow: 1, gap: 12, paddingHorizontal: 16, paddingBottom: bottom + 24 }}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+export function SectionTitle({ children }: { children: string }): ReactElement {
+  return (
+    <Copy role="heading" aria-level={2} variant="heading" className="mt-2">
+      {children}
+    </Copy>
+  );
+}

@@ -1,0 +1,133 @@
+import BottomSheet, { BottomSheetScrollView, type BottomSheetBackgroundProps } from '@gorhom/bottom-sheet';
+import { Portal } from '@gorhom/portal';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { colours, durations, radii, widths } from '@/constants/theme';
+import { useIsTablet } from '@/hooks/ui/use-is-tablet';
+import { ask } from '@/hooks/ui/use-question';
+
+import { IconButton } from './Button';
+import { Copy } from './Copy';
+import { Dialog } from './Dialog';
+
+/** Sheets draw at the nearest host. A screen whose sheets read its own context puts a host inside that context. */
+export { PortalProvider as SheetHost } from '@gorhom/portal';
+
+const MARGIN = 24;
+const FULL_HEIGHT = ['100%'];
+const SLIDE = { duration: durations.slide };
+
+export interface SheetProps {
+  title: string;
+  subtitle?: string;
+  onClose: () => void;
+  /** Holds typed text, so closing asks first. */
+  unsaved?: boolean;
+  /** Takes the full height and leaves scrolling and padding to the children, for a list. */
+  tall?: boolean;
+  children: ReactNode;
+}
+
+function Background({ style }: BottomSheetBackgroundProps): ReactElement {
+  const bottomRadius = useIsTablet() ? radii.sheet : 0;
+  return (
+    <View
+      className="rounded-t-sheet bg-card"
+      style={[style, { borderBottomLeftRadius: bottomRadius, borderBottomRightRadius: bottomRadius }]}
+    />
+  );
+}
+
+function Handle(): ReactElement {
+  return (
+    <View className="h-5 items-center justify-center">
+      <View className="h-1 w-10 rounded-full" style={{ backgroundColor: colours.line.firm }} />
+    </View>
+  );
+}
+
+function Panel({ title, subtitle, onClose, unsaved = false, tall = false, children }: SheetProps): ReactElement {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const { width } = useWindowDimensions();
+  const floats = useIsTablet();
+  const paddingBottom = floats ? MARGIN : insets.bottom + 16;
+
+  async function close(): Promise<void> {
+    const mayClose =
+      !unsaved ||
+      (await ask({
+        title: t('common.discardTitle'),
+        message: t('common.discardMessage'),
+        confirmLabel: t('common.discard'),
+        cancelLabel: t('common.keepEditing'),
+        destructive: true,
+      }));
+    if (mayClose) onClose();
+  }
+
+  const header = (
+    <View className={`flex-row items-center gap-2 ${tall ? 'pb-3 pl-4 pr-2' : '-mr-2'}`}>
+      <View className="flex-1">
+        <Copy role="heading" aria-level={2} variant="title" numberOfLines={2}>
+          {title}
+        </Copy>
+        {subtitle ? (
+          <Copy variant="note" ink="neutral">
+            {subtitle}
+          </Copy>
+        ) : null}
+      </View>
+      <IconButton icon="x" label={t('common.close')} onPress={close} />
+    </View>
+  );
+
+  return (
+    <Dialog label={title} onDismiss={close}>
+      <BottomSheet
+        accessible={false}
+        accessibilityRole={null}
+        accessibilityLabel={null}
+        animationConfigs={SLIDE}
+        backgroundComponent={Background}
+        handleComponent={Handle}
+        snapPoints={tall ? FULL_HEIGHT : undefined}
+        enableDynamicSizing={!tall}
+        enablePanDownToClose={!unsaved}
+        enableContentPanningGesture={false}
+        keyboardBlurBehavior="restore"
+        onClose={onClose}
+        detached={floats}
+        topInset={insets.top + MARGIN}
+        bottomInset={floats ? insets.bottom + MARGIN : 0}
+        style={floats && { marginHorizontal: Math.max(MARGIN, (width - widths.sheet) / 2) }}
+      >
+        {tall ? (
+          <View className="flex-1" style={{ paddingBottom }}>
+            {header}
+            {children}
+          </View>
+        ) : (
+          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+            <View className="gap-4 px-5" style={{ paddingBottom }}>
+              {header}
+              {children}
+            </View>
+          </BottomSheetScrollView>
+        )}
+      </BottomSheet>
+    </Dialog>
+  );
+}
+
+/** Open while it is mounted. */
+export function Sheet(props: SheetProps): ReactElement {
+  return (
+    <Portal>
+      <Panel {...props} />
+    </Portal>
+  );
+}

@@ -1,0 +1,119 @@
+import { useState, type ComponentProps, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View, type TextStyle } from 'react-native';
+
+import { colours, typeScale } from '@/constants/theme';
+
+import { IconButton } from './Button';
+import { Copy } from './Copy';
+import { Icon } from './Icon';
+import { Input } from './Input';
+
+// Classes do not reach the sheet's own input.
+const INPUT: TextStyle = {
+  flex: 1,
+  minWidth: 0,
+  minHeight: 46,
+  fontSize: typeScale.base[0],
+  color: colours.ink.DEFAULT,
+  outlineStyle: 'solid',
+  outlineWidth: 0,
+};
+
+interface LabelledProps {
+  label: string;
+  error?: string;
+  hint?: string;
+  /** Shares a FieldRow with other fields. */
+  inRow?: boolean;
+}
+
+export function Labelled({
+  label,
+  error,
+  hint,
+  inRow,
+  children,
+}: LabelledProps & { children: ReactNode }): ReactElement {
+  const note = error ?? hint;
+  return (
+    <View className={`gap-1.5 ${inRow ? 'flex-1' : ''}`}>
+      <Copy variant="label" ink="neutral" aria-hidden>
+        {label}
+      </Copy>
+      {children}
+      {note ? (
+        <Copy variant="note" ink={error ? 'alert' : 'neutral'} role={error ? 'alert' : undefined}>
+          {note}
+        </Copy>
+      ) : null}
+    </View>
+  );
+}
+
+export function FieldRow({ children }: { children: ReactNode }): ReactElement {
+  return <View className="flex-row items-start gap-3">{children}</View>;
+}
+
+export type TextFieldProps = LabelledProps & Omit<ComponentProps<typeof Input>, 'style' | 'onFocus' | 'onBlur'>;
+
+export function TextField({ label, error, hint, inRow, ...rest }: TextFieldProps): ReactElement {
+  const [focused, setFocused] = useState(false);
+  const border = error ? 'border-alert-solid' : focused ? 'border-brand' : 'border-line-firm';
+  return (
+    <Labelled label={label} error={error} hint={hint} inRow={inRow}>
+      <View className={`flex-row rounded-input border bg-page ${border}`}>
+        <Input
+          aria-label={label}
+          aria-invalid={Boolean(error)}
+          placeholderTextColor={colours.ink.faint}
+          style={[INPUT, { paddingHorizontal: 14 }]}
+          onFocus={() => setFocused(true)}
+          onBlur={() => setFocused(false)}
+          {...rest}
+        />
+      </View>
+    </Labelled>
+  );
+}
+
+interface SearchBarProps {
+  label: string;
+  onChange: (query: string) => void;
+  autoFocus?: boolean;
+}
+
+/** Holds its own text, so that a slow list never delays a keystroke. */
+export function SearchBar({ label, onChange, autoFocus }: SearchBarProps): ReactElement {
+  const { t } = useTranslation();
+  const [query, setQuery] = useState('');
+  const [focused, setFocused] = useState(false);
+
+  function change(typed: string): void {
+    setQuery(typed);
+    onChange(typed);
+  }
+
+  return (
+    <View
+      className={`flex-row items-center gap-2.5 rounded-card border bg-brand-tint pl-4 pr-1 ${focused ? 'border-brand' : 'border-brand-tint'}`}
+    >
+      <Icon name="search" size={18} ink="brand" />
+      <Input
+        aria-label={label}
+        placeholder={label}
+        placeholderTextColor={colours.ink.soft}
+        value={query}
+        onChangeText={change}
+        onFocus={() => setFocused(true)}
+        onBlur={() => setFocused(false)}
+        autoFocus={autoFocus}
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="search"
+        style={INPUT}
+      />
+      {query !== '' && <IconButton icon="x" label={t('common.clearSearch')} onPress={() => change('')} />}
+    </View>
+  );
+}

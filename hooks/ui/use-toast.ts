@@ -1,0 +1,18 @@
+import { create } from 'zustand';
+
+export interface ToastMessage {
+  text: string;
+  kind?: 'info' | 'error';
+  action?: { label: string; onPress: () => void };
+}
+
+export const useToast = create<{ toast: ToastMessage | null }>(() => ({ toast: null }));
+
+/** Replaces the toast on screen. */
+export function showToast(toast: ToastMessage): void {
+  useToast.setState({ toast });
+}
+
+export function hideToast(): void {
+  useToast.setState({ toast: null });
+}
