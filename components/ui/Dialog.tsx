@@ -25,7 +25,7 @@ export function Dialog({ label, role = 'dialog', onDismiss, children }: DialogPr
       aria-label={label}
       tabIndex={-1}
       onAccessibilityEscape={onDismiss}
-      className="absolute inset-0 items-center justify-end overflow-hidden web:outline-none"
+      className="absolute inset-0 items-center justify-end overflow-hidden web:overflow-clip web:outline-none"
     >
       <Animated.View
         entering={FadeIn.duration(durations.quick)}

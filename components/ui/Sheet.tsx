@@ -100,7 +100,9 @@ function Panel({ title, subtitle, onClose, unsaved = false, tall = false, childr
         enableContentPanningGesture={false}
         keyboardBlurBehavior="restore"
         onClose={onClose}
-        detached={floats}
+        // Attached, its container scrolls in a browser when a field takes focus during the slide.
+        detached
+        enableOverDrag={false}
         topInset={insets.top + MARGIN}
         bottomInset={floats ? insets.bottom + MARGIN : 0}
         style={floats && { marginHorizontal: Math.max(MARGIN, (width - widths.sheet) / 2) }}

@@ -10,7 +10,7 @@ import { Copy } from './Copy';
 import { Icon } from './Icon';
 
 /** Under the header, where a toast hides neither the facings bar nor a sheet's buttons. */
-const TOP = 72;
+const TOP = 96;
 const READING_MS_PER_CHARACTER = 50;
 
 /** Draws the message of `showToast`. Taps pass through one that has no action. */

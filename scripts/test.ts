@@ -1,0 +1,12 @@
+import { findChromium } from '@/__tests__/support/chromium';
+
+import { run } from './run';
+
+// Writes the route types that tsc checks links against.
+run('npx expo customize tsconfig.json');
+run('npx prettier --check .');
+run('npx tsc --noEmit');
+run('npx eslint --max-warnings 0 .');
+run('npm run -s build');
+if (!findChromium()) run('npx playwright-core install chromium');
+run('npx jest --maxWorkers=50%');
