@@ -1,0 +1,60 @@
+import {
+  isPegboard,
+  overlap,
+  passesSide,
+  pegGridOf,
+  settle,
+  topOf,
+  type Box,
+  type FixtureLayout,
+  type PositionLayout,
+  type Span,
+} from '@/domain/layout';
+import { toCm, type Position } from '@/domain/rows';
+
+import { updated, type RowChange } from './change-set';
+import { refuse, type Refused } from './result';
+
+export interface Slot extends Span {
+  position: Position;
+}
+
+export function othersOn(layout: FixtureLayout, positionId: string): PositionLayout[] {
+  return layout.positions.filter(({ position }) => position.id !== positionId);
+}
+
+/** Settles the slots in this order and stores where each ends up, so that nothing jumps at the next edit. */
+export function storeRow(layout: FixtureLayout, slots: readonly Slot[]): RowChange[] {
+  return settle(slots, layout.width).map(({ position, x }) => updated('positions', position, { xCm: toCm(x) }));
+}
+
+/** Where a position is drawn, as the fields that would store it. On pegs y is the top edge. */
+export function drawnFields(layout: FixtureLayout, item: Box): Pick<Position, 'xCm' | 'yCm'> {
+  return { xCm: toCm(item.x), yCm: isPegboard(layout.fixture.type) ? toCm(topOf(item)) : 0 };
+}
+
+/** What taking a position away changes for the rest: in a row they keep their drawn places, on pegs nothing. */
+export function leaveGap(layout: FixtureLayout, positionId: string): RowChange[] {
+  return isPegboard(layout.fixture.type) ? [] : storeRow(layout, othersOn(layout, positionId));
+}
+
+/** Puts a slot among the others of a row, before the first one that `goesBefore`. */
+export function insertInRow(
+  layout: FixtureLayout,
+  slot: Slot,
+  goesBefore: (other: Span) => boolean,
+): { xCm: number; neighbours: RowChange[] } {
+  const slots: Slot[] = othersOn(layout, slot.position.id);
+  const found = slots.findIndex(goesBefore);
+  const at = found < 0 ? slots.length : found;
+  slots.splice(at, 0, slot);
+  const settled = settle(slots, layout.width);
+  const [own = slot] = settled.splice(at, 1);
+  return { xCm: toCm(own.x), neighbours: storeRow(layout, settled) };
+}
+
+export function refuseIfBlocked(board: FixtureLayout, positionId: string, box: Box): Refused | null {
+  const blocker = othersOn(board, positionId).find((other) => overlap(other, box));
+  if (blocker) return refuse({ code: 'inTheWay', params: { name: blocker.product.name } });
+  return passesSide(pegGridOf(board.fixture), box) ? refuse({ code: 'pastBoardSide' }) : null;
+}

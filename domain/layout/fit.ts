@@ -1,0 +1,53 @@
+import { MAX_FACINGS, toHundredths, type Hundredths, type Product } from '@/domain/rows';
+
+import { findFixture, walkFixtures, type FixturePlace } from './find';
+import { isPegboard, rightOf, shareRows, topOf } from './geometry';
+import { pegGridOf, usedInRow } from './pegboard';
+import { withChanges } from './plan';
+import type { FixtureLayout, Plan, PositionLayout } from './types';
+
+export interface Fit {
+  room: Hundredths;
+  used: Hundredths;
+  free: Hundredths;
+  overflow: Hundredths;
+}
+
+/** On a pegboard the figures are those of the row that `around` hangs from, or else of the fullest row. */
+export function fitOf(layout: FixtureLayout, around?: PositionLayout): Fit {
+  const { width: room, overflow } = layout;
+  const used = around && isPegboard(layout.fixture.type) ? usedInRow(layout.positions, topOf(around)) : layout.used;
+  return { room, used, overflow, free: overflow > 0 ? 0 : Math.max(0, room - used) };
+}
+
+function roomToGrow(layout: FixtureLayout, item: PositionLayout): Hundredths {
+  if (!isPegboard(layout.fixture.type)) return layout.width - layout.used;
+  if (item.clashes) return 0;
+  const limit = layout.positions.reduce(
+    (nearest, other) => (other.x > item.x && shareRows(other, item) ? Math.min(nearest, other.x) : nearest),
+    pegGridOf(layout.fixture).width,
+  );
+  return limit - rightOf(item);
+}
+
+/** How many facings can be added to `item` before its fixture overflows or, on pegs, something is in the way. */
+export function facingsThatFit(layout: FixtureLayout, item: PositionLayout): number {
+  const byRoom = Math.floor(roomToGrow(layout, item) / toHundredths(item.product.widthCm));
+  return Math.max(0, Math.min(byRoom, MAX_FACINGS.facingsWide - item.position.facingsWide));
+}
+
+export function overfullFixtures(plan: Plan): FixturePlace[] {
+  return walkFixtures(plan).filter(({ fixture }) => fixture.overflow > 0);
+}
+
+export function clashCount(layout: FixtureLayout): number {
+  return layout.positions.filter((item) => item.clashes).length;
+}
+
+/** The fixtures, as they would be drawn, that `resized` would overfill or overfill further, or whose pegs would clash. */
+export function overfilledBy(plan: Plan, resized: Product): FixturePlace[] {
+  return walkFixtures(withChanges(plan, [], [resized])).filter(({ fixture: after }) => {
+    const before = findFixture(plan, after.fixture.id)?.fixture ?? after;
+    return after.overflow > before.overflow || clashCount(after) > clashCount(before);
+  });
+}

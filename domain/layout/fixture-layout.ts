@@ -1,0 +1,114 @@
+import {
+  holdsPositions,
+  toHundredths,
+  type Fixture,
+  type Hundredths,
+  type Position,
+  type Product,
+} from '@/domain/rows';
+
+import {
+  compareText,
+  fixtureBox,
+  greatest,
+  isPegboard,
+  overlap,
+  positionSize,
+  rightOf,
+  shareColumns,
+  shifted,
+  sum,
+  tooDeepBy,
+  topOf,
+} from './geometry';
+import { clashing, hungFrom, nearestPeg, pegGridOf, usedInFullestRow } from './pegboard';
+import { settle } from './settle';
+import type { Box, FixtureLayout, PositionLayout } from './types';
+
+export interface Stock {
+  position: Position;
+  product: Product;
+}
+
+/** What a fixture's products must stay clear of, relative to the segment. */
+export interface Surroundings {
+  segmentHeight: Hundredths;
+  fixtures: readonly Box[];
+  obstructions: readonly Box[];
+}
+
+export const OPEN_SPACE: Surroundings = { segmentHeight: Infinity, fixtures: [], obstructions: [] };
+
+type Placed = Stock & Box;
+
+/** Products stand on a shelf, hang below a bar and sit inside a bin or chest. */
+export function restingY(fixture: Fixture, height: Hundredths): Hundredths {
+  if (fixture.type === 'shelf') return toHundredths(fixture.heightCm);
+  return fixture.type === 'bar' ? -height : 0;
+}
+
+function byPlace(one: Placed, other: Placed): number {
+  return one.x - other.x || compareText(one.position.id, other.position.id);
+}
+
+function placeInRow(fixture: Fixture, stock: readonly Stock[]): Placed[] {
+  const stored = stock.map(({ position, product }) => {
+    const { width, height } = positionSize(position, product);
+    return { position, product, x: toHundredths(position.xCm), y: restingY(fixture, height), width, height };
+  });
+  return settle(stored.sort(byPlace), toHundredths(fixture.widthCm));
+}
+
+function placeOnPegs(fixture: Fixture, stock: readonly Stock[]): Placed[] {
+  const grid = pegGridOf(fixture);
+  return stock
+    .map(({ position, product }) => {
+      const peg = nearestPeg(grid, { x: toHundredths(position.xCm), y: toHundredths(position.yCm) });
+      return { position, product, ...hungFrom(peg, positionSize(position, product)) };
+    })
+    .sort((one, other) => topOf(other) - topOf(one) || byPlace(one, other));
+}
+
+/** How far `item`, which is relative to the segment, reaches past the next fixture or the segment's edge. */
+function tooTallBy(fixture: Fixture, own: Box, item: Box, around: Surroundings): Hundredths {
+  const hangs = fixture.type === 'bar';
+  let excess = hangs ? -item.y : topOf(item) - around.segmentHeight;
+  for (const other of around.fixtures) {
+    if (!shareColumns(other, item)) continue;
+    if (hangs && topOf(other) <= own.y) excess = Math.max(excess, topOf(other) - item.y);
+    if (!hangs && other.y >= item.y && other.y > own.y) excess = Math.max(excess, topOf(item) - other.y);
+  }
+  return Math.max(0, excess);
+}
+
+/** The drawn layout: a pure function of the rows, whatever order they come in. */
+export function layOutFixture(fixture: Fixture, stock: readonly Stock[], around: Surroundings): FixtureLayout {
+  const box = fixtureBox(fixture);
+  if (!holdsPositions(fixture.type)) return { ...box, fixture, positions: [], used: 0, overflow: 0 };
+
+  const pegged = isPegboard(fixture.type);
+  const placed = pegged ? placeOnPegs(fixture, stock) : placeInRow(fixture, stock);
+  const clashes = pegged ? clashing(pegGridOf(fixture), placed) : null;
+  const positions = placed.map((item): PositionLayout => {
+    const inSegment = shifted(item, box);
+    return {
+      position: item.position,
+      product: item.product,
+      x: item.x,
+      y: item.y,
+      width: item.width,
+      height: item.height,
+      tooDeepBy: tooDeepBy(item.position, item.product, fixture),
+      tooTallBy: pegged ? 0 : tooTallBy(fixture, box, inSegment, around),
+      obstructed: around.obstructions.some((obstruction) => overlap(obstruction, inSegment)),
+      clashes: clashes?.has(item) ?? false,
+    };
+  });
+  return {
+    ...box,
+    fixture,
+    positions,
+    used: pegged ? usedInFullestRow(placed) : sum(placed, (item) => item.width),
+    overflow: greatest(placed, (item) => rightOf(item) - box.width),
+  };
+}

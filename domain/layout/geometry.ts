@@ -1,0 +1,88 @@
+import {
+  toHundredths,
+  type Fixture,
+  type FixtureType,
+  type Hundredths,
+  type Position,
+  type Product,
+} from '@/domain/rows';
+
+import type { Box, Point } from './types';
+
+export function clamp(value: number, least: number, most: number): number {
+  return Math.max(least, Math.min(value, most));
+}
+
+export function sum<T>(items: readonly T[], amountOf: (item: T) => number): number {
+  return items.reduce((total, item) => total + amountOf(item), 0);
+}
+
+/** The greatest amount, or 0 when none is above it. */
+export function greatest<T>(items: readonly T[], amountOf: (item: T) => number): number {
+  return items.reduce((most, item) => Math.max(most, amountOf(item)), 0);
+}
+
+/** By code unit, since a locale's order would differ between devices. */
+export function compareText(one: string, other: string): number {
+  return one < other ? -1 : one > other ? 1 : 0;
+}
+
+export function rightOf(box: Box): Hundredths {
+  return box.x + box.width;
+}
+
+export function topOf(box: Box): Hundredths {
+  return box.y + box.height;
+}
+
+export function shareColumns(one: Box, other: Box): boolean {
+  return one.x < rightOf(other) && other.x < rightOf(one);
+}
+
+export function shareRows(one: Box, other: Box): boolean {
+  return one.y < topOf(other) && other.y < topOf(one);
+}
+
+/** Boxes that only touch do not overlap. */
+export function overlap(one: Box, other: Box): boolean {
+  return shareColumns(one, other) && shareRows(one, other);
+}
+
+export function shifted(box: Box, by: Point): Box {
+  return { x: box.x + by.x, y: box.y + by.y, width: box.width, height: box.height };
+}
+
+export function mirroredX(item: Box, containerWidth: Hundredths): Hundredths {
+  return containerWidth - item.x - item.width;
+}
+
+export function isPegboard(type: FixtureType): boolean {
+  return type === 'pegboard_multi' || type === 'pegboard_single';
+}
+
+export function fixtureBox(fixture: Fixture): Box {
+  return {
+    x: toHundredths(fixture.xCm),
+    y: toHundredths(fixture.yCm),
+    width: toHundredths(fixture.widthCm),
+    height: toHundredths(fixture.heightCm),
+  };
+}
+
+export interface Size {
+  width: Hundredths;
+  height: Hundredths;
+  depth: Hundredths;
+}
+
+export function positionSize(position: Position, product: Product): Size {
+  return {
+    width: toHundredths(product.widthCm) * position.facingsWide,
+    height: toHundredths(product.heightCm) * position.facingsHigh,
+    depth: toHundredths(product.depthCm) * position.facingsDeep,
+  };
+}
+
+export function tooDeepBy(position: Position, product: Product, fixture: Fixture): Hundredths {
+  return Math.max(0, positionSize(position, product).depth - toHundredths(fixture.depthCm));
+}

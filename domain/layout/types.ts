@@ -1,0 +1,62 @@
+import type { Fixture, Hundredths, Planogram, Position, Product, Segment } from '@/domain/rows';
+
+/** The origin is bottom left, and y runs up. */
+export interface Point {
+  x: Hundredths;
+  y: Hundredths;
+}
+
+export interface Box extends Point {
+  width: Hundredths;
+  height: Hundredths;
+}
+
+/** A position as it is drawn, relative to its fixture. */
+export interface PositionLayout extends Box {
+  position: Position;
+  product: Product;
+  tooDeepBy: Hundredths;
+  tooTallBy: Hundredths;
+  obstructed: boolean;
+  /** On a pegboard: it shares a cell with another position, or passes the board's side. */
+  clashes: boolean;
+}
+
+/** A fixture as it is drawn, relative to its segment. */
+export interface FixtureLayout extends Box {
+  fixture: Fixture;
+  /** In walking order: left to right, and on a pegboard from the top row down. */
+  positions: readonly PositionLayout[];
+  /** The summed width of its positions; on a pegboard, of the fullest row. */
+  used: Hundredths;
+  overflow: Hundredths;
+}
+
+/** A segment as it is drawn, relative to the planogram. */
+export interface SegmentLayout extends Box {
+  segment: Segment;
+  /** From the top down. */
+  fixtures: readonly FixtureLayout[];
+}
+
+export interface PlanRows {
+  segments: ReadonlyMap<string, Segment>;
+  fixtures: ReadonlyMap<string, Fixture>;
+  positions: ReadonlyMap<string, Position>;
+  products: ReadonlyMap<string, Product>;
+}
+
+/** One planogram in memory. It never changes: an edit makes a new plan that shares all untouched layouts. */
+export interface Plan {
+  planogram: Planogram;
+  rows: PlanRows;
+  /** From left to right. */
+  segments: readonly SegmentLayout[];
+  width: Hundredths;
+  height: Hundredths;
+}
+
+export interface ItemRef {
+  kind: 'position' | 'fixture' | 'segment';
+  id: string;
+}
