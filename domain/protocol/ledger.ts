@@ -1,0 +1,132 @@
+import {
+  fieldValue,
+  foldCase,
+  PARENT_OF,
+  referencesOf,
+  type Row,
+  type StampedRow,
+  type TableName,
+} from '@/domain/rows';
+
+import type { TableRow } from './stamps';
+import type { ChangeResult } from './wire';
+
+export interface Receipt {
+  /** From `receiptKey`. */
+  key: string;
+  /** From `rowKey`. */
+  rowKey: string;
+  /** Whether the change stamped its row, and so can be the base of a chain. */
+  wrote: boolean;
+  result: ChangeResult;
+}
+
+export function rowKey(table: TableName, id: string): string {
+  return `${table}/${id}`;
+}
+
+export function receiptKey(userId: string, changeId: string): string {
+  return `${userId}/${changeId}`;
+}
+
+export function isInsidePlanogram(table: TableName): boolean {
+  return table === 'segments' || table === 'fixtures' || table === 'positions';
+}
+
+function codeKey(code: string): string {
+  return `code/${foldCase(code)}`;
+}
+
+/** What a row can be found by: the rows that it refers to, or a store's code. */
+function handlesOf(table: TableName, row: Row): string[] {
+  if (table === 'stores') return [codeKey((row as Row<'stores'>).code)];
+  return referencesOf(table).map((reference) => rowKey(reference.table, fieldValue(row, reference.field) as string));
+}
+
+/** The part of a workspace that some pushes touch, in memory, with what they have written to it so far. */
+export class Ledger {
+  readonly receipts = new Map<string, Receipt>();
+  readonly newReceipts: Receipt[] = [];
+  readonly planogramSizes = new Map<string, number>();
+
+  private readonly rows = new Map<string, TableRow>();
+  /** Only grows, so that a rollback need not mend it. Readers check each hit against the current row. */
+  private readonly keysByHandle = new Map<string, Set<string>>();
+  private readonly journal: { before: TableRow | undefined; after: TableRow }[] = [];
+
+  get<T extends TableName>(table: T, id: string): StampedRow<T> | null {
+    return (this.rows.get(rowKey(table, id))?.row as StampedRow<T> | undefined) ?? null;
+  }
+
+  /** Takes in a row that is already stored. */
+  hold(entry: TableRow): void {
+    const key = rowKey(entry.table, entry.row.id);
+    this.rows.set(key, entry);
+    for (const handle of handlesOf(entry.table, entry.row)) {
+      this.keysByHandle.set(handle, (this.keysByHandle.get(handle) ?? new Set<string>()).add(key));
+    }
+  }
+
+  write(after: TableRow): void {
+    const before = this.rows.get(rowKey(after.table, after.row.id));
+    this.journal.push({ before, after });
+    this.count(before, -1);
+    this.hold(after);
+    this.count(after, 1);
+  }
+
+  /** Returns a function that takes back every write from here on. */
+  savepoint(): () => void {
+    const length = this.journal.length;
+    return () => {
+      for (const { before, after } of this.journal.splice(length).reverse()) {
+        this.count(after, -1);
+        if (before) this.hold(before);
+        else this.rows.delete(rowKey(after.table, after.row.id));
+        this.count(before, 1);
+      }
+    };
+  }
+
+  /** The last version of each written row. */
+  writtenRows(): TableRow[] {
+    return this.journal
+      .map(({ after }) => after)
+      .filter((entry) => this.rows.get(rowKey(entry.table, entry.row.id)) === entry);
+  }
+
+  addReceipt(receipt: Receipt): void {
+    if (this.receipts.has(receipt.key)) return;
+    this.receipts.set(receipt.key, receipt);
+    this.newReceipts.push(receipt);
+  }
+
+  /** A row's live children, or a product's live positions. */
+  liveReferrers(table: TableName, id: string): TableRow[] {
+    return this.liveRowsBy(rowKey(table, id));
+  }
+
+  liveStoresWithCode(code: string): TableRow[] {
+    return this.liveRowsBy(codeKey(code));
+  }
+
+  /** The planogram that a row is, or lies in. */
+  planogramOf(table: TableName, row: Row): Row<'planograms'> | null {
+    if (table === 'planograms') return row as Row<'planograms'>;
+    const reference = PARENT_OF[table];
+    const parent = reference && this.get(reference.table, fieldValue(row, reference.field) as string);
+    return reference && parent ? this.planogramOf(reference.table, parent) : null;
+  }
+
+  private liveRowsBy(handle: string): TableRow[] {
+    return [...(this.keysByHandle.get(handle) ?? [])]
+      .flatMap((key) => this.rows.get(key) ?? [])
+      .filter(({ table, row }) => !row.deleted && handlesOf(table, row).includes(handle));
+  }
+
+  private count(entry: TableRow | undefined, step: number): void {
+    if (!entry || entry.row.deleted || !isInsidePlanogram(entry.table)) return;
+    const planogram = this.planogramOf(entry.table, entry.row);
+    if (planogram) this.planogramSizes.set(planogram.id, (this.planogramSizes.get(planogram.id) ?? 0) + step);
+  }
+}

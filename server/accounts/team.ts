@@ -1,0 +1,90 @@
+import { randomUUID } from 'node:crypto';
+
+import { newUserRequest, passwordChangeRequest, userChangeRequest } from '@/domain/protocol/requests';
+import type { LoginReply } from '@/domain/protocol/wire';
+import { newRow, sameFields, type StampedRow, type User } from '@/domain/rows';
+import { ApiError, parseInput } from '@/server/api-error';
+import { withLockedClock, writeRow } from '@/server/storage/locked-clock';
+import { liveRows, rowById, type Scope } from '@/server/storage/rows';
+
+import { hashPassword } from './passwords';
+import { checkPassword, signIn } from './sessions';
+
+async function checkStore(scope: Scope, storeId: string | null | undefined): Promise<void> {
+  if (storeId && (await rowById(scope, 'stores', storeId))?.deleted !== false) {
+    throw new ApiError(400, 'invalid', 'singleStoreId: This store is not on the server.');
+  }
+}
+
+function manages(user: User): boolean {
+  return user.role === 'manager' && !user.disabled;
+}
+
+async function checkManagerRemains(scope: Scope, before: User, after: User): Promise<void> {
+  if (!manages(before) || manages(after)) return;
+  if ((await liveRows(scope, 'users')).some((other) => other.id !== before.id && manages(other))) return;
+  throw new ApiError(409, 'last_manager', 'This is the last manager. Make someone else a manager first.');
+}
+
+/** `by` is the manager who asked, or null for the command line. */
+export async function addUser(scope: Scope, request: unknown, by: string | null = null): Promise<StampedRow<'users'>> {
+  const { email, password, role, singleStoreId = null } = parseInput(newUserRequest, request);
+  const { workspaceId } = scope;
+  const user = { ...newRow<'users'>(randomUUID(), { email, role, singleStoreId, disabled: false }), workspaceId };
+  const account = { user_id: user.id, workspace_id: workspaceId, email, password_hash: await hashPassword(password) };
+
+  const { value } = await withLockedClock(scope, async (locked) => {
+    await checkStore(locked, singleStoreId);
+    const inserted = await locked.db
+      .insertInto('accounts')
+      .values(account)
+      .onConflict((conflict) => conflict.column('email').doNothing())
+      .returning('user_id')
+      .executeTakeFirst();
+    if (!inserted) throw new ApiError(409, 'email_taken', `${email} already has an account.`);
+    return writeRow(locked, 'users', user, by);
+  });
+  return value;
+}
+
+export async function changeUser(
+  scope: Scope,
+  userId: string,
+  request: unknown,
+  by: string | null = null,
+): Promise<StampedRow<'users'>> {
+  const { password, ...fields } = parseInput(userChangeRequest, request);
+  const passwordHash = password && (await hashPassword(password));
+
+  const { value } = await withLockedClock(scope, async (locked) => {
+    const { db } = locked;
+    const before = await rowById(locked, 'users', userId);
+    if (!before) throw new ApiError(404, 'not_found', 'There is no such user.');
+    const after = { ...before, ...fields };
+    if (after.singleStoreId !== before.singleStoreId) await checkStore(locked, after.singleStoreId);
+    await checkManagerRemains(locked, before, after);
+
+    if (passwordHash) {
+      await db.updateTable('accounts').set({ password_hash: passwordHash }).where('user_id', '=', userId).execute();
+      await db.deleteFrom('sign_in_attempts').where('email', '=', before.email).execute();
+    }
+    if (passwordHash || after.disabled) await db.deleteFrom('sessions').where('user_id', '=', userId).execute();
+    return sameFields('users', before, after) ? before : writeRow(locked, 'users', after, by);
+  });
+  return value;
+}
+
+export async function changeOwnPassword(
+  scope: Scope,
+  user: User,
+  request: unknown,
+  address: string,
+): Promise<LoginReply> {
+  const { currentPassword, newPassword } = parseInput(passwordChangeRequest, request);
+  if (!(await checkPassword(scope, { email: user.email, password: currentPassword, address }))) {
+    // Not a 401, which tells a client that its token is dead.
+    throw new ApiError(403, 'wrong_password', 'The current password is wrong.');
+  }
+  await changeUser(scope, user.id, { password: newPassword }, user.id);
+  return signIn(scope, { email: user.email, password: newPassword }, address);
+}

@@ -1,0 +1,19 @@
+#!/usr/bin/env node
+import { fileURLToPath } from 'node:url';
+
+import { Command } from 'commander';
+
+import { version } from '@/package.json';
+
+import { addServeCommand } from './serve';
+import { addUserCommands } from './user';
+
+const program = new Command('planogram').description('The Planogram Editing server').version(version);
+addServeCommand(program, fileURLToPath(new URL('../web', import.meta.url).href));
+addUserCommands(program);
+
+program.parseAsync().catch((error: NodeJS.ErrnoException) => {
+  // A refused connection to a name with several addresses has a code but no message.
+  console.error(`error: ${error.message || error.code}`);
+  process.exitCode = 1;
+});

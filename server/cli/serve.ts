@@ -1,0 +1,36 @@
+import type { Command } from 'commander';
+
+import { createFirstManager } from '@/server/accounts/first-manager';
+import { startHttpServer } from '@/server/http-server';
+import { readSettings } from '@/server/settings';
+import { withStorage } from '@/server/storage/storage';
+
+function stopSignal(): Promise<unknown> {
+  return new Promise((resolve) => process.once('SIGINT', resolve).once('SIGTERM', resolve));
+}
+
+async function serve(webDir: string): Promise<void> {
+  const settings = readSettings();
+  await withStorage(settings, async (storage) => {
+    const server = await startHttpServer(storage, { ...settings, webDir });
+    try {
+      const stopped = stopSignal();
+      const manager = await createFirstManager(storage);
+      if (manager) {
+        console.log('Created an empty workspace and its manager. The password is shown only now.');
+        console.log(`  E-mail:   ${manager.email}\n  Password: ${manager.password}`);
+      }
+      console.log(`Serving ${server.servesWebApp ? 'the app and its API' : 'the API'} at ${server.url}`);
+      await stopped;
+    } finally {
+      await server.close();
+    }
+  });
+}
+
+export function addServeCommand(program: Command, webDir: string): void {
+  program
+    .command('serve')
+    .description('serve the API and the browser app')
+    .action(() => serve(webDir));
+}

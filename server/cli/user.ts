@@ -1,0 +1,123 @@
+import { text as readAll } from 'node:stream/consumers';
+
+import { Option, type Command } from 'commander';
+
+import { newUserRequest } from '@/domain/protocol/requests';
+import type { UserChangeRequest } from '@/domain/protocol/wire';
+import { foldCase, ROLES, type Role } from '@/domain/rows';
+import { randomPassword } from '@/server/accounts/passwords';
+import { accountByEmail } from '@/server/accounts/sessions';
+import { addUser, changeUser } from '@/server/accounts/team';
+import { findOrCreateWorkspace, findWorkspace, listWorkspaces } from '@/server/accounts/workspaces';
+import { parseInput } from '@/server/api-error';
+import { readSettings } from '@/server/settings';
+import { liveRows, type Scope } from '@/server/storage/rows';
+import { withStorage, type Storage } from '@/server/storage/storage';
+
+interface PasswordOptions {
+  passwordStdin?: boolean;
+}
+
+interface AddOptions extends PasswordOptions {
+  role: Role;
+  workspace?: string;
+  store?: string;
+}
+
+/** Hands `use` the piped password, or a random one that is then printed. */
+async function withPassword(
+  { passwordStdin }: PasswordOptions,
+  use: (password: string) => Promise<void>,
+): Promise<void> {
+  const password = passwordStdin ? (await readAll(process.stdin)).replace(/\r?\n$/, '') : randomPassword();
+  await use(password);
+  if (!passwordStdin) console.log(`Password: ${password}`);
+}
+
+async function storeIdOf(scope: Scope, code: string): Promise<string> {
+  const store = (await liveRows(scope, 'stores')).find((one) => foldCase(one.code) === foldCase(code));
+  if (!store) throw new Error(`No store has the code ${code}.`);
+  return store.id;
+}
+
+async function add(storage: Storage, email: string, password: string, options: AddOptions): Promise<void> {
+  const { role, workspace, store } = options;
+  // Checked first, so that a refused user leaves no empty workspace behind.
+  const request = parseInput(newUserRequest, { email, password, role });
+  if (await accountByEmail(storage, request.email)) throw new Error(`${request.email} already has an account.`);
+  const scope = await (store ? findWorkspace : findOrCreateWorkspace)(storage, workspace);
+  await addUser(scope, { ...request, singleStoreId: store ? await storeIdOf(scope, store) : null });
+  console.log(`Added ${request.email} as ${role}.`);
+}
+
+async function list(storage: Storage): Promise<void> {
+  const lines = [['E-MAIL', 'ROLE', 'WORKSPACE', 'STORE', 'STATE']];
+  for (const workspace of await listWorkspaces(storage)) {
+    const scope = { ...storage, workspaceId: workspace.id };
+    const codes = new Map<string | null, string>((await liveRows(scope, 'stores')).map(({ id, code }) => [id, code]));
+    const users = (await liveRows(scope, 'users')).sort((one, other) => one.email.localeCompare(other.email));
+    for (const { email, role, singleStoreId, disabled } of users) {
+      lines.push([email, role, workspace.name, codes.get(singleStoreId) ?? '-', disabled ? 'disabled' : 'active']);
+    }
+  }
+  const widths = lines.reduce<number[]>(
+    (most, line) => line.map((cell, at) => Math.max(cell.length, most[at] ?? 0)),
+    [],
+  );
+  for (const line of lines)
+    console.log(
+      line
+        .map((cell, at) => cell.padEnd(widths[at] ?? 0))
+        .join('  ')
+        .trimEnd(),
+    );
+}
+
+function change(email: string, request: UserChangeRequest, done: string): Promise<void> {
+  return withStorage(readSettings(), async (storage) => {
+    const account = await accountByEmail(storage, email.trim().toLowerCase());
+    if (!account) throw new Error(`No user has the e-mail ${email}.`);
+    await changeUser({ ...storage, workspaceId: account.workspace_id }, account.user_id, request);
+    console.log(`${done} ${account.email}.`);
+  });
+}
+
+export function addUserCommands(program: Command): void {
+  const user = program.command('user').description('manage who can sign in');
+  const passwordStdin = new Option(
+    '--password-stdin',
+    'read the password from standard input, instead of making one up',
+  );
+
+  user
+    .command('add <email>')
+    .description('add a user')
+    .addOption(new Option('--role <role>', 'what they may do').choices(ROLES).makeOptionMandatory())
+    .option('--workspace <name>', 'their workspace, created if it is new')
+    .option('--store <code>', 'put them in single-store mode, with this store')
+    .addOption(passwordStdin)
+    .action((email: string, options: AddOptions) =>
+      withPassword(options, (password) =>
+        withStorage(readSettings(), (storage) => add(storage, email, password, options)),
+      ),
+    );
+  user
+    .command('list')
+    .description('list the users of every workspace')
+    .action(() => withStorage(readSettings(), list));
+  user
+    .command('password <email>')
+    .description('set a new password and sign the user out everywhere')
+    .addOption(passwordStdin)
+    .action((email: string, options: PasswordOptions) =>
+      withPassword(options, (password) => change(email, { password }, 'Changed the password of')),
+    );
+  user
+    .command('disable <email>')
+    .description('sign the user out everywhere and refuse their sign-ins')
+    .action((email: string) => change(email, { disabled: true }, 'Disabled'));
+  user
+    .command('enable <email>')
+    .description('let a disabled user sign in again')
+    .action((email: string) => change(email, { disabled: false }, 'Enabled'));
+}

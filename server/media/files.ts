@@ -1,0 +1,24 @@
+import { rm } from 'node:fs/promises';
+import { join } from 'node:path';
+
+import type { TableRow } from '@/domain/protocol/stamps';
+import type { Scope } from '@/server/storage/rows';
+import type { Storage } from '@/server/storage/storage';
+
+export function mediaFolder({ dataDir }: Pick<Storage, 'dataDir'>): string {
+  if (!dataDir) throw new Error('A database in memory keeps no files.');
+  return join(dataDir, 'media');
+}
+
+export function attachmentPath(scope: Pick<Scope, 'dataDir' | 'workspaceId'>, id: string): string {
+  // Ids that differ in case are different rows, also on a disk that ignores case.
+  return join(mediaFolder(scope), scope.workspaceId, id.replace(/[A-F]/g, '_$&'));
+}
+
+/** Call after the commit: a crash in between then leaves a spare file, never a row without one. */
+export async function removeFilesOf(scope: Scope, written: TableRow[]): Promise<void> {
+  if (!scope.dataDir) return;
+  for (const { table, row } of written) {
+    if (table === 'attachments' && row.deleted) await rm(attachmentPath(scope, row.id), { force: true });
+  }
+}

@@ -1,0 +1,38 @@
+import type { FastifyInstance, FastifyRequest } from 'fastify';
+import { z } from 'zod';
+
+import type { UserReply } from '@/domain/protocol/wire';
+import { id } from '@/domain/rows/values';
+import { signIn, signOut } from '@/server/accounts/sessions';
+import { addUser, changeOwnPassword, changeUser } from '@/server/accounts/team';
+import { ApiError, parseInput } from '@/server/api-error';
+import type { Storage } from '@/server/storage/storage';
+
+import { tokenOf } from './caller';
+
+const userPath = z.object({ id });
+
+async function requireManager(request: FastifyRequest): Promise<void> {
+  if (request.user.role !== 'manager') throw new ApiError(403, 'forbidden', 'Only a manager can change the team.');
+}
+
+export function signInRoutes(app: FastifyInstance, storage: Storage): void {
+  app.post('/auth/login', (request) => signIn(storage, request.body, request.ip));
+
+  app.post('/auth/logout', async (request) => {
+    await signOut(storage, tokenOf(request));
+    return {};
+  });
+}
+
+export function teamRoutes(app: FastifyInstance): void {
+  app.post('/auth/password', ({ scope, user, body, ip }) => changeOwnPassword(scope, user, body, ip));
+
+  app.post('/users', { onRequest: requireManager }, async ({ scope, user, body }): Promise<UserReply> => ({
+    user: await addUser(scope, body, user.id),
+  }));
+
+  app.patch('/users/:id', { onRequest: requireManager }, async ({ scope, user, params, body }): Promise<UserReply> => ({
+    user: await changeUser(scope, parseInput(userPath, params).id, body, user.id),
+  }));
+}

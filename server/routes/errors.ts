@@ -1,0 +1,19 @@
+import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+
+import { ApiError } from '@/server/api-error';
+
+function asApiError(error: FastifyError, request: FastifyRequest): ApiError {
+  if (error instanceof ApiError) return error;
+  if (error.code === 'FST_ERR_CTP_BODY_TOO_LARGE') {
+    return new ApiError(413, 'too_large', `This request's body holds at most ${request.routeOptions.bodyLimit} bytes.`);
+  }
+  if (error.statusCode && error.statusCode < 500) return new ApiError(error.statusCode, 'invalid', error.message);
+  request.log.error({ err: error, route: request.routeOptions.url }, 'request failed');
+  return new ApiError(500, 'server_error', 'The server could not do this. Try again later.');
+}
+
+export function sendError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
+  const { status, details, reply: body } = asApiError(error, request);
+  if (details.retryAfterSeconds) void reply.header('retry-after', details.retryAfterSeconds);
+  void reply.status(status).type('application/json').send(body);
+}

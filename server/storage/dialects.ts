@@ -1,0 +1,46 @@
+import Database from 'better-sqlite3';
+import { PostgresDialect, SqliteAdapter, SqliteDialect, type Dialect, type DialectAdapter } from 'kysely';
+import pg from 'pg';
+
+/** How long a write waits for another process, such as an import, to finish its own. */
+const BUSY_TIMEOUT_MS = 30_000;
+const CACHE_KIBIBYTES = 32 * 1024;
+
+/** SQLite can roll back DDL, which Kysely does not assume. With this a killed migration leaves nothing behind. */
+class AtomicMigrationsAdapter extends SqliteAdapter {
+  override get supportsTransactionalDdl(): boolean {
+    return true;
+  }
+}
+
+class AtomicMigrationsDialect extends SqliteDialect {
+  override createAdapter(): DialectAdapter {
+    return new AtomicMigrationsAdapter();
+  }
+}
+
+export function sqliteDialect(file: string): Dialect {
+  const database = new Database(file, { timeout: BUSY_TIMEOUT_MS });
+  database.pragma('journal_mode = WAL');
+  database.pragma('synchronous = FULL');
+  database.pragma(`cache_size = -${CACHE_KIBIBYTES}`);
+
+  // Lists travel as one JSON parameter, so the statements are few and each is prepared once.
+  const prepared = new Map<string, Database.Statement>();
+  const prepare = (text: string): Database.Statement => {
+    const statement = prepared.get(text) ?? database.prepare(text);
+    prepared.set(text, statement);
+    return statement;
+  };
+  return new AtomicMigrationsDialect({ database: { prepare, close: () => database.close() } });
+}
+
+export function postgresDialect(connectionString: string): Dialect {
+  const types = new pg.TypeOverrides();
+  types.setTypeParser(pg.types.builtins.INT8, Number);
+  const pool = new pg.Pool({ connectionString, types, connectionTimeoutMillis: 10_000 });
+  // A dropped connection fails its query, and the pool opens another. Unheard, the event would end the process.
+  pool.on('error', () => undefined);
+  pool.on('connect', (client) => client.on('error', () => undefined));
+  return new PostgresDialect({ pool });
+}

@@ -1,0 +1,47 @@
+import { Migrator, sql, type Kysely, type Migration } from 'kysely';
+
+import type { Schema } from './schema';
+
+function statements(...texts: string[]): Migration {
+  return {
+    async up(db) {
+      for (const text of texts) await sql.raw(text).execute(db);
+    },
+  };
+}
+
+/** In the SQL that SQLite and PostgreSQL share. A released migration is never edited. */
+const MIGRATIONS: Record<string, Migration> = {
+  '001-first-release': statements(
+    `create table workspaces (
+      id text primary key, name text not null unique, stamp bigint not null, head text not null)`,
+    `create table heads (
+      workspace_id text not null, stamp bigint not null, committed_at bigint not null, head text not null,
+      primary key (workspace_id, stamp))`,
+    `create table synced_rows (
+      workspace_id text not null, table_name text not null, id text not null, stamp bigint not null,
+      deleted integer not null, parent_id text, product_id text, body text not null,
+      primary key (workspace_id, table_name, id))`,
+    'create unique index rows_by_stamp on synced_rows (workspace_id, stamp)',
+    'create index rows_by_parent on synced_rows (workspace_id, table_name, parent_id) where parent_id is not null',
+    'create index rows_by_product on synced_rows (workspace_id, table_name, product_id) where product_id is not null',
+    'create table receipts (id text primary key, row_key text not null, wrote integer not null, result text not null)',
+    `create table accounts (
+      user_id text primary key, workspace_id text not null, email text not null unique, password_hash text not null)`,
+    'create table sessions (token_hash text primary key, user_id text not null, used_at bigint not null)',
+    'create index sessions_by_user on sessions (user_id)',
+    `create table sign_in_attempts (
+      id text primary key, email text not null, address text not null, tried_at bigint not null)`,
+    'create index attempts_by_email on sign_in_attempts (email)',
+    'create index attempts_by_address on sign_in_attempts (address)',
+    'create index attempts_by_time on sign_in_attempts (tried_at)',
+  ),
+};
+
+export async function migrate(db: Kysely<Schema>): Promise<void> {
+  const migrator = new Migrator({ db, provider: { getMigrations: async () => MIGRATIONS } });
+  const { error } = await migrator.migrateToLatest();
+  if (!error) return;
+  const isNewer = /previously executed migration .* is missing/.test(String(error));
+  throw isNewer ? new Error('This data was written by a newer version of planogram. Upgrade to open it.') : error;
+}
