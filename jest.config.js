@@ -7,6 +7,8 @@ function nodeProject(displayName, folders, overrides = {}) {
     testEnvironment: 'node',
     testMatch: folders.map((folder) => `<rootDir>/__tests__/${folder}/**/*.test.ts`),
     transform: { '\\.[jt]s$': ['@swc/jest', { jsc: { target: 'es2022' } }] },
+    // file-type and what it imports ship only as ES modules.
+    transformIgnorePatterns: ['/node_modules/(?!file-type|strtok3|token-types|uint8array-extras|@tokenizer|@borewit)'],
     moduleNameMapper: alias,
     modulePathIgnorePatterns: ['<rootDir>/bench/peer', '<rootDir>/dist'],
     ...overrides,

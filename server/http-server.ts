@@ -7,7 +7,8 @@ import { sql } from 'kysely';
 
 import { isLoopback } from './addresses';
 import { signInRoutes, teamRoutes } from './routes/accounts';
-import { requireSignIn } from './routes/caller';
+import { attachmentRoutes } from './routes/attachments';
+import { requireSignIn } from './routes/request';
 import { sendError } from './routes/errors';
 import { syncRoutes } from './routes/sync';
 import { securityHeaders, webAppRoutes } from './routes/web-app';
@@ -43,6 +44,7 @@ async function apiRoutes(api: FastifyInstance, storage: Storage): Promise<void> 
     requireSignIn(signedIn, storage);
     teamRoutes(signedIn);
     await syncRoutes(signedIn, storage);
+    await signedIn.register((files) => attachmentRoutes(files, storage));
   });
 }
 

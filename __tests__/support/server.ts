@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { setTimeout as delay } from 'node:timers/promises';
 
 import pg from 'pg';
 
@@ -24,6 +25,19 @@ export type Engine = Storage['engine'];
 
 /** For `describe.each`: SQLite, and PostgreSQL too when TEST_DATABASE_URL is set. */
 export const ENGINES: Engine[] = process.env.TEST_DATABASE_URL ? ['sqlite', 'postgres'] : ['sqlite'];
+
+/** Repeats `check` until it stops throwing. */
+export async function eventually(check: () => unknown) {
+  const giveUpAt = Date.now() + 30_000;
+  for (;;) {
+    try {
+      return await check();
+    } catch (error) {
+      if (Date.now() > giveUpAt) throw error;
+      await delay(20);
+    }
+  }
+}
 
 async function administer(statement: string) {
   const client = new pg.Client({ connectionString: process.env.TEST_DATABASE_URL });
@@ -73,6 +87,15 @@ export function httpClient(url: string, token?: string) {
   return {
     send,
     call,
+    upload: async (form: FormData) => {
+      // Kept alive, as by a real client, so that a refusal can be read while the file is still being sent.
+      const response = await send('/attachments', {
+        method: 'POST',
+        body: form,
+        headers: { connection: 'keep-alive' },
+      });
+      return { status: response.status, body: await response.json() };
+    },
     login: (email: string, password = PASSWORD) => ok<LoginReply>('POST', '/auth/login', { email, password }),
     pull: (request: PullRequest = {}) =>
       ok<PullReply>('GET', `/sync/pull?${new URLSearchParams(JSON.parse(JSON.stringify(request)))}`),

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { ROLES, TABLE_NAMES } from '@/domain/rows';
+import { attachmentFields, ROLES, TABLE_NAMES } from '@/domain/rows';
 import { email, id, password } from '@/domain/rows/values';
 
 import { MAX_PULL_LIMIT } from './wire';
@@ -40,6 +40,11 @@ export const pullRequest = z.object({
 });
 
 export const waitRequest = z.object({ since: optional(time) });
+
+/** The form fields of an upload. */
+export const uploadRequest = attachmentFields
+  .pick({ parentType: true, parentId: true, fileName: true })
+  .extend({ id: optional(id) });
 
 /** Any text may be tried as a password; only a new one must meet the rules. */
 const triedPassword = z.string().max(1000);

@@ -5,12 +5,14 @@ import { Command } from 'commander';
 
 import { version } from '@/package.json';
 
+import { addBackupCommands } from './backup';
 import { addServeCommand } from './serve';
 import { addUserCommands } from './user';
 
 const program = new Command('planogram').description('The Planogram Editing server').version(version);
 addServeCommand(program, fileURLToPath(new URL('../web', import.meta.url).href));
 addUserCommands(program);
+addBackupCommands(program);
 
 program.parseAsync().catch((error: NodeJS.ErrnoException) => {
   // A refused connection to a name with several addresses has a code but no message.

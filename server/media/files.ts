@@ -1,5 +1,5 @@
-import { rm } from 'node:fs/promises';
-import { join } from 'node:path';
+import { mkdir, open, rename, rm } from 'node:fs/promises';
+import { dirname, join } from 'node:path';
 
 import type { TableRow } from '@/domain/protocol/stamps';
 import type { Scope } from '@/server/storage/rows';
@@ -13,6 +13,21 @@ export function mediaFolder({ dataDir }: Pick<Storage, 'dataDir'>): string {
 export function attachmentPath(scope: Pick<Scope, 'dataDir' | 'workspaceId'>, id: string): string {
   // Ids that differ in case are different rows, also on a disk that ignores case.
   return join(mediaFolder(scope), scope.workspaceId, id.replace(/[A-F]/g, '_$&'));
+}
+
+/** Returns once a file, or a folder's list of names, is on the disk. */
+export async function flush(path: string): Promise<void> {
+  // Windows can flush neither a folder nor a file that is open for reading.
+  if (process.platform === 'win32') return;
+  const handle = await open(path);
+  await handle.sync().finally(() => handle.close());
+}
+
+export async function moveDurably(from: string, to: string): Promise<void> {
+  const folder = dirname(to);
+  if (await mkdir(folder, { recursive: true })) await flush(dirname(folder));
+  await rename(from, to);
+  await flush(folder);
 }
 
 /** Call after the commit: a crash in between then leaves a spare file, never a row without one. */

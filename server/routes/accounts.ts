@@ -1,16 +1,12 @@
 import type { FastifyInstance, FastifyRequest } from 'fastify';
-import { z } from 'zod';
 
 import type { UserReply } from '@/domain/protocol/wire';
-import { id } from '@/domain/rows/values';
 import { signIn, signOut } from '@/server/accounts/sessions';
 import { addUser, changeOwnPassword, changeUser } from '@/server/accounts/team';
-import { ApiError, parseInput } from '@/server/api-error';
+import { ApiError } from '@/server/api-error';
 import type { Storage } from '@/server/storage/storage';
 
-import { tokenOf } from './caller';
-
-const userPath = z.object({ id });
+import { idInPath, tokenOf } from './request';
 
 async function requireManager(request: FastifyRequest): Promise<void> {
   if (request.user.role !== 'manager') throw new ApiError(403, 'forbidden', 'Only a manager can change the team.');
@@ -32,7 +28,7 @@ export function teamRoutes(app: FastifyInstance): void {
     user: await addUser(scope, body, user.id),
   }));
 
-  app.patch('/users/:id', { onRequest: requireManager }, async ({ scope, user, params, body }): Promise<UserReply> => ({
-    user: await changeUser(scope, parseInput(userPath, params).id, body, user.id),
+  app.patch('/users/:id', { onRequest: requireManager }, async (request): Promise<UserReply> => ({
+    user: await changeUser(request.scope, idInPath(request), request.body, request.user.id),
   }));
 }

@@ -15,5 +15,8 @@ function asApiError(error: FastifyError, request: FastifyRequest): ApiError {
 export function sendError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
   const { status, details, reply: body } = asApiError(error, request);
   if (details.retryAfterSeconds) void reply.header('retry-after', details.retryAfterSeconds);
+  // Closing on a caller who is still sending resets the connection, and they would never read why.
+  void reply.removeHeader('connection');
+  request.raw.unpipe().resume();
   void reply.status(status).type('application/json').send(body);
 }

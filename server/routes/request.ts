@@ -1,7 +1,9 @@
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 
 import type { StampedRow } from '@/domain/rows';
+import { id } from '@/domain/rows/values';
 import { authenticate } from '@/server/accounts/sessions';
+import { ApiError } from '@/server/api-error';
 import type { Scope } from '@/server/storage/rows';
 import type { Storage } from '@/server/storage/storage';
 
@@ -15,6 +17,12 @@ declare module 'fastify' {
 
 export function tokenOf(request: FastifyRequest): string {
   return /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1] ?? '';
+}
+
+export function idInPath(request: FastifyRequest): string {
+  const parsed = id.safeParse((request.params as { id?: string }).id);
+  if (!parsed.success) throw new ApiError(404, 'not_found', 'The id in this address is not a UUID.');
+  return parsed.data;
 }
 
 /** Refuses every route of `app` without a live token, before any body is read. */

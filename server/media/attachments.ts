@@ -1,0 +1,79 @@
+import { randomUUID } from 'node:crypto';
+import { existsSync } from 'node:fs';
+
+import { uploadRequest } from '@/domain/protocol/requests';
+import {
+  ATTACHMENT_PARENT_TABLES,
+  fieldValue,
+  newRow,
+  PARENT_OF,
+  type Actor,
+  type StampedRow,
+  type TableName,
+} from '@/domain/rows';
+import { ApiError, parseInput } from '@/server/api-error';
+import { withLockedClock, writeRow } from '@/server/storage/locked-clock';
+import { rowById, type Scope } from '@/server/storage/rows';
+import { push } from '@/server/sync/push';
+
+import { attachmentPath, moveDurably } from './files';
+import type { ReceivedFile } from './receive-file';
+
+type StoredAttachment = StampedRow<'attachments'>;
+
+/** Whether a row and all that it lies in, up to its store, are live. */
+async function isReachable(scope: Scope, table: TableName, id: string): Promise<boolean> {
+  const row = await rowById(scope, table, id);
+  if (!row || row.deleted) return false;
+  const parent = PARENT_OF[table];
+  return !parent || isReachable(scope, parent.table, fieldValue(row, parent.field) as string);
+}
+
+/** A repeated upload changes nothing and revives nothing, but it mends a file that the disk has lost. */
+async function repeatUpload(scope: Scope, actor: Actor, known: StoredAttachment, file: ReceivedFile): Promise<void> {
+  if (known.deleted) return;
+  if (known.createdBy !== actor.id || known.sizeBytes !== file.sizeBytes || known.mime !== file.mime) {
+    throw new ApiError(409, 'id_taken', 'Another file has this id.');
+  }
+  const path = attachmentPath(scope, known.id);
+  if (!existsSync(path)) await moveDurably(file.path, path);
+}
+
+/** The file is in its place and flushed before its row commits, so no device learns of a file that is not there. */
+export async function addAttachment(
+  scope: Scope,
+  actor: Actor,
+  form: unknown,
+  file: ReceivedFile,
+): Promise<StoredAttachment> {
+  const { id = randomUUID(), ...fields } = parseInput(uploadRequest, form);
+  const { value } = await withLockedClock(scope, async (locked) => {
+    const known = await rowById(locked, 'attachments', id);
+    if (known) {
+      await repeatUpload(locked, actor, known, file);
+      return known;
+    }
+    if (!(await isReachable(locked, ATTACHMENT_PARENT_TABLES[fields.parentType], fields.parentId))) {
+      throw new ApiError(409, 'parent_deleted', `Its ${fields.parentType} was deleted, or is not on the server.`);
+    }
+    const { path, ...content } = file;
+    await moveDurably(path, attachmentPath(locked, id));
+    const row = newRow<'attachments'>(id, { ...fields, ...content, remoteId: id });
+    const createdAt = new Date(locked.clock.now).toISOString();
+    return writeRow(locked, 'attachments', { ...row, createdBy: actor.id, createdAt }, actor.id);
+  });
+  return value;
+}
+
+export async function liveAttachment(scope: Scope, id: string): Promise<StoredAttachment> {
+  const row = await rowById(scope, 'attachments', id);
+  if (!row || row.deleted) throw new ApiError(404, 'not_found', 'There is no such attachment.');
+  return row;
+}
+
+export async function deleteAttachment(scope: Scope, actor: Actor, id: string): Promise<StampedRow | null> {
+  const { results } = await push(scope, actor, { changes: [{ table: 'attachments', rowId: id, op: 'delete' }] });
+  const [{ row = null, reason, message = '' } = {}] = results;
+  if (reason) throw new ApiError(403, reason, message);
+  return row;
+}

@@ -1,0 +1,86 @@
+import { basename, dirname } from 'node:path';
+
+import multipart from '@fastify/multipart';
+import serveFiles from '@fastify/static';
+import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
+
+import type { UploadReply } from '@/domain/protocol/wire';
+import { ATTACHMENT_TYPES, MAX_ATTACHMENT_BYTES, type Attachment } from '@/domain/rows';
+import { ApiError } from '@/server/api-error';
+import { addAttachment, deleteAttachment, liveAttachment } from '@/server/media/attachments';
+import { attachmentPath } from '@/server/media/files';
+import {
+  checkSize,
+  receiveFile,
+  removeAbandonedUploads,
+  withIncomingPath,
+  type ReceivedFile,
+} from '@/server/media/receive-file';
+import type { Storage } from '@/server/storage/storage';
+
+import { idInPath } from './request';
+
+/** Room for the fields and boundaries around the file. */
+const FORM_BYTES = 64 * 1024;
+
+// One byte past the largest limit, so that an oversized file is refused rather than cut to size.
+const FORM_LIMITS = { files: 1, fields: 20, fieldSize: 2048, fileSize: MAX_ATTACHMENT_BYTES.video + 1 };
+
+async function readForm(request: FastifyRequest, path: string): Promise<{ form: object; file: ReceivedFile }> {
+  const form: Record<string, unknown> = {};
+  let file: ReceivedFile | undefined;
+  try {
+    for await (const part of request.parts()) {
+      if (part.type === 'field') {
+        form[part.fieldname] = part.value;
+      } else {
+        form.fileName ??= part.filename;
+        file = await receiveFile(part.file, part.mimetype, path);
+      }
+    }
+  } catch (error) {
+    // A failed system call, such as a write to a full disk, is the server's fault and worth a retry.
+    if (error instanceof ApiError || 'syscall' in (error as Error)) throw error;
+    throw new ApiError(400, 'invalid', `Send a whole multipart form with one file (${(error as Error).message}).`);
+  }
+  if (!file) throw new ApiError(400, 'invalid', 'The form has no file.');
+  return { form, file };
+}
+
+async function upload(request: FastifyRequest): Promise<UploadReply> {
+  checkSize('video', Number(request.headers['content-length'] ?? 0) - FORM_BYTES);
+  return withIncomingPath(request.scope, async (path) => {
+    const { form, file } = await readForm(request, path);
+    const row = await addAttachment(request.scope, request.user, form, file);
+    return { remoteId: row.id, row };
+  });
+}
+
+/** Ends in its real type's extension, so that a saved copy does not open as something else. */
+function downloadName({ fileName, mime }: Attachment): string {
+  const ending = `.${ATTACHMENT_TYPES[mime]?.extension}`;
+  const name = fileName.toLowerCase().endsWith(ending) ? fileName : fileName + ending;
+  return encodeURIComponent(name).replace(/['()*]/g, (mark) => `%${mark.charCodeAt(0).toString(16)}`);
+}
+
+async function download(request: FastifyRequest, reply: FastifyReply): Promise<FastifyReply> {
+  const attachment = await liveAttachment(request.scope, idInPath(request));
+  const path = attachmentPath(request.scope, attachment.id);
+  return reply
+    .type(attachment.mime)
+    .header('content-disposition', `attachment; filename*=UTF-8''${downloadName(attachment)}`)
+    .header('content-security-policy', "default-src 'none'; sandbox")
+    .sendFile(basename(path), dirname(path));
+}
+
+export async function attachmentRoutes(app: FastifyInstance, storage: Storage): Promise<void> {
+  await removeAbandonedUploads(storage);
+  await app.register(multipart, { limits: FORM_LIMITS });
+  await app.register(serveFiles, { serve: false, contentType: false, cacheControl: false });
+
+  app.post('/attachments', upload);
+  app.get('/attachments/:id', download);
+  app.delete('/attachments/:id', async (request) => ({
+    row: await deleteAttachment(request.scope, request.user, idInPath(request)),
+  }));
+}
