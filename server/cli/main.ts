@@ -6,6 +6,7 @@ import { Command } from 'commander';
 import { version } from '@/package.json';
 
 import { addBackupCommands } from './backup';
+import { addImportCommand } from './import-products';
 import { addServeCommand } from './serve';
 import { addUserCommands } from './user';
 
@@ -13,6 +14,7 @@ const program = new Command('planogram').description('The Planogram Editing serv
 addServeCommand(program, fileURLToPath(new URL('../web', import.meta.url).href));
 addUserCommands(program);
 addBackupCommands(program);
+addImportCommand(program);
 
 program.parseAsync().catch((error: NodeJS.ErrnoException) => {
   // A refused connection to a name with several addresses has a code but no message.

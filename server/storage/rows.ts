@@ -45,6 +45,11 @@ export function liveRows<T extends TableName>(scope: Scope, table: T): Promise<S
   return parsed(bodiesOf(scope, table).where('deleted', '=', 0));
 }
 
+/** Tombstones too, oldest first. */
+export function rowsStampedAfter<T extends TableName>(scope: Scope, table: T, stamp: number): Promise<StampedRow<T>[]> {
+  return parsed(bodiesOf(scope, table).where('stamp', '>', stamp).orderBy('stamp'));
+}
+
 export function liveReferrers(scope: Scope, table: TableName, to: Reference, ids: string[]): Promise<StampedRow[]> {
   const column = to.field === PRODUCT_OF_POSITION.field ? 'product_id' : 'parent_id';
   return parsed(bodiesOf(scope, table).where(isAnyOf(scope, column, ids)));
