@@ -60,8 +60,9 @@ function isFailure(verdict: Verdict): boolean {
 }
 
 function applyGroup(context: PushContext, actor: Push['actor'], group: Change[]): ChangeResult[] {
-  const { ledger } = context;
+  const { ledger, clock } = context;
   const rollBack = ledger.savepoint();
+  const lastStamp = clock.last;
   const malformed = checkNoRepeats(group);
   let failed = false;
   const judged = group.map((change) => {
@@ -69,7 +70,11 @@ function applyGroup(context: PushContext, actor: Push['actor'], group: Change[])
     failed ||= isFailure(verdict);
     return { change, verdict };
   });
-  if (failed) rollBack();
+  if (failed) {
+    rollBack();
+    // A clock past the newest row would announce news that no pull ever brings.
+    clock.last = lastStamp;
+  }
 
   return judged.map(({ change: { id = null, table, rowId }, verdict }) => {
     if (typeof verdict === 'object' && !(verdict instanceof Refusal)) return verdict;

@@ -3,6 +3,7 @@ import {
   foldCase,
   PARENT_OF,
   referencesOf,
+  TABLE_NAMES,
   type Row,
   type StampedRow,
   type TableName,
@@ -19,6 +20,11 @@ export interface Receipt {
   /** Whether the change stamped its row, and so can be the base of a chain. */
   wrote: boolean;
   result: ChangeResult;
+}
+
+export interface WrittenRow extends TableRow {
+  /** The stored version that it replaces, where that is known. */
+  stored?: StampedRow;
 }
 
 export function rowKey(table: TableName, id: string): string {
@@ -49,26 +55,23 @@ export class Ledger {
   readonly newReceipts: Receipt[] = [];
   readonly planogramSizes = new Map<string, number>();
 
-  private readonly rows = new Map<string, TableRow>();
-  /** Only grows, so that a rollback need not mend it. Readers check each hit against the current row. */
-  private readonly keysByHandle = new Map<string, Set<string>>();
+  private readonly tables = new Map(TABLE_NAMES.map((table) => [table, new Map<string, TableRow>()]));
+  /** Built when first asked, since plain edits never do. It keeps replaced versions, which readers skip. */
+  private byHandle: Map<string, Set<TableRow>> | null = null;
   private readonly journal: { before: TableRow | undefined; after: TableRow }[] = [];
 
   get<T extends TableName>(table: T, id: string): StampedRow<T> | null {
-    return (this.rows.get(rowKey(table, id))?.row as StampedRow<T> | undefined) ?? null;
+    return (this.entry(table, id)?.row as StampedRow<T> | undefined) ?? null;
   }
 
   /** Takes in a row that is already stored. */
   hold(entry: TableRow): void {
-    const key = rowKey(entry.table, entry.row.id);
-    this.rows.set(key, entry);
-    for (const handle of handlesOf(entry.table, entry.row)) {
-      this.keysByHandle.set(handle, (this.keysByHandle.get(handle) ?? new Set<string>()).add(key));
-    }
+    this.tables.get(entry.table)?.set(entry.row.id, entry);
+    this.index(entry);
   }
 
   write(after: TableRow): void {
-    const before = this.rows.get(rowKey(after.table, after.row.id));
+    const before = this.entry(after.table, after.row.id);
     this.journal.push({ before, after });
     this.count(before, -1);
     this.hold(after);
@@ -82,17 +85,21 @@ export class Ledger {
       for (const { before, after } of this.journal.splice(length).reverse()) {
         this.count(after, -1);
         if (before) this.hold(before);
-        else this.rows.delete(rowKey(after.table, after.row.id));
+        else this.tables.get(after.table)?.delete(after.row.id);
         this.count(before, 1);
       }
     };
   }
 
   /** The last version of each written row. */
-  writtenRows(): TableRow[] {
-    return this.journal
-      .map(({ after }) => after)
-      .filter((entry) => this.rows.get(rowKey(entry.table, entry.row.id)) === entry);
+  writtenRows(): WrittenRow[] {
+    const written = new Map<string, WrittenRow>();
+    for (const { before, after } of this.journal) {
+      const { table, row } = after;
+      const key = rowKey(table, row.id);
+      written.set(key, { table, row, stored: written.has(key) ? written.get(key)?.stored : before?.row });
+    }
+    return [...written.values()];
   }
 
   addReceipt(receipt: Receipt): void {
@@ -118,10 +125,23 @@ export class Ledger {
     return reference && parent ? this.planogramOf(reference.table, parent) : null;
   }
 
+  private entry(table: TableName, id: string): TableRow | undefined {
+    return this.tables.get(table)?.get(id);
+  }
+
+  private index(entry: TableRow): void {
+    if (!this.byHandle || entry.row.deleted) return;
+    for (const handle of handlesOf(entry.table, entry.row)) {
+      this.byHandle.set(handle, (this.byHandle.get(handle) ?? new Set<TableRow>()).add(entry));
+    }
+  }
+
   private liveRowsBy(handle: string): TableRow[] {
-    return [...(this.keysByHandle.get(handle) ?? [])]
-      .flatMap((key) => this.rows.get(key) ?? [])
-      .filter(({ table, row }) => !row.deleted && handlesOf(table, row).includes(handle));
+    if (!this.byHandle) {
+      this.byHandle = new Map();
+      for (const entries of this.tables.values()) for (const entry of entries.values()) this.index(entry);
+    }
+    return [...(this.byHandle.get(handle) ?? [])].filter((entry) => this.entry(entry.table, entry.row.id) === entry);
   }
 
   private count(entry: TableRow | undefined, step: number): void {

@@ -39,7 +39,7 @@ function idIn(payload: Change['payload'], field: string): string | undefined {
   return value === undefined ? undefined : idSchema.safeParse(value).data;
 }
 
-function needsNoReferrers({ table, op, payload }: Change): boolean {
+function mustBeUnreferenced({ table, op, payload }: Change): boolean {
   if (op === 'delete') return table !== 'stores';
   return table === 'fixtures' && !holdsPositions(payload?.type as FixtureType);
 }
@@ -74,7 +74,7 @@ async function loadRows(ledger: Ledger, changes: Change[], source: LedgerSource)
     }
   }
 
-  const emptied = changes.filter(needsNoReferrers);
+  const emptied = changes.filter(mustBeUnreferenced);
   for (const table of CHILDREN_FIRST) {
     for (const to of referencesOf(table)) {
       const ids = emptied.filter((change) => change.table === to.table).map((change) => change.rowId);

@@ -12,7 +12,7 @@ import type { Schema } from '@/server/storage/schema';
 import type { Storage } from '@/server/storage/storage';
 
 import { isPassword } from './passwords';
-import { admitAttempt, forgiveAttempts } from './sign-in-limit';
+import { limitGuesses, type Attempt } from './sign-in-limit';
 
 const HOUR_MS = 3_600_000;
 const UNUSED_LIFETIME_MS = 30 * 24 * HOUR_MS;
@@ -28,15 +28,14 @@ export function accountByEmail({ db }: Storage, email: string): Promise<Schema['
 }
 
 /** The account, if the password is right. Wrong guesses count against the sign-in limit. */
-export async function checkPassword(
+export function checkPassword(
   storage: Storage,
-  attempt: { email: string; password: string; address: string },
+  attempt: Attempt & { password: string },
 ): Promise<Schema['accounts'] | null> {
-  await admitAttempt(storage, attempt);
-  const account = await accountByEmail(storage, attempt.email);
-  if (!(await isPassword(account?.password_hash, attempt.password)) || !account) return null;
-  await forgiveAttempts(storage, attempt);
-  return account;
+  return limitGuesses(storage, attempt, async () => {
+    const account = await accountByEmail(storage, attempt.email);
+    return (await isPassword(account?.password_hash, attempt.password)) && account ? account : null;
+  });
 }
 
 export async function signIn(storage: Storage, body: unknown, address: string): Promise<LoginReply> {
@@ -67,8 +66,7 @@ export async function authenticate({ db, now }: Storage, token: string): Promise
   const tokenHash = hashOf(token);
   const { rows } = await sql<{ used_at: number; body: string }>`
     select s.used_at, r.body from sessions s
-    join accounts a on a.user_id = s.user_id
-    join synced_rows r on r.workspace_id = a.workspace_id and r.table_name = 'users' and r.id = a.user_id
+    join synced_rows r on r.id = s.user_id and r.table_name = 'users'
     where s.token_hash = ${tokenHash}`.execute(db);
   const [session] = rows;
   if (!session || now() - session.used_at > UNUSED_LIFETIME_MS)

@@ -14,33 +14,53 @@ export interface Attempt {
   address: string;
 }
 
-/**
- * Counts an attempt as failed until `forgiveAttempts`, so that parallel guesses cannot outrun the count.
- * The counts are in the database, where every server sees them.
- */
-export async function admitAttempt({ db, now }: Storage, { email, address }: Attempt): Promise<void> {
-  const id = randomUUID();
-  const time = now();
-  await db
-    .deleteFrom('sign_in_attempts')
-    .where('tried_at', '<=', time - WINDOW_MS)
-    .execute();
-  await db.insertInto('sign_in_attempts').values({ id, email, address, tried_at: time }).execute();
+/** The last check in line for each e-mail. They take turns, so that parallel guesses cannot outrun the count. */
+const lastInLine = new Map<string, Promise<unknown>>();
 
-  const others = db.selectFrom('sign_in_attempts').select(['address', 'tried_at']).where('id', '!=', id);
-  const forEmail = await others.where('email', '=', email).execute();
+async function checkTriesLeft({ db, now }: Storage, { email, address }: Attempt): Promise<void> {
+  const recent = db
+    .selectFrom('sign_in_attempts')
+    .select(['address', 'tried_at'])
+    .where('tried_at', '>', now() - WINDOW_MS);
+  const forEmail = await recent.where('email', '=', email).execute();
   const fromHere = forEmail.filter((attempt) => attempt.address === address);
-  const fromAddress = await others.where('address', '=', address).limit(TRIES_PER_ADDRESS).execute();
+  const fromAddress = await recent.where('address', '=', address).limit(TRIES_PER_ADDRESS).execute();
   const allowedHere = fromAddress.length >= TRIES_PER_ADDRESS ? 1 : TRIES_PER_EMAIL_AND_ADDRESS;
   if (fromHere.length < allowedHere && forEmail.length < TRIES_PER_EMAIL) return;
 
-  await db.deleteFrom('sign_in_attempts').where('id', '=', id).execute();
   const blocking = fromHere.length >= allowedHere ? fromHere : forEmail;
-  const retryAfterSeconds = Math.ceil((Math.min(...blocking.map((one) => one.tried_at)) + WINDOW_MS - time) / 1000);
+  const retryAfterSeconds = Math.ceil((Math.min(...blocking.map((one) => one.tried_at)) + WINDOW_MS - now()) / 1000);
   const message = `Too many wrong passwords. Try again in ${Math.ceil(retryAfterSeconds / 60)} min.`;
   throw new ApiError(429, 'rate_limited', message, { retryAfterSeconds });
 }
 
-export async function forgiveAttempts({ db }: Storage, { email, address }: Attempt): Promise<void> {
-  await db.deleteFrom('sign_in_attempts').where('email', '=', email).where('address', '=', address).execute();
+async function countOutcome({ db, now }: Storage, { email, address }: Attempt, wasRight: boolean): Promise<void> {
+  const forget = db.deleteFrom('sign_in_attempts');
+  if (wasRight) {
+    await forget.where('email', '=', email).where('address', '=', address).execute();
+  } else {
+    await forget.where('tried_at', '<=', now() - WINDOW_MS).execute();
+    await db.insertInto('sign_in_attempts').values({ id: randomUUID(), email, address, tried_at: now() }).execute();
+  }
+}
+
+/** Runs `guess`, which returns null for a wrong password. The counts are in the database, where every server sees them. */
+export async function limitGuesses<T>(
+  storage: Storage,
+  attempt: Attempt,
+  guess: () => Promise<T | null>,
+): Promise<T | null> {
+  const run = async (): Promise<T | null> => {
+    await checkTriesLeft(storage, attempt);
+    const found = await guess();
+    await countOutcome(storage, attempt, found !== null);
+    return found;
+  };
+  const turn = lastInLine.get(attempt.email)?.then(run, run) ?? run();
+  lastInLine.set(attempt.email, turn);
+  try {
+    return await turn;
+  } finally {
+    if (lastInLine.get(attempt.email) === turn) lastInLine.delete(attempt.email);
+  }
 }

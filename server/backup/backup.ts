@@ -1,8 +1,10 @@
-import { existsSync, readdirSync } from 'node:fs';
-import { writeFile } from 'node:fs/promises';
+import { createReadStream, createWriteStream, existsSync, readdirSync } from 'node:fs';
+import { mkdir, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
+import { pipeline } from 'node:stream/promises';
 
 import { flush } from '@/server/media/files';
+import { withIncomingPath } from '@/server/media/receive-file';
 import { rowById } from '@/server/storage/rows';
 import { SQLITE_FILE, withStorage, type Storage } from '@/server/storage/storage';
 
@@ -58,10 +60,15 @@ export async function restore(storage: Storage, folder: string, { overwrite = fa
       'This server already holds data. Restore into an empty one, or add --overwrite to replace the data.',
     );
   }
-  return withStorage({ dataDir: folder }, async (copy) => {
-    const files = await listFiles(copy);
-    const missing = await copyFiles(files, copy, storage);
-    await copyDatabase(copy, storage);
-    return { files: files.length - missing.length, missing };
+  return withIncomingPath(storage, async (scratch) => {
+    // Opening a database migrates it, and the backup must stay as it is. It may also be read-only.
+    await mkdir(scratch);
+    await pipeline(createReadStream(join(folder, SQLITE_FILE)), createWriteStream(join(scratch, SQLITE_FILE)));
+    return withStorage({ dataDir: scratch }, async (copy) => {
+      const files = await listFiles(copy);
+      const missing = await copyFiles(files, { ...copy, dataDir: folder }, storage);
+      await copyDatabase(copy, storage);
+      return { files: files.length - missing.length, missing };
+    });
   });
 }

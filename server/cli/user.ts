@@ -24,13 +24,13 @@ interface AddOptions extends PasswordOptions {
   store?: string;
 }
 
-/** Hands `use` the piped password, or a random one that is then printed. */
+/** Hands `apply` the piped password, or a random one that is then printed. */
 async function withPassword(
   { passwordStdin }: PasswordOptions,
-  use: (password: string) => Promise<void>,
+  apply: (password: string) => Promise<void>,
 ): Promise<void> {
   const password = passwordStdin ? (await readAll(process.stdin)).replace(/\r?\n$/, '') : randomPassword();
-  await use(password);
+  await apply(password);
   if (!passwordStdin) console.log(`Password: ${password}`);
 }
 

@@ -44,7 +44,7 @@ export async function withIncomingPath<T>(storage: Storage, work: (path: string)
   try {
     return await work(path);
   } finally {
-    await rm(path, { force: true });
+    await rm(path, { force: true, recursive: true });
   }
 }
 
@@ -77,6 +77,7 @@ export async function removeAbandonedUploads(storage: Storage): Promise<void> {
   const folder = incomingFolder(storage);
   for (const name of await readdir(folder).catch(() => [])) {
     const file = await stat(join(folder, name)).catch(() => null);
-    if (file && Date.now() - file.mtimeMs > ABANDONED_AFTER_MS) await rm(join(folder, name), { force: true });
+    if (file && Date.now() - file.mtimeMs > ABANDONED_AFTER_MS)
+      await rm(join(folder, name), { force: true, recursive: true });
   }
 }

@@ -19,22 +19,23 @@ export async function logHead({ db, workspaceId, now }: Scope, stamp: number): P
   return head;
 }
 
-export async function currentHead({ db, workspaceId }: Scope): Promise<string> {
-  return (await db.selectFrom('workspaces').select('head').where('id', '=', workspaceId).executeTakeFirstOrThrow())
-    .head;
+/** Zero for a text that is not a head. */
+export function timesOf(head = ''): { stamp: number; committedAt: number } {
+  const [, stamp = 0, committedAt = 0] = HEAD_PATTERN.exec(head) ?? [];
+  return { stamp: Number(stamp), committedAt: Number(committedAt) };
 }
 
 /** Refuses a caller who saw a commit that this database does not have. */
 export async function checkHead({ db, workspaceId }: Scope, head: string | undefined): Promise<void> {
   if (!head) return;
-  const [, stamp = 0, committedAt = 0] = HEAD_PATTERN.exec(head) ?? [];
+  const { stamp, committedAt } = timesOf(head);
   const shared = await db
     .selectFrom('heads')
     .select(['stamp', 'head'])
     .where('workspace_id', '=', workspaceId)
-    .where('stamp', '<=', Number(stamp))
+    .where('stamp', '<=', stamp)
     // Stamps run ahead of the time after a large write, so a commit since the restore can have an older stamp.
-    .where('committed_at', '<=', Number(committedAt))
+    .where('committed_at', '<=', committedAt)
     .orderBy('stamp', 'desc')
     .limit(1)
     .executeTakeFirst();

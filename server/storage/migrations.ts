@@ -21,10 +21,11 @@ const MIGRATIONS: Record<string, Migration> = {
     `create table synced_rows (
       workspace_id text not null, table_name text not null, id text not null, stamp bigint not null,
       deleted integer not null, parent_id text, product_id text, body text not null,
-      primary key (workspace_id, table_name, id))`,
+      primary key (id, table_name, workspace_id))`,
     'create unique index rows_by_stamp on synced_rows (workspace_id, stamp)',
-    'create index rows_by_parent on synced_rows (workspace_id, table_name, parent_id) where parent_id is not null',
-    'create index rows_by_product on synced_rows (workspace_id, table_name, product_id) where product_id is not null',
+    'create index rows_by_parent on synced_rows (parent_id) where parent_id is not null',
+    'create index rows_by_product on synced_rows (product_id) where product_id is not null',
+    'create index top_rows_by_table on synced_rows (workspace_id, table_name) where deleted = 0 and parent_id is null',
     'create table receipts (id text primary key, row_key text not null, wrote integer not null, result text not null)',
     `create table accounts (
       user_id text primary key, workspace_id text not null, email text not null unique, password_hash text not null)`,

@@ -1,5 +1,6 @@
-import { sql, type SelectQueryBuilder } from 'kysely';
+import { sql, type RawBuilder, type SqlBool } from 'kysely';
 
+import type { WrittenRow } from '@/domain/protocol/ledger';
 import type { TableRow } from '@/domain/protocol/stamps';
 import {
   fieldValue,
@@ -11,7 +12,6 @@ import {
 } from '@/domain/rows';
 
 import { insertMany, isAnyOf } from './bulk';
-import type { Schema } from './schema';
 import type { Storage } from './storage';
 
 /** The storage, or a transaction on it, narrowed to one workspace. Every query on rows goes through one. */
@@ -19,30 +19,31 @@ export interface Scope extends Storage {
   workspaceId: string;
 }
 
-type BodyQuery = SelectQueryBuilder<Schema, 'synced_rows', { body: string }>;
-
-function bodiesOf({ db, workspaceId }: Scope, table: TableName): BodyQuery {
-  return db
-    .selectFrom('synced_rows')
-    .select('body')
-    .where('workspace_id', '=', workspaceId)
-    .where('table_name', '=', table);
+/**
+ * Narrows a lookup by id or reference. The concatenation leaves the planner that one index to use: it would
+ * otherwise scan all of a workspace that its statistics have not seen yet.
+ */
+function isIn({ workspaceId }: Scope, table: TableName, alias = 'synced_rows'): RawBuilder<SqlBool> {
+  return sql`${sql.raw(`${alias}.workspace_id || ${alias}.table_name`)} = ${workspaceId + table}`;
 }
 
-async function parsed<T extends TableName>(query: BodyQuery): Promise<StampedRow<T>[]> {
-  return (await query.execute()).map(({ body }) => JSON.parse(body) as StampedRow<T>);
+async function rowsWhere<T extends TableName>({ db }: Scope, condition: RawBuilder<unknown>): Promise<StampedRow<T>[]> {
+  const { rows } = await sql<{ body: string }>`select body from synced_rows where ${condition}`.execute(db);
+  return rows.map(({ body }) => JSON.parse(body) as StampedRow<T>);
 }
 
 export function rowsById<T extends TableName>(scope: Scope, table: T, ids: string[]): Promise<StampedRow<T>[]> {
-  return parsed(bodiesOf(scope, table).where(isAnyOf(scope, 'id', ids)));
+  return rowsWhere(scope, sql`${isAnyOf(scope, 'id', ids)} and ${isIn(scope, table)}`);
 }
 
 export async function rowById<T extends TableName>(scope: Scope, table: T, id: string): Promise<StampedRow<T> | null> {
   return (await rowsById(scope, table, [id]))[0] ?? null;
 }
 
+/** Indexed for tables that have no parent. For the others it reads through the workspace. */
 export function liveRows<T extends TableName>(scope: Scope, table: T): Promise<StampedRow<T>[]> {
-  return parsed(bodiesOf(scope, table).where('deleted', '=', 0));
+  const isTop = sql.raw(PARENT_OF[table] ? '' : 'and parent_id is null');
+  return rowsWhere(scope, sql`workspace_id = ${scope.workspaceId} and table_name = ${table} and deleted = 0 ${isTop}`);
 }
 
 /** Tombstones too, oldest first. */
@@ -52,49 +53,64 @@ export function rowsStampedAfter<T extends TableName>(scope: Scope, table: T, st
 
 export function liveReferrers(scope: Scope, table: TableName, to: Reference, ids: string[]): Promise<StampedRow[]> {
   const column = to.field === PRODUCT_OF_POSITION.field ? 'product_id' : 'parent_id';
-  return parsed(bodiesOf(scope, table).where(isAnyOf(scope, column, ids)));
+  return rowsWhere(scope, sql`${isAnyOf(scope, column, ids)} and ${isIn(scope, table)}`);
 }
 
 export async function planogramSizes(scope: Scope, ids: string[]): Promise<Map<string, number>> {
-  const { db, workspaceId } = scope;
   const { rows } = await sql<{ id: string; size: number }>`
     select s.parent_id as id, cast(sum(1 + (
       select coalesce(sum(1 + (
-        select count(*) from synced_rows p
-        where p.workspace_id = ${workspaceId} and p.table_name = 'positions' and p.parent_id = f.id
-      )), 0) from synced_rows f
-      where f.workspace_id = ${workspaceId} and f.table_name = 'fixtures' and f.parent_id = s.id
+        select count(*) from synced_rows p where p.parent_id = f.id and ${isIn(scope, 'positions', 'p')}
+      )), 0) from synced_rows f where f.parent_id = s.id and ${isIn(scope, 'fixtures', 'f')}
     )) as integer) as size
-    from synced_rows s
-    where s.workspace_id = ${workspaceId} and s.table_name = 'segments' and ${isAnyOf(scope, 's.parent_id', ids)}
-    group by s.parent_id`.execute(db);
+    from synced_rows s where ${isAnyOf(scope, 's.parent_id', ids)} and ${isIn(scope, 'segments', 's')}
+    group by s.parent_id`.execute(scope.db);
   return new Map(rows.map(({ id, size }) => [id, size]));
 }
 
-const CHANGING_COLUMNS = ['stamp', 'deleted', 'parent_id', 'product_id', 'body'];
-
-const UPSERT = {
-  table: 'synced_rows',
-  columns: ['workspace_id', 'table_name', 'id', ...CHANGING_COLUMNS],
-  onConflict: `on conflict (workspace_id, table_name, id) do update set
-    ${CHANGING_COLUMNS.map((column) => `${column} = excluded.${column}`).join()}`,
-} as const;
+const COLUMNS = ['workspace_id', 'table_name', 'id', 'stamp', 'deleted', 'parent_id', 'product_id', 'body'];
 
 function liveReference(row: StampedRow, reference: Reference | undefined): unknown {
   return reference && !row.deleted ? (fieldValue(row, reference.field) ?? null) : null;
 }
 
+function linksOf(table: TableName, row: StampedRow): unknown[] {
+  return [Number(row.deleted), liveReference(row, PARENT_OF[table]), liveReference(row, PRODUCT_OF_POSITION)];
+}
+
+function upsert(scope: Scope, rows: TableRow[], changing: string[]): Promise<void> {
+  const updates = changing.map((column) => `${column} = excluded.${column}`).join();
+  return insertMany(
+    scope,
+    {
+      table: 'synced_rows',
+      columns: COLUMNS,
+      onConflict: `on conflict (id, table_name, workspace_id) do update set ${updates}`,
+    },
+    rows.map(({ table, row }) => [
+      scope.workspaceId,
+      table,
+      row.id,
+      Date.parse(row.updatedAt),
+      ...linksOf(table, row),
+      row,
+    ]),
+  );
+}
+
+function keepsLinks({ table, row, stored }: WrittenRow): boolean {
+  if (!stored) return false;
+  const before = linksOf(table, stored);
+  return linksOf(table, row).every((link, at) => link === before[at]);
+}
+
 /** The rows must have been stamped by the clock that this transaction has locked. */
-export function saveRows(scope: Scope, rows: TableRow[]): Promise<void> {
-  const records = rows.map(({ table, row }) => [
-    scope.workspaceId,
-    table,
-    row.id,
-    Date.parse(row.updatedAt),
-    Number(row.deleted),
-    liveReference(row, PARENT_OF[table]),
-    liveReference(row, PRODUCT_OF_POSITION),
-    row,
-  ]);
-  return insertMany(scope, UPSERT, records);
+export async function saveRows(scope: Scope, rows: WrittenRow[]): Promise<void> {
+  // SQLite rewrites the index pages of every column that is set, changed or not, and most edits move nothing.
+  await upsert(scope, rows.filter(keepsLinks), ['stamp', 'body']);
+  await upsert(
+    scope,
+    rows.filter((row) => !keepsLinks(row)),
+    ['stamp', 'deleted', 'parent_id', 'product_id', 'body'],
+  );
 }

@@ -22,6 +22,8 @@ interface Waiter {
 /** Holds `/sync/wait` calls until their workspace has a stamp newer than theirs. */
 export class News {
   private readonly waiters = new Set<Waiter>();
+  /** The workspaces that were waited on since the last poll. */
+  private readonly watched = new Set<string>();
   private readonly stamps = new Map<string, number>();
   private readonly poller = setInterval(() => void this.poll(), POLL_MS).unref();
   private turn: NodeJS.Timeout | null = null;
@@ -45,6 +47,7 @@ export class News {
       const waiter = { workspaceId, since, answer };
       const timeout = setTimeout(() => answer(this.hasNews(waiter)), WAIT_MS);
       this.waiters.add(waiter);
+      this.watched.add(workspaceId);
       onHangUp(() => answer(false));
       if (this.hasNews(waiter)) this.wake();
     });
@@ -62,7 +65,8 @@ export class News {
   }
 
   private readonly learn = (workspaceId: string, stamp: number): void => {
-    if (stamp <= (this.stamps.get(workspaceId) ?? 0)) return;
+    // A lower stamp counts too: after a restore, the old one would wake every waiter for nothing, for good.
+    if (stamp === this.stamps.get(workspaceId)) return;
     this.stamps.set(workspaceId, stamp);
     this.wake();
   };
@@ -84,9 +88,11 @@ export class News {
   }
 
   private async poll(): Promise<void> {
-    if (this.polling || this.waiters.size === 0) return;
+    for (const waiter of this.waiters) this.watched.add(waiter.workspaceId);
+    if (this.polling || this.watched.size === 0) return;
     this.polling = true;
-    const ids = [...new Set([...this.waiters].map((waiter) => waiter.workspaceId))];
+    const ids = [...this.watched];
+    this.watched.clear();
     const query = this.storage.db
       .selectFrom('workspaces')
       .select(['id', 'stamp'])

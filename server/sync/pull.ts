@@ -4,7 +4,7 @@ import { pullRequest } from '@/domain/protocol/requests';
 import { MAX_ROWS_IN_UNPAGED_PULL, type PullReply } from '@/domain/protocol/wire';
 import { TABLE_NAMES, type TableName } from '@/domain/rows';
 import { ApiError, parseInput } from '@/server/api-error';
-import { checkHead, currentHead } from '@/server/storage/heads';
+import { checkHead, timesOf } from '@/server/storage/heads';
 import type { Scope } from '@/server/storage/rows';
 
 async function countAfter({ db, workspaceId }: Scope, stamp: number, most = Number.MAX_SAFE_INTEGER): Promise<number> {
@@ -21,33 +21,49 @@ async function checkFitsOneReply(scope: Scope, since: number): Promise<void> {
   throw new ApiError(400, 'limit_needed', message);
 }
 
-/** A `PullReply` as JSON, joined from the stored texts without parsing them. */
+type Page = Record<TableName, string | null> & {
+  count: number;
+  last: number | null;
+  head: string;
+  seen: string | null;
+};
+
+const JOINED_BODIES = sql.raw(
+  TABLE_NAMES.map((table) => `string_agg(body, ',') filter (where table_name = '${table}') as "${table}"`).join(),
+);
+
+/** One statement, so the rows and the head that vouches for them come from one snapshot. */
+async function readPage({ db, workspaceId }: Scope, since: number, limit: number, seenStamp: number): Promise<Page> {
+  const { rows } = await sql<Page>`
+    select ${JOINED_BODIES}, count(*) as count, max(stamp) as last,
+      (select head from workspaces where id = ${workspaceId}) as head,
+      (select head from heads where workspace_id = ${workspaceId} and stamp = ${seenStamp}) as seen
+    from (
+      select table_name, stamp, body from synced_rows
+      where workspace_id = ${workspaceId} and stamp > ${since} order by stamp limit ${limit}
+    ) as page`.execute(db);
+  return rows[0] as Page;
+}
+
+/** A `PullReply` as JSON, which the database joins from the stored texts. No row is parsed. */
 export async function pullJson(scope: Scope, query: unknown): Promise<string> {
-  const request = parseInput(pullRequest, query);
+  const { head, limit, ...request } = parseInput(pullRequest, query);
   const since = request.since ? Date.parse(request.since) : 0;
-  const limit = request.limit ?? MAX_ROWS_IN_UNPAGED_PULL;
-  await checkHead(scope, request.head);
-  if (!request.limit) await checkFitsOneReply(scope, since);
+  if (!limit) await checkFitsOneReply(scope, since);
 
-  // One statement, so one snapshot.
-  const { rows } = await sql<{ table_name: TableName; stamp: number; body: string }>`
-    select table_name, stamp, body from synced_rows
-    where workspace_id = ${scope.workspaceId} and stamp > ${since}
-    order by stamp limit ${limit + 1}`.execute(scope.db);
-  const hasMore = rows.length > limit;
-  if (hasMore) rows.pop();
-  const cursor = rows.at(-1)?.stamp ?? since;
+  const pageSize = limit ?? MAX_ROWS_IN_UNPAGED_PULL;
+  const page = await readPage(scope, since, pageSize, timesOf(head).stamp);
+  if (page.seen !== head) await checkHead(scope, head);
 
-  const bodies = new Map(TABLE_NAMES.map((table) => [table, [] as string[]]));
-  for (const row of rows) bodies.get(row.table_name)?.push(row.body);
-  const tables = [...bodies].map(([table, texts]) => `"${table}":[${texts.join()}]`).join();
-
+  const cursor = page.last ?? since;
+  const isFirst = since === 0;
+  const later = page.count < pageSize ? 0 : await countAfter(scope, cursor, isFirst ? undefined : 1);
   const rest: Omit<PullReply, 'tables'> = {
     cursor: new Date(cursor).toISOString(),
-    hasMore,
-    // Read after the rows, so that it vouches for all of them.
-    head: await currentHead(scope),
+    hasMore: later > 0,
+    head: page.head,
+    remaining: isFirst ? later : undefined,
   };
-  if (since === 0) rest.remaining = hasMore ? await countAfter(scope, cursor) : 0;
+  const tables = TABLE_NAMES.map((table) => `"${table}":[${page[table] ?? ''}]`).join();
   return `{"tables":{${tables}},${JSON.stringify(rest).slice(1)}`;
 }
