@@ -146,7 +146,6 @@ describe.each(ENGINES)('server processes on %s', (engine) => {
       await upload(1);
       const before = peakBytes();
       expect(await upload(200)).toMatchObject({ row: { kind: 'video', sizeBytes: 200 * MEGABYTE } });
-      console.log('GROWTH', (peakBytes() - before) / MEGABYTE);
       expect(peakBytes() - before).toBeLessThan(50 * MEGABYTE);
       expect(await upload(200, 'x')).toMatchObject({ error: 'too_large' });
       expect(mediaFiles(server.dataDir)).toHaveLength(2);

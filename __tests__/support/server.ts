@@ -27,7 +27,7 @@ export type Engine = Storage['engine'];
 export const ENGINES: Engine[] = process.env.TEST_DATABASE_URL ? ['sqlite', 'postgres'] : ['sqlite'];
 
 /** Repeats `check` until it stops throwing. */
-export async function eventually(check: () => unknown) {
+export async function eventually<T>(check: () => Promise<T> | T): Promise<T> {
   const giveUpAt = Date.now() + 30_000;
   for (;;) {
     try {

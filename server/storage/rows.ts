@@ -48,7 +48,10 @@ export function liveRows<T extends TableName>(scope: Scope, table: T): Promise<S
 
 /** Tombstones too, oldest first. */
 export function rowsStampedAfter<T extends TableName>(scope: Scope, table: T, stamp: number): Promise<StampedRow<T>[]> {
-  return parsed(bodiesOf(scope, table).where('stamp', '>', stamp).orderBy('stamp'));
+  return rowsWhere(
+    scope,
+    sql`workspace_id = ${scope.workspaceId} and stamp > ${stamp} and table_name = ${table} order by stamp`,
+  );
 }
 
 export function liveReferrers(scope: Scope, table: TableName, to: Reference, ids: string[]): Promise<StampedRow[]> {
