@@ -1,7 +1,9 @@
 import { createReadStream, createWriteStream, existsSync, readdirSync } from 'node:fs';
-import { mkdir, writeFile } from 'node:fs/promises';
+import { mkdir, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { pipeline } from 'node:stream/promises';
+
+import { sql } from 'kysely';
 
 import { flush } from '@/server/media/files';
 import { withIncomingPath } from '@/server/media/receive-file';
@@ -9,16 +11,10 @@ import { rowById } from '@/server/storage/rows';
 import { SQLITE_FILE, withStorage, type Storage } from '@/server/storage/storage';
 
 import { copyDatabase } from './copy-database';
-import { copyFiles, listFiles, type StoredFile } from './copy-media';
+import { copyFilesOf, type CopyReport, type StoredFile } from './copy-media';
 
 /** Written last, so a folder without it is not a whole backup. */
 const MANIFEST = 'backup.json';
-
-export interface CopyReport {
-  files: number;
-  /** Attachments whose file was not on the disk. */
-  missing: StoredFile[];
-}
 
 async function anyDeleted(storage: Storage, files: StoredFile[]): Promise<boolean> {
   for (const { workspaceId, id } of files) {
@@ -27,20 +23,27 @@ async function anyDeleted(storage: Storage, files: StoredFile[]): Promise<boolea
   return false;
 }
 
-async function copyOneMoment(storage: Storage, copy: Storage): Promise<CopyReport> {
-  await copyDatabase(storage, copy);
-  const files = await listFiles(copy);
-  const missing = await copyFiles(files, storage, copy);
+async function snapshotInto(storage: Storage, folder: string): Promise<void> {
+  if (storage.engine === 'postgres') return withStorage({ dataDir: folder }, (copy) => copyDatabase(storage, copy));
+  const file = join(folder, SQLITE_FILE);
+  await rm(file, { force: true });
+  await sql`vacuum into ${file}`.execute(storage.db);
+  await flush(file);
+}
+
+async function copyOneMoment(storage: Storage, folder: string): Promise<CopyReport> {
+  await snapshotInto(storage, folder);
+  const report = await withStorage({ dataDir: folder }, (copy) => copyFilesOf(copy, storage, copy));
   // Someone deleted a file before its turn came. Take a later moment; the files copied so far stay.
-  if (await anyDeleted(storage, missing)) return copyOneMoment(storage, copy);
-  return { files: files.length - missing.length, missing };
+  return (await anyDeleted(storage, report.missing)) ? copyOneMoment(storage, folder) : report;
 }
 
 /** A backup is a SQLite data folder, whichever engine it came from. Servers may keep running. */
 export async function backUp(storage: Storage, folder: string): Promise<CopyReport> {
   if (existsSync(folder) && readdirSync(folder).length > 0)
     throw new Error(`${folder} is not empty. Name a new folder.`);
-  const report = await withStorage({ dataDir: folder }, (copy) => copyOneMoment(storage, copy));
+  await mkdir(folder, { recursive: true, mode: 0o700 });
+  const report = await copyOneMoment(storage, folder);
   const manifest = JSON.stringify({ madeAt: new Date(storage.now()).toISOString(), files: report.files });
   await writeFile(join(folder, MANIFEST), `${manifest}\n`, { flush: true });
   await flush(folder);
@@ -65,10 +68,9 @@ export async function restore(storage: Storage, folder: string, { overwrite = fa
     await mkdir(scratch);
     await pipeline(createReadStream(join(folder, SQLITE_FILE)), createWriteStream(join(scratch, SQLITE_FILE)));
     return withStorage({ dataDir: scratch }, async (copy) => {
-      const files = await listFiles(copy);
-      const missing = await copyFiles(files, { ...copy, dataDir: folder }, storage);
+      const report = await copyFilesOf(copy, { ...copy, dataDir: folder }, storage);
       await copyDatabase(copy, storage);
-      return { files: files.length - missing.length, missing };
+      return report;
     });
   });
 }

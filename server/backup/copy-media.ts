@@ -13,7 +13,13 @@ export interface StoredFile {
   fileName: string;
 }
 
-export async function listFiles(storage: Storage): Promise<StoredFile[]> {
+export interface CopyReport {
+  files: number;
+  /** Attachments whose file was not on the disk. */
+  missing: StoredFile[];
+}
+
+async function listFiles(storage: Storage): Promise<StoredFile[]> {
   const lists: StoredFile[][] = [];
   for (const { id: workspaceId } of await listWorkspaces(storage)) {
     const attachments = await liveRows({ ...storage, workspaceId }, 'attachments');
@@ -26,8 +32,9 @@ function pathIn({ dataDir }: Storage, { workspaceId, id }: StoredFile): string {
   return attachmentPath({ dataDir, workspaceId }, id);
 }
 
-/** Copies the files that `to` lacks, each whole or not at all. Returns those that `from` lacks too. */
-export async function copyFiles(files: StoredFile[], from: Storage, to: Storage): Promise<StoredFile[]> {
+/** Copies the files that the database `listing` names and `to` lacks, each whole or not at all. */
+export async function copyFilesOf(listing: Storage, from: Storage, to: Storage): Promise<CopyReport> {
+  const files = await listFiles(listing);
   const missing: StoredFile[] = [];
   for (const file of files.filter((one) => !existsSync(pathIn(to, one)))) {
     await withIncomingPath(to, async (incoming) => {
@@ -41,5 +48,5 @@ export async function copyFiles(files: StoredFile[], from: Storage, to: Storage)
       await moveDurably(incoming, pathIn(to, file));
     });
   }
-  return missing;
+  return { files: files.length - missing.length, missing };
 }

@@ -3,7 +3,8 @@ import { join, resolve } from 'node:path';
 
 import type { Command } from 'commander';
 
-import { backUp, checkIsBackup, restore, type CopyReport } from '@/server/backup/backup';
+import { backUp, checkIsBackup, restore } from '@/server/backup/backup';
+import type { CopyReport } from '@/server/backup/copy-media';
 import { readSettings } from '@/server/settings';
 import { SQLITE_FILE, withStorage } from '@/server/storage/storage';
 
