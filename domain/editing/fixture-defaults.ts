@@ -22,7 +22,7 @@ interface Usual {
 
 const USUAL: Record<FixtureType, Usual> = {
   shelf: { heightCm: 3, depthCm: 45, aboveCm: 31, fillsFrom: 'floor' },
-  bar: { heightCm: 2, depthCm: 35, belowCm: 28, fillsFrom: 'top' },
+  bar: { heightCm: 2, depthCm: 35, aboveCm: 4, belowCm: 28, fillsFrom: 'top' },
   bin: { heightCm: 25, depthCm: 45, aboveCm: 9, fillsFrom: 'floor' },
   chest: { heightCm: 60, depthCm: 70, aboveCm: 8, fillsFrom: 'floor' },
   pegboard_multi: { heightCm: 80, depthCm: 30, fillsFrom: 'top' },

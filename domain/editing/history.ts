@@ -1,5 +1,5 @@
-import { sum, withChanges, type Plan } from '@/domain/layout';
-import { changedFields, sameFields, type Row } from '@/domain/rows';
+import { rowIn, sum, withChanges, type Plan } from '@/domain/layout';
+import { changedFields, sameFields } from '@/domain/rows';
 
 import { reversed, type ChangeSet, type RowChange } from './change-set';
 import { accept, refuse, refuseIfFull, type EditResult } from './result';
@@ -18,14 +18,9 @@ export function withStep(history: History, step: ChangeSet): History {
   return { done: [...history.done, step].slice(-MAX_UNDO_STEPS), undone: [] };
 }
 
-function currentRow({ planogram, rows }: Plan, { table, id }: RowChange): Row | null {
-  if (table === 'planograms') return planogram;
-  return table === 'segments' || table === 'fixtures' || table === 'positions' ? (rows[table].get(id) ?? null) : null;
-}
-
 /** The change as it applies to the row of today, or null if that no longer says what the change expects. */
 function rebased(plan: Plan, change: RowChange): RowChange | null {
-  const current = currentRow(plan, change);
+  const current = rowIn(plan, change.table, change.id);
   const { table, before, after } = change;
   if (!current || !before) return current === before ? change : null;
   // Stamps are not compared, since the server's acknowledgement of our own change renews them.

@@ -19,7 +19,7 @@ export type Refusal =
   | { code: 'inTheWay' | 'noFreePeg'; params: { name: string } }
   | { code: 'tooManyRows'; params: { most: number } }
   | {
-      code: 'gone' | 'holdsNothing' | 'pastBoardSide' | 'pegsWouldClash' | 'lastSegment' | 'changedSince';
+      code: 'gone' | 'holdsNothing' | 'pastBoardSide' | 'pegsWouldClash' | 'lastSegment' | 'changedSince' | 'readOnly';
       params?: undefined;
     };
 

@@ -1,5 +1,7 @@
+import type { Row, TableName } from '@/domain/rows';
+
 import { shifted } from './geometry';
-import type { Box, FixtureLayout, ItemRef, Plan, PositionLayout, SegmentLayout } from './types';
+import type { Box, FixtureLayout, ItemRef, Plan, PlanRows, PositionLayout, SegmentLayout } from './types';
 
 export interface FixturePlace {
   segment: SegmentLayout;
@@ -35,6 +37,11 @@ export function findItem(plan: Plan, { kind, id }: ItemRef): Place | null {
   if (kind === 'fixture') return findFixture(plan, id);
   const segment = findSegment(plan, id);
   return segment && { segment };
+}
+
+export function rowIn({ planogram, rows }: Plan, table: TableName, id: string): Row | null {
+  if (table === 'planograms') return planogram.id === id ? planogram : null;
+  return table in rows ? (rows[table as keyof PlanRows].get(id) ?? null) : null;
 }
 
 /** What `id` names in this plan, if anything. */

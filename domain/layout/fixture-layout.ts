@@ -112,3 +112,18 @@ export function layOutFixture(fixture: Fixture, stock: readonly Stock[], around:
     overflow: greatest(placed, (item) => rightOf(item) - box.width),
   };
 }
+
+const reaches = new WeakMap<FixtureLayout, Box>();
+
+/** The box around a fixture and all that it holds, relative to the segment. */
+export function reachOf(layout: FixtureLayout): Box {
+  let reach = reaches.get(layout);
+  if (!reach) {
+    const left = greatest(layout.positions, (item) => -item.x);
+    const below = greatest(layout.positions, (item) => -item.y);
+    const height = below + Math.max(layout.height, greatest(layout.positions, topOf));
+    reach = { x: layout.x - left, y: layout.y - below, width: left + layout.width + layout.overflow, height };
+    reaches.set(layout, reach);
+  }
+  return reach;
+}

@@ -1,0 +1,103 @@
+import {
+  boxInPlan,
+  clamp,
+  distanceTo,
+  findItem,
+  isPegboard,
+  nearest,
+  restingY,
+  rightOf,
+  segmentAt,
+  shifted,
+  topOf,
+  walkFixtures,
+  type Box,
+  type FixturePlace,
+  type ItemRef,
+  type Plan,
+  type Point,
+} from '@/domain/layout';
+import { holdsPositions, MIN_DIMENSION_CM, toCm, toHundredths, type Hundredths } from '@/domain/rows';
+
+import { othersOn } from './arrange';
+import { moveFixture, resizeFixture } from './fixtures';
+import type { Edge } from './grips';
+import { dropPosition } from './positions';
+import { GONE, type EditResult } from './result';
+import { moveSegment, resizeSegment } from './segments';
+
+export interface Drag {
+  item: ItemRef;
+  /** The handle that is held, or null to move the whole item. */
+  edge: Edge | null;
+  /** Where the item was drawn when the drag began, relative to the planogram. */
+  box: Box;
+  by: Point;
+}
+
+const GRID: Hundredths = 100;
+const MAGNET: Hundredths = 150;
+const SMALLEST = toHundredths(MIN_DIMENSION_CM);
+/** Lets a shelf win over the pegboard that it is mounted on. */
+const PEGBOARD_HANDICAP: Hundredths = 300;
+
+/** To a magnet within reach, and otherwise to whole centimetres. */
+function snapped(length: Hundredths, magnets: readonly Hundredths[]): Hundredths {
+  const magnet = nearest(magnets, (candidate) => Math.abs(candidate - length));
+  return magnet !== undefined && Math.abs(magnet - length) <= MAGNET ? magnet : Math.round(length / GRID) * GRID;
+}
+
+/** An axis that the finger hardly moved along keeps its exact value. */
+function nudged(from: Hundredths, by: Hundredths): Hundredths {
+  return Math.abs(by) < GRID / 2 ? from : snapped(from + by, []);
+}
+
+function distanceToLanding(place: FixturePlace, moved: Box): Hundredths {
+  const { fixture } = place.fixture;
+  const box = boxInPlan(place);
+  const centre = { x: moved.x + moved.width / 2, y: moved.y + moved.height / 2 };
+  if (isPegboard(fixture.type)) return distanceTo(box, { x: centre.x, y: topOf(moved) }) + PEGBOARD_HANDICAP;
+  const line = { ...box, y: box.y + restingY(fixture, moved.height), height: 0 };
+  return distanceTo(line, { x: centre.x, y: moved.y });
+}
+
+function dragPosition(plan: Plan, id: string, moved: Box): EditResult {
+  const holders = walkFixtures(plan).filter(({ fixture }) => holdsPositions(fixture.fixture.type));
+  const target = nearest(holders, (place) => distanceToLanding(place, moved));
+  if (!target) return GONE;
+  const layout = target.fixture;
+  const origin = boxInPlan(target);
+  const left = moved.x - origin.x;
+  const edges = othersOn(layout, id).flatMap((other) => [other.x - moved.width, rightOf(other)]);
+  const x = isPegboard(layout.fixture.type) ? left : snapped(left, [0, layout.width - moved.width, ...edges]);
+  return dropPosition(plan, id, { fixtureId: layout.fixture.id, xCm: toCm(x), yCm: toCm(topOf(moved) - origin.y) });
+}
+
+function dragFixture(plan: Plan, { item, box, by }: Drag): EditResult {
+  const segment = segmentAt(plan, box.x + by.x + box.width / 2);
+  if (!segment) return GONE;
+  const to = { xCm: toCm(nudged(box.x - segment.x, by.x)), yCm: toCm(nudged(box.y, by.y)) };
+  return moveFixture(plan, item.id, { segmentId: segment.segment.id, ...to });
+}
+
+function dragFixtureEdge(plan: Plan, { segment, fixture }: FixturePlace, { edge, by }: Drag): EditResult {
+  let [left, right, bottom, top] = [fixture.x, rightOf(fixture), fixture.y, topOf(fixture)];
+  if (edge === 'left') left = clamp(nudged(left, by.x), 0, right - SMALLEST);
+  if (edge === 'right') right = clamp(nudged(right, by.x), left + SMALLEST, segment.width);
+  if (edge === 'bottom') bottom = clamp(nudged(bottom, by.y), 0, top - SMALLEST);
+  if (edge === 'top') top = clamp(nudged(top, by.y), bottom + SMALLEST, segment.height);
+  const box = { xCm: toCm(left), yCm: toCm(bottom), widthCm: toCm(right - left), heightCm: toCm(top - bottom) };
+  return resizeFixture(plan, fixture.fixture.id, box);
+}
+
+/** The edit that letting go now would make. The screen previews it while the finger moves. */
+export function dragEdit(plan: Plan, drag: Drag): EditResult {
+  const { item, edge, box, by } = drag;
+  const place = findItem(plan, item);
+  if (!place) return GONE;
+  const { segment, fixture } = place;
+  if (item.kind === 'position') return dragPosition(plan, item.id, shifted(box, by));
+  if (fixture) return edge ? dragFixtureEdge(plan, { segment, fixture }, drag) : dragFixture(plan, drag);
+  if (edge) return resizeSegment(plan, item.id, { widthCm: toCm(Math.max(SMALLEST, nudged(box.width, by.x))) });
+  return moveSegment(plan, item.id, plan.segments.indexOf(segmentAt(plan, box.x + by.x + box.width / 2) ?? segment));
+}

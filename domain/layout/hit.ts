@@ -1,0 +1,67 @@
+import type { Hundredths } from '@/domain/rows';
+
+import { shifted, isPegboard, rightOf, topOf } from './geometry';
+import type { Box, FixtureLayout, ItemRef, Plan, Point, SegmentLayout } from './types';
+
+/** 0 inside the box. */
+export function distanceTo(box: Box, { x, y }: Point): Hundredths {
+  return Math.hypot(Math.max(box.x - x, 0, x - rightOf(box)), Math.max(box.y - y, 0, y - topOf(box)));
+}
+
+/** The first item with the least distance. */
+export function nearest<T>(items: readonly T[], distanceOf: (item: T) => number): T | undefined {
+  let best: T | undefined;
+  let least = Infinity;
+  for (const item of items) {
+    const distance = distanceOf(item);
+    if (distance < least) [best, least] = [item, distance];
+  }
+  return best;
+}
+
+export function segmentAt(plan: Plan, x: Hundredths): SegmentLayout | undefined {
+  return nearest(plan.segments, (segment) => distanceTo(segment, { x, y: 0 }));
+}
+
+/** Pegboards are at the back and obstructions at the front, in the drawing and under a finger. */
+export function depthOrder({ fixture: { type } }: FixtureLayout): number {
+  if (isPegboard(type)) return 0;
+  return type === 'obstruction' ? 3 : type === 'sign' ? 2 : 1;
+}
+
+interface Target {
+  item: ItemRef;
+  distance: Hundredths;
+}
+
+/** Front to back. A segment lies over the one to its right, as its overflow does. */
+function targetsNear(plan: Plan, point: Point, reach: Hundredths): { solid: Target[]; boards: Target[] } {
+  const solid: Target[] = [];
+  const boards: Target[] = [];
+  const offer = (list: Target[], item: ItemRef, distance: Hundredths): unknown =>
+    distance <= reach && list.push({ item, distance });
+  for (const segment of plan.segments) {
+    const fixtures = [...segment.fixtures].sort((one, other) => depthOrder(other) - depthOrder(one));
+    for (const layout of fixtures) {
+      const box = shifted(layout, segment);
+      for (const item of layout.positions) {
+        offer(solid, { kind: 'position', id: item.position.id }, distanceTo(shifted(item, box), point));
+      }
+      const list = isPegboard(layout.fixture.type) ? boards : solid;
+      offer(list, { kind: 'fixture', id: layout.fixture.id }, distanceTo(box, point));
+    }
+  }
+  return { solid, boards };
+}
+
+/** What a finger means, given that it may miss by `reach`: a shelf's edge is far thinner than a thumb. */
+export function itemAt(plan: Plan, point: Point, reach: Hundredths): ItemRef | null {
+  const { solid, boards } = targetsNear(plan, point, reach);
+  const closest = nearest(solid, ({ distance }) => distance);
+  const board = boards.find(({ distance }) => distance === 0);
+  // Between its products, little of a pegboard is left to tap.
+  const target = board && closest?.item.kind === 'position' && closest.distance > 0 ? board : (closest ?? board);
+  if (target) return target.item;
+  const segment = plan.segments.find((layout) => distanceTo(layout, point) === 0);
+  return segment ? { kind: 'segment', id: segment.segment.id } : null;
+}

@@ -1,0 +1,149 @@
+import { boxInPlan, type Place } from './find';
+import { reachOf } from './fixture-layout';
+import { clamp, greatest, rightOf, shifted, topOf } from './geometry';
+import type { Box, Plan, Point } from './types';
+
+export const MIN_ZOOM = 0.25;
+export const MAX_ZOOM = 4;
+
+const ZOOM_STEPS = [MIN_ZOOM, 0.5, 0.75, 1, 1.5, 2, 3, MAX_ZOOM];
+
+/** At 100%, 3 points per centimetre. */
+const POINTS_PER_HUNDREDTH = 0.03;
+
+/** Clear of the segment tabs above, the floating controls below and the handles at the sides. */
+const MARGIN = { top: 44, bottom: 72, side: 30 };
+
+/** Where the planogram's bottom left corner is on screen, in points from the top left, and how large it is drawn. */
+export interface View {
+  x: number;
+  y: number;
+  zoom: number;
+}
+
+/** In points. */
+export interface Viewport {
+  width: number;
+  height: number;
+}
+
+/** Points per hundredth of a centimetre. */
+export function scaleAt(zoom: number): number {
+  'worklet';
+  return zoom * POINTS_PER_HUNDREDTH;
+}
+
+export function pointInPlan(view: View, x: number, y: number): Point {
+  'worklet';
+  return { x: (x - view.x) / scaleAt(view.zoom), y: (view.y - y) / scaleAt(view.zoom) };
+}
+
+/** Keeps what is under the screen point (x, y) in its place. */
+export function zoomedAbout(view: View, x: number, y: number, zoom: number): View {
+  'worklet';
+  const ratio = zoom / view.zoom;
+  return { x: x - (x - view.x) * ratio, y: y - (y - view.y) * ratio, zoom };
+}
+
+/** How far the view may pan: until an edge of `extent` reaches the middle of the screen. */
+export function panLimits(zoom: number, extent: Box, viewport: Viewport): Record<'x' | 'y', [number, number]> {
+  'worklet';
+  const scale = scaleAt(zoom);
+  return {
+    x: [viewport.width / 2 - extent.width * scale, viewport.width / 2],
+    y: [viewport.height / 2, viewport.height / 2 + extent.height * scale],
+  };
+}
+
+export function keptInReach(view: View, extent: Box, viewport: Viewport): View {
+  'worklet';
+  const { x, y } = panLimits(view.zoom, extent, viewport);
+  return { x: Math.max(x[0], Math.min(view.x, x[1])), y: Math.max(y[0], Math.min(view.y, y[1])), zoom: view.zoom };
+}
+
+/** The part of the planogram that is on screen or about to be. It moves in steps, so panning seldom redraws. */
+export function nearViewport(view: View, viewport: Viewport): Box {
+  'worklet';
+  const step = 120 / scaleAt(view.zoom);
+  const from = pointInPlan(view, 0, viewport.height);
+  const to = pointInPlan(view, viewport.width, 0);
+  const x = (Math.floor(from.x / step) - 1) * step;
+  const y = (Math.floor(from.y / step) - 1) * step;
+  const span = (length: number): number => (Math.ceil(length / step) + 3) * step;
+  return { x, y, width: span(to.x - from.x), height: span(to.y - from.y) };
+}
+
+/** The whole planogram with whatever sticks out at its right. */
+export function extentOf(plan: Plan): Box {
+  const right = greatest(plan.segments, (segment) =>
+    greatest(segment.fixtures, (fixture) => segment.x + rightOf(fixture) + fixture.overflow),
+  );
+  return { x: 0, y: 0, width: Math.max(plan.width, right), height: plan.height };
+}
+
+function roomIn(viewport: Viewport): Viewport {
+  return {
+    width: Math.max(1, viewport.width - 2 * MARGIN.side),
+    height: Math.max(1, viewport.height - MARGIN.top - MARGIN.bottom),
+  };
+}
+
+function centredOn(box: Box, viewport: Viewport, zoom: number): View {
+  const scale = scaleAt(zoom);
+  return {
+    x: Math.round(viewport.width / 2 - (box.x + box.width / 2) * scale),
+    y: Math.round(MARGIN.top + roomIn(viewport).height / 2 + (box.y + box.height / 2) * scale),
+    zoom,
+  };
+}
+
+/** Shows all of `box`, unless that takes less than `leastZoom`. */
+export function fitted(box: Box, viewport: Viewport, leastZoom = 0): View {
+  const room = roomIn(viewport);
+  const zoom = Math.min(room.width / box.width, room.height / box.height) / POINTS_PER_HUNDREDTH;
+  return centredOn(box, viewport, clamp(zoom, leastZoom, MAX_ZOOM));
+}
+
+/** The shortest move that brings a stretch inside its room, or that fills the room with it. */
+function shortfall(start: number, length: number, roomStart: number, roomLength: number): number {
+  const toStart = roomStart - start;
+  const toEnd = toStart + roomLength - length;
+  return Math.round(clamp(0, Math.min(toStart, toEnd), Math.max(toStart, toEnd)));
+}
+
+/** Pans no further than it takes to show `box`. */
+function pannedTo(view: View, box: Box, viewport: Viewport): View {
+  const scale = scaleAt(view.zoom);
+  const room = roomIn(viewport);
+  return {
+    x: view.x + shortfall(view.x + box.x * scale, box.width * scale, MARGIN.side, room.width),
+    y: view.y + shortfall(view.y - topOf(box) * scale, box.height * scale, MARGIN.top, room.height),
+    zoom: view.zoom,
+  };
+}
+
+/** The whole planogram, or its top left at the zoom last chosen. */
+export function openingView(plan: Plan, viewport: Viewport, zoom: number | null): View {
+  if (zoom === null) return fitted(extentOf(plan), viewport);
+  const corner = { x: 0, y: plan.height, width: 0, height: 0 };
+  return pannedTo(centredOn(extentOf(plan), viewport, zoom), corner, viewport);
+}
+
+/** The nearest view that shows `place`. From the overview it first zooms to its segment. */
+export function revealing(from: View, place: Place, viewport: Viewport): View {
+  const { segment, fixture, position } = place;
+  const view = from.zoom < MIN_ZOOM ? fitted(segment, viewport, MIN_ZOOM) : from;
+  if (!fixture || position) return pannedTo(view, boxInPlan(place), viewport);
+  const reach = shifted(reachOf(fixture), segment);
+  const near = pannedTo(view, reach, viewport);
+  // Of a fixture wider than the screen, the end that overflows is the one worth seeing.
+  return fixture.overflow > 0
+    ? pannedTo(near, { ...reach, x: segment.x + rightOf(fixture), width: 0 }, viewport)
+    : near;
+}
+
+/** Where a zoom button leads, or null at the end of the range. */
+export function nextZoom(zoom: number, direction: 1 | -1): number | null {
+  const steps = direction === 1 ? ZOOM_STEPS : [...ZOOM_STEPS].reverse();
+  return steps.find((step) => (step - zoom) * direction > 0.004) ?? null;
+}
