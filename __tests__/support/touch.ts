@@ -9,11 +9,11 @@ export interface Spot {
 export async function restingBox(locator: Locator) {
   await locator.waitFor();
   return locator.evaluate(async (element) => {
-    const read = () => JSON.stringify(element.getBoundingClientRect());
-    for (let still = 0, last = read(); still < 4;) {
+    for (let still = 0, last = ''; still < 4;) {
       await new Promise(requestAnimationFrame);
-      still = read() === last ? still + 1 : 0;
-      last = read();
+      const now = JSON.stringify(element.getBoundingClientRect());
+      still = now === last ? still + 1 : 0;
+      last = now;
     }
     const { x, y, width, height } = element.getBoundingClientRect();
     return { x, y, width, height };
@@ -44,7 +44,10 @@ export async function fingersOn(page: Page) {
         const part = step / steps;
         await send(
           'touchMove',
-          starts.map(({ x, y }, at) => ({ x: x + (ends[at].x - x) * part, y: y + (ends[at].y - y) * part })),
+          ends.map((end, at) => {
+            const { x, y } = starts[at] ?? end;
+            return { x: x + (end.x - x) * part, y: y + (end.y - y) * part };
+          }),
         );
       }
     },

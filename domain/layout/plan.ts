@@ -2,8 +2,10 @@ import type { RowChange } from '@/domain/editing/change-set';
 import {
   sameFields,
   toHundredths,
+  type Fixture,
   type Planogram,
   type PlanogramRows,
+  type Position,
   type Product,
   type Row,
   type TableName,
@@ -24,12 +26,16 @@ function groupedBy<T>(items: Iterable<T>, keyOf: (item: T) => string): Map<strin
   return groups;
 }
 
-function layOut(planogram: Planogram, rows: PlanRows, earlier?: Plan): Plan {
-  const family: Family = {
+function familyOf(rows: PlanRows, fixtures: Iterable<Fixture>, positions: Iterable<Position>): Family {
+  return {
     rows,
-    fixturesOf: groupedBy(rows.fixtures.values(), (fixture) => fixture.segmentId),
-    positionsOf: groupedBy(rows.positions.values(), (position) => position.fixtureId),
+    fixturesOf: groupedBy(fixtures, (fixture) => fixture.segmentId),
+    positionsOf: groupedBy(positions, (position) => position.fixtureId),
   };
+}
+
+function layOut(planogram: Planogram, rows: PlanRows, earlier?: Plan): Plan {
+  const family = familyOf(rows, rows.fixtures.values(), rows.positions.values());
   const known = new Map(earlier?.segments.map((layout) => [layout.segment.id, layout]));
   let width = 0;
   const segments = [...rows.segments.values()]
@@ -84,6 +90,29 @@ function changedTable<T extends Row>(
   return copy ?? rows;
 }
 
+/**
+ * The usual tap changes positions within their fixtures. Only their segments need a look then,
+ * however large the planogram. Null for any other change.
+ */
+function withPositionsChanged(plan: Plan, rows: PlanRows, changes: readonly RowChange[]): Plan | null {
+  const segmentIds = new Set<string | undefined>();
+  for (const { table, id, after } of changes) {
+    const held = plan.rows.positions.get(id);
+    if (table !== 'positions' || !held || !rows.products.has(held.productId)) return null;
+    if (after?.fixtureId !== held.fixtureId) return null;
+    segmentIds.add(rows.fixtures.get(held.fixtureId)?.segmentId);
+  }
+  const segments = plan.segments.map((layout) => {
+    if (!segmentIds.has(layout.segment.id)) return layout;
+    const fixtures = layout.fixtures.map(({ fixture }) => fixture);
+    const positions = layout.fixtures.flatMap((fixture) =>
+      fixture.positions.flatMap(({ position }) => rows.positions.get(position.id) ?? []),
+    );
+    return layOutSegment(layout.segment, layout.x, familyOf(rows, fixtures, positions), layout);
+  });
+  return { ...plan, rows, segments };
+}
+
 /** The plan after `changes`. `products` are those that the changes place, or that have themselves changed. */
 export function withChanges(plan: Plan, changes: readonly RowChange[], products: readonly Product[] = []): Plan {
   const { rows } = plan;
@@ -98,7 +127,7 @@ export function withChanges(plan: Plan, changes: readonly RowChange[], products:
     products:
       products.length > 0 ? new Map([...rows.products, ...byId('products', products, rows.products)]) : rows.products,
   };
-  return layOut(planogram, next, plan);
+  return (products.length === 0 && withPositionsChanged(plan, next, changes)) || layOut(planogram, next, plan);
 }
 
 export function rowCount({ rows }: Plan): number {

@@ -11,6 +11,9 @@ const ZOOM_STEPS = [MIN_ZOOM, 0.5, 0.75, 1, 1.5, 2, 3, MAX_ZOOM];
 /** At 100%, 3 points per centimetre. */
 const POINTS_PER_HUNDREDTH = 0.03;
 
+/** In points. */
+const NEAR_STEP = 80;
+
 /** Clear of the segment tabs above, the floating controls below and the handles at the sides. */
 const MARGIN = { top: 44, bottom: 72, side: 30 };
 
@@ -64,7 +67,7 @@ export function keptInReach(view: View, extent: Box, viewport: Viewport): View {
 /** The part of the planogram that is on screen or about to be. It moves in steps, so panning seldom redraws. */
 export function nearViewport(view: View, viewport: Viewport): Box {
   'worklet';
-  const step = 120 / scaleAt(view.zoom);
+  const step = NEAR_STEP / scaleAt(view.zoom);
   const from = pointInPlan(view, 0, viewport.height);
   const to = pointInPlan(view, viewport.width, 0);
   const x = (Math.floor(from.x / step) - 1) * step;
