@@ -1,0 +1,48 @@
+import { useEffect, useState } from 'react';
+
+import { useWorkspace } from '@/hooks/session/use-workspace';
+import type { Topic } from '@/services/database/change-feed.service';
+import { watchQuery } from '@/services/database/live-query.service';
+import type { Sql } from '@/services/database/sql.types';
+
+export interface LocalQuery<Data> {
+  /** Undefined until the first result. The last result stays while the next one loads. */
+  data: Data | undefined;
+  /** True until there is a result for the current arguments. */
+  loading: boolean;
+  error: Error | null;
+  reload: () => void;
+}
+
+interface Outcome<Data> {
+  request?: string;
+  data?: Data;
+  error: Error | null;
+}
+
+/**
+ * Runs `query(sql, ...args)`, and again whenever one of `topics` changes. `query` must keep its identity, as a
+ * function declared in a module does, and `args` must be JSON: `useLocalQuery(selectStores, [search], ['stores'])`.
+ */
+export function useLocalQuery<Args extends unknown[], Data>(
+  query: (sql: Sql, ...args: Args) => Promise<Data>,
+  args: NoInfer<Args>,
+  topics: readonly Topic[],
+): LocalQuery<Data> {
+  const { store } = useWorkspace();
+  const [outcome, setOutcome] = useState<Outcome<Data>>({ error: null });
+  const [attempt, setAttempt] = useState(0);
+  // As text, arrays written inline at the call site compare equal from one render to the next.
+  const request = JSON.stringify([args, topics, attempt]);
+
+  useEffect(() => {
+    const [givenArgs, givenTopics] = JSON.parse(request) as [Args, Topic[]];
+    return watchQuery(store, (sql) => query(sql, ...givenArgs), givenTopics, {
+      next: (data) => setOutcome({ request, data, error: null }),
+      error: (error) => setOutcome(({ data }) => ({ request, data, error })),
+    });
+  }, [store, query, request]);
+
+  const loading = outcome.request !== request;
+  return { data: outcome.data, loading, error: loading ? null : outcome.error, reload: () => setAttempt(attempt + 1) };
+}

@@ -1,0 +1,41 @@
+import { useEffect } from 'react';
+import { useStore } from 'zustand';
+
+import type { Credentials, LoginReply } from '@/domain/protocol/wire';
+import { appSession } from '@/services/auth/app-session.service';
+import type { SessionState } from '@/services/auth/session.types';
+
+export { ApiError, type ApiErrorKind } from '@/services/http/api-error';
+
+interface SessionActions {
+  /** Also answers `needsSignIn`. Rejects with an `ApiError`: `offline`, `unauthorized` for a wrong password, `busy`… */
+  signIn: (credentials: Credentials) => Promise<void>;
+  /** Keeps unsent work for the user's next sign-in. */
+  signOut: () => Promise<void>;
+  /** Swaps in the reply to a password change. */
+  adopt: (reply: LoginReply) => Promise<void>;
+  /** Tries again after `failed`. */
+  retry: () => Promise<void>;
+}
+
+export type Session = SessionState & SessionActions;
+
+const ACTIONS: SessionActions = {
+  signIn: (credentials) => appSession.signIn(credentials),
+  signOut: () => appSession.signOut(),
+  adopt: (reply) => appSession.adopt(reply),
+  retry: () => appSession.restore(),
+};
+
+let hasStarted = false;
+
+function start(): void {
+  if (!hasStarted) void appSession.restore();
+  hasStarted = true;
+}
+
+/** The first use opens the saved session. */
+export function useSession(): Session {
+  useEffect(start, []);
+  return { ...useStore(appSession.state), ...ACTIONS };
+}

@@ -1,0 +1,19 @@
+import { CryptoDigestAlgorithm, digestStringAsync } from 'expo-crypto';
+
+import { serverUrl } from '@/constants/config';
+import { newId } from '@/services/database/new-id.adapter';
+import { openSqlite } from '@/services/database/sqlite.adapter';
+import { watchWakeSignals } from '@/services/sync/wake-signals.adapter';
+
+import { SessionService } from './session.service';
+import { vault } from './vault.adapter';
+
+/** The app's one session, on this device's keychain, database and network. */
+export const appSession = new SessionService({
+  serverUrl,
+  vault,
+  openDatabase: openSqlite,
+  digest: (text) => digestStringAsync(CryptoDigestAlgorithm.SHA256, text),
+  newId,
+  watchWakeSignals,
+});

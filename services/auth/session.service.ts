@@ -1,0 +1,127 @@
+import { createStore } from 'zustand/vanilla';
+
+import type { Credentials, LoginReply } from '@/domain/protocol/wire';
+import type { User } from '@/domain/rows';
+import { findRow } from '@/services/database/rows.queries';
+import { SecondTabError } from '@/services/database/storage-errors';
+import { HttpClient } from '@/services/http/http-client.service';
+import { createSyncApi } from '@/services/http/sync-api.service';
+
+import type { SavedSession, SessionState, SessionVault } from './session.types';
+import { openWorkspace, type DevicePorts, type RunningWorkspace } from './workspace.service';
+
+export interface SessionPorts extends DevicePorts {
+  /** Throws if the app was built without a usable address. */
+  serverUrl(): string;
+  vault: SessionVault;
+}
+
+type OpenState = Extract<SessionState, { status: 'open' }>;
+
+export class SessionService {
+  readonly state = createStore<SessionState>(() => ({ status: 'restoring' }));
+  private workspace: RunningWorkspace | null = null;
+  private lastStep: Promise<unknown> = Promise.resolve();
+
+  constructor(private readonly ports: SessionPorts) {}
+
+  /** Opens the saved session, with or without a connection. Call it again to retry after a failure. */
+  restore(): Promise<void> {
+    return this.inOrder(async () => {
+      if (this.workspace) return;
+      this.state.setState({ status: 'restoring' }, true);
+      try {
+        const saved = JSON.parse((await this.ports.vault.read()) ?? 'null') as SavedSession | null;
+        // A token goes only to the server that issued it.
+        if (saved?.baseUrl === this.ports.serverUrl()) await this.open(saved);
+        else this.state.setState({ status: 'signedOut' }, true);
+      } catch (error) {
+        this.fail(error);
+      }
+    });
+  }
+
+  /** Rejects with an `ApiError` if the server is out of reach or refuses. */
+  async signIn(credentials: Credentials): Promise<void> {
+    const api = createSyncApi(new HttpClient({ baseUrl: this.ports.serverUrl() }));
+    await this.adopt(await api.login(credentials));
+  }
+
+  /** Takes a new token, as after a password change. The same user carries on; another gets their own database. */
+  adopt({ token, user }: LoginReply): Promise<void> {
+    return this.inOrder(async () => {
+      const saved = { token, user, baseUrl: this.ports.serverUrl() };
+      await this.ports.vault.write(JSON.stringify(saved));
+      if (this.workspace?.store.userId === user.id) {
+        this.workspace.http.token = token;
+        this.update({ user, needsSignIn: false });
+        void this.workspace.engine.sync();
+        return;
+      }
+      await this.close({ status: 'restoring' });
+      await this.open(saved).catch((error: unknown) => this.fail(error));
+    });
+  }
+
+  /** Unsent work stays in the user's database, and is sent when they next sign in here. */
+  signOut(): Promise<void> {
+    return this.inOrder(async () => {
+      await this.ports.vault.clear();
+      // Offline, the token is forgotten all the same and expires unused.
+      this.workspace?.http.request({ method: 'POST', path: '/auth/logout', body: {} }).catch(() => undefined);
+      await this.close({ status: 'signedOut' });
+    });
+  }
+
+  private async open(saved: SavedSession): Promise<void> {
+    const workspace: RunningWorkspace = await openWorkspace(this.ports, saved, () => {
+      if (this.workspace === workspace) this.update({ needsSignIn: true });
+    });
+    this.workspace = workspace;
+    const { store, engine } = workspace;
+    const freshest = async (user: User): Promise<User> => {
+      const synced = await store.read((sql) => findRow(sql, 'users', user.id)).catch(() => null);
+      return synced && (synced.updatedAt ?? '') >= (user.updatedAt ?? '') ? synced : user;
+    };
+    const user = await freshest(saved.user);
+    this.state.setState({ status: 'open', user, needsSignIn: false, workspace }, true);
+
+    const refreshUser = async (): Promise<void> => {
+      const latest = await freshest(saved.user);
+      const state = this.state.getState();
+      const isNews =
+        state.status === 'open' && state.workspace === workspace && state.user.updatedAt !== latest.updatedAt;
+      if (isNews) this.update({ user: latest });
+    };
+    workspace.onClose(store.subscribe(({ topics }) => topics.has('users') && void refreshUser()));
+    workspace.onClose(
+      engine.state.subscribe(({ waiting }, previous) => {
+        if (previous.waiting && !waiting) this.update({ needsSignIn: false });
+      }),
+    );
+  }
+
+  private async close(next: SessionState): Promise<void> {
+    const { workspace } = this;
+    this.workspace = null;
+    this.state.setState(next, true);
+    await workspace?.close();
+  }
+
+  private update(change: Partial<OpenState>): void {
+    const state = this.state.getState();
+    if (state.status === 'open') this.state.setState({ ...state, ...change }, true);
+  }
+
+  /** Never a sign-out: a locked keychain or a full disk says nothing about the session. */
+  private fail(error: unknown): void {
+    const reason = error instanceof SecondTabError ? 'secondTab' : 'storage';
+    this.state.setState({ status: 'failed', reason, message: error instanceof Error ? error.message : '' }, true);
+  }
+
+  private inOrder(step: () => Promise<void>): Promise<void> {
+    const result = this.lastStep.then(step);
+    this.lastStep = result.catch(() => undefined);
+    return result;
+  }
+}

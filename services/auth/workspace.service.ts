@@ -1,0 +1,54 @@
+import type { NewId } from '@/domain/editing/change-set';
+import { LocalStore } from '@/services/database/local-store.service';
+import type { SqlDriver } from '@/services/database/sql.types';
+import { HttpClient } from '@/services/http/http-client.service';
+import { createSyncApi } from '@/services/http/sync-api.service';
+import { SyncEngine } from '@/services/sync/sync-engine.service';
+import { SyncScheduler } from '@/services/sync/sync-scheduler.service';
+
+import type { SavedSession, Workspace } from './session.types';
+
+/** What the workspace needs of the device that it runs on. */
+export interface DevicePorts {
+  openDatabase(name: string): Promise<SqlDriver>;
+  /** A hash of the text, in hexadecimal. */
+  digest(text: string): Promise<string>;
+  newId: NewId;
+  watchWakeSignals(wake: () => void): () => void;
+}
+
+export interface RunningWorkspace extends Workspace {
+  close(): Promise<void>;
+}
+
+/** SQLite in the browser takes paths of up to 64 bytes, its journal's suffix included. */
+const DIGEST_LENGTH = 32;
+
+/** Opens the user's own database and starts to sync it. It needs no connection. */
+export async function openWorkspace(
+  ports: DevicePorts,
+  { baseUrl, token, user }: SavedSession,
+  onUnauthorized: () => void,
+): Promise<RunningWorkspace> {
+  const storageName = (await ports.digest(`${baseUrl} ${user.id}`)).slice(0, DIGEST_LENGTH);
+  const driver = await ports.openDatabase(storageName);
+  const store = await LocalStore.open({ driver, userId: user.id, newId: ports.newId });
+  const http = new HttpClient({ baseUrl, token, onUnauthorized });
+  const api = createSyncApi(http);
+  const engine = new SyncEngine({ store, api });
+  const scheduler = new SyncScheduler(engine, store, api);
+  const cleanUps = [() => scheduler.stop(), ports.watchWakeSignals(() => scheduler.wake())];
+  scheduler.start();
+  return {
+    storageName,
+    store,
+    engine,
+    http,
+    onClose: (cleanUp) => cleanUps.push(cleanUp),
+    close() {
+      cleanUps.splice(0).forEach((cleanUp) => cleanUp());
+      // A push still in flight is not awaited. Its changes stay queued, and their receipts answer the repeat.
+      return store.close();
+    },
+  };
+}

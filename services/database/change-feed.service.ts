@@ -1,0 +1,82 @@
+import type { ChangeSet, RowChange } from '@/domain/editing/change-set';
+import { changedFields, type Row, type TableName } from '@/domain/rows';
+
+import { withChange } from './overlay';
+import { groupBy, rowKey } from './row-key';
+
+/** What a query can depend on. */
+export type Topic = TableName | 'queue' | 'conflicts';
+
+/**
+ * - `local`: a commit on this device became durable.
+ * - `acknowledged`: the server accepted one, so the row has a new stamp.
+ * - `remote`: someone else changed the row.
+ * - `conflict`: the server refused a change, or the user resolved a conflict.
+ * - `reset`: too much changed to list. `rows` is empty; read again.
+ */
+export type ChangeOrigin = 'local' | 'acknowledged' | 'remote' | 'conflict' | 'reset';
+
+/** `row` is what the user should now see, or null if it is deleted or gone. */
+export type ChangedRow<T extends TableName = TableName> = {
+  [K in T]: { table: K; id: string; row: Row<K> | null };
+}[T];
+
+export interface StoreChange {
+  origin: ChangeOrigin;
+  topics: ReadonlySet<Topic>;
+  /** Edits whose commit is still under way are already on top, so a listener can take these rows as they are. */
+  rows: readonly ChangedRow[];
+}
+
+export interface VisibleRow {
+  table: TableName;
+  rowId: string;
+  visible: Row | null;
+}
+
+function withEdit(row: Row | null, { table, id, before, after }: RowChange): Row | null {
+  if (!after) return null;
+  return withChange(row ?? after, { rowId: id, op: 'upsert', payload: changedFields(table, before, after) });
+}
+
+export class ChangeFeed {
+  private readonly listeners = new Set<(change: StoreChange) => void>();
+  private readonly committing = new Set<{ changeSet: ChangeSet }>();
+
+  subscribe(listener: (change: StoreChange) => void): () => void {
+    this.listeners.add(listener);
+    return () => this.listeners.delete(listener);
+  }
+
+  /** Keeps an edit on top of every announced row until the returned function is called. */
+  holdOnTop(changeSet: ChangeSet): () => void {
+    const held = { changeSet };
+    this.committing.add(held);
+    return () => this.committing.delete(held);
+  }
+
+  announce(origin: ChangeOrigin, stored: readonly VisibleRow[], alsoChanged: readonly Topic[] = []): void {
+    const edits = groupBy(
+      [...this.committing].flatMap(({ changeSet }) => changeSet.changes),
+      ({ table, id }) => rowKey({ table, rowId: id }),
+    );
+    const topics = new Set(alsoChanged);
+    const rows = stored.map((item) => {
+      topics.add(item.table);
+      const onTop = edits.size > 0 ? edits.get(rowKey(item)) : undefined;
+      const row = onTop ? onTop.reduce(withEdit, item.visible) : item.visible;
+      return { table: item.table, id: item.rowId, row: row?.deleted ? null : row } as ChangedRow;
+    });
+    if (topics.size === 0) return;
+    for (const listener of [...this.listeners]) {
+      try {
+        listener({ origin, topics, rows });
+      } catch (error) {
+        // The write is durable, so a listener's fault must not be reported as a failed save.
+        setTimeout(() => {
+          throw error;
+        });
+      }
+    }
+  }
+}

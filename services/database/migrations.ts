@@ -1,0 +1,60 @@
+import type { SqlDriver } from './sql.types';
+
+/**
+ * `doc` is the row that the user sees, as JSON; the other columns repeat what queries filter by.
+ * `server` is NULL unless changes are pending, and then holds the server's version (JSON null if it has none).
+ */
+function rowTable(name: string, ...columns: string[]): string {
+  return `CREATE TABLE ${name} (
+    id TEXT PRIMARY KEY NOT NULL,
+    updatedAt TEXT,
+    deleted INTEGER NOT NULL,
+    ${columns.map((column) => `${column} TEXT NOT NULL,`).join(' ')}
+    server TEXT,
+    doc TEXT NOT NULL
+  );`;
+}
+
+/** Append only: a device may hold unsent work under any released version. */
+const MIGRATIONS = [
+  `
+  ${rowTable('users')}
+  ${rowTable('stores', 'search')}
+  ${rowTable('products', 'search')}
+  ${rowTable('planograms', 'storeId')}
+  ${rowTable('segments', 'planogramId')}
+  ${rowTable('fixtures', 'segmentId')}
+  ${rowTable('positions', 'fixtureId', 'productId')}
+  ${rowTable('highlightRules')}
+  ${rowTable('attachments', 'parentId')}
+  CREATE INDEX products_by_search ON products (search) WHERE deleted = 0;
+  CREATE INDEX planograms_by_store ON planograms (storeId);
+  CREATE INDEX segments_by_planogram ON segments (planogramId);
+  CREATE INDEX fixtures_by_segment ON fixtures (segmentId);
+  CREATE INDEX positions_by_fixture ON positions (fixtureId);
+  CREATE INDEX positions_by_product ON positions (productId);
+  CREATE INDEX attachments_by_parent ON attachments (parentId);
+
+  CREATE TABLE pendingChanges (
+    seq INTEGER PRIMARY KEY,
+    attempts INTEGER NOT NULL DEFAULT 0,
+    action TEXT,
+    change TEXT NOT NULL
+  );
+  CREATE TABLE conflicts (id TEXT PRIMARY KEY NOT NULL, entry TEXT NOT NULL);
+  CREATE TABLE heldPages (seq INTEGER PRIMARY KEY, tables TEXT NOT NULL);
+  CREATE TABLE checkpoint (id INTEGER PRIMARY KEY CHECK (id = 1), doc TEXT NOT NULL);
+  `,
+];
+
+export async function migrate(driver: SqlDriver, migrations: readonly string[] = MIGRATIONS): Promise<void> {
+  const [stored] = await driver.all<{ user_version: number }>('PRAGMA user_version');
+  const version = stored?.user_version ?? 0;
+  if (version > migrations.length) {
+    throw new Error('The data on this device was saved by a newer version of the app. Update the app to open it.');
+  }
+  if (version === migrations.length) return;
+  await driver.exec(
+    `BEGIN; ${migrations.slice(version).join(';')}; PRAGMA user_version = ${migrations.length}; COMMIT;`,
+  );
+}

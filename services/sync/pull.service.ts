@@ -1,0 +1,50 @@
+import type { PullReply, SyncApi } from '@/domain/protocol/wire';
+import type { LocalStore } from '@/services/database/local-store.service';
+import type { Checkpoint } from '@/services/database/queue.types';
+import { ApiError } from '@/services/http/api-error';
+
+import { RequestSize } from './request-size';
+import { storePage } from './store-page.service';
+
+const ROWS_PER_PAGE = 10_000;
+
+/** Fetches the server's news, asking for the next page while the last one is stored. */
+export class Puller {
+  private readonly size: RequestSize;
+
+  constructor(
+    private readonly store: LocalStore,
+    private readonly api: SyncApi,
+    rowsPerPage = ROWS_PER_PAGE,
+  ) {
+    this.size = new RequestSize(rowsPerPage);
+  }
+
+  async pull(): Promise<void> {
+    let page: PullReply | null = await this.fetchAfter(this.store.journal.checkpoint);
+    while (page) page = await this.storeAndFetchNext(page);
+  }
+
+  private async storeAndFetchNext(page: PullReply): Promise<PullReply | null> {
+    // Both must end before a failure is reported, or the next sync would run beside them.
+    const [next, stored] = await Promise.allSettled([
+      page.hasMore ? this.fetchAfter(page) : null,
+      storePage(this.store, page),
+    ]);
+    if (stored.status === 'rejected') throw stored.reason;
+    if (next.status === 'rejected') throw next.reason;
+    return next.value;
+  }
+
+  private async fetchAfter({ cursor, head }: Pick<Checkpoint, 'cursor' | 'head'>): Promise<PullReply> {
+    const limit = this.size.current;
+    try {
+      const page = await this.api.pull({ since: cursor ?? undefined, head: head ?? undefined, limit });
+      this.size.succeeded();
+      return page;
+    } catch (error) {
+      if (error instanceof ApiError && error.kind === 'timeout') this.size.lost(limit);
+      throw error;
+    }
+  }
+}

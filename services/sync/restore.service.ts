@@ -1,0 +1,94 @@
+import type { Action } from '@/domain/editing/change-set';
+import { changedFields, MAX_ROWS_PER_PLANOGRAM, TABLE_NAMES, type Row } from '@/domain/rows';
+import type { LocalStore } from '@/services/database/local-store.service';
+import { NO_CHECKPOINT } from '@/services/database/queue.queries';
+import type { Cause, ConflictEntry, RefusedAction, RefusedChange } from '@/services/database/queue.types';
+import { groupBy, rowKey, type RowRef } from '@/services/database/row-key';
+import { selectDocs } from '@/services/database/rows.queries';
+import type { Sql, Transaction } from '@/services/database/sql.types';
+
+import { toRefusedAction } from './fold-refusals';
+import { RowCache } from './row-cache.service';
+
+const EDITABLE_TABLES = TABLE_NAMES.filter((table) => table !== 'users' && table !== 'attachments');
+
+/** What the server had accepted from this user and has now lost: adds and edits top down, then deletes bottom up. */
+async function lostChanges(sql: Sql, store: LocalStore, upTo: string): Promise<RefusedChange[]> {
+  const changes: RefusedChange[] = [];
+  for (const table of EDITABLE_TABLES) {
+    const rows = await selectDocs<Row>(
+      sql,
+      `SELECT coalesce(server, doc) AS doc FROM ${table} WHERE updatedAt > ? AND doc ->> 'updatedBy' = ?`,
+      [upTo, store.userId],
+    );
+    for (const row of rows) {
+      const payload = row.deleted ? null : changedFields(table, null, row);
+      const op = payload ? 'upsert' : 'delete';
+      changes.push({ id: store.newId(), table, rowId: row.id, op, payload, baseUpdatedAt: null, row });
+    }
+  }
+  return [...changes.filter(({ op }) => op === 'upsert'), ...changes.filter(({ op }) => op === 'delete').reverse()];
+}
+
+/** The user decides once per planogram, store and rule, and once for the whole catalogue. */
+function scopeOf(ref: RowRef, planogramId: string | null): string {
+  return planogramId ?? (ref.table === 'products' ? ref.table : rowKey(ref));
+}
+
+function toActions(store: LocalStore, changes: RefusedChange[], planogramId: string | null): RefusedAction[] {
+  const actions: RefusedAction[] = [];
+  for (let start = 0; start < changes.length; start += MAX_ROWS_PER_PLANOGRAM) {
+    const part = changes.slice(start, start + MAX_ROWS_PER_PLANOGRAM);
+    const { table, rowId, op } = part[0] as RefusedChange;
+    const action: Action = planogramId
+      ? { verb: 'edit', table: 'planograms', rowId: planogramId }
+      : { verb: part.length > 1 ? 'import' : op === 'delete' ? 'delete' : 'edit', table, rowId };
+    actions.push({ id: store.newId(), action, planogramId, createdAt: store.now().toISOString(), changes: part });
+  }
+  return actions;
+}
+
+async function entriesForLostWork(sql: Sql, store: LocalStore, upTo: string): Promise<ConflictEntry[]> {
+  const lost = await lostChanges(sql, store, upTo);
+  const queue = [...store.journal.actions];
+  const cache = new RowCache(sql);
+  await cache.load([...lost, ...queue.flatMap(({ changes }) => changes)]);
+  const planogramOf = (ref: RowRef): string | null => cache.enclosing('planograms', ref)?.id ?? null;
+
+  const actions = [
+    ...[...groupBy(lost, (change) => scopeOf(change, planogramOf(change))).values()].flatMap((changes) =>
+      toActions(store, changes, planogramOf(changes[0] as RefusedChange)),
+    ),
+    ...queue.map((action) => toRefusedAction(action, (ref) => cache.held(ref))),
+  ];
+  return [...groupBy(actions, ({ action, planogramId }) => scopeOf(action, planogramId)).values()].map((inScope) => {
+    const { table, rowId } = (inScope[0] as RefusedAction).action;
+    const cause: Cause = { table, rowId, reason: 'restored', message: null };
+    return { id: store.newId(), causes: [cause], actions: inScope };
+  });
+}
+
+/**
+ * The server went back to a backup that ends at `upTo`. This user's later work becomes conflict entries, and the
+ * device starts its download again. `beforeWipe` can still read the old rows.
+ */
+export function startOver(
+  store: LocalStore,
+  upTo: string,
+  beforeWipe: (tx: Transaction) => Promise<void>,
+): Promise<void> {
+  const { journal, lineage, feed } = store;
+  return store.connection.transaction('sync', async (tx) => {
+    const entries = await entriesForLostWork(tx, store, upTo);
+    await beforeWipe(tx);
+    await journal.saveConflicts(tx, entries);
+    await journal.remove(tx, [...journal.actions]);
+    await journal.advance(tx, { ...NO_CHECKPOINT, lastSyncAt: journal.checkpoint.lastSyncAt });
+    for (const table of [...TABLE_NAMES, 'heldPages']) await tx.run(`DELETE FROM ${table}`);
+    tx.afterCommit(() => {
+      lineage.forgetStamps();
+      entries.forEach((entry) => lineage.refused(entry));
+      feed.announce('reset', [], [...TABLE_NAMES, 'queue', 'conflicts']);
+    });
+  });
+}

@@ -1,0 +1,88 @@
+import type { ChangeResult, PushReply } from '@/domain/protocol/wire';
+import type { LocalStore } from '@/services/database/local-store.service';
+import { newerOf, withChanges } from '@/services/database/overlay';
+import type { Cause, PendingChange, QueuedAction } from '@/services/database/queue.types';
+import { rowKey } from '@/services/database/row-key';
+import type { Transaction } from '@/services/database/sql.types';
+import { readStoredRows, writeStoredRows, type StoredRow } from '@/services/database/stored-rows.queries';
+
+import { dependentsOf, foldRefusals, type Refusal } from './fold-refusals';
+
+function causesOf(action: QueuedAction, results: Map<string, ChangeResult>): Cause[] {
+  return action.changes.flatMap(({ id, table, rowId }) => {
+    const { status, reason = 'stale', message = null } = results.get(id) ?? {};
+    return status === 'conflict' && reason !== 'group' ? [{ table, rowId, reason, message }] : [];
+  });
+}
+
+/** Takes actions out of the queue: the accepted ones for good, the refused ones into conflict entries. */
+async function settle(
+  tx: Transaction,
+  store: LocalStore,
+  accepted: QueuedAction[],
+  refused: Refusal[],
+  results: Map<string, ChangeResult>,
+): Promise<void> {
+  const { journal, lineage, feed } = store;
+  const changesOf = (actions: QueuedAction[]): PendingChange[] => actions.flatMap(({ changes }) => changes);
+  const answered = [...accepted, ...refused.map(({ action }) => action)];
+  const rows = await readStoredRows(tx, changesOf(answered));
+  const isUnknownToServer = (change: PendingChange): boolean =>
+    !rows.get(rowKey(change))?.server && !results.get(change.id)?.row;
+
+  const dependents = dependentsOf(refused, journal.actions, new Set(answered), isUnknownToServer);
+  const unread = changesOf(dependents.map(({ action }) => action)).filter((change) => !rows.has(rowKey(change)));
+  for (const [key, row] of await readStoredRows(tx, unread)) rows.set(key, row);
+  const refusals = [...refused, ...dependents];
+  const entries = foldRefusals(journal.conflicts.values(), refusals, (ref) => rows.get(rowKey(ref))?.visible ?? null);
+
+  const leaving = [...accepted, ...refusals.map(({ action }) => action)];
+  const settled = new Set(changesOf(leaving));
+  for (const change of settled) {
+    const row = rows.get(rowKey(change));
+    if (row) row.server = newerOf(row.server, results.get(change.id)?.row ?? null);
+  }
+  for (const row of rows.values()) {
+    const remaining = journal.pendingChangesOf(row).filter((change) => !settled.has(change));
+    row.visible = withChanges(row.server, remaining);
+  }
+  await writeStoredRows(tx, rows.values());
+  await journal.remove(tx, leaving);
+  await journal.saveConflicts(tx, entries);
+
+  tx.afterCommit(() => {
+    for (const change of changesOf(accepted)) lineage.acknowledged(change, results.get(change.id)?.row ?? null);
+    entries.forEach((entry) => lineage.refused(entry));
+    const takenBack = new Set(changesOf(refusals.map(({ action }) => action)).map(rowKey));
+    const rowsWhere = (wasRefused: boolean): StoredRow[] =>
+      [...rows].filter(([key]) => takenBack.has(key) === wasRefused).map(([, row]) => row);
+    if (accepted.length > 0) feed.announce('acknowledged', rowsWhere(false), ['queue']);
+    if (refusals.length > 0) feed.announce('conflict', rowsWhere(true), ['queue', 'conflicts']);
+  });
+}
+
+/** Removes the pushed actions and stores the rows of the reply, in one transaction. */
+export function settlePush(store: LocalStore, pushed: QueuedAction[], reply: PushReply): Promise<void> {
+  const results = new Map(reply.results.map((result) => [result.id ?? '', result]));
+  const accepted: QueuedAction[] = [];
+  const refused: Refusal[] = [];
+  for (const action of pushed) {
+    if (action.changes.every(({ id }) => results.get(id)?.status === 'ok')) accepted.push(action);
+    else refused.push({ action, causes: causesOf(action, results) });
+  }
+  return store.connection.transaction('sync', async (tx) => {
+    await settle(tx, store, accepted, refused, results);
+    await store.journal.advance(tx, { head: reply.head });
+  });
+}
+
+/** For an action whose whole request was refused, so that the rest of the queue can go on. */
+export function setAside(
+  store: LocalStore,
+  action: QueuedAction,
+  why: Pick<Cause, 'reason' | 'message'>,
+): Promise<void> {
+  const { table, rowId } = action.action;
+  const refusal = { action, causes: [{ table, rowId, ...why }] };
+  return store.connection.transaction('sync', (tx) => settle(tx, store, [], [refusal], new Map()));
+}

@@ -1,0 +1,113 @@
+import type { SyncApi } from '@/domain/protocol/wire';
+import type { LocalStore } from '@/services/database/local-store.service';
+
+import type { SyncEngine } from './sync-engine.service';
+import type { SyncState } from './sync.types';
+
+/** Lets the tap paint, and lets a run of taps share a push. */
+const WRITE_DELAY_MS = 100;
+const FIRST_RETRY_MS = 1_000;
+const LONGEST_RETRY_MS = 30_000;
+const LONGEST_RETRY_AFTER_MS = 3_600_000;
+/** Keeps a server that answers `wait` at once from being asked in a tight loop. */
+const SHORTEST_WAIT_MS = 100;
+
+/** Starts a sync after a write, on news from the server, and again after a failure. */
+export class SyncScheduler {
+  private timer: ReturnType<typeof setTimeout> | null = null;
+  private listening: AbortController | null = null;
+  private failures = 0;
+  private unsubscribes: (() => void)[] = [];
+
+  constructor(
+    private readonly engine: SyncEngine,
+    private readonly store: LocalStore,
+    private readonly api: SyncApi,
+  ) {}
+
+  start(): void {
+    this.unsubscribes = [
+      this.store.subscribe(({ topics }) => topics.has('queue') && this.pushSoon()),
+      this.engine.state.subscribe((state, previous) => previous.syncing && !state.syncing && this.planNext(state)),
+    ];
+    void this.engine.sync();
+  }
+
+  stop(): void {
+    this.unsubscribes.splice(0).forEach((unsubscribe) => unsubscribe());
+    this.cancelTimer();
+    this.listening?.abort();
+  }
+
+  /** The network changed or the app came to the front. That ends a backoff, but not a wait that the server set. */
+  wake(): void {
+    const { waiting } = this.engine.state.getState();
+    if (waiting?.reason === 'signIn' || waiting?.retryAfterMs) return;
+    this.failures = 0;
+    void this.engine.sync();
+  }
+
+  private pushSoon(): void {
+    const { syncing, waiting } = this.engine.state.getState();
+    const isDue = !syncing && !waiting && !this.timer && this.store.journal.actions.size > 0;
+    if (isDue) this.syncIn(WRITE_DELAY_MS);
+  }
+
+  private planNext({ waiting }: SyncState): void {
+    this.cancelTimer();
+    if (!waiting) {
+      this.failures = 0;
+      this.pushSoon();
+      if (!this.listening) void this.listen();
+      return;
+    }
+    this.listening?.abort();
+    if (waiting.reason !== 'signIn') this.retryLater(waiting.retryAfterMs);
+  }
+
+  private retryLater(retryAfterMs = 0): void {
+    const backoff = Math.min(LONGEST_RETRY_MS, FIRST_RETRY_MS * 2 ** this.failures++);
+    // The jitter spreads out devices that lost the same server at the same moment.
+    const jittered = backoff * (0.5 + Math.random() / 2);
+    this.syncIn(Math.min(retryAfterMs, LONGEST_RETRY_AFTER_MS) + jittered);
+  }
+
+  private async listen(): Promise<void> {
+    const controller = new AbortController();
+    const { signal } = controller;
+    this.listening = controller;
+    signal.addEventListener('abort', () => (this.listening = null));
+    try {
+      while (!signal.aborted) await this.awaitNews(signal);
+    } catch {
+      if (signal.aborted) return;
+      controller.abort();
+      // The sync finds out what is wrong, and listening resumes once one has finished.
+      if (!this.timer) this.syncIn(FIRST_RETRY_MS);
+    }
+  }
+
+  private async awaitNews(signal: AbortSignal): Promise<void> {
+    const { journal } = this.store;
+    const since = journal.checkpoint.cursor ?? '';
+    const pause = new Promise((resolve) => setTimeout(resolve, SHORTEST_WAIT_MS));
+    const { changed } = await this.api.wait(since, signal);
+    // News of this device's own push is fetched by the sync that made it; asking again shows whether more came.
+    const isCovered = this.engine.state.getState().syncing || journal.checkpoint.cursor !== since;
+    if (changed && !isCovered && !signal.aborted) await this.engine.sync();
+    await pause;
+  }
+
+  private syncIn(delayMs: number): void {
+    this.cancelTimer();
+    this.timer = setTimeout(() => {
+      this.timer = null;
+      void this.engine.sync();
+    }, delayMs);
+  }
+
+  private cancelTimer(): void {
+    if (this.timer) clearTimeout(this.timer);
+    this.timer = null;
+  }
+}

@@ -1,0 +1,13 @@
+import { addNetworkStateListener } from 'expo-network';
+import { AppState } from 'react-native';
+
+/** Calls `wake` when the connection changes or the app comes to the front. Returns the function that ends it. */
+export function watchWakeSignals(wake: () => void): () => void {
+  // A lost connection counts too: the sync fails at once, and that is what marks the device as offline.
+  const network = addNetworkStateListener(wake);
+  const foreground = AppState.addEventListener('change', (state) => state === 'active' && wake());
+  return () => {
+    network.remove();
+    foreground.remove();
+  };
+}
