@@ -22,7 +22,7 @@ export const FAULT_TEXTS = {
   notALength: '{{field}} “{{cell}}” is not a length',
   ambiguous: '{{field}} “{{cell}}” could mean {{decimal}} or {{thousands}}. Write it as one of those',
   outOfRange: '{{field}} “{{cell}}” is {{length}} cm, outside {{least}} to {{most}} cm',
-  noSize: 'A new product needs a {{field}}',
+  noSize: '{{field}} is missing, and a new product needs it',
   invalid: '{{field}} “{{cell}}”: {{problem}}',
 } as const;
 

@@ -168,7 +168,7 @@ lines",10,10,10
         '10: The row has no UPC',
         '11: width “0.99” is 0.99 cm, outside 1 to 2000 cm',
         '12: The row has 6 cells and the header has 5',
-        '13: A new product needs a depth',
+        '13: depth is missing',
         '14: UPC 12345678905 is already on line 4',
         '15: name “Cr\ufffdme” has lost a letter',
         '16: The row has 4 cells',

@@ -1,0 +1,36 @@
+import type { TFunction } from 'i18next';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Copy, ListCard } from '@/components/ui';
+import { formatCm, type Product } from '@/domain/rows';
+
+export const PRODUCT_CARD_HEIGHT = 92;
+
+export function describeSize(t: TFunction, { widthCm, heightCm, depthCm }: Product): string {
+  return t('catalogue.size', { width: formatCm(widthCm), height: formatCm(heightCm), depth: formatCm(depthCm) });
+}
+
+interface ProductCardProps {
+  product: Product;
+  height?: number;
+  onPick?: (product: Product) => void;
+}
+
+export function ProductCard({ product, height, onPick }: ProductCardProps): ReactElement {
+  const { t } = useTranslation();
+  const { name, brand, category, upc } = product;
+  return (
+    <ListCard
+      title={name}
+      subtitle={[brand || category, upc === name ? '' : upc].filter(Boolean).join(' · ')}
+      leading="package"
+      height={height}
+      onPress={onPick && (() => onPick(product))}
+    >
+      <Copy variant="caption" ink="neutral" numberOfLines={1}>
+        {describeSize(t, product)}
+      </Copy>
+    </ListCard>
+  );
+}

@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { FormSheet } from '@/components/ui';
+import { productFields, type Product } from '@/domain/rows';
+import { useSaveProduct, type ProductValues } from '@/hooks/catalogue/use-save-product';
+import { useCheckedForm } from '@/hooks/ui/use-checked-form';
+import { showToast } from '@/hooks/ui/use-toast';
+
+import { DeleteProductButton } from './DeleteProductButton';
+import { ProductFields } from './ProductFields';
+
+const BLANK = { upc: '', name: '', brand: '', category: '', imageUrl: null };
+
+interface ProductFormSheetProps {
+  /** Without one, the form adds a product. */
+  product?: Product;
+  onClose: () => void;
+  onSaved?: (product: Product) => void;
+}
+
+export function ProductFormSheet({ product, onClose, onSaved }: ProductFormSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const form = useCheckedForm<ProductValues>(productFields, product ?? BLANK);
+  const save = useSaveProduct(product?.id);
+
+  async function submit(all: ProductValues, touched: Partial<ProductValues>): Promise<void> {
+    const outcome = await save(all, touched);
+    if (outcome.status === 'upcTaken') {
+      form.setError('upc', { message: t('catalogue.upcTaken', { name: outcome.by.name }) }, { shouldFocus: true });
+    } else if (outcome.status === 'saved') {
+      showToast({ text: t('catalogue.saved', { name: outcome.product.name }) });
+      onSaved?.(outcome.product);
+      onClose();
+    }
+  }
+
+  return (
+    <FormSheet
+      title={t(product ? 'catalogue.edit' : 'catalogue.add')}
+      form={form}
+      onSubmit={submit}
+      onClose={onClose}
+      footer={product && <DeleteProductButton product={product} onDeleted={onClose} />}
+    >
+      <ProductFields control={form.control} />
+    </FormSheet>
+  );
+}

@@ -1,0 +1,62 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+
+import { CardList, LoadFailure, Loading, NoMatches, Placeholder, SearchBar } from '@/components/ui';
+import type { Product } from '@/domain/rows';
+import { useMayEditProducts } from '@/hooks/catalogue/use-product';
+import { useProductSearch } from '@/hooks/catalogue/use-product-search';
+import { useSyncState } from '@/hooks/sync/use-sync-state';
+
+import { PRODUCT_CARD_HEIGHT, ProductCard } from './ProductCard';
+
+interface ProductSearchListProps {
+  onPick: (product: Product) => void;
+  autoFocus?: boolean;
+  onRefresh?: () => Promise<unknown>;
+}
+
+function EmptyCatalogue(): ReactElement {
+  const { t } = useTranslation();
+  const mayEdit = useMayEditProducts();
+  const isDownloading = useSyncState(({ download, waiting }) => !download.finished && !waiting);
+  if (isDownloading) return <Loading />;
+  const message = t(mayEdit ? 'catalogue.empty.manager' : 'catalogue.empty.field');
+  return (
+    <Placeholder icon="package" title={t('catalogue.empty.title')} message={message} />
+  );
+}
+
+/** A search bar over the matching products. It fills its parent, which may be a screen or a tall sheet. */
+export function ProductSearchList({ onPick, autoFocus, onRefresh }: ProductSearchListProps): ReactElement {
+  const { t } = useTranslation();
+  const { data, error, reload, search, loadMore } = useProductSearch();
+  const cardHeight = Math.round(PRODUCT_CARD_HEIGHT * Math.max(1, useWindowDimensions().fontScale));
+
+  return (
+    <View className="flex-1 gap-3">
+      <View className="px-4">
+        <SearchBar label={t('catalogue.search')} onChange={search} autoFocus={autoFocus} />
+      </View>
+      {error ? (
+        <LoadFailure error={error} onRetry={reload} />
+      ) : !data ? (
+        <Loading />
+      ) : (
+        <CardList
+          key={data.typed}
+          data={data.products}
+          keyExtractor={({ id }) => id}
+          cardHeight={cardHeight}
+          renderCard={(product) => <ProductCard product={product} height={cardHeight} onPick={onPick} />}
+          onEndReached={loadMore}
+          onEndReachedThreshold={1}
+          onRefresh={onRefresh}
+          ListEmptyComponent={
+            data.typed ? <NoMatches query={data.typed} /> : <EmptyCatalogue />
+          }
+        />
+      )}
+    </View>
+  );
+}

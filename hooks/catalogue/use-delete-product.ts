@@ -1,0 +1,53 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { removed, singleChange } from '@/domain/editing/change-set';
+import type { Product } from '@/domain/rows';
+import { useWorkspace } from '@/hooks/session/use-workspace';
+import { ask } from '@/hooks/ui/use-question';
+import { showToast } from '@/hooks/ui/use-toast';
+import { selectProductUses, type ProductUse } from '@/services/database/product-uses.queries';
+import { findRow } from '@/services/database/rows.queries';
+
+export type { ProductUse };
+
+interface ProductDeletion {
+  /** Asks first, unless the product is in use. */
+  remove: () => void;
+  /** The planograms that blocked the last attempt. */
+  blockedBy: ProductUse[];
+  dismissBlock: () => void;
+}
+
+export function useDeleteProduct({ id, name }: Product, onDeleted: () => void): ProductDeletion {
+  const { t } = useTranslation();
+  const { store } = useWorkspace();
+  const [blockedBy, setBlockedBy] = useState<ProductUse[]>([]);
+
+  async function isUnused(): Promise<boolean> {
+    const uses = await store.read((sql) => selectProductUses(sql, id));
+    setBlockedBy(uses);
+    return uses.length === 0;
+  }
+
+  async function remove(): Promise<void> {
+    const question = {
+      title: t('catalogue.delete.title', { name }),
+      message: t('catalogue.delete.message'),
+      confirmLabel: t('common.delete'),
+      destructive: true,
+    };
+    // Checked twice, since a sync may place the product while the question is open.
+    if (!(await isUnused()) || !(await ask(question)) || !(await isUnused())) return;
+    const product = await store.read((sql) => findRow(sql, 'products', id));
+    if (product) await store.commit(singleChange(removed('products', product)));
+    showToast({ text: t('catalogue.delete.done', { name }) });
+    onDeleted();
+  }
+
+  function report({ message }: Error): void {
+    showToast({ kind: 'error', text: t('common.saveFailed', { reason: message }) });
+  }
+
+  return { remove: () => void remove().catch(report), blockedBy, dismissBlock: () => setBlockedBy([]) };
+}

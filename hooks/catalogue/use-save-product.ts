@@ -1,0 +1,78 @@
+import type { TFunction } from 'i18next';
+import { useTranslation } from 'react-i18next';
+
+import { added, singleChange, updated } from '@/domain/editing/change-set';
+import { formatCm, gtinKey, newRow, type Fields, type Product } from '@/domain/rows';
+import { useWorkspace } from '@/hooks/session/use-workspace';
+import { useSyncState } from '@/hooks/sync/use-sync-state';
+import { ask } from '@/hooks/ui/use-question';
+import { selectOverfills, type Overfill } from '@/services/database/product-uses.queries';
+import { selectProductsByUpc } from '@/services/database/products.queries';
+import { findRow } from '@/services/database/rows.queries';
+
+export type ProductValues = Fields<'products'>;
+
+export type SaveOutcome = { status: 'saved'; product: Product } | { status: 'upcTaken'; by: Product } | { status: 'kept' };
+
+const MOST_OVERFILLS_NAMED = 30;
+
+function describeOverfills(t: TFunction, overfills: Overfill[]): string {
+  const lines = overfills.slice(0, MOST_OVERFILLS_NAMED).map((overfill) =>
+    t(overfill.overByCm > 0 ? 'catalogue.overfill.overBy' : 'catalogue.overfill.clash', {
+      planogram: overfill.planogram.name,
+      store: overfill.storeName,
+      fixture: t(`catalogue.overfill.fixtures.${overfill.fixtureType}`),
+      segment: overfill.segmentNumber,
+      length: formatCm(overfill.overByCm),
+    }),
+  );
+  const rest = overfills.length - lines.length;
+  return [...lines, ...(rest > 0 ? [t('catalogue.andMore', { count: rest })] : [])].join('\n');
+}
+
+/** Adds a product, or with an id lays the touched fields on the product as it is now. */
+export function useSaveProduct(id?: string): (all: ProductValues, touched: Partial<ProductValues>) => Promise<SaveOutcome> {
+  const { t } = useTranslation();
+  const { store } = useWorkspace();
+  const hasWholeCatalogue = useSyncState((state) => state.download.finished);
+
+  async function current(productId: string): Promise<Product> {
+    const product = await store.read((sql) => findRow(sql, 'products', productId));
+    if (!product) throw new Error(t('catalogue.deletedMeanwhile'));
+    return product;
+  }
+
+  async function otherWithUpc(upc: string): Promise<Product | undefined> {
+    if (!hasWholeCatalogue) throw new Error(t('catalogue.stillDownloading'));
+    const holders = await store.read((sql) => selectProductsByUpc(sql, [gtinKey(upc)]));
+    return holders.find((holder) => holder.id !== id);
+  }
+
+  async function sizeIsAgreed(resized: Product): Promise<boolean> {
+    const overfills = await store.read((sql) => selectOverfills(sql, resized));
+    if (overfills.length === 0) return true;
+    return ask({
+      title: t('catalogue.overfill.title', { count: overfills.length }),
+      message: describeOverfills(t, overfills),
+      confirmLabel: t('catalogue.overfill.confirm'),
+      cancelLabel: t('common.keepEditing'),
+    });
+  }
+
+  return async (all, touched) => {
+    const by = !id || touched.upc ? await otherWithUpc(all.upc) : undefined;
+    if (by) return { status: 'upcTaken', by };
+
+    if (!id) {
+      const product = newRow<'products'>(store.newId(), all);
+      await store.commit(singleChange(added('products', product)));
+      return { status: 'saved', product };
+    }
+    const isResized = 'widthCm' in touched || 'heightCm' in touched;
+    if (isResized && !(await sizeIsAgreed({ ...(await current(id)), ...touched }))) return { status: 'kept' };
+    // Read again, since a sync may have come while the question was open.
+    const before = await current(id);
+    await store.commit(singleChange(updated('products', before, touched)));
+    return { status: 'saved', product: { ...before, ...touched } };
+  };
+}

@@ -1,0 +1,64 @@
+import {
+  importCatalogue,
+  type CatalogueTable,
+  type ImportBatch,
+  type ImportOptions,
+  type ImportReport,
+} from '@/domain/catalogue';
+import type { RowChange } from '@/domain/editing/change-set';
+import type { Product } from '@/domain/rows';
+import type { LocalStore } from '@/services/database/local-store.service';
+import { selectProductsByUpc } from '@/services/database/products.queries';
+
+const ROWS_PER_LOOKUP = 2000;
+/** An action applies whole or not at all, so it stays small enough for a slow link and for one conflict entry. */
+const ROWS_PER_ACTION = 500;
+const SAMPLE_COUNT = 3;
+
+export interface ImportJob {
+  store: LocalStore;
+  table: CatalogueTable;
+  options: ImportOptions;
+}
+
+export interface ImportPreview extends ImportReport {
+  /** The first products that would be written. */
+  samples: Product[];
+}
+
+function inBatches(
+  { store, table, options }: ImportJob,
+  use: (changes: RowChange<'products'>[], progress: number) => Promise<void> | void,
+): Promise<ImportReport> {
+  async function take({ upcKeys, changesFor, progress }: ImportBatch): Promise<void> {
+    await use(changesFor(await store.read((sql) => selectProductsByUpc(sql, upcKeys))), progress);
+  }
+  return importCatalogue(table, options, { rowsPerBatch: ROWS_PER_LOOKUP, newId: store.newId, take });
+}
+
+/** Writes nothing. Rejects once `signal` is aborted. */
+export async function previewImport(job: ImportJob, signal: AbortSignal): Promise<ImportPreview> {
+  const samples: Product[] = [];
+  const report = await inBatches(job, (changes) => {
+    if (signal.aborted) throw new Error('The preview is no longer wanted.');
+    samples.push(...changes.slice(0, SAMPLE_COUNT - samples.length).flatMap(({ after }) => after ?? []));
+  });
+  return { ...report, samples };
+}
+
+let lastImport: Promise<unknown> = Promise.resolve();
+
+/** Saves and queues the products. Imports take turns, since two at once could each add the same UPC. */
+export function runImport(job: ImportJob, onProgress: (share: number) => void): Promise<ImportReport> {
+  const report = lastImport.then(() =>
+    inBatches(job, async (pending, progress) => {
+      while (pending[0]) {
+        const action = { verb: 'import', table: 'products', rowId: pending[0].id } as const;
+        await job.store.commit({ action, changes: pending.splice(0, ROWS_PER_ACTION) });
+      }
+      onProgress(progress);
+    }),
+  );
+  lastImport = report.catch(() => undefined);
+  return report;
+}

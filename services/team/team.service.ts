@@ -1,0 +1,30 @@
+import type {
+  LoginReply,
+  NewUserRequest,
+  PasswordChangeRequest,
+  UserChangeRequest,
+  UserReply,
+} from '@/domain/protocol/wire';
+import type { Workspace } from '@/services/auth/session.types';
+import { writeServerRows } from '@/services/database/stored-rows.queries';
+import { isRecord } from '@/services/http/api-error';
+import type { HttpRequest } from '@/services/http/http-client.service';
+import { isLoginReply } from '@/services/http/sync-api.service';
+
+/** Stores the reply, so that the list shows the change without waiting for a pull. */
+async function saveUser({ http, store }: Workspace, request: HttpRequest): Promise<void> {
+  const { user } = await http.request<UserReply>({ ...request, expects: (reply) => isRecord(reply.user) });
+  await store.write(['users'], (tx) => writeServerRows(tx, 'users', [user]));
+}
+
+export function addUser(workspace: Workspace, body: NewUserRequest): Promise<void> {
+  return saveUser(workspace, { method: 'POST', path: '/users', body });
+}
+
+export function changeUser(workspace: Workspace, id: string, body: UserChangeRequest): Promise<void> {
+  return saveUser(workspace, { method: 'PATCH', path: `/users/${id}`, body });
+}
+
+export function changeOwnPassword({ http }: Workspace, body: PasswordChangeRequest): Promise<LoginReply> {
+  return http.request({ method: 'POST', path: '/auth/password', body, expects: isLoginReply });
+}
