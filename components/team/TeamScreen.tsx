@@ -31,7 +31,7 @@ function TeamList(): ReactElement {
   const { bottom } = useSafeAreaInsets();
   const { data, error, reload } = useTeam();
   const syncNow = useSyncNow();
-  const isOffline = useSyncState(({ waiting }) => waiting?.kind === 'offline');
+  const isOffline = useSyncState(({ online }) => !online);
   const [query, setQuery] = useState('');
   const [openId, setOpenId] = useState<string | null>(null);
   const [isAdding, setIsAdding] = useState(false);

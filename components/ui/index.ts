@@ -1,6 +1,7 @@
 export * from './Button';
 export * from './Card';
 export * from './CardList';
+export * from './ChoiceField';
 export * from './Copy';
 export * from './FormFields';
 export * from './FormSheet';

@@ -19,6 +19,7 @@ export const common = {
   noMatchesHint: 'Check the spelling, or type fewer letters.',
   save: 'Save',
   saveFailed: 'Not saved: {{reason}}',
+  search: 'Search',
   tryAgain: 'Try again',
   undo: 'Undo',
 } as const;
