@@ -24,7 +24,12 @@ test('a manager chooses a column and the unit, sees the refused rows, and import
   await button(page, 'Import').tap();
 
   const rows = Array.from({ length: 1200 }, (_, index) => `${nextUpc()};Crème ${index};66,5;122;66`);
-  const file = ['\ufeffSpring range', 'Code;Name;Width;Height;Depth', '884912129741;;125;200;80', '6.93217E+12;Tea;50;50;50'];
+  const file = [
+    '\ufeffSpring range',
+    'Code;Name;Width;Height;Depth',
+    '884912129741;;125;200;80',
+    '6.93217E+12;Tea;50;50;50',
+  ];
   await chooseFile(page, [...file, ...rows].join('\r\n'));
   await page.getByText('No column is headed UPC').waitFor();
 

@@ -87,7 +87,10 @@ test('before a size change the form says what would overflow', async () => {
   await app.server.seed({
     ...tables,
     products: [product, neighbour],
-    positions: [{ ...position, facingsWide: 10 }, aPosition({ fixtureId: fixture.id, productId: neighbour.id, xCm: 100 })],
+    positions: [
+      { ...position, facingsWide: 10 },
+      aPosition({ fixtureId: fixture.id, productId: neighbour.id, xCm: 100 }),
+    ],
   });
   const { page } = await app.openDevice({ path: '/products' });
 

@@ -49,7 +49,11 @@ ${same.upc};100;200;80
   test('takes columns, a unit and a workspace, and a dry run saves nothing', async () => {
     await server.scope('South');
     const file = 'Art. no,Label,brand,Across,height,depth\n04252614,Cola,Fizz,2,4,2';
-    const args = ['--unit', 'in', ...['upc=art no', 'name=Label', 'brand=', 'width=Across'].flatMap((c) => ['--column', c])];
+    const args = [
+      '--unit',
+      'in',
+      ...['upc=art no', 'name=Label', 'brand=', 'width=Across'].flatMap((c) => ['--column', c]),
+    ];
 
     expect(await run(file, ...args)).toMatchObject({ code: 1, stderr: expect.stringContaining('--workspace') });
     expect((await run(file, ...args, '--workspace', 'south', '--dry-run')).stdout).toContain('1 added');

@@ -30,7 +30,12 @@ export function FileImport({ file: { name, table }, onChooseAnother, onDone }: F
         subtitle={t('importing.rows', { count: table.rows.length })}
         leading="file-text"
         trailing={
-          <IconButton icon="folder" label={t('importing.chooseAnother')} disabled={isRunning} onPress={onChooseAnother} />
+          <IconButton
+            icon="folder"
+            label={t('importing.chooseAnother')}
+            disabled={isRunning}
+            onPress={onChooseAnother}
+          />
         }
       />
       {error && <Notice text={t('importing.stopped', { reason: error.message })} />}

@@ -22,9 +22,7 @@ function EmptyCatalogue(): ReactElement {
   const isDownloading = useSyncState(({ download, waiting }) => !download.finished && !waiting);
   if (isDownloading) return <Loading />;
   const message = t(mayEdit ? 'catalogue.empty.manager' : 'catalogue.empty.field');
-  return (
-    <Placeholder icon="package" title={t('catalogue.empty.title')} message={message} />
-  );
+  return <Placeholder icon="package" title={t('catalogue.empty.title')} message={message} />;
 }
 
 /** A search bar over the matching products. It fills its parent, which may be a screen or a tall sheet. */
@@ -52,9 +50,7 @@ export function ProductSearchList({ onPick, autoFocus, onRefresh }: ProductSearc
           onEndReached={loadMore}
           onEndReachedThreshold={1}
           onRefresh={onRefresh}
-          ListEmptyComponent={
-            data.typed ? <NoMatches query={data.typed} /> : <EmptyCatalogue />
-          }
+          ListEmptyComponent={data.typed ? <NoMatches query={data.typed} /> : <EmptyCatalogue />}
         />
       )}
     </View>

@@ -33,9 +33,28 @@ export function ChangePasswordSheet({ onClose }: { onClose: () => void }): React
 
   return (
     <FormSheet title={t('team.ownPassword.title')} form={form} onSubmit={submit} onClose={onClose}>
-      <FormText control={form.control} name="currentPassword" label={t('team.ownPassword.current')} autoComplete="current-password" {...HIDDEN} />
-      <FormText control={form.control} name="newPassword" label={t('team.ownPassword.next')} hint={t('team.ownPassword.nextHint')} autoComplete="new-password" {...HIDDEN} />
-      <FormText control={form.control} name="again" label={t('team.ownPassword.again')} autoComplete="new-password" {...HIDDEN} />
+      <FormText
+        control={form.control}
+        name="currentPassword"
+        label={t('team.ownPassword.current')}
+        autoComplete="current-password"
+        {...HIDDEN}
+      />
+      <FormText
+        control={form.control}
+        name="newPassword"
+        label={t('team.ownPassword.next')}
+        hint={t('team.ownPassword.nextHint')}
+        autoComplete="new-password"
+        {...HIDDEN}
+      />
+      <FormText
+        control={form.control}
+        name="again"
+        label={t('team.ownPassword.again')}
+        autoComplete="new-password"
+        {...HIDDEN}
+      />
     </FormSheet>
   );
 }

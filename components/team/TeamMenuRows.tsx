@@ -17,7 +17,12 @@ export function TeamMenuRows(): ReactElement {
       {isManager && (
         <MenuRow icon="users" label={t('team.title')} hint={t('team.rowHint')} onPress={() => router.push('/team')} />
       )}
-      <MenuRow icon="key" label={t('team.ownPassword.title')} hint={t('team.ownPassword.rowHint')} onPress={() => setIsChanging(true)} />
+      <MenuRow
+        icon="key"
+        label={t('team.ownPassword.title')}
+        hint={t('team.ownPassword.rowHint')}
+        onPress={() => setIsChanging(true)}
+      />
       {isChanging && <ChangePasswordSheet onClose={() => setIsChanging(false)} />}
     </>
   );

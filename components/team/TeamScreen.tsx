@@ -3,7 +3,19 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { CardList, FloatingButton, ListCard, LoadFailure, Loading, NoMatches, Notice, Placeholder, Screen, SearchBar, Tag } from '@/components/ui';
+import {
+  CardList,
+  FloatingButton,
+  ListCard,
+  LoadFailure,
+  Loading,
+  NoMatches,
+  Notice,
+  Placeholder,
+  Screen,
+  SearchBar,
+  Tag,
+} from '@/components/ui';
 import { foldForSearch, type User } from '@/domain/rows';
 import { useCurrentUser } from '@/hooks/session/use-workspace';
 import { useSyncNow, useSyncState } from '@/hooks/sync/use-sync-state';

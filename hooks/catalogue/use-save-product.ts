@@ -12,7 +12,8 @@ import { findRow } from '@/services/database/rows.queries';
 
 export type ProductValues = Fields<'products'>;
 
-export type SaveOutcome = { status: 'saved'; product: Product } | { status: 'upcTaken'; by: Product } | { status: 'kept' };
+export type SaveOutcome =
+  { status: 'saved'; product: Product } | { status: 'upcTaken'; by: Product } | { status: 'kept' };
 
 const MOST_OVERFILLS_NAMED = 30;
 
@@ -31,7 +32,9 @@ function describeOverfills(t: TFunction, overfills: Overfill[]): string {
 }
 
 /** Adds a product, or with an id lays the touched fields on the product as it is now. */
-export function useSaveProduct(id?: string): (all: ProductValues, touched: Partial<ProductValues>) => Promise<SaveOutcome> {
+export function useSaveProduct(
+  id?: string,
+): (all: ProductValues, touched: Partial<ProductValues>) => Promise<SaveOutcome> {
   const { t } = useTranslation();
   const { store } = useWorkspace();
   const hasWholeCatalogue = useSyncState((state) => state.download.finished);

@@ -5,7 +5,8 @@ export const importing = {
   managersOnly: 'Only managers import products',
   managersOnlyHint: 'Send the file to a manager.',
   intro: 'Bring in a catalogue',
-  introHint: 'A CSV file with a UPC, width, height and depth for each product. You see what would change before it is saved.',
+  introHint:
+    'A CSV file with a UPC, width, height and depth for each product. You see what would change before it is saved.',
   unreadable: 'This file cannot be imported',
   choose: 'Choose a file',
   chooseAnother: 'Choose another file',
