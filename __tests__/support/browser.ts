@@ -1,3 +1,4 @@
+/// <reference types="jest" />
 import AxeBuilder from '@axe-core/playwright';
 import type { Browser, BrowserContext, Locator, Page } from 'playwright-core';
 

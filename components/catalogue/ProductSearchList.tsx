@@ -43,6 +43,7 @@ export function ProductSearchList({ onPick, autoFocus, onRefresh }: ProductSearc
       ) : (
         <CardList
           key={data.typed}
+          testID={`products-matching-${data.typed}`}
           data={data.products}
           keyExtractor={({ id }) => id}
           cardHeight={cardHeight}

@@ -1,4 +1,4 @@
-import { FAULT_TEXTS } from '@/domain/catalogue';
+import { FAULT_TEXTS, type Fault } from '@/domain/catalogue';
 
 export const importing = {
   title: 'Import products',
@@ -48,5 +48,6 @@ export const importing = {
   saved: 'The products are saved on this device and sync like any other edit.',
   stopped: 'The import stopped: {{reason}} What was saved is kept. Import again to finish.',
   showProducts: 'Show products',
-  faults: FAULT_TEXTS,
+  // Each fault brings its own values, so the type names none.
+  faults: FAULT_TEXTS as Record<Fault['key'], string>,
 } as const;

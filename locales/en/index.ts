@@ -1,12 +1,10 @@
 import { PROBLEM_TEXTS } from '@/domain/rows';
+
 import { catalogue } from './catalogue';
 import { common } from './common';
 import { editor } from './editor';
 import { importing } from './importing';
 import { team } from './team';
-
-import { common } from './common';
-import { editor } from './editor';
 
 export const en = {
   catalogue,
