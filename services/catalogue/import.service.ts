@@ -28,10 +28,10 @@ export interface ImportPreview extends ImportReport {
 
 function inBatches(
   { store, table, options }: ImportJob,
-  use: (changes: RowChange<'products'>[], progress: number) => Promise<void> | void,
+  handle: (changes: RowChange<'products'>[], progress: number) => Promise<void> | void,
 ): Promise<ImportReport> {
   async function take({ upcKeys, changesFor, progress }: ImportBatch): Promise<void> {
-    await use(changesFor(await store.read((sql) => selectProductsByUpc(sql, upcKeys))), progress);
+    await handle(changesFor(await store.read((sql) => selectProductsByUpc(sql, upcKeys))), progress);
   }
   return importCatalogue(table, options, { rowsPerBatch: ROWS_PER_LOOKUP, newId: store.newId, take });
 }

@@ -4,11 +4,11 @@ import { File } from 'expo-file-system';
 /** Hands over the picked file, then deletes the copy that the picker made in the cache. */
 export async function withPickedFile<Result>(
   { uri }: DocumentPickerAsset,
-  use: (file: Pick<Blob, 'size' | 'arrayBuffer'>) => Promise<Result>,
+  handle: (file: Pick<Blob, 'size' | 'arrayBuffer'>) => Promise<Result>,
 ): Promise<Result> {
   const copy = new File(uri);
   try {
-    return await use(copy);
+    return await handle(copy);
   } finally {
     if (copy.exists) copy.delete();
   }
