@@ -1,0 +1,76 @@
+import { walkPositions, type Plan } from '@/domain/layout';
+import type { Product } from '@/domain/rows';
+
+import { drawElevation } from './elevation';
+import { listTables } from './list';
+import { element, escaped } from './markup';
+import { PAGE, STYLES } from './paper';
+import type { Entry, Job, PdfSource } from './types';
+
+/** Each once. `plan.rows.products` also holds those that are no longer placed. */
+export function placedProducts(plan: Plan): Product[] {
+  return [...new Set(walkPositions(plan).map(({ position }) => position.product))];
+}
+
+function entriesOf(plan: Plan): Map<string, Entry> {
+  const segmentNumbers = new Map(plan.segments.map((segment, at) => [segment, at + 1]));
+  return new Map(
+    walkPositions(plan).map((place, at) => [
+      place.position.position.id,
+      { ...place, number: at + 1, segmentNumber: segmentNumbers.get(place.segment) ?? 0 },
+    ]),
+  );
+}
+
+/** Holds each image once, for every facing and row that shows it. */
+function imageLibrary({ plan, options, images }: PdfSource): { markup: string; imageIds: Map<string, string> } {
+  const imageIds = new Map<string, string>();
+  let symbols = '';
+  for (const product of options.images ? placedProducts(plan) : []) {
+    const href = images.get(product.id);
+    if (!href) continue;
+    const id = `image-${imageIds.size}`;
+    imageIds.set(product.id, id);
+    symbols += element('symbol', { id }, element('image', { href, width: '100%', height: '100%' }));
+  }
+  return { markup: element('svg', { class: 'library' }, symbols), imageIds };
+}
+
+function page({ plan, texts }: Job, body: string, at: number, count: number): string {
+  const paragraph = (text: string): string => element('p', {}, escaped(text));
+  return element(
+    'section',
+    {},
+    element(
+      'header',
+      {},
+      element('div', {}, element('h1', {}, escaped(plan.planogram.name)), paragraph(texts.subtitle)),
+      element('div', {}, paragraph(texts.summary), paragraph(texts.printed)),
+    ),
+    element('main', {}, body),
+    element('footer', {}, paragraph(at === 0 ? texts.elevationNote : texts.listNote), paragraph(texts.page(at + 1, count))),
+  );
+}
+
+/** A file name, without its ending, that every system takes. 50 letters of four bytes stay within their 255 bytes. */
+export function documentName(...parts: string[]): string {
+  const name = parts.join(' - ').replace(/[\u0000-\u001f\u007f/\\:*?"<>|%#^`[\]{}\s]+/g, ' ');
+  return [...name].slice(0, 50).join('').replace(/^[\s.]+|[\s.]+$/g, '');
+}
+
+/** The HTML that becomes the PDF. It breaks its own pages and refers to nothing outside itself. */
+export function pdfDocument(source: PdfSource): string {
+  const { plan, options, texts } = source;
+  const { markup, imageIds } = imageLibrary(source);
+  const job: Job = { plan, options, texts, imageIds, entries: entriesOf(plan) };
+  const bodies = [drawElevation(job), ...(options.list ? listTables(job) : [])];
+  const head = element(
+    'head',
+    {},
+    `<meta charset="utf-8"><meta name="viewport" content="width=${PAGE.width}">`,
+    element('title', {}, escaped(plan.planogram.name)),
+    element('style', {}, STYLES),
+  );
+  const pages = bodies.map((body, at) => page(job, body, at, bodies.length));
+  return `<!DOCTYPE html>${element('html', { lang: texts.language }, head, element('body', {}, markup, ...pages))}`;
+}

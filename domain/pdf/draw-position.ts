@@ -1,0 +1,62 @@
+import { positionWarnings } from '@/domain/layout';
+
+import { element } from './markup';
+import { code, paragraph, rectangle, tag, tagSize, type Area } from './shapes';
+import type { Entry, Job } from './types';
+
+/** In pixels: smaller facings merge into one, which also bounds the size of the document. */
+const SMALLEST_FACING = 3;
+const NUMBER_FONT = 9;
+
+export function embeddedImage(id: string, { x, y, width, height }: Area): string {
+  return element('use', { href: `#${id}`, x, y, width, height });
+}
+
+function facingsOf({ position: { position } }: Entry, area: Area): Area[] {
+  const drawable = (count: number, length: number): number => (length / count < SMALLEST_FACING ? 1 : count);
+  const columns = drawable(position.facingsWide, area.width);
+  const rows = drawable(position.facingsHigh, area.height);
+  const [width, height] = [area.width / columns, area.height / rows];
+  return Array.from({ length: columns * rows }, (_, at) => ({
+    x: area.x + (at % columns) * width,
+    y: area.y + Math.floor(at / columns) * height,
+    width,
+    height,
+  }));
+}
+
+/** Halves `area` across its longer side. */
+function halves(area: Area): [Area, Area] {
+  if (area.height > area.width * 1.5) {
+    const left = { ...area, width: area.width * 0.68 };
+    return [left, { ...area, x: area.x + left.width, width: area.width - left.width }];
+  }
+  const upper = { ...area, height: area.height * 0.72 };
+  return [upper, { ...area, y: area.y + upper.height, height: area.height - upper.height }];
+}
+
+/** The number in the top left corner, and below it the name and, for a missing image, the UPC. */
+function lettering({ options }: Job, entry: Entry, area: Area, imageMissing: boolean): string {
+  const { name, upc } = entry.position.product;
+  const number = String(entry.number);
+  const unit = tagSize(number, 1);
+  const size = options.list ? Math.min(NUMBER_FONT, area.width / unit.width, (area.height * 0.6) / unit.height) : 0;
+  const rest = { ...area, y: area.y + size * unit.height, height: area.height - size * unit.height };
+  const [nameArea, codeArea] = imageMissing ? halves(rest) : [rest, rest];
+  const label = options.labels ? paragraph('dark', name, nameArea, 8, 'plate') : '';
+  return (
+    label +
+    (imageMissing ? code(upc, label ? codeArea : rest) : '') +
+    (options.list ? tag('badge', number, area.x, area.y, size) : '')
+  );
+}
+
+export function drawPosition(job: Job, entry: Entry, area: Area): string {
+  const imageId = job.imageIds.get(entry.position.product.id);
+  const imageMissing = job.options.images && !imageId;
+  const facings = facingsOf(entry, area).map((facing) =>
+    imageId ? embeddedImage(imageId, facing) : rectangle(imageMissing ? 'missing' : 'pack', facing),
+  );
+  const outline = rectangle(positionWarnings(entry.position).length > 0 ? 'flagged' : 'outline', area);
+  return element('g', {}, facings.join(''), outline, lettering(job, entry, area, imageMissing));
+}

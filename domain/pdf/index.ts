@@ -1,0 +1,3 @@
+export * from './document';
+export { PAPER } from './paper';
+export type { PdfOptions, PdfSource, PdfTexts } from './types';

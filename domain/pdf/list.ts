@@ -1,0 +1,99 @@
+import { isPegboard, positionWarnings, rightOf, topOf, type Warning } from '@/domain/layout';
+import { formatCm, toCm, type Hundredths } from '@/domain/rows';
+
+import { embeddedImage } from './draw-position';
+import { element, escaped } from './markup';
+import { BODY, LIST } from './paper';
+import { rectangle } from './shapes';
+import type { ColumnName, Entry, Job } from './types';
+
+const ROWS_PER_PAGE = Math.floor((BODY.height - LIST.headingHeight) / LIST.rowHeight);
+
+interface Column {
+  name: ColumnName | 'image';
+  /** In pixels. The product's name takes what the others leave. */
+  width?: number;
+  cell: (entry: Entry, job: Job) => string;
+  /** Without one, it is always shown. */
+  needed?: (entry: Entry, job: Job) => boolean;
+}
+
+/** Rows have one height, so a text of more than `letters` letters is set smaller. */
+function words(text: string, letters = Infinity): string {
+  return element('div', text.length > letters ? { class: 'long' } : {}, escaped(text));
+}
+
+function length(amount: Hundredths): string {
+  return formatCm(toCm(amount));
+}
+
+function hangsOnPeg({ fixture }: Entry): boolean {
+  return isPegboard(fixture.fixture.type);
+}
+
+function warningsOf({ fixture, position }: Entry): Warning[] {
+  const over: Warning[] = rightOf(position) > fixture.width ? [{ code: 'overflow', cm: toCm(fixture.overflow) }] : [];
+  return [...over, ...positionWarnings(position)];
+}
+
+function thumbnail({ position }: Entry, { imageIds }: Job): string {
+  const size = { width: LIST.imageSize, height: LIST.imageSize };
+  const area = { x: 0, y: 0, ...size };
+  const imageId = imageIds.get(position.product.id);
+  return element('svg', size, imageId ? embeddedImage(imageId, area) : rectangle('missing', area));
+}
+
+const COLUMNS: Column[] = [
+  { name: 'done', width: 36, cell: () => element('i', {}) },
+  { name: 'number', width: 38, cell: ({ number }) => String(number) },
+  {
+    name: 'place',
+    width: 172,
+    cell: ({ segmentNumber, fixture }, { texts }) =>
+      words(texts.place(segmentNumber, fixture.fixture.type, length(fixture.y))),
+  },
+  { name: 'image', width: LIST.imageSize + 2, cell: thumbnail, needed: (_, { imageIds }) => imageIds.size > 0 },
+  { name: 'product', cell: ({ position }) => words(position.product.name, 70) },
+  { name: 'brand', width: 92, cell: ({ position }) => words(position.product.brand, 22) },
+  { name: 'upc', width: 100, cell: ({ position }) => escaped(position.product.upc) },
+  { name: 'x', width: 58, cell: ({ position }) => length(position.x) },
+  {
+    name: 'y',
+    width: 54,
+    cell: (entry) => (hangsOnPeg(entry) ? length(topOf(entry.position)) : ''),
+    needed: hangsOnPeg,
+  },
+  { name: 'width', width: 50, cell: ({ position }) => length(position.width) },
+  { name: 'wide', width: 52, cell: ({ position }) => String(position.position.facingsWide) },
+  { name: 'high', width: 36, cell: ({ position }) => String(position.position.facingsHigh) },
+  { name: 'deep', width: 38, cell: ({ position }) => String(position.position.facingsDeep) },
+  {
+    name: 'notes',
+    width: 112,
+    cell: (entry, { texts }) => words(warningsOf(entry).map(texts.warning).join(', '), 28),
+  },
+];
+
+/** One table per page, each with its headings: WebKit does not repeat those of a table that it breaks itself. */
+export function listTables(job: Job): string[] {
+  const entries = [...job.entries.values()];
+  const columns = COLUMNS.filter(({ needed }) => !needed || entries.some((entry) => needed(entry, job)));
+  const headings = columns.map(({ name, width }) =>
+    element(
+      'th',
+      { class: name, ...(width && { style: `width:${width}px` }) },
+      name === 'image' ? '' : escaped(job.texts.columns[name]),
+    ),
+  );
+  const head = element('thead', {}, element('tr', {}, ...headings));
+  const rows = entries.map((entry) =>
+    element(
+      'tr',
+      entry.position === entry.fixture.positions[0] ? { class: 'first' } : {},
+      ...columns.map(({ name, cell }) => element('td', { class: name }, cell(entry, job))),
+    ),
+  );
+  return Array.from({ length: Math.ceil(rows.length / ROWS_PER_PAGE) }, (_, page) =>
+    element('table', {}, head, element('tbody', {}, ...rows.slice(page * ROWS_PER_PAGE, (page + 1) * ROWS_PER_PAGE))),
+  );
+}
