@@ -15,7 +15,24 @@ function nodeProject(displayName, folders, overrides = {}) {
   };
 }
 
+/** Renders the app's real routes under jest-expo's preset for `platform`. */
+function nativeProject(platform) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['<rootDir>/__tests__/native/**/*.test.{ts,tsx}'],
+    setupFiles: ['<rootDir>/__tests__/support/native-mocks.ts'],
+    moduleNameMapper: alias,
+    modulePathIgnorePatterns: ['<rootDir>/bench/peer', '<rootDir>/dist'],
+  };
+}
+
 module.exports = {
   testTimeout: 120_000,
-  projects: [nodeProject('node', ['domain', 'server', 'services']), nodeProject('browser', ['acceptance', 'browser'])],
+  projects: [
+    nodeProject('node', ['domain', 'server', 'services']),
+    nodeProject('browser', ['acceptance', 'browser']),
+    nativeProject('ios'),
+    nativeProject('android'),
+  ],
 };

@@ -1,0 +1,9 @@
+const nodeRequire = process.getBuiltinModule('node:module').createRequire(__filename);
+
+/**
+ * Loads a package, or a TypeScript file of this folder, in plain Node. It gets Node's own globals, where the native
+ * presets replace them, and may import ES modules.
+ */
+export function requireOutsideJest<T>(name: string): T {
+  return name.startsWith('.') ? nodeRequire('tsx/cjs/api').require(name, __filename) : nodeRequire(name);
+}
