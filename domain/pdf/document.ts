@@ -48,14 +48,22 @@ function page({ plan, texts }: Job, body: string, at: number, count: number): st
       element('div', {}, paragraph(texts.summary), paragraph(texts.printed)),
     ),
     element('main', {}, body),
-    element('footer', {}, paragraph(at === 0 ? texts.elevationNote : texts.listNote), paragraph(texts.page(at + 1, count))),
+    element(
+      'footer',
+      {},
+      paragraph(at === 0 ? texts.elevationNote : texts.listNote),
+      paragraph(texts.page(at + 1, count)),
+    ),
   );
 }
 
 /** A file name, without its ending, that every system takes. 50 letters of four bytes stay within their 255 bytes. */
 export function documentName(...parts: string[]): string {
   const name = parts.join(' - ').replace(/[\u0000-\u001f\u007f/\\:*?"<>|%#^`[\]{}\s]+/g, ' ');
-  return [...name].slice(0, 50).join('').replace(/^[\s.]+|[\s.]+$/g, '');
+  return [...name]
+    .slice(0, 50)
+    .join('')
+    .replace(/^[\s.]+|[\s.]+$/g, '');
 }
 
 /** The HTML that becomes the PDF. It breaks its own pages and refers to nothing outside itself. */

@@ -20,7 +20,11 @@ function pegboard(fixture: Fixture, area: Area, scale: number): string {
 }
 
 function bar(area: Area): string {
-  const bracket = { y: area.y - area.height * 0.6, width: Math.min(area.height, area.width), height: area.height * 2.2 };
+  const bracket = {
+    y: area.y - area.height * 0.6,
+    width: Math.min(area.height, area.width),
+    height: area.height * 2.2,
+  };
   return (
     rectangle('bar', area, area.height / 2) +
     rectangle('bar', { ...bracket, x: area.x }) +

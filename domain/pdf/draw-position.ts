@@ -25,8 +25,12 @@ function facingsOf({ position: { position } }: Entry, area: Area): Area[] {
   }));
 }
 
-/** Halves `area` across its longer side. */
-function halves(area: Area): [Area, Area] {
+function lowerHalf(area: Area): Area {
+  return { ...area, y: area.y + area.height / 2, height: area.height / 2 };
+}
+
+/** A larger part for the name and a smaller one for the UPC, both along the longer side. */
+function nameAndCode(area: Area): [Area, Area] {
   if (area.height > area.width * 1.5) {
     const left = { ...area, width: area.width * 0.68 };
     return [left, { ...area, x: area.x + left.width, width: area.width - left.width }];
@@ -36,13 +40,20 @@ function halves(area: Area): [Area, Area] {
 }
 
 /** The number in the top left corner, and below it the name and, for a missing image, the UPC. */
-function lettering({ options }: Job, entry: Entry, area: Area, imageMissing: boolean): string {
+function lettering({ options }: Job, entry: Entry, area: Area, pictured: boolean): string {
+  const imageMissing = options.images && !pictured;
   const { name, upc } = entry.position.product;
   const number = String(entry.number);
   const unit = tagSize(number, 1);
-  const size = options.list ? Math.min(NUMBER_FONT, area.width / unit.width, (area.height * 0.6) / unit.height) : 0;
+  const size = options.list
+    ? Math.min(
+        NUMBER_FONT,
+        area.width / unit.width,
+        Math.max(area.height * 0.25, Math.min(area.height, 7)) / unit.height,
+      )
+    : 0;
   const rest = { ...area, y: area.y + size * unit.height, height: area.height - size * unit.height };
-  const [nameArea, codeArea] = imageMissing ? halves(rest) : [rest, rest];
+  const [nameArea, codeArea] = imageMissing ? nameAndCode(rest) : [pictured ? lowerHalf(area) : rest, rest];
   const label = options.labels ? paragraph('dark', name, nameArea, 8, 'plate') : '';
   return (
     label +
@@ -53,10 +64,9 @@ function lettering({ options }: Job, entry: Entry, area: Area, imageMissing: boo
 
 export function drawPosition(job: Job, entry: Entry, area: Area): string {
   const imageId = job.imageIds.get(entry.position.product.id);
-  const imageMissing = job.options.images && !imageId;
   const facings = facingsOf(entry, area).map((facing) =>
-    imageId ? embeddedImage(imageId, facing) : rectangle(imageMissing ? 'missing' : 'pack', facing),
+    imageId ? embeddedImage(imageId, facing) : rectangle(job.options.images ? 'missing' : 'pack', facing),
   );
   const outline = rectangle(positionWarnings(entry.position).length > 0 ? 'flagged' : 'outline', area);
-  return element('g', {}, facings.join(''), outline, lettering(job, entry, area, imageMissing));
+  return element('g', {}, facings.join(''), outline, lettering(job, entry, area, imageId !== undefined));
 }

@@ -53,7 +53,7 @@ const COLUMNS: Column[] = [
       words(texts.place(segmentNumber, fixture.fixture.type, length(fixture.y))),
   },
   { name: 'image', width: LIST.imageSize + 2, cell: thumbnail, needed: (_, { imageIds }) => imageIds.size > 0 },
-  { name: 'product', cell: ({ position }) => words(position.product.name, 70) },
+  { name: 'product', cell: ({ position }) => words(position.product.name, 56) },
   { name: 'brand', width: 92, cell: ({ position }) => words(position.product.brand, 22) },
   { name: 'upc', width: 100, cell: ({ position }) => escaped(position.product.upc) },
   { name: 'x', width: 58, cell: ({ position }) => length(position.x) },
@@ -70,6 +70,7 @@ const COLUMNS: Column[] = [
   {
     name: 'notes',
     width: 112,
+    needed: (entry) => warningsOf(entry).length > 0,
     cell: (entry, { texts }) => words(warningsOf(entry).map(texts.warning).join(', '), 28),
   },
 ];

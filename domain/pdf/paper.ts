@@ -42,7 +42,7 @@ th, td { padding: 0 5px; text-align: left }
 th { height: ${LIST.headingHeight}px; background: #E5EEFF; font-size: 10px; color: #001B5E }
 td { height: ${LIST.rowHeight}px; border-top: 1px solid ${LINE}; font-size: 11px }
 td div { max-height: 27px; overflow: hidden; overflow-wrap: break-word }
-td .long { font-size: 8px; line-height: 9px }
+td .long { font-size: 8px; line-height: 9px; display: -webkit-box; -webkit-box-orient: vertical; -webkit-line-clamp: 3 }
 .first td { border-top-color: ${INK} }
 td.number, td.wide, .first .place { font-weight: 700 }
 .number, .x, .y, .width, .wide, .high, .deep { text-align: right }

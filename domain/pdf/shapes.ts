@@ -36,9 +36,14 @@ export function hatched(style: string, area: Area): string {
   return rectangle(style, area) + clipped(area, path(style, steps));
 }
 
+/** Every further size costs the browser a font of its own. */
+function roundedFont(size: number): number {
+  return Math.max(0.25, Math.floor(size * 4) / 4);
+}
+
 /** One line, centred on `x`, with its top at `y`. */
 export function line(style: string, text: string, x: number, y: number, size: number): string {
-  return element('text', { class: style, x, y: y + size * BASELINE, 'font-size': size }, escaped(text));
+  return element('text', { class: style, x, y: y + size * BASELINE, 'font-size': roundedFont(size) }, escaped(text));
 }
 
 export function tagSize(text: string, size: number): Pick<Area, 'width' | 'height'> {
@@ -81,7 +86,9 @@ function set(text: string, width: number, height: number, largest: number): Sett
   const room = letters < 4 ? 0 : Math.max(0, Math.floor(height / (SMALLEST_FONT * LINE_HEIGHT)));
   // By code point, so that no emoji is cut in half.
   const lines = words.join(' ').match(new RegExp(`.{1,${letters}}`, 'gu')) ?? [];
-  const kept = lines.slice(0, room).map((part, at) => (at === room - 1 && lines.length > room ? part.replace(/.$/u, '…') : part));
+  const kept = lines
+    .slice(0, room)
+    .map((part, at) => (at === room - 1 && lines.length > room ? part.replace(/.$/u, '…') : part));
   return { lines: kept, size: SMALLEST_FONT };
 }
 

@@ -29,7 +29,10 @@ function around(one: Box, other: Box): Box {
 
 function extentOf(segment: SegmentLayout): Box {
   return segment.fixtures
-    .flatMap((fixture) => [{ segment, fixture }, ...fixture.positions.map((position) => ({ segment, fixture, position }))])
+    .flatMap((fixture) => [
+      { segment, fixture },
+      ...fixture.positions.map((position) => ({ segment, fixture, position })),
+    ])
     .map(boxInPlan)
     .reduce(around, boxInPlan({ segment }));
 }
@@ -43,7 +46,8 @@ function arranged(plan: Plan, count: number): Arrangement {
     .filter((segments) => segments.length > 0)
     .map((segments) => ({ segments, extent: segments.map(extentOf).reduce(around) }));
   const across = (BODY.width - GUTTER.left - GUTTER.right) / greatest(strips, ({ extent }) => extent.width);
-  const down = (BODY.height / strips.length - GUTTER.top - GUTTER.bottom) / greatest(strips, ({ extent }) => extent.height);
+  const down =
+    (BODY.height / strips.length - GUTTER.top - GUTTER.bottom) / greatest(strips, ({ extent }) => extent.height);
   return { strips, scale: Math.min(across, down) };
 }
 

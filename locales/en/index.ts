@@ -2,6 +2,8 @@ import { PROBLEM_TEXTS } from '@/domain/rows';
 
 import { catalogue } from './catalogue';
 import { common } from './common';
+import { crash } from './crash';
+import { pdf } from './pdf';
 import { editor } from './editor';
 import { importing } from './importing';
 import { team } from './team';
@@ -9,6 +11,8 @@ import { team } from './team';
 export const en = {
   catalogue,
   common,
+  crash,
+  pdf,
   editor,
   importing,
   problems: PROBLEM_TEXTS,

@@ -1,0 +1,111 @@
+import type { Browser } from 'playwright-core';
+
+import { launchChromium } from '@/__tests__/support/chromium';
+import { everyFixture } from '@/__tests__/support/every-fixture';
+import { A4_LANDSCAPE, documentOf, listRows, packShots, printToPdf, readPdf } from '@/__tests__/support/pdf';
+import { stocked } from '@/__tests__/support/plans';
+import { seededPlanogram } from '@/bench/data/planogram';
+import { documentName } from '@/domain/pdf';
+
+let browser: Browser;
+beforeAll(async () => {
+  browser = await launchChromium();
+});
+afterAll(() => browser.close());
+
+const printed = async (...source: Parameters<typeof documentOf>) =>
+  readPdf(await printToPdf(browser, documentOf(...source)));
+
+async function boxesOf(html: string, selector: string) {
+  const page = await browser.newPage();
+  await page.setContent(html);
+  const boxes = await page.$$eval(selector, (all) =>
+    all.map((shape) => (shape as SVGRectElement).getBBox()).map(({ x, y, width, height }) => ({ x, y, width, height })),
+  );
+  await page.close();
+  return boxes;
+}
+
+test.each([
+  [0, 1],
+  [20, 2],
+  [21, 3],
+  [529, 28],
+])('%i positions fill %i pages, each row once and in order under its headings', async (count, pageCount) => {
+  const pages = await printed(count ? seededPlanogram({ storeId: 'store', positions: count }) : stocked('').rows);
+  expect(pages.map(({ size }) => size)).toEqual(Array(pageCount).fill(A4_LANDSCAPE));
+  const numbers = pages
+    .slice(1)
+    .flatMap(({ text }) => [...text.matchAll(/^(\d+) Segment/gm)].map(([, number]) => Number(number)));
+  expect(numbers).toEqual(Array.from({ length: count }, (_, at) => at + 1));
+  for (const [at, { text }] of pages.entries()) {
+    expect(text).toContain(`Page ${at + 1} of ${pageCount}`);
+    expect(text.includes('Product Brand UPC')).toBe(at > 0);
+  }
+});
+
+test('the list gives the drawn x, and the overflow is marked in both parts', async () => {
+  const [elevation, list] = await printed(stocked('30x2@0 35x2@40').rows);
+  expect(elevation!.text).toContain('Over by 10 cm');
+  expect(listRows(list!)).toEqual([
+    expect.stringMatching(/^1 Segment 1 · Shelf at 40 cm A Acme \d{13} 0 60 2 1 1$/),
+    expect.stringMatching(/^2 Segment 1 · Shelf at 40 cm B Acme \d{13} 60 70 2 1 1 Over by 10 cm$/),
+  ]);
+});
+
+test('markup in names prints as typed', async () => {
+  const typed = '<b>5" & up';
+  const rows = everyFixture({ name: `${typed}</title>` });
+  Object.assign(rows.products[0]!, { name: typed, brand: '<i>' });
+  rows.fixtures[0]!.text = `Sale ${typed}`;
+  const [elevation, list] = await printed(rows);
+  expect(elevation!.text).toContain(`${typed}</title>`);
+  expect(elevation!.text).toContain(`Sale ${typed}`);
+  expect(list!.text).toContain(`${typed} <i>`);
+});
+
+test('each option leaves its part out', async () => {
+  const { rows } = stocked('30x1@0');
+  const product = Object.assign(rows.products[0]!, { name: 'Muesli' });
+  const [full] = await printed(rows);
+  expect(full!.text).toContain(product.upc);
+  expect(full!.text).toContain('Muesli');
+  expect((await printed(rows, { images: false }))[0]!.text).not.toContain(product.upc);
+  expect((await printed(rows, { labels: false }))[0]!.text).not.toContain('Muesli');
+  expect(await printed(rows, { list: false })).toHaveLength(1);
+});
+
+test('an image is stored once however often it shows, and only missing ones give way to the UPC', async () => {
+  const { rows } = stocked('10x6@0 20x1@70');
+  const [pictured, missing] = rows.products;
+  const images = await packShots(browser, [pictured!]);
+  const html = documentOf(rows, {}, images);
+  const pdf = await printToPdf(browser, html);
+  expect(html.match(/data:image/g)).toHaveLength(1);
+  expect(pdf.toString('latin1').match(/\/Subtype \/Image/g)).toHaveLength(1);
+  const [elevation] = await readPdf(pdf);
+  expect(elevation!.text).toContain(missing!.upc);
+  expect(elevation!.text).not.toContain(pictured!.upc);
+  expect(documentOf(rows, { images: false }, images)).not.toContain('data:image');
+});
+
+test.each([
+  ['tall', 60, 2000],
+  ['wide', 2000, 100],
+])('a %s planogram fits its page to scale, with its overflow', async (_, widthCm, heightCm) => {
+  const { rows } = stocked('30x99@0', { widthCm });
+  rows.segments[0]!.heightCm = heightCm;
+  const boxes = await boxesOf(documentOf(rows), '.panel, .outline, .alarm');
+  expect(boxes).toHaveLength(3);
+  expect(boxes[0]!.width / boxes[0]!.height / (widthCm / heightCm)).toBeCloseTo(1, 2);
+  for (const { x, y, width, height } of boxes) {
+    expect(Math.min(x, y)).toBeGreaterThanOrEqual(0);
+    expect(x + width).toBeLessThanOrEqual(1048);
+    expect(y + height).toBeLessThanOrEqual(656);
+  }
+});
+
+test('the file name is readable and safe', () => {
+  expect(documentName('../Crème: 50% / "A"', 'N12')).toBe('Crème 50 A - N12');
+  expect(Buffer.byteLength(documentName('🥛'.repeat(80)))).toBeLessThan(250);
+});

@@ -1,0 +1,33 @@
+export const pdf = {
+  title: 'Export PDF',
+  hint: 'A4 landscape. Works without a connection.',
+  options: { images: 'Include images', labels: 'Include labels', list: 'Include the product list' },
+  export: 'Export',
+  failed: 'The PDF could not be made: {{reason}}',
+  tooLarge: 'The images are too large for one PDF. Export it without images.',
+
+  facings_one: '{{count}} facing',
+  facings_other: '{{count}} facings',
+  printed: 'Printed {{date}}',
+  page: 'Page {{number}} of {{pages}}',
+  elevationNote:
+    'Front view to scale, with heights in cm. Red hatching is overflow, and a dashed outline is a warning.',
+  listNote: 'Segment by segment, from the top down and from left to right. Lengths are in cm, measured on the fixture.',
+  segment: 'Segment {{number}} · {{width}} cm',
+  place: 'Segment {{number}} · {{type}} at {{height}} cm',
+  columns: {
+    done: 'Done',
+    number: 'No.',
+    place: 'Fixture',
+    product: 'Product',
+    brand: 'Brand',
+    upc: 'UPC',
+    x: 'From left (x)',
+    y: 'Peg height',
+    width: 'Width',
+    wide: 'Facings wide',
+    high: 'High',
+    deep: 'Deep',
+    notes: 'Warnings',
+  },
+} as const;

@@ -1,0 +1,25 @@
+export const LONGEST_DOCUMENT: number = Infinity;
+
+/** It stays until the next export, since some browsers return from `print` while their dialog still reads it. */
+let lastFrame: HTMLIFrameElement | undefined;
+
+/** Opens the browser's print dialog on `html`, where it can be saved as a PDF called `name`. */
+export async function deliverPdf(html: string, name: string): Promise<void> {
+  lastFrame?.remove();
+  const frame = document.createElement('iframe');
+  lastFrame = frame;
+  frame.title = name;
+  frame.style.cssText = 'position:fixed;width:0;height:0;border:0;visibility:hidden';
+  frame.srcdoc = html;
+  await new Promise((resolve) => {
+    frame.onload = resolve;
+    document.body.append(frame);
+  });
+
+  // Browsers differ in whose title names the file.
+  const { title } = document;
+  document.title = name;
+  if (frame.contentDocument) frame.contentDocument.title = name;
+  frame.contentWindow?.print();
+  document.title = title;
+}
