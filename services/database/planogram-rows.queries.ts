@@ -43,8 +43,8 @@ export async function findPlanogramId(sql: Sql, table: TableName, id: string): P
   return found?.planogramId ?? null;
 }
 
-/** The live planograms, in live stores, that place a product. */
-export function selectPlanogramsPlacing(sql: Sql, productId: string): Promise<Planogram[]> {
+/** The live planograms, in live stores, that place a product anywhere but in the positions `except`. */
+export function selectPlanogramsPlacing(sql: Sql, productId: string, except: string[] = []): Promise<Planogram[]> {
   return selectRows(
     sql,
     'planograms',
@@ -53,9 +53,9 @@ export function selectPlanogramsPlacing(sql: Sql, productId: string): Promise<Pl
       AND id IN (
         SELECT planogramId FROM positions p
         JOIN fixtures f ON f.id = p.fixtureId JOIN segments s ON s.id = f.segmentId
-        WHERE p.productId = ? AND p.deleted = 0
+        WHERE p.productId = ? AND p.deleted = 0 AND p.id NOT IN (SELECT value FROM json_each(?))
       )
     ORDER BY doc ->> 'name'`,
-    [productId],
+    [productId, JSON.stringify(except)],
   );
 }

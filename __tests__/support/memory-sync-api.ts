@@ -1,0 +1,142 @@
+import { randomUUID } from 'node:crypto';
+
+import { applyPush } from '@/domain/protocol/apply-push';
+import { rowKey, type Receipt } from '@/domain/protocol/ledger';
+import { loadLedger, type LedgerSource } from '@/domain/protocol/load-ledger';
+import { StampClock, stampRow, type RowTables, type TableRow } from '@/domain/protocol/stamps';
+import type { PulledTables, PullRequest, PushRequest, SyncApi } from '@/domain/protocol/wire';
+import { fieldValue, newRow, TABLE_NAMES, type Role, type Row, type StampedRow, type TableName } from '@/domain/rows';
+import { ApiError } from '@/services/http/api-error';
+
+type Call = keyof SyncApi;
+
+/** A server in memory that judges pushes by the real rule. It has no planogram size limit and no backups. */
+export class MemoryServer {
+  private readonly rows = new Map<string, TableRow>();
+  private readonly receipts = new Map<string, Receipt>();
+  private readonly waiters = new Set<() => void>();
+  private readonly workspaceId = randomUUID();
+  private readonly clock = new StampClock(0, Date.now());
+
+  addUser(role: Role = 'manager', email = `${role}${this.all('users').length + 1}@example.com`) {
+    const user = newRow<'users'>(randomUUID(), { email, role, singleStoreId: null, disabled: false });
+    this.seed({ users: [{ ...user, workspaceId: this.workspaceId }] });
+    return this.row('users', user.id);
+  }
+
+  /** Writes rows, new or changed. Changing one that a device has edited makes that edit conflict. */
+  seed(tables: RowTables, userId: string | null = null) {
+    const writer = { workspaceId: this.workspaceId, userId, clock: this.clock };
+    this.store(
+      TABLE_NAMES.flatMap((table) =>
+        ((tables[table] ?? []) as Row[]).map((row) => ({ table, row: stampRow(table, row, writer) })),
+      ),
+    );
+  }
+
+  row<T extends TableName>(table: T, id: string) {
+    return this.rows.get(rowKey(table, id))?.row as StampedRow<T>;
+  }
+
+  all<T extends TableName>(table: T) {
+    return [...this.rows.values()].filter((entry) => entry.table === table).map(({ row }) => row as StampedRow<T>);
+  }
+
+  async push(actor: Row<'users'>, { changes }: PushRequest) {
+    const live = (table: TableName) => this.all(table).filter((row) => !row.deleted);
+    const source: LedgerSource = {
+      receipts: async (keys) => keys.flatMap((key) => this.receipts.get(key) ?? []),
+      rows: async (table, ids) => ids.flatMap((id) => this.row(table, id) ?? []),
+      liveReferrers: async (table, { field }, ids) =>
+        live(table).filter((row) => ids.includes(fieldValue(row, field) as string)),
+      liveStores: async () => live('stores'),
+      planogramSizes: async () => new Map(),
+    };
+    const push = { actor: this.row('users', actor.id), changes };
+    const ledger = await loadLedger([push], source);
+    const results = applyPush({ ledger, workspaceId: this.workspaceId, clock: this.clock }, push);
+    for (const receipt of ledger.newReceipts) this.receipts.set(receipt.key, receipt);
+    this.store(ledger.writtenRows());
+    return { results, head: 'head' };
+  }
+
+  pull({ since = '', limit = Infinity }: PullRequest) {
+    const news = this.newerThan(since);
+    const page = news.slice(0, limit);
+    const rowsOf = (table: TableName) => page.filter((entry) => entry.table === table).map(({ row }) => row);
+    return {
+      tables: Object.fromEntries(TABLE_NAMES.map((table) => [table, rowsOf(table)])) as PulledTables,
+      cursor: page.at(-1)?.row.updatedAt ?? since,
+      hasMore: news.length > page.length,
+      head: 'head',
+      remaining: since ? undefined : news.length - page.length,
+    };
+  }
+
+  async wait(since: string) {
+    if (this.newerThan(since).length === 0) await new Promise<void>((resolve) => this.waiters.add(resolve));
+    return { changed: true };
+  }
+
+  private newerThan(since: string) {
+    const news = [...this.rows.values()].filter(({ row }) => row.updatedAt > since);
+    return news.sort((one, other) => one.row.updatedAt.localeCompare(other.row.updatedAt));
+  }
+
+  private store(entries: TableRow[]) {
+    for (const entry of entries) this.rows.set(rowKey(entry.table, entry.row.id), entry);
+    if (entries.length === 0) return;
+    this.waiters.forEach((wake) => wake());
+    this.waiters.clear();
+  }
+}
+
+/** One user's line to a `MemoryServer`, which can be set to delay or fail. */
+export class MemorySyncApi implements SyncApi {
+  /** While set, every call fails with it before reaching the server. */
+  failure: ApiError | null = null;
+  readonly calls: Call[] = [];
+  private readonly nextReplies = new Map<Call, () => Promise<void>>();
+
+  constructor(
+    private readonly server: MemoryServer,
+    readonly user: StampedRow<'users'>,
+  ) {}
+
+  login: SyncApi['login'] = () => this.answer('login', () => ({ token: randomUUID(), user: this.user }));
+  pull: SyncApi['pull'] = (request) => this.answer('pull', () => this.server.pull(request));
+  push: SyncApi['push'] = (request) => this.answer('push', () => this.server.push(this.user, copy(request)));
+  wait: SyncApi['wait'] = (since) => this.answer('wait', () => this.server.wait(since));
+
+  /** The server handles the next such call at once, but its reply waits for `release`. */
+  delayNextReply(call: Call) {
+    let release = () => {};
+    const released = new Promise<void>((resolve) => (release = resolve));
+    const handled = new Promise<void>((resolve) =>
+      this.nextReplies.set(call, () => {
+        resolve();
+        return released;
+      }),
+    );
+    return { handled, release };
+  }
+
+  loseNextReply(call: Call) {
+    this.nextReplies.set(call, () => Promise.reject(new ApiError('timeout')));
+  }
+
+  private async answer<Reply>(call: Call, handle: () => Reply | Promise<Reply>) {
+    this.calls.push(call);
+    if (this.failure) throw this.failure;
+    const reply = copy(await handle());
+    const hindrance = this.nextReplies.get(call);
+    this.nextReplies.delete(call);
+    await hindrance?.();
+    return reply;
+  }
+}
+
+/** As it would arrive over the wire. */
+export function copy<Value>(value: Value): Value {
+  return JSON.parse(JSON.stringify(value));
+}
