@@ -5,8 +5,12 @@ import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { AppFrame } from '@/components/navigation/AppFrame';
+import { useCrashReports } from '@/hooks/crash/use-crash-reports';
+
+export { CrashScreen as ErrorBoundary } from '@/components/crash/CrashScreen';
 
 export default function RootLayout(): ReactElement {
+  useCrashReports();
   return (
     <AppFrame>
       <Stack screenOptions={{ headerShown: false }} />

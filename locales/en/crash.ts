@@ -1,6 +1,4 @@
 export const crash = {
   title: 'This screen stopped working',
   message: 'Your edits are saved on this device and will still sync.',
-  reopen: 'Try again',
-  toStores: 'Go to stores',
 } as const;

@@ -3,6 +3,7 @@ export const pdf = {
   hint: 'A4 landscape. Works without a connection.',
   options: { images: 'Include images', labels: 'Include labels', list: 'Include the product list' },
   export: 'Export',
+  untitled: 'Planogram',
   failed: 'The PDF could not be made: {{reason}}',
   tooLarge: 'The images are too large for one PDF. Export it without images.',
 

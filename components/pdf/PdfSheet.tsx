@@ -1,0 +1,32 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Button, CheckRow, Notice, Sheet } from '@/components/ui';
+import type { Plan } from '@/domain/layout';
+import type { PdfOptions } from '@/domain/pdf';
+import { usePdfExport } from '@/hooks/pdf/use-pdf-export';
+
+const OPTIONS = ['images', 'labels', 'list'] as const;
+
+export function PdfSheet({ plan, onClose }: { plan: Plan; onClose: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const [options, setOptions] = useState<PdfOptions>({ images: true, labels: true, list: true });
+  const { busy, failure, start } = usePdfExport(plan, onClose);
+  return (
+    <Sheet title={t('pdf.title')} subtitle={t('pdf.hint')} onClose={onClose}>
+      <View>
+        {OPTIONS.map((name) => (
+          <CheckRow
+            key={name}
+            label={t(`pdf.options.${name}`)}
+            checked={options[name]}
+            onChange={(checked) => setOptions({ ...options, [name]: checked })}
+          />
+        ))}
+      </View>
+      {failure !== null && <Notice text={failure} />}
+      <Button label={t('pdf.export')} icon="share" busy={busy} onPress={() => start(options)} />
+    </Sheet>
+  );
+}
