@@ -1,0 +1,97 @@
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
+
+import { Copy } from '@/components/ui';
+import { elevation } from '@/constants/elevation';
+import { MIN_ZOOM, scaleAt, type Plan, type Viewport } from '@/domain/layout';
+import { useCamera } from '@/hooks/editor/use-camera';
+import { useCanvasGestures } from '@/hooks/editor/use-canvas-gestures';
+import { useDrag } from '@/hooks/editor/use-drag';
+import { editorState, useEditor } from '@/hooks/editor/use-editor';
+import { useViewSettingsRead } from '@/hooks/editor/use-view-settings';
+import { useWheel } from '@/hooks/editor/use-wheel';
+
+import { CanvasControls } from './CanvasControls';
+import { DragGhost } from './DragGhost';
+import { Elevation } from './elevation/Elevation';
+import { KEEPS_FINGERS, OWN_LAYER } from './surface';
+
+function Stage({ viewport }: { viewport: Viewport }): ReactElement {
+  const { t } = useTranslation();
+  const [firstPlan] = useState(() => editorState().plan as Plan);
+  const camera = useCamera(firstPlan, viewport);
+  const dragging = useDrag();
+  const draggedBy = useSharedValue({ x: 0, y: 0 });
+  const gesture = useCanvasGestures(camera, dragging, draggedBy);
+  const surface = useRef<View>(null);
+  useWheel(surface, camera.wheel);
+
+  const { x, y, zoom } = camera.live;
+  const panned = useAnimatedStyle(() => ({ transform: [{ translateX: x.get() }, { translateY: y.get() }] }));
+  const zoomed = useAnimatedStyle(() => ({ transform: [{ scale: zoom.get() }] }));
+  return (
+    <>
+      <GestureDetector gesture={gesture}>
+        <View
+          ref={surface}
+          collapsable={false}
+          role="group"
+          aria-label={t('editor.canvas')}
+          testID="canvas"
+          style={StyleSheet.absoluteFill}
+          {...KEEPS_FINGERS}
+        >
+          <Animated.View style={[styles.origin, OWN_LAYER, panned]}>
+            <Animated.View style={[styles.origin, zoomed]}>
+              {/* Cancels the zoom that is already laid out, in the same commit as that layout, so nothing flickers. */}
+              <View style={[styles.origin, { transform: [{ scale: 1 / camera.zoom }] }]}>
+                <Elevation zoom={camera.zoom} nearby={camera.nearby} />
+                {dragging.ghost && <DragGhost {...dragging.ghost} by={draggedBy} scale={scaleAt(camera.zoom)} />}
+              </View>
+            </Animated.View>
+          </Animated.View>
+        </View>
+      </GestureDetector>
+      {camera.zoom < MIN_ZOOM && (
+        <Copy
+          variant="label"
+          ink="neutral"
+          className="pointer-events-none absolute bottom-20 left-0 right-0 text-center"
+        >
+          {t('editor.hints.overview')}
+        </Copy>
+      )}
+      <CanvasControls zoom={camera.zoom} onZoom={camera.stepZoom} onFit={camera.fit} />
+    </>
+  );
+}
+
+/** The planogram to scale. `children` float over its top, as the highlight legend does. */
+export function Canvas({ children }: { children?: ReactNode }): ReactElement {
+  const [viewport, setViewport] = useState<Viewport | null>(null);
+  const hasPlan = useEditor(({ plan }) => plan !== null);
+  const knowsZoom = useViewSettingsRead();
+
+  function measure({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    const { width, height } = layout;
+    // A screen that lies under another measures as nothing.
+    if (width > 0 && height > 0 && (width !== viewport?.width || height !== viewport.height))
+      setViewport({ width, height });
+  }
+
+  return (
+    <View
+      className="flex-1 overflow-hidden web:overflow-clip"
+      style={{ backgroundColor: elevation.room }}
+      onLayout={measure}
+    >
+      {viewport && hasPlan && knowsZoom && <Stage viewport={viewport} />}
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ origin: { position: 'absolute', left: 0, top: 0, width: 0, height: 0 } });

@@ -1,0 +1,26 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { MenuRow, Sheet } from '@/components/ui';
+import { closeSheet, openSheet, select, useEditor } from '@/hooks/editor/use-editor';
+
+/** Details are those of the selection, and with none, of the planogram. */
+function showPlanogramDetails(): void {
+  select(null);
+  openSheet('details');
+}
+
+export function EditorMenu(): ReactElement {
+  const { t } = useTranslation();
+  const name = useEditor(({ plan }) => plan?.planogram.name ?? '');
+  return (
+    <Sheet title={name} onClose={closeSheet}>
+      <View>
+        <MenuRow icon="info" label={t('editor.planogramDetails')} onPress={showPlanogramDetails} />
+        <MenuRow icon="bar-chart-2" label={t('editor.analysis')} onPress={() => openSheet('analysis')} />
+        <MenuRow icon="clock" label={t('editor.recentEdits')} onPress={() => openSheet('recentEdits')} />
+      </View>
+    </Sheet>
+  );
+}

@@ -1,0 +1,64 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Button, LoadFailure, Loading, Placeholder, ScreenHeader } from '@/components/ui';
+import { editorState, useEditor } from '@/hooks/editor/use-editor';
+import { useOpenPlanogram } from '@/hooks/editor/use-open-planogram';
+import { useGoBack } from '@/hooks/ui/use-go-back';
+
+import { Canvas } from './Canvas';
+import { Dock } from './dock/Dock';
+import { EditorSheets } from './EditorSheets';
+import { Toolbar } from './Toolbar';
+
+function Workbench(): ReactElement {
+  const { width, height } = useWindowDimensions();
+  const { bottom } = useSafeAreaInsets();
+  const isWide = width > height && width >= 600;
+  return (
+    <View className="flex-1 bg-card" style={{ paddingBottom: bottom }}>
+      <View className={`flex-1 ${isWide ? 'flex-row' : ''}`}>
+        <Canvas />
+        <Dock beside={isWide} />
+      </View>
+      <Toolbar />
+      <EditorSheets />
+    </View>
+  );
+}
+
+interface EditorScreenProps {
+  planogramId: string;
+  /** A position, fixture or segment to select and bring into view. */
+  itemId?: string;
+}
+
+export function EditorScreen({ planogramId, itemId }: EditorScreenProps): ReactElement {
+  const { t } = useTranslation();
+  const status = useOpenPlanogram(planogramId, itemId);
+  const planogram = useEditor(({ plan }) => (plan?.planogram.id === planogramId ? plan.planogram : null));
+  const loadError = useEditor((state) => state.loadError);
+  const goBack = useGoBack(planogram ? `/stores/${planogram.storeId}` : '/stores');
+  const size = planogram && t('editor.size', { width: planogram.widthCm, height: planogram.heightCm });
+  return (
+    <View className="flex-1 bg-card">
+      <ScreenHeader
+        title={planogram?.name ?? t('editor.title')}
+        subtitle={[planogram?.category, size].filter(Boolean).join(' · ')}
+        onBack={goBack}
+      />
+      {status === 'ready' && <Workbench />}
+      {status === 'loading' && <Loading />}
+      {status === 'failed' && loadError && (
+        <LoadFailure error={loadError} onRetry={() => editorState().session?.refresh()} />
+      )}
+      {status === 'missing' && (
+        <Placeholder icon="layout" title={t('editor.missing')} message={t('editor.missingHint')}>
+          <Button kind="tinted" label={t('editor.leave')} onPress={goBack} />
+        </Placeholder>
+      )}
+    </View>
+  );
+}

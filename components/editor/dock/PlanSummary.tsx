@@ -1,0 +1,62 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Button, Copy } from '@/components/ui';
+import { holdsPositions } from '@/domain/rows';
+import { sum, walkFixtures } from '@/domain/layout';
+import { openSheet, selectAndReveal, useEditor } from '@/hooks/editor/use-editor';
+
+const TOTALS = ['segments', 'fixtures', 'positions', 'facings'] as const;
+
+/** Stands in the dock while nothing is selected, and offers the next thing to do. */
+export function PlanSummary(): ReactElement | null {
+  const { t } = useTranslation();
+  const plan = useEditor((state) => state.plan);
+  const readOnly = useEditor((state) => state.readOnly);
+  if (!plan) return null;
+
+  const fixtures = walkFixtures(plan).map((place) => place.fixture);
+  const positions = fixtures.flatMap((fixture) => fixture.positions);
+  const totals = {
+    segments: plan.segments.length,
+    fixtures: fixtures.length,
+    positions: positions.length,
+    facings: sum(positions, ({ position }) => position.facingsWide),
+  };
+  const first = positions[0]?.position;
+  const canStock = fixtures.some(({ fixture }) => holdsPositions(fixture.type));
+  const hint = first ? 'select' : canStock ? 'noPositions' : 'noFixtures';
+  return (
+    <View className="grow justify-between gap-2">
+      <View className="flex-row gap-2">
+        {TOTALS.map((name) => (
+          <View key={name} accessible className="flex-1 items-center rounded-input bg-page py-2">
+            <Copy variant="heading">{totals[name]}</Copy>
+            <Copy variant="caption" ink="neutral" numberOfLines={1}>
+              {t(`editor.totals.${name}`, { count: totals[name] })}
+            </Copy>
+          </View>
+        ))}
+      </View>
+      <Copy variant="note" ink={readOnly ? 'caution' : 'neutral'} className="text-center">
+        {readOnly ? t('editor.refusals.readOnly') : t(`editor.hints.${hint}`)}
+      </Copy>
+      {first ? (
+        <Button
+          kind="tinted"
+          icon="chevrons-right"
+          label={t('editor.walk')}
+          onPress={() => selectAndReveal({ kind: 'position', id: first.id })}
+        />
+      ) : (
+        <Button
+          icon="plus"
+          label={t(canStock ? 'editor.firstProduct' : 'editor.firstFixture')}
+          disabled={readOnly}
+          onPress={() => openSheet(canStock ? 'addProduct' : 'addFixture')}
+        />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,71 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Copy, MenuRow } from '@/components/ui';
+import { positionSize, type FixtureLayout, type PositionLayout } from '@/domain/layout';
+import { toCm } from '@/domain/rows';
+import { warningText } from '@/hooks/editor/edit-texts';
+import { openSheet, useEditor } from '@/hooks/editor/use-editor';
+import { usePositionActions } from '@/hooks/editor/use-position-actions';
+
+import { Stepper } from './Stepper';
+
+interface CountRowProps {
+  field: 'facingsHigh' | 'facingsDeep';
+  count: number;
+  note: string;
+  /** Takes the note's place, so that the buttons stay under the thumb. */
+  warning: string | null;
+}
+
+function CountRow({ field, count, note, warning }: CountRowProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View className="flex-row items-center gap-1">
+      <View className="flex-1">
+        <Copy variant="strong">{t(`editor.facings.${field}.name`)}</Copy>
+        <Copy variant="note" ink={warning ? 'caution' : 'neutral'}>
+          {warning ?? note}
+        </Copy>
+      </View>
+      <Stepper field={field} count={count}>
+        <Copy variant="title" aria-live="polite" testID={`${field}-count`} className="min-w-10 text-center">
+          {count}
+        </Copy>
+      </Stepper>
+    </View>
+  );
+}
+
+/** What the facings bar has no room for. */
+export function PositionControls({ fixture, item }: { fixture: FixtureLayout; item: PositionLayout }): ReactElement {
+  const { t } = useTranslation();
+  const readOnly = useEditor((state) => state.readOnly);
+  const { mirror, remove } = usePositionActions();
+  const { position, product } = item;
+  const depth = { cm: toCm(positionSize(position, product).depth), room: fixture.fixture.depthCm };
+  const tooTall = item.tooTallBy > 0 ? warningText({ code: 'tooTall', cm: toCm(item.tooTallBy) }) : null;
+  const tooDeep = item.tooDeepBy > 0 ? warningText({ code: 'tooDeep', cm: toCm(item.tooDeepBy) }) : null;
+  return (
+    <View className="gap-3">
+      <CountRow
+        field="facingsHigh"
+        count={position.facingsHigh}
+        note={t('editor.usedHeight', { cm: toCm(item.height) })}
+        warning={tooTall}
+      />
+      <CountRow
+        field="facingsDeep"
+        count={position.facingsDeep}
+        note={t('editor.usedDepth', depth)}
+        warning={tooDeep}
+      />
+      <View>
+        <MenuRow icon="info" label={t('editor.details')} onPress={() => openSheet('details')} />
+        <MenuRow icon="repeat" label={t('editor.mirrorPosition')} disabled={readOnly} onPress={mirror} />
+        <MenuRow icon="trash-2" label={t('editor.deletePosition')} destructive disabled={readOnly} onPress={remove} />
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,51 @@
+/** @jsxImportSource react */
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { PackColours } from '@/constants/elevation';
+import { clamp, type PositionLayout } from '@/domain/layout';
+
+import type { Look } from './drawing';
+import { PositionLabel } from './PositionLabel';
+
+interface FacingsProps {
+  item: PositionLayout;
+  look: Look;
+  pack: PackColours;
+}
+
+/** One pack for each facing, wide and high, under the position's label. */
+export function Facings({ item, look, pack }: FacingsProps): ReactElement {
+  const { facingsWide, facingsHigh } = item.position;
+  const width = (item.width * look.scale) / facingsWide;
+  const height = (item.height * look.scale) / facingsHigh;
+  const shape = {
+    width,
+    height,
+    backgroundColor: pack.face,
+    borderColor: pack.edge,
+    borderTopWidth: clamp(Math.round(height / 9), 1, 14),
+    borderRadius: clamp(Math.min(width, height) / 10, 1, 6),
+  };
+  return (
+    <>
+      {Array.from({ length: facingsWide * facingsHigh }, (_, at) => {
+        const place = { left: Math.floor(at / facingsHigh) * width, bottom: (at % facingsHigh) * height };
+        return <View key={at} style={[styles.pack, shape, place]} />;
+      })}
+      {look.showLabels && (
+        <PositionLabel
+          text={item.product.name}
+          width={width * facingsWide}
+          height={height * facingsHigh}
+          scale={look.scale}
+          plated={facingsWide * facingsHigh > 1}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  pack: { position: 'absolute', borderWidth: 1, pointerEvents: 'none' },
+});

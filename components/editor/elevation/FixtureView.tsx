@@ -1,0 +1,45 @@
+/** @jsxImportSource react */
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { depthOrder, rightOf, type FixtureLayout } from '@/domain/layout';
+import type { Hundredths } from '@/domain/rows';
+import { selectAndReveal } from '@/hooks/editor/use-editor';
+
+import { activation } from './activation';
+import { frame, type Look } from './drawing';
+import { BinFront, FixtureBack } from './FixtureBody';
+import { PositionView } from './PositionView';
+
+interface FixtureViewProps {
+  layout: FixtureLayout;
+  look: Look;
+  /** The stretch of the fixture that is near the viewport. Numbers, so that most pans change no prop. */
+  from: Hundredths;
+  to: Hundredths;
+}
+
+export const FixtureView = memo(function FixtureView({ layout, look, from, to }: FixtureViewProps): ReactElement {
+  const { t } = useTranslation();
+  const { fixture } = layout;
+  return (
+    <View style={[styles.box, frame(layout, look.scale), { zIndex: depthOrder(layout) }]}>
+      <View
+        testID={`fixture-${fixture.id}`}
+        aria-label={fixture.text || t(`editor.fixtureTypes.${fixture.type}`)}
+        style={StyleSheet.absoluteFill}
+        {...activation(() => selectAndReveal({ kind: 'fixture', id: fixture.id }))}
+      >
+        <FixtureBack fixture={fixture} scale={look.scale} />
+      </View>
+      {layout.positions.map((item) => {
+        const near = item.x < to && rightOf(item) > from;
+        return (near || !look.culls) && <PositionView key={item.position.id} item={item} look={look} near={near} />;
+      })}
+      {fixture.type === 'bin' && <BinFront fixture={fixture} scale={look.scale} />}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({ box: { position: 'absolute' } });

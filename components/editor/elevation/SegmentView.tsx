@@ -1,0 +1,96 @@
+/** @jsxImportSource react */
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, Text, View } from 'react-native';
+
+import { elevation } from '@/constants/elevation';
+import { colours } from '@/constants/theme';
+import { clamp, overlap, reachOf, rightOf, shifted, type Box, type SegmentLayout } from '@/domain/layout';
+import { selectAndReveal } from '@/hooks/editor/use-editor';
+
+import { activation } from './activation';
+import { frame, type Look } from './drawing';
+import { FixtureView } from './FixtureView';
+
+interface SegmentViewProps {
+  layout: SegmentLayout;
+  /** From 1. */
+  number: number;
+  selected: boolean;
+  look: Look;
+  nearby: Box;
+}
+
+const ROOM_FOR_WIDTH = 120;
+const FRONT = 100_000;
+
+export const SegmentView = memo(function SegmentView({
+  layout,
+  number,
+  selected,
+  look,
+  nearby,
+}: SegmentViewProps): ReactElement {
+  const { t } = useTranslation();
+  const { id, widthCm } = layout.segment;
+  const width = layout.width * look.scale;
+  const upright = clamp(120 * look.scale, 0.5, 8);
+  const near = shifted(nearby, { x: -layout.x, y: 0 });
+  return (
+    // Each lies over the one to its right, so that what sticks out stays in sight.
+    <View style={[styles.box, frame(layout, look.scale), { zIndex: FRONT - number }]}>
+      <View
+        style={[styles.panel, { borderLeftWidth: upright, borderRightWidth: upright, borderBottomWidth: upright * 2 }]}
+      />
+      <View
+        testID={`segment-${id}`}
+        aria-label={t('editor.segment', { number })}
+        style={styles.tabRow}
+        {...activation(() => selectAndReveal({ kind: 'segment', id }))}
+      >
+        <Text
+          allowFontScaling={false}
+          numberOfLines={1}
+          style={[styles.tab, selected && styles.selectedTab, width < 40 && styles.tightTab]}
+        >
+          {width < ROOM_FOR_WIDTH ? number : t('editor.segmentTab', { number, width: widthCm })}
+        </Text>
+      </View>
+      {layout.fixtures.map((fixture) => {
+        const reach = reachOf(fixture);
+        const isNear = overlap(reach, near);
+        const from = isNear ? Math.max(near.x, reach.x) - fixture.x : 0;
+        const to = isNear ? Math.min(rightOf(near), rightOf(reach)) - fixture.x : 0;
+        return <FixtureView key={fixture.fixture.id} layout={fixture} look={look} from={from} to={to} />;
+      })}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  box: { position: 'absolute' },
+  panel: { flex: 1, backgroundColor: elevation.panel, borderColor: elevation.upright, borderTopWidth: 1 },
+  tabRow: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    top: -44,
+    height: 44,
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    paddingBottom: 8,
+  },
+  tab: {
+    color: colours.ink.soft,
+    backgroundColor: colours.card,
+    fontSize: 12,
+    lineHeight: 16,
+    fontWeight: '600',
+    paddingHorizontal: 10,
+    paddingVertical: 4,
+    borderRadius: 12,
+    overflow: 'hidden',
+  },
+  tightTab: { paddingHorizontal: 2, fontSize: 10 },
+  selectedTab: { color: colours.card, backgroundColor: colours.brand.DEFAULT },
+});

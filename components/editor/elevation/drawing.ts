@@ -1,0 +1,44 @@
+import type { ViewStyle } from 'react-native';
+
+import { mutedPack, packColours, type PackColours } from '@/constants/elevation';
+import { matchesRule, type Box, type Stock } from '@/domain/layout';
+import type { HighlightRule } from '@/domain/rows';
+
+import { tiled } from './tiles';
+
+/** How everything is drawn. A new one redraws the whole planogram. */
+export interface Look {
+  /** Points per hundredth of a centimetre. */
+  scale: number;
+  showImages: boolean;
+  showLabels: boolean;
+  rule: HighlightRule | null;
+  /** Whether positions far from the viewport are left out, and not only their facings and labels. */
+  culls: boolean;
+  describe: (stock: Stock) => string;
+}
+
+export function frame(box: Box, scale: number): ViewStyle {
+  return { left: box.x * scale, bottom: box.y * scale, width: box.width * scale, height: box.height * scale };
+}
+
+export function hatched(stripe: string): ViewStyle {
+  const stops = [
+    `${stripe} 0% 8%`,
+    'transparent 8% 42%',
+    `${stripe} 42% 58%`,
+    'transparent 58% 92%',
+    `${stripe} 92% 100%`,
+  ];
+  return tiled(`linear-gradient(135deg, ${stops.join(', ')})`, 12);
+}
+
+const HIGHLIGHT_OPACITY = '99';
+
+export function packColoursOf(stock: Stock, rule: HighlightRule | null): PackColours {
+  if (rule) return matchesRule(rule, stock) ? { face: rule.colour + HIGHLIGHT_OPACITY, edge: rule.colour } : mutedPack;
+  const key = stock.product.brand || stock.product.upc;
+  let hash = 0;
+  for (let at = 0; at < key.length; at++) hash = (hash * 31 + key.charCodeAt(at)) % 65_521;
+  return packColours[hash % packColours.length] ?? mutedPack;
+}

@@ -1,0 +1,25 @@
+import { t } from 'i18next';
+
+import type { Notice, Refusal } from '@/domain/editing';
+import type { Fit, Warning } from '@/domain/layout';
+import { toCm } from '@/domain/rows';
+
+/** i18next's types want the parameters of every text that a key could name. */
+type AnyParams = { cm: number; name: string; most: number; count: number };
+
+export function refusalText(refusal: Refusal): string {
+  if (refusal.code === 'invalid') return t(`problems.${refusal.params.problem}`);
+  return t(`editor.refusals.${refusal.code}`, { ...refusal.params } as AnyParams);
+}
+
+export function noticeText({ code, params }: Notice): string {
+  return t(`editor.notices.${code}`, params as AnyParams);
+}
+
+export function fitText({ free, overflow }: Fit): string {
+  return overflow > 0 ? t('editor.overBy', { cm: toCm(overflow) }) : t('editor.free', { cm: toCm(free) });
+}
+
+export function warningText({ code, cm }: Warning): string {
+  return t(`editor.warnings.${code}`, { cm });
+}

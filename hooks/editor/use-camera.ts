@@ -1,0 +1,176 @@
+import { startTransition, useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useAnimatedReaction, useSharedValue, withTiming, type SharedValue } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+
+import { durations } from '@/constants/theme';
+import {
+  clamp,
+  extentOf,
+  findItem,
+  fitted,
+  keptInReach,
+  MAX_ZOOM,
+  MIN_ZOOM,
+  nearViewport,
+  nextZoom,
+  openingView,
+  revealing,
+  zoomedAbout,
+  type Box,
+  type ItemRef,
+  type Plan,
+  type View,
+  type Viewport,
+} from '@/domain/layout';
+import { editorStore } from '@/services/editor/editor.store';
+import { viewSettingsStore } from '@/services/settings/view-settings.store';
+
+import { editorState, selectedPlace } from './use-editor';
+import { changeViewSettings } from './use-view-settings';
+
+const GLIDE = { duration: durations.quick };
+const WHEEL_REST_MS = 120;
+
+export type LiveView = Record<keyof View, SharedValue<number>>;
+
+/** What React has laid out. Gestures move `live` alone, and this follows when they end, so text stays sharp. */
+interface Drawn {
+  zoom: number;
+  nearby: Box;
+}
+
+export interface Camera extends Drawn {
+  live: LiveView;
+  viewport: Viewport;
+  fit: () => void;
+  zoomTo: (box: Box) => void;
+  stepZoom: (direction: 1 | -1) => void;
+  wheel: (factor: number, x: number, y: number) => void;
+  /** Tells it that the user has panned, or has finished zooming. */
+  movedByHand: (zoomed: boolean) => void;
+}
+
+export function viewOf(live: LiveView): View {
+  'worklet';
+  return { x: live.x.get(), y: live.y.get(), zoom: live.zoom.get() };
+}
+
+export function jumpTo(live: LiveView, view: View): void {
+  'worklet';
+  live.x.set(view.x);
+  live.y.set(view.y);
+  live.zoom.set(view.zoom);
+}
+
+function drawnAt(view: View, viewport: Viewport): Drawn {
+  return { zoom: view.zoom, nearby: nearViewport(view, viewport) };
+}
+
+export function useCamera(firstPlan: Plan, viewport: Viewport): Camera {
+  const [lastZoom] = useState(() => viewSettingsStore.getState().zoom);
+  const [first] = useState(() => openingView(firstPlan, viewport, lastZoom));
+  const [drawn, setDrawn] = useState(() => drawnAt(first, viewport));
+  const x = useSharedValue(first.x);
+  const y = useSharedValue(first.y);
+  const zoom = useSharedValue(first.zoom);
+  const [live] = useState({ x, y, zoom });
+  /** Where the last glide leads, so that a second tap on a button builds on the first. Null once a finger took over. */
+  const heading = useRef<View | null>(first);
+  const showsAll = useRef(lastZoom === null);
+  const wheelTimer = useRef<ReturnType<typeof setTimeout>>(undefined);
+
+  const extent = (): Box => extentOf(editorState().plan ?? firstPlan);
+  const current = (): View => heading.current ?? viewOf(live);
+
+  function glideTo(view: View, isFit = false): void {
+    heading.current = view;
+    showsAll.current = isFit;
+    x.set(withTiming(view.x, GLIDE));
+    y.set(withTiming(view.y, GLIDE));
+    zoom.set(withTiming(view.zoom, GLIDE));
+    setDrawn(drawnAt(view, viewport));
+  }
+
+  function fit(): void {
+    glideTo(fitted(extent(), viewport), true);
+    changeViewSettings({ zoom: null });
+  }
+
+  function zoomAboutCentre(to: number): void {
+    const view = keptInReach(zoomedAbout(current(), viewport.width / 2, viewport.height / 2, to), extent(), viewport);
+    const place = selectedPlace(editorState());
+    glideTo(place?.position ? revealing(view, place, viewport) : view);
+    changeViewSettings({ zoom: to });
+  }
+
+  function stepZoom(direction: 1 | -1): void {
+    const to = nextZoom(current().zoom, direction);
+    if (to !== null) zoomAboutCentre(to);
+  }
+
+  function movedByHand(zoomed: boolean): void {
+    heading.current = null;
+    showsAll.current = false;
+    if (!zoomed) return;
+    const view = viewOf(live);
+    if (view.zoom >= MIN_ZOOM) {
+      setDrawn(drawnAt(view, viewport));
+      changeViewSettings({ zoom: view.zoom });
+    } else if (view.zoom > drawn.zoom) {
+      zoomAboutCentre(MIN_ZOOM);
+    }
+  }
+
+  function wheel(factor: number, atX: number, atY: number): void {
+    const view = viewOf(live);
+    const to = clamp(view.zoom * factor, Math.min(MIN_ZOOM, view.zoom), MAX_ZOOM);
+    jumpTo(live, keptInReach(zoomedAbout(view, atX, atY, to), extent(), viewport));
+    clearTimeout(wheelTimer.current);
+    wheelTimer.current = setTimeout(() => movedByHand(true), WHEEL_REST_MS);
+  }
+
+  const reveal = useEffectEvent((item: ItemRef | null) => {
+    const { plan } = editorState();
+    const place = plan && item && findItem(plan, item);
+    if (!place) return;
+    const whole = fitted(extent(), viewport);
+    if (showsAll.current && (whole.zoom >= MIN_ZOOM || !place.fixture)) glideTo(whole, true);
+    else glideTo(revealing(current(), place, viewport));
+  });
+  useEffect(() => {
+    // A link may have asked before the canvas was measured.
+    const frame = requestAnimationFrame(() => reveal(editorState().reveal));
+    const stop = editorStore.subscribe((state, before) => state.reveal !== before.reveal && reveal(state.reveal));
+    return () => {
+      cancelAnimationFrame(frame);
+      stop();
+    };
+  }, []);
+
+  const shownIn = useRef(viewport);
+  const followViewport = useEffectEvent(() => {
+    if (shownIn.current === viewport) return;
+    shownIn.current = viewport;
+    glideTo(
+      showsAll.current ? fitted(extent(), viewport) : keptInReach(current(), extent(), viewport),
+      showsAll.current,
+    );
+  });
+  useEffect(() => followViewport(), [viewport]);
+
+  const drawnZoom = drawn.zoom;
+  function drawNear(nearby: Box): void {
+    const hasMoved = (now: Drawn): boolean => now.nearby.x !== nearby.x || now.nearby.y !== nearby.y;
+    // As a transition, so that mounting what comes into reach never holds up a frame of the pan.
+    startTransition(() => setDrawn((now) => (now.zoom === drawnZoom && hasMoved(now) ? { ...now, nearby } : now)));
+  }
+  useAnimatedReaction(
+    () => (zoom.get() === drawnZoom ? nearViewport({ x: x.get(), y: y.get(), zoom: drawnZoom }, viewport) : null),
+    (nearby, before) => {
+      if (nearby && (nearby.x !== before?.x || nearby.y !== before.y)) scheduleOnRN(drawNear, nearby);
+    },
+  );
+
+  const zoomTo = (box: Box): void => glideTo(fitted(box, viewport, MIN_ZOOM));
+  return { ...drawn, live, viewport, fit, zoomTo, stepZoom, wheel, movedByHand };
+}

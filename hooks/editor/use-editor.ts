@@ -1,0 +1,42 @@
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
+
+import { findItem, type ItemRef, type Place } from '@/domain/layout';
+import { editorStore, type EditorState, type SheetName } from '@/services/editor/editor.store';
+
+export type { SheetName };
+
+/** Pick as little as will do: `plan` is a new object after every tap. */
+export function useEditor<T>(pick: (state: EditorState) => T): T {
+  return useStore(editorStore, pick);
+}
+
+/** For event handlers, which need the state of now and no redraw. */
+export function editorState(): EditorState {
+  return editorStore.getState();
+}
+
+export function selectedPlace({ plan, selection }: EditorState): Place | null {
+  return plan && selection && findItem(plan, selection);
+}
+
+/** The selected item as it is drawn, with the fixture and segment that it lives in. */
+export function useSelectedPlace(): Place | null {
+  return useEditor(useShallow(selectedPlace));
+}
+
+export function select(selection: ItemRef | null): void {
+  editorStore.setState({ selection });
+}
+
+export function selectAndReveal(item: ItemRef): void {
+  editorStore.setState({ selection: item, reveal: { ...item } });
+}
+
+export function openSheet(sheet: SheetName): void {
+  editorStore.setState({ sheet });
+}
+
+export function closeSheet(): void {
+  editorStore.setState({ sheet: null });
+}
