@@ -1,0 +1,110 @@
+import { createHash, randomUUID } from 'node:crypto';
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+
+import { added, singleChange } from '@/domain/editing/change-set';
+import { SessionService, type SessionPorts } from '@/services/auth/session.service';
+import { SecondTabError } from '@/services/database/storage-errors';
+
+import { aRule } from '../../support/rows';
+import { eventually, PASSWORD, startTestServer, type TestServer } from '../../support/server';
+import { openNodeSqlite } from '../../support/sqlite';
+
+let server: TestServer;
+let folder: string;
+let saved: string | null;
+const started: SessionService[] = [];
+
+async function startApp(ports: Partial<SessionPorts> = {}) {
+  const session = new SessionService({
+    serverUrl: () => server.url,
+    vault: {
+      read: async () => saved,
+      write: async (value) => void (saved = value),
+      clear: async () => void (saved = null),
+    },
+    openDatabase: async (name) => openNodeSqlite(join(folder, name)),
+    digest: async (text) => createHash('sha256').update(text).digest('hex'),
+    newId: randomUUID,
+    watchWakeSignals: () => () => {},
+    ...ports,
+  });
+  started.push(session);
+  await session.restore();
+  const open = () => {
+    const state = session.state.getState();
+    if (state.status !== 'open') throw new Error(`The session is ${state.status}.`);
+    return state;
+  };
+  const signIn = async ({ email }: { email: string }) => {
+    await eventually(() => session.signIn({ email, password: PASSWORD }));
+    await open().workspace.engine.sync();
+  };
+  const addRule = () => open().workspace.store.commit(singleChange(added('highlightRules', aRule())));
+  return { session, open, signIn, addRule };
+}
+
+beforeEach(async () => {
+  server = await startTestServer();
+  folder = mkdtempSync(join(tmpdir(), 'planogram-device-'));
+  saved = null;
+});
+
+afterEach(async () => {
+  for (const session of started.splice(0)) await session.signOut();
+  await server.close();
+  rmSync(folder, { recursive: true });
+});
+
+it('opens a saved session offline, and only for the server that issued it', async () => {
+  const user = await server.addUser();
+  await (await startApp()).signIn(user);
+  await server.stop();
+  expect((await startApp()).open().user.id).toBe(user.id);
+  const elsewhere = await startApp({ serverUrl: () => `${server.url}/other` });
+  expect(elsewhere.session.state.getState().status).toBe('signedOut');
+});
+
+it('keeps unsent work at sign-out, and never shows or sends it as another user', async () => {
+  const [first, second] = [await server.addUser(), await server.addUser()];
+  const app = await startApp();
+  await app.signIn(first);
+  await server.stop();
+  await app.addRule();
+  await app.session.signOut();
+  await server.start();
+  await app.signIn(second);
+  expect(app.open().workspace.engine.state.getState().pending.total).toBe(0);
+  expect(await server.liveRows('highlightRules')).toEqual([]);
+  await app.signIn(first);
+  expect(await server.liveRows('highlightRules')).toMatchObject([{ updatedBy: first.id }]);
+});
+
+it('goes on editing after a 401, and sends the work after the next sign-in', async () => {
+  const user = await server.addUser();
+  const app = await startApp();
+  await app.signIn(user);
+  await app.open().workspace.http.request({ method: 'POST', path: '/auth/logout', body: {} });
+  await app.addRule();
+  await eventually(() => expect(app.open().needsSignIn).toBe(true));
+  await app.signIn(user);
+  expect(app.open().needsSignIn).toBe(false);
+  expect(await server.liveRows('highlightRules')).toHaveLength(1);
+});
+
+it('follows a change of role', async () => {
+  const manager = await server.signIn();
+  const user = await server.addUser({ role: 'field' });
+  const app = await startApp();
+  await app.signIn(user);
+  await manager.call('PATCH', `/users/${user.id}`, { role: 'manager' });
+  await eventually(() => expect(app.open().user.role).toBe('manager'));
+});
+
+it('reports a second tab without signing out', async () => {
+  await (await startApp()).signIn(await server.addUser());
+  const { session } = await startApp({ openDatabase: () => Promise.reject(new SecondTabError()) });
+  expect(session.state.getState()).toMatchObject({ status: 'failed', reason: 'secondTab' });
+  expect(saved).not.toBeNull();
+});

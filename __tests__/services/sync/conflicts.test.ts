@@ -1,0 +1,183 @@
+import { removed, updated } from '@/domain/editing/change-set';
+import { applyMine, ConflictChangedError, keepTheirs } from '@/services/sync/resolve-conflict.service';
+
+import { twoDevices } from '../../support/device';
+import { aPlanogram, aPosition, aProduct, aStore } from '../../support/rows';
+
+/** Offline I mirror two positions, then add a facing to each. Meanwhile a colleague changes the first. */
+async function contestedMirror() {
+  const world = await twoDevices();
+  const { me, colleague, position, fixture, product } = world;
+  const other = aPosition({ fixtureId: fixture.id, productId: product.id, xCm: 10 });
+  await me.add('positions', other);
+  await me.sync();
+  await me.act('mirror', [
+    updated('positions', await me.row('positions', other.id), { xCm: 100 }),
+    updated('positions', await me.row('positions', position.id), { xCm: 110 }),
+  ]);
+  await me.edit('positions', position.id, { facingsHigh: 2 });
+  await me.edit('positions', other.id, { facingsWide: 2 });
+  await me.edit('positions', other.id, { xCm: 90 });
+  await colleague.edit('positions', position.id, { facingsWide: 5 });
+  await colleague.sync();
+  await me.sync();
+  return { ...world, other };
+}
+
+it('puts pending actions into words', async () => {
+  const { me, position } = await twoDevices();
+  await me.edit('positions', position.id, { facingsWide: 2 });
+  expect(await me.pending()).toMatchObject([
+    {
+      item: { name: 'Oat flakes' },
+      planogram: { name: 'Breakfast' },
+      store: { name: 'North 12' },
+      fields: [{ field: 'facingsWide', from: 1, to: 2 }],
+    },
+  ]);
+});
+
+it('folds what failed because of one conflict into one entry that survives a restart', async () => {
+  const { me, server, position, other, planogram } = await contestedMirror();
+  expect(await me.row('positions', other.id)).toMatchObject({ xCm: 10, facingsWide: 1 });
+  const restarted = await me.reopen();
+  expect(restarted.state().conflicts.byPlanogram.get(planogram.id)).toBe(1);
+  const [conflict] = await restarted.conflicts();
+  expect(conflict).toMatchObject({
+    verb: 'mirror',
+    reason: 'stale',
+    changedBy: 'colleague@example.com',
+    changedAt: server.row('positions', position.id).updatedAt,
+    laterActionCount: 3,
+    differenceCount: 2,
+  });
+  expect(conflict.differences[0].fields).toEqual([
+    { field: 'xCm', mine: 110, theirs: 0 },
+    { field: 'facingsHigh', mine: 2, theirs: 1 },
+  ]);
+});
+
+describe('Apply mine', () => {
+  it('sets only my fields, and only once', async () => {
+    const { me, server, position, other } = await contestedMirror();
+    const [conflict] = await me.conflicts();
+    await applyMine(me.store, conflict);
+    await expect(applyMine(me.store, conflict)).rejects.toThrow(ConflictChangedError);
+    await me.sync();
+    expect(me.counts()).toEqual([0, 0]);
+    expect(server.row('positions', position.id)).toMatchObject({ xCm: 110, facingsHigh: 2, facingsWide: 5 });
+    expect(server.row('positions', other.id)).toMatchObject({ xCm: 90, facingsWide: 2 });
+  });
+
+  it('conflicts again over a version that I was not shown', async () => {
+    const { me, colleague, server, position } = await contestedMirror();
+    const [shown] = await me.conflicts();
+    await colleague.edit('positions', position.id, { xCm: 50 });
+    await colleague.sync();
+    await me.sync();
+    await applyMine(me.store, shown);
+    await me.sync();
+    expect(me.counts()).toEqual([0, 1]);
+    expect(server.row('positions', position.id).xCm).toBe(50);
+  });
+
+  it('deletes what a colleague has put inside since', async () => {
+    const { me, colleague, server, fixture, position, product } = await twoDevices();
+    const theirs = aPosition({ fixtureId: fixture.id, productId: product.id });
+    await me.act('delete', [removed('positions', position), removed('fixtures', fixture)]);
+    await colleague.add('positions', theirs);
+    await colleague.sync();
+    await me.sync();
+    const [conflict] = await me.conflicts();
+    expect(conflict).toMatchObject({ reason: 'in_use', applyMine: { alsoDeletes: [{ id: theirs.id }] } });
+    await applyMine(me.store, conflict);
+    await me.sync();
+    expect([...server.all('positions'), ...server.all('fixtures')].map((row) => row.deleted)).toEqual([
+      true,
+      true,
+      true,
+    ]);
+  });
+
+  it('restores a deleted parent', async () => {
+    const { me, colleague, server, fixture, position, product } = await twoDevices();
+    const mine = aPosition({ fixtureId: fixture.id, productId: product.id });
+    await me.add('positions', mine);
+    await colleague.act('delete', [removed('positions', position), removed('fixtures', fixture)]);
+    await colleague.sync();
+    await me.sync();
+    const [conflict] = await me.conflicts();
+    expect(conflict).toMatchObject({
+      item: { name: 'Oat flakes' },
+      changedBy: 'colleague@example.com',
+      applyMine: { restores: [{ id: fixture.id }] },
+    });
+    await applyMine(me.store, conflict);
+    await me.sync();
+    expect(server.row('positions', mine.id).deleted).toBe(false);
+    expect(server.row('positions', position.id).deleted).toBe(true);
+  });
+
+  it('does not offer a field user to restore a store', async () => {
+    const { me, colleague, store, position } = await twoDevices({ role: 'field' });
+    await me.edit('positions', position.id, { facingsWide: 2 });
+    await colleague.remove('stores', store.id);
+    await colleague.sync();
+    await me.sync();
+    expect(await me.conflicts()).toMatchObject([{ applyMine: { reason: 'forbidden', item: { id: store.id } } }]);
+  });
+
+  it('opens the form for a taken code, and queues the work inside the store with the correction', async () => {
+    const { me, server, store } = await twoDevices();
+    const mine = aStore({ code: store.code });
+    const planogram = aPlanogram({ storeId: mine.id });
+    await me.add('stores', mine);
+    await me.add('planograms', planogram);
+    await me.sync();
+    const [conflict, ...others] = await me.conflicts();
+    expect(others).toEqual([]);
+    expect(conflict.applyMine).toMatchObject({ reason: 'code_taken', form: { table: 'stores', row: mine } });
+    await expect(applyMine(me.store, conflict)).rejects.toThrow('Another store has the code');
+    await applyMine(me.store, conflict, { code: 'FREE' });
+    await me.sync();
+    expect(server.row('stores', mine.id).code).toBe('FREE');
+    expect(server.row('planograms', planogram.id).storeId).toBe(mine.id);
+  });
+
+  it('names the planograms that now use a product that I deleted', async () => {
+    const { me, colleague, fixture } = await twoDevices();
+    const product = aProduct();
+    await colleague.add('products', product);
+    await colleague.sync();
+    await me.sync();
+    await me.remove('products', product.id);
+    await colleague.add('positions', aPosition({ fixtureId: fixture.id, productId: product.id }));
+    await colleague.sync();
+    await me.sync();
+    expect(await me.conflicts()).toMatchObject([
+      { applyMine: { reason: 'product_in_use', usedBy: [{ name: 'Breakfast' }] } },
+    ]);
+  });
+});
+
+describe('Keep theirs', () => {
+  it('queues again what still applies and lists what built on the dropped action', async () => {
+    const { me, server, position, other } = await contestedMirror();
+    const lapsed = await keepTheirs(me.store, (await me.conflicts())[0]);
+    await me.sync();
+    expect(lapsed).toMatchObject([{ item: { id: other.id } }]);
+    expect(me.counts()).toEqual([0, 0]);
+    expect(server.row('positions', position.id)).toMatchObject({ xCm: 0, facingsHigh: 1, facingsWide: 5 });
+    expect(server.row('positions', other.id)).toMatchObject({ xCm: 10, facingsWide: 2 });
+  });
+
+  it('asks anew where a folded action meets another edit of the colleague', async () => {
+    const { me, colleague, other } = await contestedMirror();
+    await colleague.sync();
+    await colleague.edit('positions', other.id, { facingsWide: 9 });
+    await colleague.sync();
+    await me.sync();
+    await keepTheirs(me.store, (await me.conflicts())[0]);
+    expect(await me.conflicts()).toMatchObject([{ item: { id: other.id }, reason: 'stale', laterActionCount: 1 }]);
+  });
+});

@@ -1,0 +1,177 @@
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+
+import { removed } from '@/domain/editing/change-set';
+import type { Attachment } from '@/domain/rows';
+import { backUp, restore } from '@/server/backup/backup';
+import { closeStorage, openStorage } from '@/server/storage/storage';
+import { ApiError } from '@/services/http/api-error';
+import { HttpClient } from '@/services/http/http-client.service';
+import { createSyncApi } from '@/services/http/sync-api.service';
+import { applyMine } from '@/services/sync/resolve-conflict.service';
+import { SyncScheduler } from '@/services/sync/sync-scheduler.service';
+
+import { openDevice, twoDevices } from '../../support/device';
+import { MemorySyncApi } from '../../support/memory-sync-api';
+import { aFixture, aPosition, aProduct, aStockedShelf } from '../../support/rows';
+import { eventually, startTestServer } from '../../support/server';
+
+it('gives 3 facings and no conflict for two taps during a slow push', async () => {
+  const { me, server, position } = await twoDevices();
+  await me.edit('positions', position.id, { facingsWide: 2 });
+  const reply = me.api.delayNextReply('push');
+  const syncing = me.sync();
+  await reply.handled;
+  await me.edit('positions', position.id, { facingsWide: 3 });
+  reply.release();
+  await syncing;
+  expect((await me.row('positions', position.id)).facingsWide).toBe(3);
+  await me.sync();
+  expect([server.row('positions', position.id).facingsWide, me.counts()]).toEqual([3, [0, 0]]);
+});
+
+it('keeps the move of a shelf whose add is in flight', async () => {
+  const { me, server, segment } = await twoDevices();
+  const shelf = aFixture({ segmentId: segment.id });
+  await me.add('fixtures', shelf);
+  const reply = me.api.delayNextReply('push');
+  void me.sync();
+  await reply.handled;
+  await me.edit('fixtures', shelf.id, { yCm: 99 });
+  reply.release();
+  await me.sync();
+  expect([server.row('fixtures', shelf.id).yCm, me.counts()]).toEqual([99, [0, 0]]);
+});
+
+it('keeps a row deleted between its push and the pull that brings it back', async () => {
+  const { me, server, segment } = await twoDevices();
+  const shelf = aFixture({ segmentId: segment.id });
+  await me.add('fixtures', shelf);
+  const page = me.api.delayNextReply('pull');
+  const syncing = me.sync();
+  await page.handled;
+  await me.remove('fixtures', shelf.id);
+  page.release();
+  await syncing;
+  expect(await me.row('fixtures', shelf.id)).toBeNull();
+  await me.sync();
+  expect(server.row('fixtures', shelf.id).deleted).toBe(true);
+});
+
+it('keeps an edit made while a pull is being applied', async () => {
+  const { me, server, position, fixture } = await twoDevices();
+  server.seed({ fixtures: [{ ...fixture, yCm: 70 }], products: Array.from({ length: 2000 }, () => aProduct()) });
+  const page = me.api.delayNextReply('pull');
+  const syncing = me.sync();
+  await page.handled;
+  page.release();
+  await Promise.all([syncing, me.edit('positions', position.id, { xCm: 30 })]);
+  await me.sync();
+  expect([(await me.row('fixtures', fixture.id)).yCm, server.row('positions', position.id).xCm]).toEqual([70, 30]);
+});
+
+/** Lets `pages` pulls through, then fails. */
+function cutAfter(api: MemorySyncApi, pages: number) {
+  const { pull } = api;
+  api.pull = (request) => (pages-- === 0 ? Promise.reject(new ApiError('offline')) : pull(request));
+}
+
+it('resumes a first download that was killed between pages', async () => {
+  const { me, server, planogram } = await twoDevices();
+  const api = new MemorySyncApi(server, me.api.user);
+  cutAfter(api, 2);
+  const fresh = await openDevice(api, api.user.id, { rowsPerPage: 3 });
+  await fresh.sync();
+  const restarted = await fresh.reopen();
+  expect(restarted.state().download).toEqual({ finished: false, rows: 6, total: 8 });
+  await restarted.sync();
+  expect(restarted.state().download).toEqual({ finished: true, rows: 8, total: 8 });
+  expect((await restarted.store.loadPlanogram(planogram.id))?.positions).toHaveLength(1);
+});
+
+it('shows nothing of a later pull until its last page, across a restart', async () => {
+  const { me, server, planogram, fixture, product } = await twoDevices({ rowsPerPage: 3 });
+  server.seed({
+    positions: Array.from({ length: 7 }, () => aPosition({ fixtureId: fixture.id, productId: product.id })),
+  });
+  cutAfter(me.api, 2);
+  await me.sync();
+  expect((await me.store.loadPlanogram(planogram.id))?.positions).toHaveLength(1);
+  const restarted = await me.reopen();
+  await restarted.sync();
+  expect((await restarted.store.loadPlanogram(planogram.id))?.positions).toHaveLength(8);
+});
+
+it('keeps the order of edits made with the clock a year ahead, then behind', async () => {
+  let year = 2031;
+  const { me, server, position } = await twoDevices({ now: () => new Date(year, 0) });
+  await me.edit('positions', position.id, { facingsWide: 2 });
+  year = 2001;
+  await me.edit('positions', position.id, { facingsWide: 3 });
+  const restarted = await me.reopen();
+  await restarted.sync();
+  expect([server.row('positions', position.id).facingsWide, restarted.counts()]).toEqual([3, [0, 0]]);
+});
+
+it('queues the delete of an attachment that the server has not seen', async () => {
+  const { me, server } = await twoDevices();
+  const file = { id: aProduct().id, updatedAt: null } as Attachment;
+  await me.act('delete', [removed('attachments', file)]);
+  await me.sync();
+  expect([server.row('attachments', file.id).deleted, me.counts()]).toEqual([true, [0, 0]]);
+});
+
+it('syncs by itself after a write, on news and after a lost reply', async () => {
+  const { me, colleague, position } = await twoDevices();
+  const schedulers = [me, colleague].map(({ engine, store, api }) => new SyncScheduler(engine, store, api));
+  schedulers.forEach((scheduler) => scheduler.start());
+  try {
+    me.api.loseNextReply('push');
+    await me.edit('positions', position.id, { facingsWide: 4 });
+    await eventually(async () => expect((await colleague.row('positions', position.id)).facingsWide).toBe(4));
+    await eventually(() => expect(me.counts()).toEqual([0, 0]));
+  } finally {
+    schedulers.forEach((scheduler) => scheduler.stop());
+  }
+});
+
+it('turns work that a restored server lost into a conflict entry that can be applied', async () => {
+  const server = await startTestServer();
+  const folder = mkdtempSync(join(tmpdir(), 'planogram-backup-'));
+  try {
+    const { tables, position, segment, planogram } = aStockedShelf();
+    const { token, user } = await server.signIn();
+    await server.seed(tables);
+    const me = await openDevice(createSyncApi(new HttpClient({ baseUrl: server.url, token })), user.id);
+    await me.sync();
+    await backUp(await server.scope(), join(folder, 'copy'));
+    const shelf = aFixture({ segmentId: segment.id });
+    await me.add('fixtures', shelf);
+    await me.edit('positions', position.id, { facingsWide: 4 });
+    await me.sync();
+    await me.edit('fixtures', shelf.id, { yCm: 120 });
+
+    await server.stop();
+    const storage = await openStorage({ dataDir: server.dataDir });
+    await restore(storage, join(folder, 'copy'), { overwrite: true });
+    await closeStorage(storage);
+    await server.start();
+    const beforeRestore = jest.fn(async () => {});
+    me.engine.addCompanion({ beforeRestore });
+    await eventually(async () => expect(await me.sync().then(me.state)).toMatchObject({ waiting: null }));
+
+    expect(beforeRestore).toHaveBeenCalledTimes(1);
+    expect((await me.row('positions', position.id)).facingsWide).toBe(1);
+    const conflicts = await me.conflicts();
+    expect(conflicts).toMatchObject([{ reason: 'restored', planogram: { id: planogram.id }, differenceCount: 2 }]);
+    await applyMine(me.store, conflicts[0]);
+    await me.sync();
+    expect(me.counts()).toEqual([0, 0]);
+    expect((await server.row('positions', position.id)).facingsWide).toBe(4);
+    expect((await server.row('fixtures', shelf.id)).yCm).toBe(120);
+  } finally {
+    await server.close();
+    rmSync(folder, { recursive: true });
+  }
+});

@@ -1,0 +1,43 @@
+import { randomUUID } from 'node:crypto';
+
+import type { Change } from '@/domain/protocol/wire';
+
+import { simulate } from '../../support/simulation/simulate';
+
+const SEEDS = Number(process.env.SEEDS ?? 40);
+const FIRST_SEED = Number(process.env.FIRST_SEED ?? 1);
+
+async function run(seeds: number, tamper?: (change: Change, isRepeat: boolean) => Change) {
+  const totals = { actions: 0, contested: 0, failures: [] as string[] };
+  for (let seed = FIRST_SEED; seed < FIRST_SEED + seeds; seed++) {
+    try {
+      const { actions, contested } = await simulate(seed, tamper);
+      totals.actions += actions;
+      totals.contested += contested;
+    } catch (error) {
+      totals.failures.push(`seed ${seed}: ${(error as Error).message}`);
+    }
+  }
+  return totals;
+}
+
+it(
+  'keeps the promise on three devices with lost, late and repeated messages, kills, wrong clocks and 401s',
+  async () => {
+    const { actions, contested, failures } = await run(SEEDS);
+    expect(failures).toEqual([]);
+    expect(contested).toBeGreaterThan(SEEDS);
+    expect(actions - contested).toBeGreaterThan(SEEDS);
+  },
+  120_000 + SEEDS * 2_000,
+);
+
+it('breaks it without receipts', async () => {
+  const { failures } = await run(6, (change, isRepeat) => (isRepeat ? { ...change, id: randomUUID() } : change));
+  expect(failures.join()).toMatch(/doubled|its own author/);
+});
+
+it('breaks it without chains', async () => {
+  const { failures } = await run(6, (change) => ({ ...change, after: undefined }));
+  expect(failures.join()).toMatch(/its own author/);
+});
