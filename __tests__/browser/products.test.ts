@@ -14,7 +14,8 @@ const cards = (page: Page) => button(page, / cm$/);
 test('search finds products by name, UPC or brand, and scrolling brings more', async () => {
   const fillers = Array.from({ length: 70 }, (_, index) => aProduct({ name: `Tea ${100 + index}`, brand: 'Leaf' }));
   const dessert = aProduct({ name: 'Crème brûlée 100%', brand: 'Doña Ana', upc: '0884912129741' });
-  await app.server.seed({ products: [...fillers, dessert] });
+  const unnamed = aProduct({ name: '04252614', upc: '04252614', category: 'Toothpaste' });
+  await app.server.seed({ products: [...fillers, dessert, unnamed] });
   const { page } = await app.openDevice({ path: '/products' });
   const search = page.getByLabel('Search by name, UPC or brand');
 
@@ -24,6 +25,8 @@ test('search finds products by name, UPC or brand, and scrolling brings more', a
     await search.fill(typed);
     await eventually(async () => expect(await cards(page).allInnerTexts()).toEqual([expect.stringContaining('Crème')]));
   }
+  await search.fill('toothp');
+  await button(page, /04252614/).waitFor();
   await search.fill('coffee');
   await page.getByText('Nothing matches “coffee”').waitFor();
 

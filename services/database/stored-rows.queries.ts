@@ -21,7 +21,11 @@ export interface StoredRow extends RowRef {
 
 const SEARCH_WORDS: Partial<Record<TableName, (row: Row) => string[]>> = {
   stores: (row) => [row as Store].flatMap(({ name, code }) => [name, code]),
-  products: (row) => [row as Product].flatMap(({ name, brand, upc }) => [name, brand, gtinKey(upc)]),
+  products: (row) => {
+    const { name, brand, category, upc } = row as Product;
+    // An imported product whose UPC stands in for its name has only its category to be found by. The key comes last.
+    return [name, brand, name === upc ? category : '', gtinKey(upc)];
+  },
 };
 
 /** A row for `upsertStatement`: what is not a field of the row travels in two extra properties. */
