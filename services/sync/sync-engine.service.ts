@@ -58,10 +58,11 @@ export class SyncEngine {
       this.running = this.run();
       return this.running;
     }
-    this.next ??= this.running.then(() => {
+    const again = (): Promise<void> => {
       this.next = null;
       return this.running ?? this.sync();
-    });
+    };
+    this.next ??= this.running.then(again, again);
     return this.next;
   }
 

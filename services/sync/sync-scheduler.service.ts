@@ -12,11 +12,18 @@ const LONGEST_RETRY_AFTER_MS = 3_600_000;
 /** Keeps a server that answers `wait` at once from being asked in a tight loop. */
 const SHORTEST_WAIT_MS = 100;
 
+function backoffAfter(failures: number): number {
+  // The jitter spreads out devices that lost the same server at the same moment.
+  return Math.min(LONGEST_RETRY_MS, FIRST_RETRY_MS * 2 ** failures) * (0.5 + Math.random() / 2);
+}
+
 /** Starts a sync after a write, on news from the server, and again after a failure. */
 export class SyncScheduler {
   private timer: ReturnType<typeof setTimeout> | null = null;
   private listening: AbortController | null = null;
+  private dueAt = Infinity;
   private failures = 0;
+  private failedWaits = 0;
   private unsubscribes: (() => void)[] = [];
 
   constructor(
@@ -49,7 +56,7 @@ export class SyncScheduler {
 
   private pushSoon(): void {
     const { syncing, waiting } = this.engine.state.getState();
-    const isDue = !syncing && !waiting && !this.timer && this.store.journal.actions.size > 0;
+    const isDue = !syncing && !waiting && this.store.journal.actions.size > 0;
     if (isDue) this.syncIn(WRITE_DELAY_MS);
   }
 
@@ -62,14 +69,8 @@ export class SyncScheduler {
       return;
     }
     this.listening?.abort();
-    if (waiting.reason !== 'signIn') this.retryLater(waiting.retryAfterMs);
-  }
-
-  private retryLater(retryAfterMs = 0): void {
-    const backoff = Math.min(LONGEST_RETRY_MS, FIRST_RETRY_MS * 2 ** this.failures++);
-    // The jitter spreads out devices that lost the same server at the same moment.
-    const jittered = backoff * (0.5 + Math.random() / 2);
-    this.syncIn(Math.min(retryAfterMs, LONGEST_RETRY_AFTER_MS) + jittered);
+    if (waiting.reason === 'signIn') return;
+    this.syncIn(Math.min(waiting.retryAfterMs ?? 0, LONGEST_RETRY_AFTER_MS) + backoffAfter(this.failures++));
   }
 
   private async listen(): Promise<void> {
@@ -83,7 +84,7 @@ export class SyncScheduler {
       if (signal.aborted) return;
       controller.abort();
       // The sync finds out what is wrong, and listening resumes once one has finished.
-      if (!this.timer) this.syncIn(FIRST_RETRY_MS);
+      this.syncIn(backoffAfter(this.failedWaits++));
     }
   }
 
@@ -92,16 +93,21 @@ export class SyncScheduler {
     const since = journal.checkpoint.cursor ?? '';
     const pause = new Promise((resolve) => setTimeout(resolve, SHORTEST_WAIT_MS));
     const { changed } = await this.api.wait(since, signal);
+    this.failedWaits = 0;
     // News of this device's own push is fetched by the sync that made it; asking again shows whether more came.
     const isCovered = this.engine.state.getState().syncing || journal.checkpoint.cursor !== since;
     if (changed && !isCovered && !signal.aborted) await this.engine.sync();
     await pause;
   }
 
+  /** A sync that is already planned for sooner stands. */
   private syncIn(delayMs: number): void {
+    const dueAt = performance.now() + delayMs;
+    if (dueAt >= this.dueAt) return;
     this.cancelTimer();
+    this.dueAt = dueAt;
     this.timer = setTimeout(() => {
-      this.timer = null;
+      this.cancelTimer();
       void this.engine.sync();
     }, delayMs);
   }
@@ -109,5 +115,6 @@ export class SyncScheduler {
   private cancelTimer(): void {
     if (this.timer) clearTimeout(this.timer);
     this.timer = null;
+    this.dueAt = Infinity;
   }
 }
