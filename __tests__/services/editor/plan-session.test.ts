@@ -1,5 +1,3 @@
-import Database from 'better-sqlite3';
-
 import { added, addPosition, changeSet, deletePlanogram, setFacings, singleChange, updated } from '@/domain/editing';
 import { findFixture } from '@/domain/layout';
 import { LocalStore } from '@/services/database/local-store.service';
@@ -8,19 +6,14 @@ import { editorStore, openEditor } from '@/services/editor/editor.store';
 import { drawn, newId, stocked } from '../../support/plans';
 import { aFixture, aProduct } from '../../support/rows';
 import { eventually } from '../../support/server';
+import { openNodeSqlite } from '../../support/sqlite';
 
 const state = () => editorStore.getState();
 const facings = (id) => drawn(state().plan, id).position.facingsWide;
 const setWide = (id, facingsWide) => (plan) => setFacings(plan, id, { facingsWide });
 
 async function opened() {
-  const database = new Database(':memory:');
-  const driver = {
-    all: async (statement, params = []) => database.prepare(statement).all(params),
-    run: async (statement, params = []) => void database.prepare(statement).run(params),
-    exec: async (script) => void database.exec(script),
-    close: async () => void database.close(),
-  };
+  const driver = openNodeSqlite();
   const store = await LocalStore.open({ driver, userId: newId(), newId });
   const shelf = stocked('10x1@0 10x1@50');
   const { planogram, ...lists } = shelf.rows;
@@ -36,7 +29,7 @@ async function opened() {
     (await store.loadPlanogram(planogram.id)).positions.find((row) => row.id === id).facingsWide;
   return {
     ...shelf,
-    database,
+    driver,
     store,
     failures,
     close,
@@ -62,8 +55,8 @@ test('taps are drawn before they are saved, and no earlier save or reload takes 
 });
 
 test('a failed write goes back on screen, says why and leaves no undo step', async () => {
-  const { session, database, a, failures } = await opened();
-  database.pragma('query_only = ON');
+  const { session, driver, a, failures } = await opened();
+  await driver.exec('PRAGMA query_only = ON');
   session.run(setWide(a, 2));
   session.run(setWide(a, 3));
   expect(facings(a)).toBe(3);
