@@ -3,7 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { MenuRow, Sheet } from '@/components/ui';
+import { mirrorPlanogram } from '@/domain/editing';
 import { closeSheet, openSheet, select, useEditor } from '@/hooks/editor/use-editor';
+import { useEdits } from '@/hooks/editor/use-edits';
 
 /** Details are those of the selection, and with none, of the planogram. */
 function showPlanogramDetails(): void {
@@ -14,12 +16,20 @@ function showPlanogramDetails(): void {
 export function EditorMenu(): ReactElement {
   const { t } = useTranslation();
   const name = useEditor(({ plan }) => plan?.planogram.name ?? '');
+  const edits = useEdits();
+
+  function mirror(): void {
+    closeSheet();
+    edits.runWithUndo(mirrorPlanogram, t('editor.planogramMirrored'));
+  }
+
   return (
     <Sheet title={name} onClose={closeSheet}>
       <View>
         <MenuRow icon="info" label={t('editor.planogramDetails')} onPress={showPlanogramDetails} />
         <MenuRow icon="bar-chart-2" label={t('editor.analysis')} onPress={() => openSheet('analysis')} />
         <MenuRow icon="clock" label={t('editor.recentEdits')} onPress={() => openSheet('recentEdits')} />
+        <MenuRow icon="repeat" label={t('editor.mirrorPlanogram')} onPress={mirror} />
       </View>
     </Sheet>
   );

@@ -94,6 +94,8 @@ export const editor = {
   meter: 'Width used',
   mirrorPosition: 'Mirror position',
   mirrorSegment: 'Mirror segment',
+  mirrorPlanogram: 'Mirror planogram',
+  planogramMirrored: 'Mirrored the whole planogram',
   deletePosition: 'Delete position',
   positionDeleted: 'Deleted {{name}}',
 

@@ -128,3 +128,14 @@ test('a long aisle opens as an overview, and a tap, the buttons and the wheel zo
   await button(page, 'Fit').tap();
   await editor.says('zoom-level', 'Fit');
 });
+
+test('the menu mirrors the whole planogram as one step', async () => {
+  const { rows, fixture, a } = stocked('10x3@0');
+  const { page, ...editor } = await open(rows, fixture.id);
+  await button(page, 'More').tap();
+  await button(page, 'Mirror planogram').tap();
+  await serverHas('positions', a, { xCm: 90 });
+  await page.keyboard.press('Control+z');
+  await serverHas('positions', a, { xCm: 0 });
+  expect(await editor.measure(a, fixture.id)).toEqual({ x: 0, width: 30 });
+});
