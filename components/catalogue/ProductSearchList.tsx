@@ -1,6 +1,6 @@
-import type { ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View, type FlatList } from 'react-native';
 
 import { CardList, LoadFailure, Loading, NoMatches, Placeholder, SearchBar } from '@/components/ui';
 import type { Product } from '@/domain/rows';
@@ -30,6 +30,10 @@ export function ProductSearchList({ onPick, autoFocus, onRefresh }: ProductSearc
   const { t } = useTranslation();
   const { data, error, reload, search, loadMore } = useProductSearch();
   const cardHeight = Math.round(PRODUCT_CARD_HEIGHT * Math.max(1, useWindowDimensions().fontScale));
+  const list = useRef<FlatList<Product>>(null);
+  const typed = data?.typed;
+
+  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [typed]);
 
   return (
     <View className="flex-1 gap-3">
@@ -42,14 +46,14 @@ export function ProductSearchList({ onPick, autoFocus, onRefresh }: ProductSearc
         <Loading />
       ) : (
         <CardList
-          key={data.typed}
+          ref={list}
           testID={`products-matching-${data.typed}`}
           data={data.products}
           keyExtractor={({ id }) => id}
           cardHeight={cardHeight}
           renderCard={(product) => <ProductCard product={product} height={cardHeight} onPick={onPick} />}
           onEndReached={loadMore}
-          onEndReachedThreshold={1}
+          onEndReachedThreshold={0.5}
           onRefresh={onRefresh}
           ListEmptyComponent={data.typed ? <NoMatches query={data.typed} /> : <EmptyCatalogue />}
         />

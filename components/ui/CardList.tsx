@@ -1,10 +1,11 @@
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type Ref } from 'react';
 import { FlatList, View, type FlatListProps } from 'react-native';
 
 const GAP = 12;
 const ROOM_FOR_FLOATING_BUTTON = 84;
 
 interface CardListProps<Item> extends Omit<FlatListProps<Item>, 'renderItem' | 'onRefresh'> {
+  ref?: Ref<FlatList<Item>>;
   renderCard: (item: Item) => ReactElement;
   /** The cards' fixed height, if they have one. Very long lists need it, and then take no header. */
   cardHeight?: number;

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useLocalQuery, type LocalQuery } from '@/hooks/data/use-local-query';
 import { searchProducts, type ProductMatches } from '@/services/database/products.queries';
 
-const FIRST_PAGE = 20;
+const FIRST_PAGE = 12;
 const LARGEST_STEP = 500;
 
 interface ProductSearch extends LocalQuery<ProductMatches> {

@@ -5,12 +5,13 @@ import {
   type ImportOptions,
   type ImportReport,
 } from '@/domain/catalogue';
-import type { RowChange } from '@/domain/editing/change-set';
+import type { ChangeSet, RowChange } from '@/domain/editing/change-set';
 import type { Product } from '@/domain/rows';
 import type { LocalStore } from '@/services/database/local-store.service';
 import { selectProductsByUpc } from '@/services/database/products.queries';
 
-const ROWS_PER_LOOKUP = 2000;
+/** Every commit rewrites pages all over the indexes, so few large ones are many times quicker. */
+const ROWS_PER_COMMIT = 5000;
 /** An action applies whole or not at all, so it stays small enough for a slow link and for one conflict entry. */
 const ROWS_PER_ACTION = 500;
 const SAMPLE_COUNT = 3;
@@ -33,7 +34,7 @@ function inBatches(
   async function take({ upcKeys, changesFor, progress }: ImportBatch): Promise<void> {
     await handle(changesFor(await store.read((sql) => selectProductsByUpc(sql, upcKeys))), progress);
   }
-  return importCatalogue(table, options, { rowsPerBatch: ROWS_PER_LOOKUP, newId: store.newId, take });
+  return importCatalogue(table, options, { rowsPerBatch: ROWS_PER_COMMIT, newId: store.newId, take });
 }
 
 /** Writes nothing. Rejects once `signal` is aborted. */
@@ -52,10 +53,12 @@ let lastImport: Promise<unknown> = Promise.resolve();
 export function runImport(job: ImportJob, onProgress: (share: number) => void): Promise<ImportReport> {
   const report = lastImport.then(() =>
     inBatches(job, async (pending, progress) => {
+      const actions: ChangeSet[] = [];
       while (pending[0]) {
         const action = { verb: 'import', table: 'products', rowId: pending[0].id } as const;
-        await job.store.commit({ action, changes: pending.splice(0, ROWS_PER_ACTION) });
+        actions.push({ action, changes: pending.splice(0, ROWS_PER_ACTION) });
       }
+      await job.store.commit(...actions);
       onProgress(progress);
     }),
   );

@@ -47,12 +47,14 @@ export class LocalStore {
   }
 
   /** Resolves once the rows and their pending changes are on disk. If it rejects, nothing was written. */
-  async commit(changeSet: ChangeSet): Promise<void> {
-    if (changeSet.changes.length === 0) return;
-    const release = this.feed.holdOnTop(changeSet);
+  async commit(...given: ChangeSet[]): Promise<void> {
+    const changeSets = given.filter(({ changes }) => changes.length > 0);
+    if (changeSets.length === 0) return;
+    const holds = changeSets.map((changeSet) => this.feed.holdOnTop(changeSet));
+    const release = (): void => holds.forEach((letGo) => letGo());
     try {
       await this.connection.transaction('edit', async (tx) => {
-        const rows = await enqueue(tx, this, [changeSet]);
+        const rows = await enqueue(tx, this, changeSets);
         tx.afterCommit(() => {
           release();
           this.feed.announce('local', rows, ['queue']);
