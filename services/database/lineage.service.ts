@@ -59,14 +59,14 @@ export class Lineage {
     if (!seen || (isLive(visible) && sameFields(table, seen, visible))) return current;
 
     const asSeen = { baseUpdatedAt: visible ? seen.updatedAt : null };
-    if (!before) return previous || (visible?.deleted && visible.updatedBy === this.userId) ? current : asSeen;
+    if (!before && !isLive(visible)) return previous || visible?.updatedBy === this.userId ? current : asSeen;
 
     const key = rowKey({ table, rowId: edit.id });
     const refusal = this.refusals.get(key);
     // A tap on top of a change that was refused a moment ago shares its fate.
     if (!previous && refusal && this.journal.conflicts.has(refusal.entryId))
       return { ...asSeen, after: refusal.changeId };
-    return this.onlyOwnChangesSince(key, before.updatedAt, current.baseUpdatedAt) ? current : asSeen;
+    return this.onlyOwnChangesSince(key, seen.updatedAt, current.baseUpdatedAt) ? current : asSeen;
   }
 
   private onlyOwnChangesSince(key: string, seen: string | null, held: string | null): boolean {

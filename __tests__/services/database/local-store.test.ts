@@ -131,6 +131,19 @@ describe('the version that an edit builds on', () => {
   );
 });
 
+describe('deleting twice', () => {
+  it('queues one delete, which undo can still take back', async () => {
+    const { me, server, position } = await twoDevices();
+    const seen = await me.row('positions', position.id);
+    await me.act('delete', [removed('positions', seen)]);
+    await me.act('delete', [removed('positions', seen)]);
+    expect(me.counts()).toEqual([1, 0]);
+    await me.add('positions', seen);
+    await me.sync();
+    expect([server.row('positions', position.id).deleted, me.counts()]).toEqual([false, [0, 0]]);
+  });
+});
+
 describe('the change feed', () => {
   it('tells own edits, acknowledgements and news apart, and does not echo a push', async () => {
     const { me, colleague, position, fixture } = await twoDevices();

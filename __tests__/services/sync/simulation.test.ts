@@ -32,6 +32,10 @@ it(
   120_000 + SEEDS * 2_000,
 );
 
+it.each([135, 371, 988, 1924])('keeps it in the rare order of events of seed %i', async (seed) => {
+  expect((await simulate(seed)).actions).toBeGreaterThan(0);
+});
+
 it('breaks it without receipts', async () => {
   const { failures } = await run(6, (change, isRepeat) => (isRepeat ? { ...change, id: randomUUID() } : change));
   expect(failures.join()).toMatch(/doubled|its own author/);

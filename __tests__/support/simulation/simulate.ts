@@ -111,6 +111,9 @@ function checkPromise(phone: Phone, { outcomes }: Network) {
   }
   for (const { userId, change, reason, row } of outcomes) {
     if (userId !== phone.user.id || reason !== 'stale') continue;
+    // An action that was bound to fail may reach the server late, when its other rows have moved on too.
+    const isInSameAction = (other: Change) => change.groupId !== undefined && other.groupId === change.groupId;
+    if (outcomes.some((other) => other.reason === 'chain' && isInSameAction(other.change))) continue;
     const overtookIt = outcomes.some(
       (other) =>
         other.ok &&
