@@ -1,7 +1,8 @@
-import { router, type Href } from 'expo-router';
-import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
+import { ExpoRoot, router, type Href } from 'expo-router';
+import { act, fireEvent, getMockContext, render, screen } from 'expo-router/testing-library';
 import { configure } from '@testing-library/react-native';
 import { format } from 'node:util';
+import { createElement } from 'react';
 
 import { requireOutsideJest } from './outside-jest';
 import type * as ServerSupport from './server';
@@ -58,9 +59,8 @@ export function setUpPhone() {
 
     /** Renders the real routes. The first call adds a user and signs them in; seed the server before it. */
     async open(path?: string, given?: ServerSupport.TestUser) {
-      // renderRouter turns fake timers on, under which the real server's replies would come too late.
-      renderRouter('./app');
-      jest.useRealTimers();
+      // Not renderRouter, whose fake timers would stall the sync and React's scheduler.
+      render(createElement(ExpoRoot, { context: getMockContext('./app'), location: '/' }));
       if (!user) {
         user = await server.addUser(given);
         fireEvent.changeText(await screen.findByLabelText('E-mail'), user.email);

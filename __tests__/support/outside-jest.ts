@@ -5,5 +5,10 @@ const nodeRequire = process.getBuiltinModule('node:module').createRequire(__file
  * presets replace them, and may import ES modules.
  */
 export function requireOutsideJest<T>(name: string): T {
-  return name.startsWith('.') ? nodeRequire('tsx/cjs/api').require(name, __filename) : nodeRequire(name);
+  const unregister = name.endsWith('.ts') ? nodeRequire('tsx/cjs/api').register() : undefined;
+  try {
+    return nodeRequire(name);
+  } finally {
+    unregister?.();
+  }
 }
