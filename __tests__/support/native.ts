@@ -34,7 +34,8 @@ export function layOut(width = 390, height = 520) {
  * Call once in a test file, which is then one phone with an empty real server. A test fails if the console shows an
  * error or a warning.
  */
-export function setUpPhone() {
+export function setUpPhone({ expectedOnConsole }: { expectedOnConsole?: RegExp } = {}) {
+  const isProblem = (text: string) => !OUTSIDE_ACT.test(text) && !expectedOnConsole?.test(text);
   let server: ServerSupport.TestServer;
   let user: Awaited<ReturnType<typeof server.addUser>> | undefined;
   const consoleProblems: string[] = [];
@@ -46,7 +47,7 @@ export function setUpPhone() {
       jest.spyOn(console, level).mockImplementation((...parts) => void consoleProblems.push(format(...parts)));
     }
   });
-  afterEach(() => expect(consoleProblems.splice(0).filter((text) => !OUTSIDE_ACT.test(text))).toEqual([]));
+  afterEach(() => expect(consoleProblems.splice(0).filter(isProblem)).toEqual([]));
   afterAll(async () => {
     await jest.requireActual('@/services/auth/app-session.service').appSession.signOut();
     await server.close();
