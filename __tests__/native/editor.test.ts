@@ -46,7 +46,7 @@ test('PDF export prints A4 landscape and shares a named file, also a second time
     jest.mocked(printToFileAsync).mockResolvedValue({ uri: printed.uri, numberOfPages: 2 });
     await press('PDF');
     await press('Export');
-    await waitFor(() => expect(screen.queryByText('Export PDF')).toBeNull());
+    await waitFor(() => expect(screen.queryByText('Export PDF')).not.toBeOnTheScreen());
 
     expect(printToFileAsync).toHaveBeenLastCalledWith({
       html: expect.stringContaining(shelf.product.upc),
