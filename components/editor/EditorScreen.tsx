@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { SyncBadge } from '@/components/sync/SyncBadge';
 import { Button, LoadFailure, Loading, Placeholder, ScreenHeader } from '@/components/ui';
 import { editorState, useEditor } from '@/hooks/editor/use-editor';
 import { useOpenPlanogram } from '@/hooks/editor/use-open-planogram';
@@ -48,6 +49,7 @@ export function EditorScreen({ planogramId, itemId }: EditorScreenProps): ReactE
         title={planogram?.name ?? t('editor.title')}
         subtitle={[planogram?.category, size].filter(Boolean).join(' · ')}
         onBack={goBack}
+        actions={<SyncBadge />}
       />
       {status === 'ready' && <Workbench />}
       {status === 'loading' && <Loading />}

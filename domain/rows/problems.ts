@@ -13,6 +13,7 @@ export const PROBLEM_TEXTS = {
   dimension: 'Enter a length from 1 to 2000 cm',
   offset: 'Enter a distance in cm',
   index: 'Enter a whole number from 0',
+  segmentCount: 'Enter a whole number from 1 to 99',
   facingsWide: 'Enter a whole number from 1 to 99',
   facingsHigh: 'Enter a whole number from 1 to 20',
   facingsDeep: 'Enter a whole number from 1 to 50',

@@ -16,3 +16,7 @@ export function showToast(toast: ToastMessage): void {
 export function hideToast(): void {
   useToast.setState({ toast: null });
 }
+
+export function showFailure(error: Error): void {
+  showToast({ kind: 'error', text: error.message });
+}

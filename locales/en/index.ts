@@ -1,5 +1,8 @@
 import { PROBLEM_TEXTS } from '@/domain/rows';
 
+import { account } from './account';
+import { badge, navigation } from './shell';
+import { planograms, stores } from './stores';
 import { catalogue } from './catalogue';
 import { common } from './common';
 import { crash } from './crash';
@@ -9,6 +12,11 @@ import { importing } from './importing';
 import { team } from './team';
 
 export const en = {
+  account,
+  badge,
+  navigation,
+  planograms,
+  stores,
   catalogue,
   common,
   crash,

@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { TeamMenuRows } from '@/components/team/TeamMenuRows';
+import { Card, ListCard, MenuRow, Screen, ScreenBody } from '@/components/ui';
+import { useSession } from '@/hooks/session/use-session';
+import { useCurrentUser } from '@/hooks/session/use-workspace';
+import { useSyncCounts } from '@/hooks/sync/use-sync-state';
+import { ask } from '@/hooks/ui/use-question';
+import { showFailure } from '@/hooks/ui/use-toast';
+
+export function AccountScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { signOut } = useSession();
+  const user = useCurrentUser();
+  const { pending, conflicts } = useSyncCounts();
+
+  async function leave(): Promise<void> {
+    const count = pending + conflicts;
+    const question = {
+      title: t('account.unsentTitle'),
+      message: t('account.unsent', { count }),
+      confirmLabel: t('account.signOut'),
+    };
+    if (count === 0 || (await ask(question))) await signOut().catch(showFailure);
+  }
+
+  return (
+    <Screen title={t('navigation.account')}>
+      <ScreenBody>
+        <ListCard leading="user" title={user.email} subtitle={t(`account.roles.${user.role}`)} />
+        <Card>
+          <TeamMenuRows />
+          <MenuRow icon="log-out" label={t('account.signOut')} destructive onPress={leave} />
+        </Card>
+      </ScreenBody>
+    </Screen>
+  );
+}

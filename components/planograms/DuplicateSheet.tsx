@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { ChoiceField, FormSheet, FormText } from '@/components/ui';
+import { duplicatePlanogram } from '@/domain/editing';
+import { planogramFields, type Planogram } from '@/domain/rows';
+import { usePlanogramActions } from '@/hooks/planograms/use-planograms';
+import { useStores } from '@/hooks/stores/use-stores';
+import { useCheckedForm } from '@/hooks/ui/use-checked-form';
+import { showToast } from '@/hooks/ui/use-toast';
+
+const copyFields = planogramFields.pick({ name: true, storeId: true });
+
+export function DuplicateSheet({ planogram, onClose }: { planogram: Planogram; onClose: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const { change } = usePlanogramActions();
+  const stores = useStores('').data ?? [];
+  const form = useCheckedForm(copyFields, {
+    name: t('planograms.copyName', { name: planogram.name }),
+    storeId: planogram.storeId,
+  });
+  const { field } = useController({ control: form.control, name: 'storeId' });
+
+  async function save(fields: { name: string; storeId: string }): Promise<void> {
+    await change(planogram.id, (plan, newId) => duplicatePlanogram(plan, fields, newId));
+    showToast({ text: t('planograms.duplicated', { name: fields.name }) });
+    onClose();
+  }
+
+  return (
+    <FormSheet form={form} title={t('planograms.duplicate')} onSubmit={save} onClose={onClose}>
+      <FormText control={form.control} name="name" label={t('planograms.name')} />
+      <ChoiceField
+        label={t('planograms.store')}
+        choices={stores.map(({ store }) => ({ value: store.id, label: `${store.name} (${store.code})` }))}
+        value={field.value}
+        onChange={field.onChange}
+      />
+    </FormSheet>
+  );
+}

@@ -1,0 +1,46 @@
+import { useIsFocused } from 'expo-router';
+import { t } from 'i18next';
+
+import { createPlanogram, type EditResult } from '@/domain/editing';
+import { planOf } from '@/domain/layout';
+import type { Fields } from '@/domain/rows';
+import { useLocalQuery, type LocalQuery } from '@/hooks/data/use-local-query';
+import { refusalText } from '@/hooks/editor/edit-texts';
+import type { PlanEdit } from '@/hooks/editor/use-edits';
+import { useWorkspace } from '@/hooks/session/use-workspace';
+import { selectStoreContents, type StoreContents } from '@/services/database/stores.queries';
+
+export type { ListedPlanogram } from '@/services/database/stores.queries';
+
+const TOPICS = ['stores', 'planograms', 'segments', 'fixtures', 'positions'] as const;
+
+export function useStoreContents(storeId: string): LocalQuery<StoreContents> {
+  // Under the editor, the list would otherwise be read again after every tap.
+  return useLocalQuery(selectStoreContents, [storeId], useIsFocused() ? TOPICS : []);
+}
+
+/** Each rejects with the reason in words. */
+interface PlanogramActions {
+  create: (fields: Fields<'planograms'>, segmentCount: number) => Promise<void>;
+  change: (id: string, edit: PlanEdit) => Promise<void>;
+}
+
+/** Edits of whole planograms, made outside the editor. */
+export function usePlanogramActions(): PlanogramActions {
+  const { store, engine } = useWorkspace();
+
+  async function save(result: EditResult): Promise<void> {
+    if (!result.ok) throw new Error(refusalText(result.refusal));
+    await store.commit(result.changeSet);
+  }
+
+  return {
+    create: (fields, segmentCount) => save(createPlanogram(fields, store.newId, segmentCount)),
+    async change(id, edit) {
+      if (!engine.state.getState().download.finished) throw new Error(refusalText({ code: 'readOnly' }));
+      const rows = await store.loadPlanogram(id);
+      if (!rows) throw new Error(t('editor.missing'));
+      await save(edit(planOf(rows), store.newId));
+    },
+  };
+}

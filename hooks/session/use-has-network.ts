@@ -1,0 +1,6 @@
+import { useNetworkState } from 'expo-network';
+
+/** True until the system says otherwise. */
+export function useHasNetwork(): boolean {
+  return useNetworkState().isConnected !== false;
+}

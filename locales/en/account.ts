@@ -1,0 +1,18 @@
+export const account = {
+  appName: 'Planogram',
+  connect: 'Connect to sign in',
+  email: 'E-mail',
+  notNow: 'Not now',
+  password: 'Password',
+  renew: 'Your session has ended. Your edits are safe on this device.',
+  roles: { manager: 'Category manager', field: 'Field merchandiser' },
+  secondTab: 'Already open in another tab',
+  secondTabHint: 'Only one tab can hold your data. Close the other one, then try again.',
+  signIn: 'Sign in',
+  signOut: 'Sign out',
+  storage: 'Your data could not be opened',
+  tagline: 'Shelf plans that work without a signal',
+  unsentTitle: 'Sign out with unsent work?',
+  unsent_one: '1 edit has not reached the server. It stays on this device until you sign in here again.',
+  unsent_other: '{{count}} edits have not reached the server. They stay on this device until you sign in here again.',
+} as const;
