@@ -1,5 +1,9 @@
 import type { ReactElement } from 'react';
 
+import { ActionsSheet } from '@/components/editor-sheets/ActionsSheet';
+import { AddFixtureSheet } from '@/components/editor-sheets/AddFixtureSheet';
+import { AddProductSheet } from '@/components/editor-sheets/AddProductSheet';
+import { DetailsSheet } from '@/components/editor-sheets/DetailsSheet';
 import { PdfSheet } from '@/components/pdf/PdfSheet';
 import { closeSheet, useEditor, type SheetName } from '@/hooks/editor/use-editor';
 
@@ -14,6 +18,10 @@ function OpenPlanPdf(): ReactElement | null {
 
 /** Each reads the plan and the selection itself, and calls `closeSheet`. */
 const SHEETS: Partial<Record<SheetName, ReactElement>> = {
+  addFixture: <AddFixtureSheet />,
+  addProduct: <AddProductSheet />,
+  actions: <ActionsSheet />,
+  details: <DetailsSheet />,
   menu: <EditorMenu />,
   position: <PositionSheet />,
   pdf: <OpenPlanPdf />,

@@ -17,3 +17,4 @@ export {
   resizeSegment,
   type SegmentSize,
 } from './segments';
+export { stockTarget } from './stock-target';

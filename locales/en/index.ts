@@ -8,6 +8,7 @@ import { common } from './common';
 import { crash } from './crash';
 import { pdf } from './pdf';
 import { editor } from './editor';
+import { editorSheets } from './editor-sheets';
 import { importing } from './importing';
 import { team } from './team';
 
@@ -22,6 +23,7 @@ export const en = {
   crash,
   pdf,
   editor,
+  editorSheets,
   importing,
   problems: PROBLEM_TEXTS,
   team,

@@ -1,0 +1,102 @@
+import { useEffect, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { MenuRow, Sheet } from '@/components/ui';
+import { addSegment, closeGaps, deleteFixture, deleteSegment, duplicateSegment, mirrorSegment } from '@/domain/editing';
+import { isPegboard, sum } from '@/domain/layout';
+import { closeSheet, openSheet, selectAndReveal, useEditor, useSelectedPlace } from '@/hooks/editor/use-editor';
+import { useEdits, type PlanEdit } from '@/hooks/editor/use-edits';
+import { ask } from '@/hooks/ui/use-question';
+
+import { placeName } from './names';
+
+/** For the selected fixture or segment. A position's actions stand with its facings, in the dock. */
+export function ActionsSheet(): ReactElement | null {
+  const { t } = useTranslation();
+  const edits = useEdits();
+  const plan = useEditor((state) => state.plan);
+  const readOnly = useEditor((state) => state.readOnly);
+  const place = useSelectedPlace();
+  const isGone = !place;
+  useEffect(() => {
+    if (isGone) closeSheet();
+  }, [isGone]);
+  if (!plan || !place) return null;
+
+  const { fixture, segment } = place;
+  const segmentId = segment.segment.id;
+  const name = placeName(plan, place);
+  const isOnlySegment = !fixture && plan.segments.length === 1;
+
+  function run(edit: PlanEdit): void {
+    closeSheet();
+    edits.run(edit);
+  }
+
+  function selectSegment(): void {
+    closeSheet();
+    selectAndReveal({ kind: 'segment', id: segmentId });
+  }
+
+  async function remove(): Promise<void> {
+    const count = sum(fixture ? [fixture] : segment.fixtures, ({ positions }) => positions.length);
+    const confirmed = await ask({
+      title: t('editorSheets.deleteTitle', { name }),
+      message: t('editorSheets.deleteMessage', { count }),
+      confirmLabel: t('common.delete'),
+      destructive: true,
+    });
+    if (!confirmed) return;
+    closeSheet();
+    edits.runWithUndo(
+      (current) => (fixture ? deleteFixture(current, fixture.fixture.id) : deleteSegment(current, segmentId)),
+      t('editorSheets.deleted', { name }),
+    );
+  }
+
+  return (
+    <Sheet title={name} onClose={closeSheet}>
+      <View>
+        <MenuRow icon="info" label={t('editor.details')} onPress={() => openSheet('details')} />
+        {fixture && fixture.positions.length > 0 && !isPegboard(fixture.fixture.type) && (
+          <MenuRow
+            icon="align-left"
+            label={t('editorSheets.closeGaps')}
+            hint={t('editorSheets.closeGapsHint')}
+            disabled={readOnly}
+            onPress={() => run((current) => closeGaps(current, fixture.fixture.id))}
+          />
+        )}
+        {fixture && <MenuRow icon="maximize" label={t('editorSheets.selectSegment')} onPress={selectSegment} />}
+        <MenuRow
+          icon="repeat"
+          label={t('editor.mirrorSegment')}
+          disabled={readOnly}
+          onPress={() => run((current) => mirrorSegment(current, segmentId))}
+        />
+        <MenuRow
+          icon="copy"
+          label={t('editorSheets.duplicateSegment')}
+          disabled={readOnly}
+          onPress={() => run((current, newId) => duplicateSegment(current, segmentId, newId))}
+        />
+        <MenuRow
+          icon="columns"
+          label={t('editorSheets.addSegment')}
+          hint={t('editorSheets.addSegmentHint')}
+          disabled={readOnly}
+          onPress={() => run(addSegment)}
+        />
+        <MenuRow
+          icon="trash-2"
+          label={t(fixture ? 'editorSheets.deleteFixture' : 'editorSheets.deleteSegment')}
+          hint={isOnlySegment ? t('editor.refusals.lastSegment') : undefined}
+          destructive
+          disabled={readOnly || isOnlySegment}
+          onPress={remove}
+        />
+      </View>
+    </Sheet>
+  );
+}

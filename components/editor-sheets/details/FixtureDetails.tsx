@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { FieldRow, FormNumber, FormText } from '@/components/ui';
+import { editFixture } from '@/domain/editing';
+import { isPegboard } from '@/domain/layout';
+import { fixtureFields, type Fixture } from '@/domain/rows';
+import { useCheckedForm } from '@/hooks/ui/use-checked-form';
+
+import { DetailsForm } from './DetailsForm';
+
+const fixtureForm = fixtureFields.omit({ segmentId: true, type: true });
+
+export function FixtureDetails({ fixture, name }: { fixture: Fixture; name: string }): ReactElement {
+  const { t } = useTranslation();
+  const form = useCheckedForm(fixtureForm, fixture);
+  const { control } = form;
+  return (
+    <DetailsForm title={name} form={form} edit={(plan, touched) => editFixture(plan, fixture.id, touched)}>
+      {fixture.type === 'sign' && <FormText control={control} name="text" label={t('editorSheets.fields.text')} />}
+      <FieldRow>
+        <FormNumber inRow control={control} name="widthCm" label={t('editorSheets.fields.width')} />
+        <FormNumber inRow control={control} name="heightCm" label={t('editorSheets.fields.height')} />
+        <FormNumber inRow control={control} name="depthCm" label={t('editorSheets.fields.depth')} />
+      </FieldRow>
+      <FieldRow>
+        <FormNumber inRow control={control} name="xCm" label={t('editorSheets.fields.x')} />
+        <FormNumber inRow control={control} name="yCm" label={t('editorSheets.fields.y')} />
+      </FieldRow>
+      {isPegboard(fixture.type) && (
+        <FormNumber control={control} name="pegPitchCm" label={t('editorSheets.fields.pegPitch')} />
+      )}
+    </DetailsForm>
+  );
+}

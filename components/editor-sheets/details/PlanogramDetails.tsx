@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Copy, FieldRow, FormChoice, FormNumber, FormText } from '@/components/ui';
+import { editPlanogram } from '@/domain/editing';
+import { PLANOGRAM_STATUSES, planogramFields, type Planogram } from '@/domain/rows';
+import { useCheckedForm } from '@/hooks/ui/use-checked-form';
+
+import { DetailsForm } from './DetailsForm';
+
+const planogramForm = planogramFields.omit({ storeId: true });
+
+export function PlanogramDetails({ planogram }: { planogram: Planogram }): ReactElement {
+  const { t } = useTranslation();
+  const form = useCheckedForm(planogramForm, planogram);
+  const { control } = form;
+  const statuses = PLANOGRAM_STATUSES.map((value) => ({ value, label: t(`editorSheets.statuses.${value}`) }));
+  return (
+    <DetailsForm title={t('editor.planogramDetails')} form={form} edit={editPlanogram}>
+      <FormText control={control} name="name" label={t('editorSheets.fields.name')} />
+      <FormText control={control} name="category" label={t('editorSheets.fields.category')} />
+      <FormChoice control={control} name="status" label={t('editorSheets.fields.status')} choices={statuses} />
+      <FieldRow>
+        <FormNumber inRow control={control} name="widthCm" label={t('editorSheets.fields.width')} />
+        <FormNumber inRow control={control} name="heightCm" label={t('editorSheets.fields.height')} />
+      </FieldRow>
+      <Copy variant="note" ink="neutral">
+        {t('editorSheets.planogramWidthHint')}
+      </Copy>
+    </DetailsForm>
+  );
+}
