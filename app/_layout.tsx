@@ -6,11 +6,13 @@ import type { ReactElement } from 'react';
 
 import { AppFrame } from '@/components/navigation/AppFrame';
 import { useCrashReports } from '@/hooks/crash/use-crash-reports';
+import { useOfflineStart } from '@/hooks/session/use-offline-start';
 
 export { CrashScreen as ErrorBoundary } from '@/components/crash/CrashScreen';
 
 export default function RootLayout(): ReactElement {
   useCrashReports();
+  useOfflineStart();
   return (
     <AppFrame>
       <Stack screenOptions={{ headerShown: false }} />

@@ -4,11 +4,14 @@ import { press, setUpPhone } from '@/__tests__/support/native';
 import { aStockedShelf } from '@/__tests__/support/rows';
 
 const phone = setUpPhone();
-const { tables, product } = aStockedShelf();
+const { tables, product, store, planogram } = aStockedShelf();
 
 beforeAll(() => phone.server.seed(tables));
 
 test.each([
+  ['/stores', store.name],
+  [`/stores/${store.id}`, planogram.name],
+  ['/account', 'Sign out'],
   ['/products', product.name],
   ['/import', /CSV/],
   ['/team', /manager1@example.com/],

@@ -1,0 +1,94 @@
+import {
+  appIsCached,
+  badgeSays,
+  button,
+  eventually,
+  PHONE,
+  seriousAxeViolations,
+  setUpBrowser,
+  shown,
+  signIn,
+  TABLET,
+} from '@/__tests__/support/browser';
+import { aStockedShelf, aStore } from '@/__tests__/support/rows';
+
+const app = setUpBrowser();
+
+test('sign-in names a wrong password, and needs a connection', async () => {
+  const user = await app.server.addUser();
+  const { page, context } = await app.openProfile();
+  await signIn(page, user.email, 'not the password');
+  expect(await page.getByRole('alert').innerText()).toMatch(/password/i);
+  expect(await seriousAxeViolations(page)).toEqual([]);
+  await context.setOffline(true);
+  await signIn(page, user.email);
+  await page.getByText('Connect to sign in').waitFor();
+});
+
+test('a store edited offline survives a reload and a sign-out, then syncs', async () => {
+  const store = aStore({ code: 'N1' });
+  await app.server.seed({ stores: [store, aStore({ name: 'South', code: 'S1' })] });
+  const { page, context, user } = await app.openDevice();
+  await appIsCached(page);
+  await context.setOffline(true);
+  await button(page, 'Edit North 12').tap();
+  await page.getByLabel('Code').fill('s1');
+  await button(page, 'Save').tap();
+  await page.getByText('South already has this code').waitFor();
+  await page.getByLabel('Code').fill('N2');
+  await button(page, 'Save').tap();
+  await badgeSays(page, '1 pending');
+  await page.reload();
+  await badgeSays(page, '1 pending');
+
+  await page.getByRole('tab', { name: 'Account' }).tap();
+  await button(page, 'Sign out').tap();
+  await button(page.getByRole('alertdialog'), 'Sign out').tap();
+  await page.getByLabel('E-mail').waitFor();
+  await context.setOffline(false);
+  await signIn(page, user.email);
+  await badgeSays(page, 'Synced');
+  expect((await app.server.row('stores', store.id)).code).toBe('N2');
+});
+
+test.each([PHONE, TABLET])('a planogram is created, mirrored, copied and deleted at %j', async (viewport) => {
+  const { tables, store, position } = aStockedShelf();
+  await app.server.seed(tables);
+  const { page } = await app.openDevice({ viewport, role: 'field' });
+  const names = async () => (await app.server.liveRows('planograms')).map(({ name }) => name).sort();
+  await page.getByText(store.name).waitFor();
+  expect(await button(page, 'Add store').count()).toBe(0);
+  expect(await seriousAxeViolations(page)).toEqual([]);
+  await page.getByText(store.name).tap();
+
+  await button(page, 'Add planogram').tap();
+  await page.getByLabel('Name', { exact: true }).fill('Crème');
+  await button(page, 'Save').tap();
+  await button(page, 'Actions for Breakfast').tap();
+  await button(page, 'Mirror planogram').tap();
+  await eventually(async () => expect((await app.server.row('positions', position.id)).xCm).toBe(110));
+  await button(page, 'Actions for Breakfast').tap();
+  await button(page, 'Duplicate planogram').tap();
+  await button(page, 'Save').tap();
+  await button(page, 'Actions for Breakfast').tap();
+  await button(page, 'Delete planogram').tap();
+  await button(page, 'Delete').tap();
+  await eventually(async () => expect(await names()).toEqual(['Breakfast copy', 'Crème']));
+  expect(await seriousAxeViolations(page)).toEqual([]);
+});
+
+test('single-store mode shows the pinned store, and a search switches it offline', async () => {
+  const [north, south] = [aStore(), aStore({ name: 'South' })];
+  await app.server.seed({ stores: [north, south] });
+  const { page, context } = await app.openDevice({ role: 'field', singleStoreId: north.id });
+  await page.getByText('North 12').waitFor();
+  expect(await page.getByText('South').count()).toBe(0);
+  await appIsCached(page);
+  await context.setOffline(true);
+  await page.getByLabel('Search to switch store').fill('sou');
+  await page.getByText('South').tap();
+  await page.getByText('No planograms yet').waitFor();
+  await page.goto('/stores');
+  await shown(page.getByText('South')).waitFor();
+  expect(await page.getByText('North 12').count()).toBe(0);
+});

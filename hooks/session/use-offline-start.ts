@@ -1,0 +1,2 @@
+/** A phone app carries its own code, so it starts offline as it is. */
+export function useOfflineStart(): void {}
