@@ -10,6 +10,7 @@ import { pdf } from './pdf';
 import { editor } from './editor';
 import { editorSheets } from './editor-sheets';
 import { importing } from './importing';
+import { syncStatus } from './sync-status';
 import { team } from './team';
 
 export const en = {
@@ -26,5 +27,6 @@ export const en = {
   editorSheets,
   importing,
   problems: PROBLEM_TEXTS,
+  syncStatus,
   team,
 } as const;

@@ -1,0 +1,71 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { SyncBadge } from '@/components/sync/SyncBadge';
+import { CardList, Copy, LoadFailure, Loading, Placeholder, Screen, SectionTitle } from '@/components/ui';
+import { useConflicts, type Conflict } from '@/hooks/sync/use-conflicts';
+import { usePendingActions, type PendingAction } from '@/hooks/sync/use-pending-actions';
+import { useSyncCounts, useSyncNow } from '@/hooks/sync/use-sync-state';
+
+import { ConflictCard } from './ConflictCard';
+import { PendingCard } from './PendingCard';
+import { StateCard } from './StateCard';
+import { useResolution } from './use-resolution';
+
+type Entry = { id: 'state' } | { id: string; title: string } | Conflict | PendingAction;
+
+function section(id: string, title: string, entries: Entry[] = []): Entry[] {
+  return entries.length > 0 ? [{ id, title }, ...entries] : [];
+}
+
+export function SyncStatusScreen(): ReactElement {
+  const { t } = useTranslation();
+  const conflicts = useConflicts();
+  const pending = usePendingActions();
+  const counts = useSyncCounts();
+  const syncNow = useSyncNow();
+  const { sheet, ...choices } = useResolution(conflicts);
+
+  const entries: Entry[] = [
+    { id: 'state' },
+    ...section('conflicts', t('syncStatus.conflicts', { count: conflicts.data?.length ?? 0 }), conflicts.data),
+    ...section('pending', t('syncStatus.pending', { count: counts.pending }), pending.data),
+  ];
+
+  function renderEntry(entry: Entry): ReactElement {
+    if ('title' in entry) return <SectionTitle>{entry.title}</SectionTitle>;
+    if ('applyMine' in entry) return <ConflictCard conflict={entry} {...choices} />;
+    return 'attempts' in entry ? <PendingCard action={entry} /> : <StateCard />;
+  }
+
+  function renderFooter(): ReactElement | null {
+    const failed = [conflicts, pending].find(({ error }) => error);
+    if (failed?.error) return <LoadFailure error={failed.error} onRetry={failed.reload} />;
+    if (!conflicts.data || !pending.data) return <Loading />;
+    const unlisted = counts.pending - pending.data.length;
+    if (unlisted > 0) {
+      return (
+        <Copy variant="note" ink="neutral" className="text-center">
+          {t('syncStatus.unlisted', { count: unlisted })}
+        </Copy>
+      );
+    }
+    if (counts.pending + counts.conflicts > 0) return null;
+    return (
+      <Placeholder icon="inbox" title={t('syncStatus.nothingPending')} message={t('syncStatus.nothingPendingHint')} />
+    );
+  }
+
+  return (
+    <Screen title={t('syncStatus.title')} actions={<SyncBadge />}>
+      <CardList
+        data={entries}
+        keyExtractor={(entry) => ('applyMine' in entry ? `conflict-${entry.id}` : entry.id)}
+        renderCard={renderEntry}
+        onRefresh={syncNow}
+        ListFooterComponent={renderFooter()}
+      />
+      {sheet}
+    </Screen>
+  );
+}

@@ -1,0 +1,60 @@
+import { format } from 'date-fns/format';
+import { t } from 'i18next';
+
+import type { Fields, FixtureType, HighlightRule, PlanogramStatus, TableName } from '@/domain/rows';
+import type { ActionSummary, Item, ShownValue } from '@/hooks/sync/use-pending-actions';
+
+type FieldName = { [T in TableName]: keyof Fields<T> }[TableName];
+
+const MOST_NAMES_LISTED = 10;
+
+export function timeText(stamp: string): string {
+  return format(new Date(stamp), 'd MMM, HH:mm');
+}
+
+export function itemText({ table, name, fixtureType }: Item): string {
+  const kind = fixtureType ? t(`editor.fixtureTypes.${fixtureType}`) : t(`syncStatus.kinds.${table}`);
+  if (name === null) return kind;
+  if (table === 'segments') return t('editor.segment', { number: name });
+  return table === 'positions' ? name : t('syncStatus.namedItem', { kind, name });
+}
+
+export function listText(names: string[]): string {
+  const items = names.slice(0, MOST_NAMES_LISTED).join(', ');
+  const count = names.length - MOST_NAMES_LISTED;
+  return count > 0 ? t('syncStatus.andMore', { items, count }) : items;
+}
+
+export function actionText({ verb, item }: ActionSummary): string {
+  return t(`syncStatus.verbs.${verb}`, { item: itemText(item) });
+}
+
+/** The store and planogram. Empty for the catalogue, which has neither. */
+export function placeText({ store, planogram }: ActionSummary): string {
+  return [store?.name, planogram?.name].filter(Boolean).join(' › ');
+}
+
+export function fieldLabel(field: string): string {
+  return t(`syncStatus.fields.${field as FieldName}`);
+}
+
+export function valueText(field: string, value: ShownValue): string {
+  if (value === null || value === '') return t('syncStatus.none');
+  if (typeof value === 'object') return itemText(value);
+  switch (field) {
+    case 'index':
+      return String(Number(value) + 1);
+    case 'type':
+      return t(`editor.fixtureTypes.${value as FixtureType}`);
+    case 'status':
+      return t(`planograms.statuses.${value as PlanogramStatus}`);
+    case 'field':
+      return fieldLabel(String(value));
+    case 'op':
+      return t(`syncStatus.operators.${value as HighlightRule['op']}`);
+    case 'imageUrl':
+      return t('syncStatus.picture');
+    default:
+      return String(value);
+  }
+}
