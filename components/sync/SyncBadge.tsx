@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, useIsFocused } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable } from 'react-native';
@@ -21,7 +21,9 @@ export function SyncTag({ planogramId, testID }: { planogramId?: string; testID?
   return <Tag testID={testID} tone="good" icon="check" label={t('badge.synced')} />;
 }
 
-export function SyncBadge(): ReactElement {
+export function SyncBadge(): ReactElement | null {
+  // Screens beneath the open one stay mounted, and need not follow every tap.
+  if (!useIsFocused()) return null;
   return (
     <Pressable
       role="link"
