@@ -10,7 +10,7 @@ export const editorSheets = {
     chest: 'A deep cabinet or freezer',
     bar: 'Products hang under it',
   },
-  fixtureInSegment: '{{fixture}} in segment {{number}}',
+  fixtureInSegment: '{{fixture}} in segment\u00a0{{number}}',
   noHolder: 'Nothing can hold a product yet',
   noHolderHint: 'Add a shelf, pegboard, bin, chest or bar first.',
 
@@ -41,7 +41,6 @@ export const editorSheets = {
     pegPitch: 'Peg pitch (cm)',
     text: 'Sign text',
   },
-  statuses: { draft: 'Draft', active: 'Active', archived: 'Archived' },
   planogramWidthHint: 'A new width resizes the last segment.',
   productDetails: 'Product details',
 } as const;

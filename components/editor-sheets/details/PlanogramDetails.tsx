@@ -14,7 +14,7 @@ export function PlanogramDetails({ planogram }: { planogram: Planogram }): React
   const { t } = useTranslation();
   const form = useCheckedForm(planogramForm, planogram);
   const { control } = form;
-  const statuses = PLANOGRAM_STATUSES.map((value) => ({ value, label: t(`editorSheets.statuses.${value}`) }));
+  const statuses = PLANOGRAM_STATUSES.map((value) => ({ value, label: t(`planograms.statuses.${value}`) }));
   return (
     <DetailsForm title={t('editor.planogramDetails')} form={form} edit={editPlanogram}>
       <FormText control={control} name="name" label={t('editorSheets.fields.name')} />
