@@ -12,6 +12,7 @@ test.each([
   ['/stores', store.name],
   [`/stores/${store.id}`, planogram.name],
   ['/account', 'Sign out'],
+  ['/sync-status', 'Sync now'],
   ['/products', product.name],
   ['/import', /CSV/],
   ['/team', /manager1@example.com/],
