@@ -60,7 +60,10 @@ export async function openDevice<Api extends SyncApi>(api: Api, userId: string, 
 export async function twoDevices(options: DeviceOptions & { role?: Role } = {}) {
   const server = new MemoryServer();
   const shelf = aStockedShelf();
-  const users = [server.addUser(options.role, 'me@example.com'), server.addUser('manager', 'colleague@example.com')];
+  const users = [
+    server.addUser(options.role, 'me@example.com'),
+    server.addUser('manager', 'colleague@example.com'),
+  ] as const;
   server.seed(shelf.tables);
   const me = await openDevice(new MemorySyncApi(server, users[0]), users[0].id, options);
   const colleague = await openDevice(new MemorySyncApi(server, users[1]), users[1].id);
