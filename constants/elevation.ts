@@ -44,3 +44,13 @@ export const packColours: readonly PackColours[] = [
 
 /** For what the active highlight rule leaves out. */
 export const mutedPack: PackColours = { face: colours.fill, edge: colours.line.firm };
+
+/** What a highlight rule can tint with. None is red, which means overflow. */
+export const ruleColours = {
+  orange: '#F97316',
+  yellow: '#EAB308',
+  green: '#16A34A',
+  blue: '#2563EB',
+  purple: '#9333EA',
+  pink: '#EC4899',
+} as const;

@@ -1,4 +1,4 @@
-import { useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
@@ -69,8 +69,8 @@ function Stage({ viewport }: { viewport: Viewport }): ReactElement {
   );
 }
 
-/** The planogram to scale. `children` float over its top, as the highlight legend does. */
-export function Canvas({ children }: { children?: ReactNode }): ReactElement {
+/** The planogram to scale. */
+export function Canvas(): ReactElement {
   const [viewport, setViewport] = useState<Viewport | null>(null);
   const hasPlan = useEditor(({ plan }) => plan !== null);
   const knowsZoom = useViewSettingsRead();
@@ -89,7 +89,6 @@ export function Canvas({ children }: { children?: ReactNode }): ReactElement {
       onLayout={measure}
     >
       {viewport && hasPlan && knowsZoom && <Stage viewport={viewport} />}
-      {children}
     </View>
   );
 }

@@ -4,6 +4,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SyncBadge } from '@/components/sync/SyncBadge';
+import { Legend } from '@/components/highlights/Legend';
 import { Button, LoadFailure, Loading, Placeholder, ScreenHeader } from '@/components/ui';
 import { editorState, useEditor } from '@/hooks/editor/use-editor';
 import { useOpenPlanogram } from '@/hooks/editor/use-open-planogram';
@@ -20,6 +21,7 @@ function Workbench(): ReactElement {
   const isWide = width > height && width >= 600;
   return (
     <View className="flex-1 bg-card" style={{ paddingBottom: bottom }}>
+      <Legend />
       <View className={`flex-1 ${isWide ? 'flex-row' : ''}`}>
         <Canvas />
         <Dock beside={isWide} />

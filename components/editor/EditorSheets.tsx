@@ -4,6 +4,9 @@ import { ActionsSheet } from '@/components/editor-sheets/ActionsSheet';
 import { AddFixtureSheet } from '@/components/editor-sheets/AddFixtureSheet';
 import { AddProductSheet } from '@/components/editor-sheets/AddProductSheet';
 import { DetailsSheet } from '@/components/editor-sheets/DetailsSheet';
+import { AnalysisSheet } from '@/components/analysis/AnalysisSheet';
+import { RecentEditsSheet } from '@/components/analysis/RecentEditsSheet';
+import { HighlightSheet } from '@/components/highlights/HighlightSheet';
 import { PdfSheet } from '@/components/pdf/PdfSheet';
 import { closeSheet, useEditor, type SheetName } from '@/hooks/editor/use-editor';
 
@@ -24,6 +27,9 @@ const SHEETS: Partial<Record<SheetName, ReactElement>> = {
   details: <DetailsSheet />,
   menu: <EditorMenu />,
   position: <PositionSheet />,
+  highlight: <HighlightSheet />,
+  analysis: <AnalysisSheet />,
+  recentEdits: <RecentEditsSheet />,
   pdf: <OpenPlanPdf />,
   count: <CountSheet />,
 };

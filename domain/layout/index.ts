@@ -1,3 +1,4 @@
+export * from './analysis';
 export * from './find';
 export * from './fit';
 export * from './fixture-layout';

@@ -3,12 +3,14 @@ import { PROBLEM_TEXTS } from '@/domain/rows';
 import { account } from './account';
 import { badge, navigation } from './shell';
 import { planograms, stores } from './stores';
+import { analysis } from './analysis';
 import { catalogue } from './catalogue';
 import { common } from './common';
 import { crash } from './crash';
 import { pdf } from './pdf';
 import { editor } from './editor';
 import { editorSheets } from './editor-sheets';
+import { highlights } from './highlights';
 import { importing } from './importing';
 import { syncStatus } from './sync-status';
 import { team } from './team';
@@ -19,12 +21,14 @@ export const en = {
   navigation,
   planograms,
   stores,
+  analysis,
   catalogue,
   common,
   crash,
   pdf,
   editor,
   editorSheets,
+  highlights,
   importing,
   problems: PROBLEM_TEXTS,
   syncStatus,

@@ -1,0 +1,47 @@
+import { badgeSays, button, eventually, setUpBrowser } from '../../support/browser';
+import { seedAndOpen } from '../../support/editor';
+import { stocked } from '../../support/plans';
+
+const app = setUpBrowser();
+
+test('the analysis follows offline edits, and recent edits say who made them', async () => {
+  const { rows, a, b } = stocked('10x8@0 20x2@80');
+  rows.products[1].brand = 'Birch';
+  const { page, context, user, ...editor } = await seedAndOpen(app, rows);
+  const open = async (name: string) => {
+    await button(page, 'More').tap();
+    await button(page, name).tap();
+  };
+  const texts = (testId: string) => page.getByTestId(testId).allTextContents();
+  await context.setOffline(true);
+  await editor.selectPosition(b);
+  await button(page, 'Add facing').tap();
+  await editor.selectPosition(a);
+  await button(page, 'Add facing').tap();
+
+  await open('Analysis');
+  await editor.says(
+    'space-summary',
+    'Space used120 of 120 cmSpace free0 cmOverflow30 cmPositions2Facings12Capacity12 units',
+  );
+  expect(await texts('share')).toEqual(['Acme60%90 cm · 9 facings · 9 units', 'Birch40%60 cm · 3 facings · 3 units']);
+  await page.getByRole('radio', { name: 'Warnings (1)' }).tap();
+  await button(page.getByRole('dialog'), /Over by 30 cm/).tap();
+  await page.getByTestId('facings-count').waitFor({ state: 'detached' });
+  await editor.says('fixture-fit', 'Over by 30 cm');
+
+  await open('Recent edits');
+  await eventually(async () =>
+    expect((await texts('recent-edit')).slice(0, 2)).toEqual([
+      expect.stringContaining('AYou · Waiting to sync'),
+      expect.stringContaining('BYou · Waiting to sync'),
+    ]),
+  );
+  await context.setOffline(false);
+  await badgeSays(page, 'Synced');
+  const newest = page.getByTestId('recent-edit').first();
+  await newest.getByText(user.email).waitFor();
+  expect(await newest.textContent()).toMatch(/\d{4}, \d\d:\d\d/);
+  await newest.tap();
+  await editor.says('facings-count', '9');
+});

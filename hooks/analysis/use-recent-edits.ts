@@ -1,0 +1,12 @@
+import { useLocalQuery, type LocalQuery } from '@/hooks/data/use-local-query';
+import { selectRecentEdits, type RecentEdit } from '@/services/database/recent-edits.queries';
+
+export type { RecentEdit };
+
+export function useRecentEdits(planogramId: string): LocalQuery<RecentEdit[]> {
+  return useLocalQuery(
+    selectRecentEdits,
+    [planogramId],
+    ['segments', 'fixtures', 'positions', 'products', 'users', 'queue'],
+  );
+}
