@@ -29,9 +29,9 @@ export function actionText({ verb, item }: ActionSummary): string {
   return t(`syncStatus.verbs.${verb}`, { item: itemText(item) });
 }
 
-/** The store and planogram. Empty for the catalogue, which has neither. */
-export function placeText({ store, planogram }: ActionSummary): string {
-  return [store?.name, planogram?.name].filter(Boolean).join(' › ');
+/** The store and planogram around the item. Empty for a store or a product. */
+export function placeText({ item, store, planogram }: ActionSummary): string {
+  return [store, planogram].flatMap((place) => (place && place.id !== item.id ? place.name : [])).join(' › ');
 }
 
 export function fieldLabel(field: string): string {
