@@ -1,4 +1,5 @@
 import type { RowChange } from '@/domain/editing/change-set';
+import { groupBy } from '@/domain/group-by';
 import {
   sameFields,
   toHundredths,
@@ -15,22 +16,11 @@ import { compareText, greatest } from './geometry';
 import { layOutSegment, type Family } from './segment-layout';
 import type { Plan, PlanRows } from './types';
 
-function groupedBy<T>(items: Iterable<T>, keyOf: (item: T) => string): Map<string, T[]> {
-  const groups = new Map<string, T[]>();
-  for (const item of items) {
-    const key = keyOf(item);
-    const group = groups.get(key);
-    if (group) group.push(item);
-    else groups.set(key, [item]);
-  }
-  return groups;
-}
-
 function familyOf(rows: PlanRows, fixtures: Iterable<Fixture>, positions: Iterable<Position>): Family {
   return {
     rows,
-    fixturesOf: groupedBy(fixtures, (fixture) => fixture.segmentId),
-    positionsOf: groupedBy(positions, (position) => position.fixtureId),
+    fixturesOf: groupBy(fixtures, (fixture) => fixture.segmentId),
+    positionsOf: groupBy(positions, (position) => position.fixtureId),
   };
 }
 

@@ -1,8 +1,9 @@
 import type { ChangeSet, RowChange } from '@/domain/editing/change-set';
+import { groupBy } from '@/domain/group-by';
 import { changedFields, type Row, type TableName } from '@/domain/rows';
 
 import { withChange } from './overlay';
-import { groupBy, rowKey } from './row-key';
+import { rowKey } from './row-key';
 
 /** What a query can depend on. */
 export type Topic = TableName | 'queue' | 'conflicts';

@@ -1,8 +1,8 @@
+import { groupBy } from '@/domain/group-by';
 import { overfilledBy, planOf } from '@/domain/layout';
 import { toCm, type FixtureType, type Planogram, type Product } from '@/domain/rows';
 
 import { selectPlanogramsPlacing } from './planogram-rows.queries';
-import { groupBy } from './row-key';
 import { selectByIds, selectRows } from './rows.queries';
 import type { Sql } from './sql.types';
 

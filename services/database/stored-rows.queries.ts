@@ -1,3 +1,4 @@
+import { groupBy } from '@/domain/group-by';
 import {
   foldForSearch,
   gtinKey,
@@ -9,7 +10,7 @@ import {
   type TableName,
 } from '@/domain/rows';
 
-import { groupBy, rowKey, type RowRef } from './row-key';
+import { rowKey, type RowRef } from './row-key';
 import { selectDocs } from './rows.queries';
 import type { Sql } from './sql.types';
 

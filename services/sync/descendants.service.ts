@@ -1,6 +1,7 @@
+import { groupBy } from '@/domain/group-by';
 import { fieldValue, PARENT_OF, TABLE_NAMES, type Row, type TableName } from '@/domain/rows';
 import { isLive } from '@/services/database/overlay';
-import { groupBy, rowKey, type RowRef } from '@/services/database/row-key';
+import { rowKey, type RowRef } from '@/services/database/row-key';
 import type { Sql } from '@/services/database/sql.types';
 
 import type { Replay } from './replay';

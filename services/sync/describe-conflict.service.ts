@@ -1,8 +1,9 @@
+import { groupBy } from '@/domain/group-by';
 import { changedFields } from '@/domain/rows';
 import type { LocalStore } from '@/services/database/local-store.service';
 import { isLive, withChanges } from '@/services/database/overlay';
 import type { Cause, ConflictEntry, RefusedAction, RefusedChange } from '@/services/database/queue.types';
-import { groupBy, rowKey, type RowRef } from '@/services/database/row-key';
+import { rowKey, type RowRef } from '@/services/database/row-key';
 import type { Sql } from '@/services/database/sql.types';
 
 import { loadEntryRows, type EntryRows } from './entry-rows.service';

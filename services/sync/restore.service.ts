@@ -1,9 +1,10 @@
 import type { Action } from '@/domain/editing/change-set';
+import { groupBy } from '@/domain/group-by';
 import { changedFields, MAX_ROWS_PER_PLANOGRAM, TABLE_NAMES, type Row } from '@/domain/rows';
 import type { LocalStore } from '@/services/database/local-store.service';
 import { NO_CHECKPOINT } from '@/services/database/queue.queries';
 import type { Cause, ConflictEntry, RefusedAction, RefusedChange } from '@/services/database/queue.types';
-import { groupBy, rowKey, type RowRef } from '@/services/database/row-key';
+import { rowKey, type RowRef } from '@/services/database/row-key';
 import { selectDocs } from '@/services/database/rows.queries';
 import type { Sql, Transaction } from '@/services/database/sql.types';
 

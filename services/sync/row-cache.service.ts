@@ -1,3 +1,4 @@
+import { groupBy } from '@/domain/group-by';
 import {
   fieldValue,
   PARENT_OF,
@@ -6,7 +7,7 @@ import {
   type Row,
   type TableName,
 } from '@/domain/rows';
-import { groupBy, rowKey, type RowRef } from '@/services/database/row-key';
+import { rowKey, type RowRef } from '@/services/database/row-key';
 import { selectByIds } from '@/services/database/rows.queries';
 import type { Sql } from '@/services/database/sql.types';
 
