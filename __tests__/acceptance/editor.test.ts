@@ -1,4 +1,4 @@
-import { badgeSays, button, eventually, setUpBrowser } from '../support/browser';
+import { badgeSays, button, eventually, goOffline, setUpBrowser } from '../support/browser';
 import { seedAndOpen } from '../support/editor';
 import { stocked } from '../support/plans';
 import { aFixture } from '../support/rows';
@@ -74,7 +74,7 @@ test('8. Offline edit', async () => {
     heightCm: 20,
   });
   const { page, context, fingers, ...editor } = await seedAndOpen(app, { ...rows, fixtures: [sign] });
-  await context.setOffline(true);
+  await goOffline(page);
   await editor.fixture(sign.id).tap();
   await page.getByTestId('selection').waitFor();
   const perCm = (await restingBox(editor.fixture(sign.id))).width / 60;

@@ -35,6 +35,12 @@ export async function badgeSays(page: Page, text: string) {
   await shown(page.getByTestId('sync-badge')).filter({ hasText: text }).waitFor();
 }
 
+/** Waits for the offline strip, which moves the screen down, so that what is measured next stays put. */
+export async function goOffline(page: Page) {
+  await page.context().setOffline(true);
+  await page.getByText('Offline. Edits are saved').waitFor();
+}
+
 /** Waits until the app can be reloaded with no network. */
 export async function appIsCached(page: Page) {
   await page.waitForFunction(() => navigator.serviceWorker.controller !== null);

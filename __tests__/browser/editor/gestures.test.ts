@@ -1,4 +1,4 @@
-import { badgeSays, button, eventually, setUpBrowser } from '../../support/browser';
+import { badgeSays, button, eventually, goOffline, setUpBrowser } from '../../support/browser';
 import { seedAndOpen } from '../../support/editor';
 import { stocked } from '../../support/plans';
 import { aFixture, aSegment } from '../../support/rows';
@@ -9,8 +9,9 @@ const app = setUpBrowser();
 const serverHas = (table, id, fields) =>
   eventually(async () => expect(await app.server.row(table, id)).toMatchObject(fields));
 
-async function open(rows, shelfId) {
+async function open(rows, shelfId, { offline = false } = {}) {
   const editor = await seedAndOpen(app, rows);
+  if (offline) await goOffline(editor.page);
   const perCm = (await restingBox(editor.fixture(shelfId))).width / 120;
   /** A move of so many centimetres to the right and up. */
   return { ...editor, cm: (x, y) => ({ x: x * perCm, y: -y * perCm }) };
@@ -21,8 +22,9 @@ const plus = (spot, by) => ({ x: spot.x + by.x, y: spot.y + by.y });
 test('only the selected product drags, and a tap that slips is still a tap', async () => {
   const { rows, segment, fixture, a } = stocked('20x1@0');
   const upper = aFixture({ segmentId: segment.id, yCm: 100 });
-  const { page, context, fingers, cm, ...editor } = await open({ ...rows, fixtures: [fixture, upper] }, fixture.id);
-  await context.setOffline(true);
+  const { page, context, fingers, cm, ...editor } = await open({ ...rows, fixtures: [fixture, upper] }, fixture.id, {
+    offline: true,
+  });
   const before = await centreOf(editor.position(a));
 
   await fingers.drag(before, { x: 40, y: 0 });
