@@ -32,7 +32,10 @@ jest.mock('expo-secure-store', () => {
   };
 });
 
-jest.mock('expo-network', () => ({ addNetworkStateListener: jest.fn(() => ({ remove() {} })) }));
+jest.mock('expo-network', () => ({
+  useNetworkState: () => ({ isConnected: true }),
+  addNetworkStateListener: jest.fn(() => ({ remove() {} })),
+}));
 jest.mock('expo-print', () => ({ printToFileAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => {}), isAvailableAsync: async () => true }));
 jest.mock('expo-video', () => ({ VideoView: 'VideoView', useVideoPlayer: jest.fn(() => ({ play() {} })) }));
