@@ -1,6 +1,6 @@
 import type { Page } from 'playwright-core';
 
-import { button, eventually, seriousAxeViolations, setUpBrowser } from '@/__tests__/support/browser';
+import { button, eventually, seriousAxeViolations, goOffline, setUpBrowser } from '@/__tests__/support/browser';
 import { aProduct, nextUpc } from '@/__tests__/support/rows';
 
 const app = setUpBrowser();
@@ -20,7 +20,7 @@ test('a manager chooses a column and the unit, sees the refused rows, and import
   await app.server.seed({ products: [oats] });
   const { page, context } = await app.openDevice({ path: '/products' });
   await button(page, /Oat flakes/).waitFor();
-  await context.setOffline(true);
+  await goOffline(page);
   await button(page, 'Import').tap();
 
   const rows = Array.from({ length: 1200 }, (_, index) => `${nextUpc()};Crème ${index};66,5;122;66`);

@@ -5,6 +5,8 @@ import {
   eventually,
   PHONE,
   seriousAxeViolations,
+  goOffline,
+  goOnline,
   setUpBrowser,
   shown,
   signIn,
@@ -28,9 +30,9 @@ test('sign-in names a wrong password, and needs a connection', async () => {
 test('a store edited offline survives a reload and a sign-out, then syncs', async () => {
   const store = aStore({ code: 'N1' });
   await app.server.seed({ stores: [store, aStore({ name: 'South', code: 'S1' })] });
-  const { page, context, user } = await app.openDevice();
+  const { page, user } = await app.openDevice();
   await appIsCached(page);
-  await context.setOffline(true);
+  await goOffline(page);
   await button(page, 'Edit North 12').tap();
   await page.getByLabel('Code').fill('s1');
   await button(page, 'Save').tap();
@@ -45,7 +47,7 @@ test('a store edited offline survives a reload and a sign-out, then syncs', asyn
   await button(page, 'Sign out').tap();
   await button(page.getByRole('alertdialog'), 'Sign out').tap();
   await page.getByLabel('E-mail').waitFor();
-  await context.setOffline(false);
+  await goOnline(page);
   await signIn(page, user.email);
   await badgeSays(page, 'Synced');
   expect((await app.server.row('stores', store.id)).code).toBe('N2');
@@ -80,11 +82,11 @@ test.each([PHONE, TABLET])('a planogram is created, mirrored, copied and deleted
 test('single-store mode shows the pinned store, and a search switches it offline', async () => {
   const [north, south] = [aStore(), aStore({ name: 'South' })];
   await app.server.seed({ stores: [north, south] });
-  const { page, context } = await app.openDevice({ role: 'field', singleStoreId: north.id });
+  const { page } = await app.openDevice({ role: 'field', singleStoreId: north.id });
   await page.getByText('North 12').waitFor();
   expect(await page.getByText('South').count()).toBe(0);
   await appIsCached(page);
-  await context.setOffline(true);
+  await goOffline(page);
   await page.getByLabel('Search to switch store').fill('sou');
   await page.getByText('South').tap();
   await page.getByText('No planograms yet').waitFor();

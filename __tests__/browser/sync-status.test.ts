@@ -4,6 +4,8 @@ import {
   button,
   eventually,
   seriousAxeViolations,
+  goOffline,
+  goOnline,
   setUpBrowser,
   shown,
 } from '../support/browser';
@@ -26,7 +28,7 @@ async function addFacingOffline() {
   const { rows, a } = stocked('10x2@0');
   const mine = await seedAndOpen(app, rows);
   await appIsCached(mine.page);
-  await mine.context.setOffline(true);
+  await goOffline(mine.page);
   await mine.selectPosition(a);
   await button(mine.page, 'Add facing').tap();
   await mine.says('facings-count', '3');
@@ -34,8 +36,8 @@ async function addFacingOffline() {
   return { rows, a, mine };
 }
 
-async function reconnectToConflict({ context, page }) {
-  await context.setOffline(false);
+async function reconnectToConflict({ page }) {
+  await goOnline(page);
   await badgeSays(page, '1 conflict');
   await openStatus(page);
   return page.getByTestId('conflict');
@@ -73,7 +75,7 @@ test.each([
 
 test('a reload with no network keeps the queue, which is sent once the network is back', async () => {
   const { a, mine } = await addFacingOffline();
-  const { page, context } = mine;
+  const { page } = mine;
   await openStatus(page);
   await page.getByTestId('pending-action').waitFor();
 
@@ -85,7 +87,7 @@ test('a reload with no network keeps the queue, which is sent once the network i
   await badgeSays(page, '1 pending');
   await serverHas('positions', a, { facingsWide: 2 });
 
-  await context.setOffline(false);
+  await goOnline(page);
 
   await page.getByText('Up to date').waitFor();
   await serverHas('positions', a, { facingsWide: 3 });
@@ -114,9 +116,9 @@ test('applying mine asks before it brings back a deleted shelf', async () => {
 
 test('a store whose code was taken meanwhile is corrected in a form and then accepted', async () => {
   const device = await app.openDevice();
-  const { page, context } = device;
+  const { page } = device;
   const sheet = page.getByRole('dialog');
-  await context.setOffline(true);
+  await goOffline(page);
   await button(page, 'Add store').first().tap();
   await sheet.getByLabel('Name').fill('Harbour');
   await sheet.getByLabel('Code').fill('H1');
