@@ -3,6 +3,7 @@ import { CryptoDigestAlgorithm, digestStringAsync } from 'expo-crypto';
 import { serverUrl } from '@/constants/config';
 import { newId } from '@/services/database/new-id.adapter';
 import { openSqlite } from '@/services/database/sqlite.adapter';
+import { openMediaFolder } from '@/services/media/media-folder.adapter';
 import { watchWakeSignals } from '@/services/sync/wake-signals.adapter';
 
 import { SessionService } from './session.service';
@@ -13,6 +14,7 @@ export const appSession = new SessionService({
   serverUrl,
   vault,
   openDatabase: openSqlite,
+  openMediaFolder,
   digest: (text) => digestStringAsync(CryptoDigestAlgorithm.SHA256, text),
   newId,
   watchWakeSignals,

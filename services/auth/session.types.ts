@@ -2,6 +2,7 @@ import type { LoginReply } from '@/domain/protocol/wire';
 import type { User } from '@/domain/rows';
 import type { LocalStore } from '@/services/database/local-store.service';
 import type { HttpClient } from '@/services/http/http-client.service';
+import type { MediaService } from '@/services/media/media.service';
 import type { SyncEngine } from '@/services/sync/sync-engine.service';
 
 /** All that a signed-in user works with. */
@@ -11,6 +12,7 @@ export interface Workspace {
   store: LocalStore;
   engine: SyncEngine;
   http: HttpClient;
+  media: MediaService;
   /** Runs `cleanUp` at sign-out, before the database closes. */
   onClose(cleanUp: () => void): void;
 }

@@ -3,6 +3,9 @@ import { LocalStore } from '@/services/database/local-store.service';
 import type { SqlDriver } from '@/services/database/sql.types';
 import { HttpClient } from '@/services/http/http-client.service';
 import { createSyncApi } from '@/services/http/sync-api.service';
+import { createMediaApi } from '@/services/media/media-api.service';
+import { MediaService } from '@/services/media/media.service';
+import type { MediaFolder } from '@/services/media/media.types';
 import { SyncEngine } from '@/services/sync/sync-engine.service';
 import { SyncScheduler } from '@/services/sync/sync-scheduler.service';
 
@@ -11,6 +14,7 @@ import type { SavedSession, Workspace } from './session.types';
 /** What the workspace needs of the device that it runs on. */
 export interface DevicePorts {
   openDatabase(name: string): Promise<SqlDriver>;
+  openMediaFolder(name: string): Promise<MediaFolder>;
   /** A hash of the text, in hexadecimal. */
   digest(text: string): Promise<string>;
   newId: NewId;
@@ -31,19 +35,27 @@ export async function openWorkspace(
   onUnauthorized: () => void,
 ): Promise<RunningWorkspace> {
   const storageName = (await ports.digest(`${baseUrl} ${user.id}`)).slice(0, DIGEST_LENGTH);
+  const folder = await ports.openMediaFolder(storageName);
   const driver = await ports.openDatabase(storageName);
   const store = await LocalStore.open({ driver, userId: user.id, newId: ports.newId });
   const http = new HttpClient({ baseUrl, token, onUnauthorized });
   const api = createSyncApi(http);
   const engine = new SyncEngine({ store, api });
+  const media = await MediaService.open({ store, engine, folder, api: createMediaApi(http, folder) }).catch(
+    async (error: unknown) => {
+      await store.close();
+      throw error;
+    },
+  );
   const scheduler = new SyncScheduler(engine, store, api);
-  const cleanUps = [() => scheduler.stop(), ports.watchWakeSignals(() => scheduler.wake())];
+  const cleanUps = [() => scheduler.stop(), () => media.close(), ports.watchWakeSignals(() => scheduler.wake())];
   scheduler.start();
   return {
     storageName,
     store,
     engine,
     http,
+    media,
     onClose: (cleanUp) => cleanUps.push(cleanUp),
     close() {
       cleanUps.splice(0).forEach((cleanUp) => cleanUp());

@@ -6,7 +6,7 @@ import { withChange } from './overlay';
 import { rowKey } from './row-key';
 
 /** What a query can depend on. */
-export type Topic = TableName | 'queue' | 'conflicts';
+export type Topic = TableName | 'queue' | 'conflicts' | 'uploads';
 
 /**
  * - `local`: a commit on this device became durable.

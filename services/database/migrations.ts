@@ -45,6 +45,7 @@ const MIGRATIONS = [
   CREATE TABLE heldPages (seq INTEGER PRIMARY KEY, tables TEXT NOT NULL);
   CREATE TABLE checkpoint (id INTEGER PRIMARY KEY CHECK (id = 1), doc TEXT NOT NULL);
   `,
+  'CREATE TABLE uploads (id TEXT PRIMARY KEY NOT NULL, doc TEXT NOT NULL)',
 ];
 
 export async function migrate(driver: SqlDriver, migrations: readonly string[] = MIGRATIONS): Promise<void> {

@@ -7,6 +7,7 @@ import { added, singleChange } from '@/domain/editing/change-set';
 import { SessionService, type SessionPorts } from '@/services/auth/session.service';
 import { SecondTabError } from '@/services/database/storage-errors';
 
+import { openDiskFolder } from '../../support/media-folder';
 import { aRule } from '../../support/rows';
 import { eventually, PASSWORD, startTestServer, type TestServer } from '../../support/server';
 import { openNodeSqlite } from '../../support/sqlite';
@@ -25,6 +26,7 @@ async function startApp(ports: Partial<SessionPorts> = {}) {
       clear: async () => void (saved = null),
     },
     openDatabase: async (name) => openNodeSqlite(join(folder, name)),
+    openMediaFolder: (name) => openDiskFolder(folder, name),
     digest: async (text) => createHash('sha256').update(text).digest('hex'),
     newId: randomUUID,
     watchWakeSignals: () => () => {},

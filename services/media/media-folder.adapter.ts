@@ -1,0 +1,80 @@
+import { Directory, File, FileMode, Paths, UploadType } from 'expo-file-system';
+
+import { HEAD_BYTES } from '@/domain/media/content-type';
+
+import type { MediaFolder } from './media.types';
+import { toJpeg } from './to-jpeg.adapter';
+
+/** Both platforms reject a download that is not a 2xx, and give the status only in these words. */
+const REFUSED_DOWNLOAD = /response has status:? (\d{3})/;
+
+function deleteIfThere(file: File): void {
+  if (file.exists) file.delete();
+}
+
+function headOf(file: File): Uint8Array {
+  const handle = file.open(FileMode.ReadOnly);
+  try {
+    return handle.readBytes(Math.min(HEAD_BYTES, file.size));
+  } finally {
+    handle.close();
+  }
+}
+
+/** In the documents folder, which the system never empties, as it does the cache. */
+export async function openMediaFolder(storageName: string): Promise<MediaFolder> {
+  const folder = new Directory(Paths.document, 'media', storageName);
+  folder.create({ intermediates: true, idempotent: true });
+  const fileAt = (name: string): File => new File(folder, name);
+
+  return {
+    list: async () => folder.listAsRecords().map(({ uri }) => Paths.basename(uri)),
+    async measure({ uri }) {
+      const file = new File(uri);
+      return { sizeBytes: file.size, head: headOf(file) };
+    },
+    toJpeg,
+    keep: (name, { uri }) => new File(uri).move(fileAt(name)),
+    release: ({ uri }) => deleteIfThere(new File(uri)),
+    uriOf: async (name) => fileAt(name).uri,
+    remove: async (name) => deleteIfThere(fileAt(name)),
+
+    async upload(name, { url, headers, fields, mime, signal, onProgress }) {
+      const reply = await fileAt(name).upload(url, {
+        uploadType: UploadType.MULTIPART,
+        // A background session waits for a network without a word, and may start days later.
+        sessionType: 'foreground',
+        fieldName: 'file',
+        mimeType: mime,
+        parameters: fields,
+        headers,
+        signal,
+        onProgress: ({ bytesSent }) => onProgress(bytesSent),
+      });
+      const retryAfter = Object.entries(reply.headers).find(([header]) => /^retry-after$/i.test(header))?.[1];
+      return { status: reply.status, body: reply.body, retryAfter };
+    },
+
+    async download(name, sizeBytes, { url, headers, signal, onProgress }) {
+      // Android writes straight to the destination, and leaves a part of the file there if the download fails.
+      const partial = (): File => new File(Paths.cache, `download-${name}`);
+      try {
+        await File.downloadFileAsync(url, partial(), {
+          headers,
+          idempotent: true,
+          signal,
+          onProgress: ({ bytesWritten }) => onProgress(bytesWritten),
+        });
+        if (partial().size !== sizeBytes) return 200;
+        await partial().move(fileAt(name), { overwrite: true });
+        return 'kept';
+      } catch (error) {
+        const status = REFUSED_DOWNLOAD.exec(String(error))?.[1];
+        if (!status) throw error;
+        return Number(status);
+      } finally {
+        deleteIfThere(partial());
+      }
+    },
+  };
+}

@@ -1,0 +1,88 @@
+import axios from 'axios';
+import { openDB } from 'idb';
+
+import { HEAD_BYTES } from '@/domain/media/content-type';
+import { ATTACHMENT_TYPES } from '@/domain/rows';
+
+import type { MediaFolder, PickedFile } from './media.types';
+import { toJpeg } from './to-jpeg.adapter';
+
+const FILES = 'files';
+
+async function blobOf({ blob, uri }: PickedFile): Promise<Blob> {
+  return blob ?? (await fetch(uri)).blob();
+}
+
+/** A blob opens as the type that it carries, so that type comes from the checked name and never from the sender. */
+function typedByName(name: string, blob: Blob): Blob {
+  const [type] = Object.entries(ATTACHMENT_TYPES).find(([, { extension }]) => name.endsWith(`.${extension}`)) ?? [];
+  return new Blob([blob], { type: type ?? 'application/octet-stream' });
+}
+
+/** In IndexedDB, since a picker's blob dies with the page. */
+export async function openMediaFolder(storageName: string): Promise<MediaFolder> {
+  const database = await openDB<{ [FILES]: { key: string; value: Blob } }>(`media-${storageName}`, 1, {
+    upgrade: (created) => created.createObjectStore(FILES),
+  });
+  const urls = new Map<string, string>();
+
+  async function read(name: string): Promise<Blob> {
+    const blob = await database.get(FILES, name);
+    if (!blob) throw new Error('The file is not on this device.');
+    return blob;
+  }
+
+  async function write(name: string, blob: Blob, durability: 'strict' | 'relaxed'): Promise<void> {
+    const transaction = database.transaction(FILES, 'readwrite', { durability });
+    await Promise.all([transaction.store.put(typedByName(name, blob), name), transaction.done]);
+  }
+
+  return {
+    list: () => database.getAllKeys(FILES),
+    async measure(file) {
+      const blob = await blobOf(file);
+      return { sizeBytes: blob.size, head: new Uint8Array(await blob.slice(0, HEAD_BYTES).arrayBuffer()) };
+    },
+    toJpeg,
+    keep: async (name, file) => write(name, await blobOf(file), 'strict'),
+    release: ({ uri }) => URL.revokeObjectURL(uri),
+    async uriOf(name) {
+      const url = urls.get(name) ?? URL.createObjectURL(await read(name));
+      urls.set(name, url);
+      return url;
+    },
+    async remove(name) {
+      await database.delete(FILES, name);
+      URL.revokeObjectURL(urls.get(name) ?? '');
+      urls.delete(name);
+    },
+
+    async upload(name, { url, headers, fields, signal, onProgress }) {
+      const form = new FormData();
+      for (const [field, value] of Object.entries(fields)) form.set(field, value);
+      form.set('file', await read(name), name);
+      const reply = await axios.post<string>(url, form, {
+        headers,
+        signal,
+        responseType: 'text',
+        validateStatus: null,
+        onUploadProgress: ({ loaded }) => onProgress(loaded),
+      });
+      return { status: reply.status, body: reply.data, retryAfter: String(reply.headers['retry-after'] ?? '') };
+    },
+
+    async download(name, sizeBytes, { url, headers, signal, onProgress }) {
+      const { status, data } = await axios.get<Blob>(url, {
+        headers,
+        signal,
+        responseType: 'blob',
+        validateStatus: null,
+        onDownloadProgress: ({ loaded }) => onProgress(loaded),
+      });
+      if (status !== 200 || data.size !== sizeBytes) return status;
+      // A copy can be fetched again, so it does not wait for the disk.
+      await write(name, data, 'relaxed');
+      return 'kept';
+    },
+  };
+}

@@ -1,0 +1,197 @@
+import { removed, singleChange } from '@/domain/editing/change-set';
+import { admitFile, RefusedFileError, type FileFacts } from '@/domain/media/admit-file';
+import { contentTypeOf, HEIC } from '@/domain/media/content-type';
+import { newRow, type Attachment } from '@/domain/rows';
+import type { LocalStore } from '@/services/database/local-store.service';
+import { findRow } from '@/services/database/rows.queries';
+import type { Transaction } from '@/services/database/sql.types';
+import type { SyncEngine } from '@/services/sync/sync-engine.service';
+
+import { DeviceFiles } from './device-files.service';
+import type { MediaApi, MediaFolder, OutboxItem, Parent, PickedFile } from './media.types';
+import { Outbox } from './outbox.service';
+import { Sender } from './sender.service';
+import { selectDeletedIds, selectSentAfter, selectUploads } from './uploads.queries';
+
+export interface MediaOptions {
+  store: LocalStore;
+  engine: SyncEngine;
+  folder: MediaFolder;
+  api: MediaApi;
+  firstRetryMs?: number;
+}
+
+/** An unsent file whose parent was deleted or never accepted. It counts as a conflict until it has another. */
+export function isStranded({ parent, state }: OutboxItem): boolean {
+  return parent === 'gone' && state !== 'uploading' && state !== 'uploaded';
+}
+
+export function isPending(item: OutboxItem): boolean {
+  return item.state !== 'uploaded' && !isStranded(item);
+}
+
+/** One user's attachments on this device. */
+export class MediaService {
+  private readonly store: LocalStore;
+  private readonly folder: MediaFolder;
+  private readonly sender: Sender;
+  private readonly cleanUps: (() => void)[];
+  private needsSweep = true;
+
+  private constructor(
+    { store, engine, folder, api, firstRetryMs }: MediaOptions,
+    readonly files: DeviceFiles,
+    readonly outbox: Outbox,
+    closing: AbortController,
+  ) {
+    this.store = store;
+    this.folder = folder;
+    this.sender = new Sender({ outbox, files, api, engine, firstRetryMs });
+    const planogramsOf = (counts: (item: OutboxItem) => boolean): (string | null)[] =>
+      outbox.items.filter(counts).map(({ planogramId }) => planogramId);
+    this.cleanUps = [
+      () => this.sender.stop(),
+      () => closing.abort(),
+      store.subscribe((change) => {
+        this.needsSweep ||= change.topics.has('attachments');
+        if (outbox.isAffectedBy(change)) this.inBackground(this.review());
+      }),
+      outbox.state.subscribe(({ items }, previous) => items !== previous.items && engine.recount()),
+      engine.addCompanion({
+        afterSync: () => this.inBackground(this.afterSync()),
+        beforeRestore: (tx, upTo) => this.queueLostFiles(tx, upTo),
+        outstanding: () => ({ pending: planogramsOf(isPending), conflicts: planogramsOf(isStranded) }),
+      }),
+    ];
+  }
+
+  /** Open it before the first sync, which may find that the server was restored. */
+  static async open(options: MediaOptions): Promise<MediaService> {
+    const { store, folder, api } = options;
+    const [names, uploads] = await Promise.all([folder.list(), store.read(selectUploads)]);
+    const outbox = new Outbox(store, uploads);
+    await outbox.review();
+    const closing = new AbortController();
+    return new MediaService(options, new DeviceFiles(folder, api, closing.signal, names), outbox, closing);
+  }
+
+  /**
+   * Takes the picked file over, and resolves with its attachment once both are on disk. It needs no connection.
+   * It rejects with a `RefusedFileError` for a file past a limit.
+   */
+  async attach(parent: Parent, picked: PickedFile, id = this.store.newId()): Promise<Attachment> {
+    const { store, files, outbox } = this;
+    return this.withAdmitted(picked, async (file, facts) => {
+      const { parentType, parentId } = parent;
+      const row = newRow<'attachments'>(id, { parentType, parentId, ...facts, remoteId: null });
+      const attachment = { ...row, createdBy: store.userId, createdAt: store.now().toISOString() };
+      await files.keep(attachment, file);
+      try {
+        await store.write(['uploads'], (tx) => outbox.queue(tx, attachment, false));
+      } catch (error) {
+        await files.remove(id);
+        throw error;
+      }
+      return attachment;
+    });
+  }
+
+  /**
+   * A URI to show the attachment by, after downloading it if need be. Null if the device knows no such attachment.
+   * It rejects with an `ApiError` if the download fails.
+   */
+  async resolve(id: string): Promise<string | null> {
+    if (!this.files.has(id)) {
+      const attachment = await this.store.read((sql) => findRow(sql, 'attachments', id));
+      if (attachment) await this.files.download(attachment);
+    }
+    return this.files.uriOf(id);
+  }
+
+  async retry(id: string): Promise<void> {
+    await this.outbox.save(id, { failures: 0, failure: null });
+    this.sender.resume(id);
+  }
+
+  /** Gives an unsent file another parent. */
+  async move(id: string, { parentType, parentId }: Parent): Promise<void> {
+    await this.store.write(['uploads'], async (tx) => {
+      const item = this.outbox.get(id);
+      if (item) await this.outbox.queue(tx, { ...item.attachment, parentType, parentId }, item.tried);
+    });
+    this.sender.resume(id);
+  }
+
+  /** If the server may have the file, a delete is queued, whose tombstone also stops an upload that arrives late. */
+  async remove(id: string): Promise<void> {
+    const { store, outbox, sender } = this;
+    sender.hold(id);
+    try {
+      const sent = await store.read((sql) => findRow(sql, 'attachments', id));
+      const unsent = outbox.get(id);
+      const reachedServer = sent ?? (unsent?.tried ? unsent.attachment : null);
+      if (reachedServer) await store.commit(singleChange(removed('attachments', reachedServer)));
+      if (unsent) await outbox.drop([id]);
+      await this.files.remove(id);
+    } finally {
+      sender.resume(id);
+    }
+  }
+
+  close(): void {
+    this.cleanUps.splice(0).forEach((cleanUp) => cleanUp());
+  }
+
+  private async withAdmitted<Result>(
+    file: PickedFile,
+    work: (file: PickedFile, facts: FileFacts) => Promise<Result>,
+  ): Promise<Result> {
+    try {
+      const { sizeBytes, head } = await this.folder.measure(file);
+      const mime = contentTypeOf(head, file.name);
+      if (mime !== HEIC) return await work(file, admitFile({ ...file, mime, sizeBytes }));
+      const converted = await this.folder.toJpeg(file).catch(() => {
+        throw new RefusedFileError({ reason: 'type' });
+      });
+      return await this.withAdmitted(converted, work);
+    } finally {
+      this.folder.release(file);
+    }
+  }
+
+  private async review(): Promise<void> {
+    await this.outbox.review();
+    this.sender.sendNext();
+  }
+
+  private async afterSync(): Promise<void> {
+    const pulledUpTo = this.store.journal.checkpoint.cursor ?? '';
+    await this.outbox.review();
+    this.sendAgain(({ stamp }) => stamp !== undefined && stamp <= pulledUpTo);
+    this.sender.afterSync();
+    if (!this.needsSweep) return;
+    this.needsSweep = false;
+    const deleted = await this.store.read((sql) => selectDeletedIds(sql, this.files.ids()));
+    for (const id of deleted) await this.files.remove(id);
+  }
+
+  /** For files that the server took, and that a pull should have brought back by now. */
+  private sendAgain(isLost: (item: OutboxItem) => boolean): void {
+    for (const item of this.outbox.items) {
+      if (item.state === 'uploaded' && isLost(item)) this.outbox.mark(item.attachment.id, { state: 'local' });
+    }
+  }
+
+  private async queueLostFiles(tx: Transaction, upTo: string): Promise<void> {
+    for (const attachment of await selectSentAfter(tx, this.store.userId, upTo)) {
+      const unsent = { ...attachment, updatedAt: null, updatedBy: null, remoteId: null };
+      if (this.files.has(attachment.id)) await this.outbox.queue(tx, unsent, true);
+    }
+    tx.afterCommit(() => this.sendAgain(() => true));
+  }
+
+  /** A failed read or write leaves every file queued, and the next sync comes back to it. */
+  private inBackground(work: Promise<void>): void {
+    work.catch(() => undefined);
+  }
+}

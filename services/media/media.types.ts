@@ -1,0 +1,87 @@
+import type { UploadReply } from '@/domain/protocol/wire';
+import type { Attachment } from '@/domain/rows';
+
+export type Parent = Pick<Attachment, 'parentType' | 'parentId'>;
+
+/** A file in the app's cache, or a blob in a browser. It lasts only once it is attached. */
+export interface PickedFile {
+  uri: string;
+  name: string;
+  /** The length of a video. */
+  seconds?: number;
+  blob?: Blob;
+}
+
+/** `missing`: the device no longer has the file. `refused`: the server will not take it. `retries`: all are used. */
+export interface UploadFailure {
+  reason: 'missing' | 'refused' | 'retries';
+  message: string;
+}
+
+/** A file of this user that no pull has brought back yet. Stored as JSON, so changing it takes a migration. */
+export interface Upload {
+  attachment: Attachment;
+  /** Kept here because a parent that the server never accepted leaves no row to ask. */
+  planogramId: string | null;
+  /** Whether a request has ever left, so that the server may hold the file. */
+  tried: boolean;
+  /** Failed attempts since it was queued or since Retry. */
+  failures: number;
+  failure: UploadFailure | null;
+}
+
+export type UploadState = 'local' | 'uploading' | 'uploaded' | 'failed';
+
+/** `waiting`: the server does not have the parent yet. `gone`: it was deleted or never accepted. */
+export type ParentState = 'ready' | 'waiting' | 'gone';
+
+export interface OutboxItem extends Upload {
+  state: UploadState;
+  parent: ParentState;
+  /** The stamp that the server gave it, once it is `uploaded`. */
+  stamp?: string;
+}
+
+export interface Transfer {
+  signal: AbortSignal;
+  onProgress(bytes: number): void;
+}
+
+export interface TransferRequest extends Transfer {
+  url: string;
+  headers: Record<string, string>;
+}
+
+export interface UploadRequest extends TransferRequest {
+  fields: Record<string, string>;
+  mime: string;
+}
+
+export interface RawReply {
+  status: number;
+  body: string;
+  retryAfter?: string;
+}
+
+/** One user's folder of lasting files. It takes names, never paths, since an update can move the app's folder. */
+export interface MediaFolder {
+  list(): Promise<string[]>;
+  measure(file: PickedFile): Promise<{ sizeBytes: number; head: Uint8Array }>;
+  toJpeg(file: PickedFile): Promise<PickedFile>;
+  /** Takes the picked file over. */
+  keep(name: string, file: PickedFile): Promise<void>;
+  /** Frees a picked file, unless it was kept. */
+  release(file: PickedFile): void;
+  uriOf(name: string): Promise<string>;
+  remove(name: string): Promise<void>;
+  /** Resolves with any reply, and rejects if there is none. */
+  upload(name: string, request: UploadRequest): Promise<RawReply>;
+  /** Keeps the reply's body only if it has `sizeBytes`. Otherwise it resolves with the reply's status. */
+  download(name: string, sizeBytes: number, request: TransferRequest): Promise<'kept' | number>;
+}
+
+/** Moves files between the media folder and the server. It rejects with an `ApiError` only. */
+export interface MediaApi {
+  upload(attachment: Attachment, name: string, transfer: Transfer): Promise<UploadReply>;
+  download(attachment: Attachment, name: string, transfer: Transfer): Promise<void>;
+}

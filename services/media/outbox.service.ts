@@ -1,0 +1,134 @@
+import { createStore } from 'zustand/vanilla';
+
+import type { Attachment } from '@/domain/rows';
+import type { StoreChange } from '@/services/database/change-feed.service';
+import type { LocalStore } from '@/services/database/local-store.service';
+import { findPlanogramId } from '@/services/database/planogram-rows.queries';
+import { rowKey } from '@/services/database/row-key';
+import { selectByIds } from '@/services/database/rows.queries';
+import type { Sql, Transaction } from '@/services/database/sql.types';
+
+import type { OutboxItem, Upload } from './media.types';
+import { deleteUploads, parentRef, selectParentStates, upsertUpload } from './uploads.queries';
+
+export interface OutboxState {
+  /** By id, oldest first. */
+  items: ReadonlyMap<string, OutboxItem>;
+  /** The percentage sent, by id. */
+  progress: Readonly<Record<string, number>>;
+}
+
+/** `uploading` is never stored, so an upload that the app's end cut off is `local` at the next start. */
+function atRest(upload: Upload): OutboxItem {
+  return { ...upload, state: upload.failure ? 'failed' : 'local', parent: 'waiting' };
+}
+
+/**
+ * The user's unsent files, mirrored in memory. One leaves when a pull brings its row, and not on the upload's reply:
+ * only a pull moves the checkpoint by which the device would notice that a restored server has lost it.
+ */
+export class Outbox {
+  readonly state = createStore<OutboxState>(() => ({ items: new Map(), progress: {} }));
+  private consulted = new Set<string>();
+
+  constructor(
+    private readonly store: LocalStore,
+    uploads: Upload[],
+  ) {
+    this.put(uploads.map(atRest));
+  }
+
+  get items(): OutboxItem[] {
+    return [...this.state.getState().items.values()];
+  }
+
+  get(id: string): OutboxItem | undefined {
+    return this.state.getState().items.get(id);
+  }
+
+  /** Queues the file afresh, with all its retries. */
+  async queue(tx: Transaction, attachment: Attachment, tried: boolean): Promise<void> {
+    const { table, rowId } = parentRef(attachment);
+    const planogramId = await findPlanogramId(tx, table, rowId);
+    const upload = { attachment, planogramId, tried, failures: 0, failure: null };
+    await upsertUpload(tx, upload);
+    tx.afterCommit(() => this.put([atRest(upload)]));
+  }
+
+  /** Stores a change to an upload, unless it has left in the meantime. */
+  save(id: string, change: Partial<Upload>): Promise<void> {
+    return this.store.write([], async (tx) => {
+      const item = this.get(id);
+      if (!item) return;
+      await upsertUpload(tx, { ...item, ...change });
+      const state = change.failure === undefined ? {} : { state: atRest({ ...item, ...change }).state };
+      tx.afterCommit(() => this.mark(id, { ...change, ...state }));
+    });
+  }
+
+  /** For what holds only while the app runs. */
+  mark(id: string, change: Partial<OutboxItem>): void {
+    const item = this.get(id);
+    if (item) this.put([{ ...item, ...change }]);
+  }
+
+  showProgress(id: string, percent: number | null): void {
+    const { [id]: shown = null, ...others } = this.state.getState().progress;
+    if (percent !== shown) this.state.setState({ progress: percent === null ? others : { ...others, [id]: percent } });
+  }
+
+  drop(ids: string[]): Promise<void> {
+    return this.store.write(['uploads'], async (tx) => {
+      await deleteUploads(tx, ids);
+      tx.afterCommit(() => {
+        const items = new Map(this.state.getState().items);
+        ids.forEach((id) => items.delete(id));
+        this.state.setState({ items });
+      });
+    });
+  }
+
+  isAffectedBy({ origin, topics, rows }: StoreChange): boolean {
+    if (this.state.getState().items.size === 0) return false;
+    if (origin === 'reset' || topics.has('uploads') || topics.has('attachments')) return true;
+    return rows.some(({ table, id }) => this.consulted.has(rowKey({ table, rowId: id })));
+  }
+
+  /** Judges the parents again, and lets go of the files that the server has or that the user has deleted. */
+  async review(): Promise<void> {
+    if (this.state.getState().items.size === 0) return;
+    const done = await this.store.read(async (sql) => {
+      const settled = await this.settledIds(sql);
+      await this.judgeParents(sql, settled);
+      return [...settled];
+    });
+    if (done.length > 0) await this.drop(done);
+  }
+
+  private async settledIds(sql: Sql): Promise<Set<string>> {
+    const ids = [...this.state.getState().items.keys()];
+    const pulled = await selectByIds(sql, 'attachments', ids);
+    const deleted = ids.filter((rowId) => this.store.journal.pendingChangesOf({ table: 'attachments', rowId }).length);
+    return new Set([...pulled.map(({ id }) => id), ...deleted]);
+  }
+
+  private async judgeParents(sql: Sql, settled: Set<string>): Promise<void> {
+    const attachments = this.items.map(({ attachment }) => attachment);
+    const { states, consulted } = await selectParentStates(sql, attachments);
+    this.consulted = consulted;
+    // Until the first download ends, a missing parent may simply not have come yet.
+    const isComplete = this.store.journal.checkpoint.download.finished;
+    const changed = attachments.flatMap(({ id }, index) => {
+      const item = this.get(id);
+      const parent = (isComplete && !settled.has(id) && states[index]) || 'waiting';
+      return item && item.parent !== parent ? [{ ...item, parent }] : [];
+    });
+    if (changed.length > 0) this.put(changed);
+  }
+
+  private put(changed: OutboxItem[]): void {
+    const items = new Map(this.state.getState().items);
+    for (const item of changed) items.set(item.attachment.id, item);
+    this.state.setState({ items });
+  }
+}

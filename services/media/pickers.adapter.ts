@@ -1,0 +1,59 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import {
+  launchCameraAsync,
+  launchImageLibraryAsync,
+  requestCameraPermissionsAsync,
+  UIImagePickerControllerQualityType,
+  type ImagePickerResult,
+} from 'expo-image-picker';
+
+import { ATTACHMENT_TYPES, MAX_VIDEO_SECONDS } from '@/domain/rows';
+
+import type { PickedFile } from './media.types';
+import { DURATION_UNITS_PER_SECOND } from './video-duration.adapter';
+
+/** `gallery` takes several images and videos, `image` a single image. */
+export type FileSource = 'photo' | 'video' | 'gallery' | 'image' | 'document';
+
+export class CameraDeniedError extends Error {}
+
+/** At full quality iOS writes a camera photo several times larger, with no gain that shows. */
+const PHOTO_QUALITY = 0.85;
+
+const DOCUMENT_TYPES = Object.keys(ATTACHMENT_TYPES).filter((mime) => ATTACHMENT_TYPES[mime]?.kind === 'document');
+
+function filesOf({ assets }: ImagePickerResult): PickedFile[] {
+  return (assets ?? []).map(({ uri, fileName, duration, file }) => ({
+    uri,
+    name: fileName ?? '',
+    seconds: duration ? duration / DURATION_UNITS_PER_SECOND : undefined,
+    blob: file,
+  }));
+}
+
+async function openCamera(source: 'photo' | 'video'): Promise<PickedFile[]> {
+  if (!(await requestCameraPermissionsAsync()).granted) throw new CameraDeniedError();
+  const result = await launchCameraAsync({
+    mediaTypes: source === 'photo' ? 'images' : 'videos',
+    quality: PHOTO_QUALITY,
+    videoMaxDuration: MAX_VIDEO_SECONDS,
+    videoQuality: UIImagePickerControllerQualityType.Medium,
+  });
+  return filesOf(result);
+}
+
+async function pickDocuments(): Promise<PickedFile[]> {
+  const { assets } = await getDocumentAsync({ type: DOCUMENT_TYPES, multiple: true, base64: false });
+  return (assets ?? []).map(({ uri, name, file }) => ({ uri, name, blob: file }));
+}
+
+/** Empty if the user cancels. It rejects with a `CameraDeniedError` if the camera may not be used. */
+export async function pickFiles(source: FileSource): Promise<PickedFile[]> {
+  if (source === 'document') return pickDocuments();
+  if (source === 'photo' || source === 'video') return openCamera(source);
+  // The system's picker needs no permission.
+  const result = await launchImageLibraryAsync(
+    source === 'image' ? { mediaTypes: 'images' } : { mediaTypes: ['images', 'videos'], allowsMultipleSelection: true },
+  );
+  return filesOf(result);
+}
