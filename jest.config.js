@@ -30,7 +30,7 @@ function nativeProject(platform) {
 module.exports = {
   testTimeout: 120_000,
   projects: [
-    nodeProject('node', ['domain', 'server', 'services']),
+    nodeProject('node', ['domain', 'scripts', 'server', 'services']),
     nodeProject('browser', ['acceptance', 'browser']),
     nativeProject('ios'),
     nativeProject('android'),

@@ -5,5 +5,6 @@ export * from './gtin';
 export * from './length';
 export * from './permissions';
 export * from './problems';
+export * from './product-image';
 export * from './references';
 export * from './tables';

@@ -2,15 +2,14 @@ import type { Command } from 'commander';
 
 import { createFirstManager } from '@/server/accounts/first-manager';
 import { startHttpServer } from '@/server/http-server';
-import { readSettings } from '@/server/settings';
+import { readSettings, type Settings } from '@/server/settings';
 import { withStorage } from '@/server/storage/storage';
 
 function stopSignal(): Promise<unknown> {
   return new Promise((resolve) => process.once('SIGINT', resolve).once('SIGTERM', resolve));
 }
 
-async function serve(webDir: string): Promise<void> {
-  const settings = readSettings();
+export async function serve(settings: Settings, webDir: string): Promise<void> {
   await withStorage(settings, async (storage) => {
     const server = await startHttpServer(storage, { ...settings, webDir });
     try {
@@ -32,5 +31,5 @@ export function addServeCommand(program: Command, webDir: string): void {
   program
     .command('serve')
     .description('serve the API and the browser app')
-    .action(() => serve(webDir));
+    .action(() => serve(readSettings(), webDir));
 }

@@ -1,0 +1,10 @@
+const PREFIX = '/attachments/';
+
+/** A product's `imageUrl` for one of its attachments. */
+export function imageUrlOf(attachmentId: string): string {
+  return PREFIX + attachmentId;
+}
+
+export function imageIdOf({ imageUrl }: { imageUrl: string | null }): string | null {
+  return imageUrl?.slice(PREFIX.length) ?? null;
+}
