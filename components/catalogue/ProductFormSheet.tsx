@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { withAttachmentsTab } from '@/components/attachments/DetailsTabs';
 import { FormSheet } from '@/components/ui';
 import { productFields, type Product } from '@/domain/rows';
 import { useSaveProduct, type ProductValues } from '@/hooks/catalogue/use-save-product';
@@ -41,6 +42,7 @@ export function ProductFormSheet({ product, onClose, onSaved }: ProductFormSheet
       form={form}
       onSubmit={submit}
       onClose={onClose}
+      frame={product && withAttachmentsTab({ parentType: 'product', parentId: product.id })}
       footer={product && <DeleteProductButton product={product} onDeleted={onClose} />}
     >
       <ProductFields control={form.control} />

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { DetailsTabs } from '@/components/attachments/DetailsTabs';
 import { LoadFailure, Placeholder, Sheet } from '@/components/ui';
 import type { Product } from '@/domain/rows';
 import { useMayEditProducts, useProduct } from '@/hooks/catalogue/use-product';
@@ -28,7 +29,9 @@ export function ProductSheet({ productId, onClose, onSaved }: ProductSheetProps)
   return (
     <Sheet title={product?.name ?? t('catalogue.product')} onClose={onClose}>
       {product ? (
-        <ProductFacts product={product} />
+        <DetailsTabs parent={{ parentType: 'product', parentId: product.id }}>
+          <ProductFacts product={product} />
+        </DetailsTabs>
       ) : error ? (
         <LoadFailure error={error} onRetry={reload} />
       ) : (

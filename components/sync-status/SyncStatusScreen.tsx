@@ -1,8 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { FileCard } from '@/components/attachments/FileCard';
+import { pathText } from '@/components/attachments/words';
 import { SyncBadge } from '@/components/sync/SyncBadge';
 import { CardList, Copy, LoadFailure, Loading, Placeholder, Screen, SectionTitle } from '@/components/ui';
+import { useUnsentFiles, type UnsentFile } from '@/hooks/attachments/use-attachments';
 import { useConflicts, type Conflict } from '@/hooks/sync/use-conflicts';
 import { usePendingActions, type PendingAction } from '@/hooks/sync/use-pending-actions';
 import { useSyncCounts, useSyncNow } from '@/hooks/sync/use-sync-state';
@@ -12,7 +15,7 @@ import { PendingCard } from './PendingCard';
 import { StateCard } from './StateCard';
 import { useResolution } from './use-resolution';
 
-type Entry = { id: 'state' } | { id: string; title: string } | Conflict | PendingAction;
+type Entry = { id: 'state' } | { id: string; title: string } | Conflict | PendingAction | UnsentFile;
 
 function section(id: string, title: string, entries: Entry[] = []): Entry[] {
   return entries.length > 0 ? [{ id, title }, ...entries] : [];
@@ -22,27 +25,35 @@ export function SyncStatusScreen(): ReactElement {
   const { t } = useTranslation();
   const conflicts = useConflicts();
   const pending = usePendingActions();
+  const files = useUnsentFiles();
   const counts = useSyncCounts();
   const syncNow = useSyncNow();
   const { sheet, ...choices } = useResolution(conflicts);
 
   const entries: Entry[] = [
     { id: 'state' },
-    ...section('conflicts', t('syncStatus.conflicts', { count: conflicts.data?.length ?? 0 }), conflicts.data),
-    ...section('pending', t('syncStatus.pending', { count: counts.pending }), pending.data),
+    ...section('conflicts', t('syncStatus.conflicts', { count: counts.conflicts }), [
+      ...(conflicts.data ?? []),
+      ...files.stranded,
+    ]),
+    ...section('pending', t('syncStatus.pending', { count: counts.pending }), [
+      ...files.pending,
+      ...(pending.data ?? []),
+    ]),
   ];
 
   function renderEntry(entry: Entry): ReactElement {
     if ('title' in entry) return <SectionTitle>{entry.title}</SectionTitle>;
+    if ('attachment' in entry) return <FileCard file={entry} where={pathText(entry)} />;
     if ('applyMine' in entry) return <ConflictCard conflict={entry} {...choices} />;
     return 'attempts' in entry ? <PendingCard action={entry} /> : <StateCard />;
   }
 
   function renderFooter(): ReactElement | null {
-    const failed = [conflicts, pending].find(({ error }) => error);
+    const failed = [conflicts, pending, files].find(({ error }) => error);
     if (failed?.error) return <LoadFailure error={failed.error} onRetry={failed.reload} />;
-    if (!conflicts.data || !pending.data) return <Loading />;
-    const unlisted = counts.pending - pending.data.length;
+    if (!conflicts.data || !pending.data || !files.data) return <Loading />;
+    const unlisted = counts.pending - pending.data.length - files.pending.length;
     if (unlisted > 0) {
       return (
         <Copy variant="note" ink="neutral" className="text-center">

@@ -19,6 +19,8 @@ interface ListCardProps {
   children?: ReactNode;
   /** Controls of its own, outside the pressable part. */
   trailing?: ReactNode;
+  /** More at the card's foot, outside the pressable part. */
+  below?: ReactNode;
   onPress?: () => void;
   /** Makes the card this tall, with one line for each text, so that a long list can skip measuring. */
   height?: number;
@@ -31,6 +33,7 @@ export function ListCard({
   leading,
   children,
   trailing,
+  below,
   onPress,
   height,
   testID,
@@ -54,15 +57,18 @@ export function ListCard({
     </>
   );
   return (
-    <View className={`${SURFACE} flex-row items-center overflow-hidden`} style={{ height }} testID={testID}>
-      {onPress ? (
-        <Pressable role="button" onPress={onPress} className={`${layout} active:bg-fill`}>
-          {content}
-        </Pressable>
-      ) : (
-        <View className={layout}>{content}</View>
-      )}
-      {trailing ? <View className="flex-row items-center pr-2">{trailing}</View> : null}
+    <View className={`${SURFACE} overflow-hidden`} style={{ height }} testID={testID}>
+      <View className="grow flex-row items-center">
+        {onPress ? (
+          <Pressable role="button" onPress={onPress} className={`${layout} active:bg-fill`}>
+            {content}
+          </Pressable>
+        ) : (
+          <View className={layout}>{content}</View>
+        )}
+        {trailing ? <View className="flex-row items-center pr-2">{trailing}</View> : null}
+      </View>
+      {below}
     </View>
   );
 }

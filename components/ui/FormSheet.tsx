@@ -45,6 +45,8 @@ export function SubmitButton<Values extends FieldValues>({
 interface FormSheetProps<Values extends FieldValues> extends SubmitProps<Values>, Omit<SheetProps, 'tall'> {
   /** Further actions under the button, such as Delete. */
   footer?: ReactNode;
+  /** Puts the form and its buttons inside something, such as a tab. */
+  frame?: (form: ReactElement) => ReactElement;
 }
 
 export function FormSheet<Values extends FieldValues>({
@@ -52,6 +54,7 @@ export function FormSheet<Values extends FieldValues>({
   submitLabel,
   onSubmit,
   footer,
+  frame = (content) => content,
   unsaved,
   children,
   ...sheet
@@ -59,9 +62,13 @@ export function FormSheet<Values extends FieldValues>({
   const { isDirty } = useFormState({ control: form.control });
   return (
     <Sheet {...sheet} unsaved={isDirty || unsaved}>
-      {children}
-      <SubmitButton form={form} submitLabel={submitLabel} onSubmit={onSubmit} />
-      {footer}
+      {frame(
+        <>
+          {children}
+          <SubmitButton form={form} submitLabel={submitLabel} onSubmit={onSubmit} />
+          {footer}
+        </>,
+      )}
     </Sheet>
   );
 }

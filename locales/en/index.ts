@@ -4,6 +4,7 @@ import { account } from './account';
 import { badge, navigation } from './shell';
 import { planograms, stores } from './stores';
 import { analysis } from './analysis';
+import { attachments } from './attachments';
 import { catalogue } from './catalogue';
 import { common } from './common';
 import { crash } from './crash';
@@ -22,6 +23,7 @@ export const en = {
   planograms,
   stores,
   analysis,
+  attachments,
   catalogue,
   common,
   crash,

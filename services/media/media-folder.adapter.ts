@@ -8,6 +8,11 @@ import { toJpeg } from './to-jpeg.adapter';
 /** Both platforms reject a download that is not a 2xx, and give the status only in these words. */
 const REFUSED_DOWNLOAD = /response has status:? (\d{3})/;
 
+/** Android's gallery hands out the user's original, as a `content:` URI, when it cannot tell a file's type. */
+function isAppCopy(uri: string): boolean {
+  return uri.startsWith('file:');
+}
+
 function deleteIfThere(file: File): void {
   if (file.exists) file.delete();
 }
@@ -34,8 +39,10 @@ export async function openMediaFolder(storageName: string): Promise<MediaFolder>
       return { sizeBytes: file.size, head: headOf(file) };
     },
     toJpeg,
-    keep: (name, { uri }) => new File(uri).move(fileAt(name)),
-    release: ({ uri }) => deleteIfThere(new File(uri)),
+    keep: (name, { uri }) => (isAppCopy(uri) ? new File(uri).move(fileAt(name)) : new File(uri).copy(fileAt(name))),
+    release({ uri }) {
+      if (isAppCopy(uri)) deleteIfThere(new File(uri));
+    },
     uriOf: async (name) => fileAt(name).uri,
     remove: async (name) => deleteIfThere(fileAt(name)),
 

@@ -1,9 +1,12 @@
+import { format } from 'date-fns/format';
 import { getDocumentAsync } from 'expo-document-picker';
 import {
+  getPendingResultAsync,
   launchCameraAsync,
   launchImageLibraryAsync,
   requestCameraPermissionsAsync,
   UIImagePickerControllerQualityType,
+  type ImagePickerAsset,
   type ImagePickerResult,
 } from 'expo-image-picker';
 
@@ -22,12 +25,20 @@ const PHOTO_QUALITY = 0.85;
 
 const DOCUMENT_TYPES = Object.keys(ATTACHMENT_TYPES).filter((mime) => ATTACHMENT_TYPES[mime]?.kind === 'document');
 
+/** A phone's camera gives no name, or a random one. */
+const NO_REAL_NAME = /^$|^[0-9a-f-]{36}\./i;
+
+function nameOf({ fileName, type }: ImagePickerAsset): string {
+  if (!NO_REAL_NAME.test(fileName ?? '')) return fileName ?? '';
+  return `${type === 'video' ? 'VID' : 'IMG'}_${format(new Date(), 'yyyyMMdd_HHmmss')}`;
+}
+
 function filesOf({ assets }: ImagePickerResult): PickedFile[] {
-  return (assets ?? []).map(({ uri, fileName, duration, file }) => ({
-    uri,
-    name: fileName ?? '',
-    seconds: duration ? duration / DURATION_UNITS_PER_SECOND : undefined,
-    blob: file,
+  return (assets ?? []).map((asset) => ({
+    uri: asset.uri,
+    name: nameOf(asset),
+    seconds: asset.duration ? asset.duration / DURATION_UNITS_PER_SECOND : undefined,
+    blob: asset.file,
   }));
 }
 
@@ -37,7 +48,11 @@ async function openCamera(source: 'photo' | 'video'): Promise<PickedFile[]> {
     mediaTypes: source === 'photo' ? 'images' : 'videos',
     quality: PHOTO_QUALITY,
     videoMaxDuration: MAX_VIDEO_SECONDS,
-    videoQuality: UIImagePickerControllerQualityType.Medium,
+    // iOS only. Three minutes at its default quality would pass the size limit.
+    videoQuality: UIImagePickerControllerQualityType.VGA640x480,
+  }).catch((error: Error & { code?: string }) => {
+    // Up to Android 9 the camera also asks for storage, and this is how it reports a refusal.
+    throw error.code === 'ERR_USER_REJECTED_PERMISSIONS' ? new CameraDeniedError() : error;
   });
   return filesOf(result);
 }
@@ -56,4 +71,10 @@ export async function pickFiles(source: FileSource): Promise<PickedFile[]> {
     source === 'image' ? { mediaTypes: 'images' } : { mediaTypes: ['images', 'videos'], allowsMultipleSelection: true },
   );
   return filesOf(result);
+}
+
+/** What the camera or gallery returned after Android had ended the app. Always empty elsewhere. */
+export async function takeUndeliveredFiles(): Promise<PickedFile[]> {
+  const result = await getPendingResultAsync();
+  return result && 'assets' in result ? filesOf(result) : [];
 }

@@ -16,7 +16,12 @@ export function FixtureDetails({ fixture, name }: { fixture: Fixture; name: stri
   const form = useCheckedForm(fixtureForm, fixture);
   const { control } = form;
   return (
-    <DetailsForm title={name} form={form} edit={(plan, touched) => editFixture(plan, fixture.id, touched)}>
+    <DetailsForm
+      title={name}
+      form={form}
+      parent={{ parentType: 'fixture', parentId: fixture.id }}
+      edit={(plan, touched) => editFixture(plan, fixture.id, touched)}
+    >
       {fixture.type === 'sign' && <FormText control={control} name="text" label={t('editorSheets.fields.text')} />}
       <FieldRow>
         <FormNumber inRow control={control} name="widthCm" label={t('editorSheets.fields.width')} />

@@ -16,7 +16,12 @@ export function PlanogramDetails({ planogram }: { planogram: Planogram }): React
   const { control } = form;
   const statuses = PLANOGRAM_STATUSES.map((value) => ({ value, label: t(`planograms.statuses.${value}`) }));
   return (
-    <DetailsForm title={t('editor.planogramDetails')} form={form} edit={editPlanogram}>
+    <DetailsForm
+      title={t('editor.planogramDetails')}
+      form={form}
+      parent={{ parentType: 'planogram', parentId: planogram.id }}
+      edit={editPlanogram}
+    >
       <FormText control={control} name="name" label={t('editorSheets.fields.name')} />
       <FormText control={control} name="category" label={t('editorSheets.fields.category')} />
       <FormChoice control={control} name="status" label={t('editorSheets.fields.status')} choices={statuses} />

@@ -36,6 +36,7 @@ export function PositionDetails({ fixture, item, where }: PositionDetailsProps):
         title={product.name}
         subtitle={where}
         form={form}
+        parent={{ parentType: 'position', parentId: id }}
         edit={(plan, touched) => editPosition(plan, id, touched)}
         footer={
           <Button

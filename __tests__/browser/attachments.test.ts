@@ -1,0 +1,162 @@
+import { readFileSync } from 'node:fs';
+import type { Page } from 'playwright-core';
+
+import { MEGABYTE } from '@/domain/rows';
+
+import { aPhoto, aVideo, choose, fileCard, fileIs, openAttachmentsTab } from '../support/attachments';
+import {
+  appIsCached,
+  badgeSays,
+  button,
+  eventually,
+  goOffline,
+  goOnline,
+  seriousAxeViolations,
+  setUpBrowser,
+  TABLET,
+  type DeviceOptions,
+} from '../support/browser';
+import { openEditor, seedAndOpen } from '../support/editor';
+import { aJpeg, aPdf, mediaFiles } from '../support/files';
+import { stocked } from '../support/plans';
+
+const app = setUpBrowser();
+
+const PDF = { name: 'Fitting guide.pdf', mimeType: 'application/pdf', buffer: aPdf() };
+
+async function onAShelf(options?: DeviceOptions) {
+  const { rows, fixture } = stocked('');
+  const device = await seedAndOpen(app, rows, options);
+  await device.fixture(fixture.id).tap();
+  await button(device.page, 'Details').tap();
+  await openAttachmentsTab(device.page);
+  return { ...device, rows, shelf: fixture, photo: await aPhoto(device.page) };
+}
+
+async function openPlanogramFiles(page: Page) {
+  await button(page, 'More').tap();
+  await button(page, 'Planogram details').tap();
+  await openAttachmentsTab(page);
+}
+
+async function seesPicture(page: Page, name: string) {
+  await fileCard(page, name).getByRole('button').first().tap();
+  const picture = page.getByTestId('attachment-preview').getByRole('img', { name });
+  await eventually(async () => expect(await picture.evaluate((img: HTMLImageElement) => img.naturalWidth)).toBe(640));
+}
+
+test('an offline photo survives a reload and a sign-out warning, and then uploads', async () => {
+  const { page, photo } = await onAShelf();
+  await appIsCached(page);
+  await goOffline(page);
+  await choose(page, 'Take photo', photo);
+  await fileIs(page, 'shelf.jpg', 'Local');
+
+  await page.goto('/account');
+  await button(page, 'Sign out').tap();
+  await page.getByText('Sign out with unsent work?').waitFor();
+  await page.goto('/sync-status');
+  await fileCard(page, 'shelf.jpg').getByText('North 12 › Breakfast › Shelf').waitFor();
+  await badgeSays(page, '1 pending');
+  await seesPicture(page, 'shelf.jpg');
+
+  await goOnline(page);
+  await badgeSays(page, 'Synced');
+  expect(await app.server.liveRows('attachments')).toMatchObject([{ sizeBytes: photo.buffer.length }]);
+});
+
+test("a colleague sees a shelf's files on the planogram, keeps what they opened, and only a manager deletes", async () => {
+  const { page, photo, rows } = await onAShelf({ role: 'field' });
+  await choose(page, 'Gallery', photo, aVideo(180));
+  await choose(page, 'Document', PDF);
+  for (const name of ['shelf.jpg', 'aisle.webm', PDF.name]) await fileIs(page, name, 'Uploaded');
+  expect(await seriousAxeViolations(page)).toEqual([]);
+
+  const colleague = (await openEditor(app, rows.planogram.id, { role: 'field' })).page;
+  await openPlanogramFiles(colleague);
+  await fileCard(colleague, 'shelf.jpg').getByText('Shelf', { exact: true }).waitFor();
+  expect(await button(colleague, /^Delete /).count()).toBe(0);
+  await seesPicture(colleague, 'shelf.jpg');
+  await appIsCached(colleague);
+  await goOffline(colleague);
+  await colleague.reload();
+  await openPlanogramFiles(colleague);
+  await seesPicture(colleague, 'shelf.jpg');
+  await button(colleague.getByRole('dialog', { name: 'shelf.jpg' }), 'Close').tap();
+  await fileCard(colleague, 'aisle.webm').tap();
+  await colleague.getByText('Connect to download it').waitFor();
+  await goOnline(colleague);
+  await button(colleague, 'Try again').tap();
+  const video = colleague.locator('video');
+  await eventually(async () => expect(await video.evaluate((element: HTMLVideoElement) => element.duration)).toBe(180));
+
+  const manager = (await openEditor(app, rows.planogram.id, { viewport: TABLET })).page;
+  await button(manager, 'More').tap();
+  await button(manager, 'Recent edits').tap();
+  await fileIs(manager, 'aisle.webm', 'Uploaded');
+  await button(manager, 'Delete shelf.jpg').tap();
+  await button(manager.getByRole('alertdialog'), 'Delete').tap();
+  await fileCard(page, 'shelf.jpg').waitFor({ state: 'detached' });
+  await eventually(() => expect(mediaFiles(app.server.dataDir)).toHaveLength(2));
+});
+
+test('a file past a limit is refused by name, and the rest of the pick is attached', async () => {
+  const { page, photo } = await onAShelf();
+  const huge = { name: 'huge.jpg', mimeType: 'image/jpeg', buffer: aJpeg(20 * MEGABYTE + 1) };
+  const disguised = { name: 'page.png', mimeType: 'image/png', buffer: Buffer.from('<html><p>Hello</p></html>') };
+  await choose(page, 'Gallery', huge, aVideo(185), disguised, photo);
+
+  await page.getByText('huge.jpg is 20.1 MB. The limit for images is 20 MB.').waitFor();
+  await page.getByText('aisle.webm is too long. The limit for videos is 3 minutes.').waitFor();
+  await page.getByText('page.png cannot be attached. The accepted types are JPG, PNG').waitFor();
+  await fileIs(page, 'shelf.jpg', 'Uploaded');
+  expect(mediaFiles(app.server.dataDir)).toHaveLength(1);
+});
+
+test('a refused upload says why, and Retry sends it', async () => {
+  const { page, context, photo } = await onAShelf();
+  await context.route('**/attachments', (route) => route.fulfill({ status: 413, body: 'Too large' }), { times: 1 });
+  await choose(page, 'Take photo', photo);
+  await fileIs(page, 'shelf.jpg', 'Failed');
+  await page.getByText('The server refused this file.').waitFor();
+
+  await button(page, 'Retry').tap();
+  await fileIs(page, 'shelf.jpg', 'Uploaded');
+});
+
+test('a photo of a shelf that a colleague deleted meanwhile can move to the planogram', async () => {
+  const { page, photo, rows, shelf } = await onAShelf();
+  await goOffline(page);
+  await choose(page, 'Take photo', photo);
+  await fileIs(page, 'shelf.jpg', 'Local');
+  await app.server.seed({ fixtures: [{ ...shelf, deleted: true }] });
+  await goOnline(page);
+  await badgeSays(page, '1 conflict');
+
+  await page.goto('/sync-status');
+  await fileCard(page, 'shelf.jpg').getByText('Shelf (deleted)').waitFor();
+  await button(page, 'Attach elsewhere').tap();
+  await button(page.getByRole('dialog'), /Breakfast/).tap();
+
+  await badgeSays(page, 'Synced');
+  expect(await app.server.liveRows('attachments')).toMatchObject([{ parentId: rows.planogram.id }]);
+});
+
+test("a product's tab keeps the typed text of its form, and hands a document over under its name", async () => {
+  const { rows } = stocked('10x1@0');
+  await app.server.seed({ products: rows.products });
+  const { page } = await app.openDevice({ path: '/products' });
+  await page.getByText(rows.products[0].upc).tap();
+  await page.getByLabel('Brand', { exact: true }).fill('Nordkorn');
+  await openAttachmentsTab(page);
+  await choose(page, 'Document', PDF);
+  await fileIs(page, PDF.name, 'Uploaded');
+
+  await page.evaluate(() => Object.defineProperty(navigator, 'pdfViewerEnabled', { value: false }));
+  const [saved] = await Promise.all([page.waitForEvent('download'), fileCard(page, PDF.name).tap()]);
+  expect([saved.suggestedFilename(), readFileSync(await saved.path())]).toEqual([PDF.name, PDF.buffer]);
+
+  await page.getByRole('radio', { name: 'Details' }).tap();
+  expect(await page.getByLabel('Brand', { exact: true }).inputValue()).toBe('Nordkorn');
+  expect(await app.server.liveRows('attachments')).toMatchObject([{ parentType: 'product', kind: 'document' }]);
+});

@@ -1,0 +1,153 @@
+import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+
+import { backUp, restore } from '@/server/backup/backup';
+import { attachmentPath } from '@/server/media/files';
+import { closeStorage, openStorage } from '@/server/storage/storage';
+import { HttpClient } from '@/services/http/http-client.service';
+import { createSyncApi } from '@/services/http/sync-api.service';
+import { createMediaApi, STALL_MS } from '@/services/media/media-api.service';
+import { MediaService } from '@/services/media/media.service';
+import type { MediaFolder } from '@/services/media/media.types';
+import { applyMine } from '@/services/sync/resolve-conflict.service';
+
+import { openDevice } from '../../support/device';
+import { aJpeg, mediaFiles } from '../../support/files';
+import { openDiskFolder, pickedFile } from '../../support/media-folder';
+import { aFixture, aStockedShelf } from '../../support/rows';
+import { eventually, startTestServer, type TestServer } from '../../support/server';
+
+let server: TestServer;
+let root: string;
+let media: MediaService;
+
+beforeEach(async () => {
+  server = await startTestServer();
+  root = mkdtempSync(join(tmpdir(), 'planogram-media-'));
+});
+afterEach(async () => {
+  jest.useRealTimers();
+  media.close();
+  await server.close();
+  rmSync(root, { recursive: true });
+});
+
+async function setUp() {
+  const shelf = aStockedShelf();
+  await server.seed(shelf.tables);
+  const { token, user } = await server.signIn();
+  const http = new HttpClient({ baseUrl: server.url, token });
+  const me = await openDevice(createSyncApi(http), user.id);
+  const folder = await openDiskFolder(root);
+  const api = createMediaApi(http, folder);
+  media = await MediaService.open({ ...me, folder, api, firstRetryMs: 1 });
+  await me.sync();
+  return {
+    ...shelf,
+    me,
+    api,
+    folder,
+    send: folder.upload,
+    upload: jest.spyOn(folder, 'upload'),
+    attach: (parentId = shelf.fixture.id, content = aJpeg(), name?: string) =>
+      media.attach({ parentType: 'fixture', parentId }, pickedFile(root, content, name)),
+    allSent: () => eventually(() => expect(media.outbox.items).toEqual([])),
+  };
+}
+
+async function goBackToBackup() {
+  await server.stop();
+  const storage = await openStorage({ dataDir: server.dataDir });
+  await restore(storage, join(root, 'backup'), { overwrite: true });
+  await closeStorage(storage);
+  rmSync(join(server.dataDir, 'media'), { recursive: true });
+  await server.start();
+}
+
+const storedBytes = async (id: string) => readFileSync(attachmentPath(await server.scope(), id));
+
+it('stores one file when the reply to an upload is dropped', async () => {
+  const { me, send, upload, attach, allSent } = await setUp();
+  upload.mockImplementationOnce((...request) => send(...request).then(() => Promise.reject(new Error('Reset'))));
+  const { id } = await attach();
+  await allSent();
+  expect([mediaFiles(server.dataDir), upload.mock.calls.length, me.counts()]).toEqual([[id], 1, [0, 0]]);
+  expect(await server.liveRows('attachments')).toHaveLength(1);
+});
+
+it("does not take a Wi-Fi portal's page for the server's reply", async () => {
+  const { upload, attach, allSent } = await setUp();
+  upload.mockResolvedValueOnce({ status: 200, body: '<html>Welcome</html>' });
+  const { id } = await attach();
+  await allSent();
+  expect(await storedBytes(id)).toEqual(aJpeg());
+});
+
+it('turns the refusal for a parent that was just deleted into a conflict, with no retry used', async () => {
+  const { me, fixture, upload, attach } = await setUp();
+  await server.seed({ fixtures: [{ ...fixture, deleted: true }] });
+  const { id } = await attach();
+  await eventually(() => expect(me.counts()).toEqual([0, 1]));
+  expect([upload.mock.calls.length, media.outbox.get(id)?.failures, media.files.has(id)]).toEqual([1, 0, true]);
+});
+
+it('fails at once, in the words of the server, for content that only the server can judge', async () => {
+  const { fixture, upload, attach } = await setUp();
+  const { id } = await attach(fixture.id, Buffer.from('504b0304140000000800', 'hex'), 'Prices.xlsx');
+  const failure = { reason: 'refused', message: expect.stringContaining('XLSX') };
+  await eventually(() => expect(media.outbox.get(id)).toMatchObject({ state: 'failed', failure }));
+  expect(upload).toHaveBeenCalledTimes(1);
+});
+
+it('uploads again what a restored server lost, once its parent is back', async () => {
+  const { me, segment, attach, allSent } = await setUp();
+  await backUp(await server.scope(), join(root, 'backup'));
+  const shelf = aFixture({ segmentId: segment.id });
+  await me.add('fixtures', shelf);
+  const [onOld, onNew] = [await attach(), await attach(shelf.id, aJpeg(3000))];
+  await allSent();
+
+  await goBackToBackup();
+  await eventually(async () => expect(await me.sync().then(me.counts)).toEqual([0, 2]));
+  expect(await storedBytes(onOld.id)).toEqual(aJpeg());
+  await applyMine(me.store, (await me.conflicts())[0]);
+  await me.sync();
+  await allSent();
+  expect([await storedBytes(onNew.id), me.counts()]).toEqual([aJpeg(3000), [0, 0]]);
+});
+
+it('uploads again what the server lost between its reply and the next pull', async () => {
+  const { me, product, send, upload, attach, allSent } = await setUp();
+  await backUp(await server.scope(), join(root, 'backup'));
+  upload.mockImplementationOnce((...request) => send(...request).finally(goBackToBackup));
+  const { id } = await attach();
+  await eventually(() => expect(media.outbox.get(id)?.state).toBe('uploaded'));
+
+  await server.seed({ products: [{ ...product, name: 'Later' }] });
+  await eventually(async () => expect(await me.sync().then(me.state)).toMatchObject({ waiting: null }));
+  await allSent();
+  expect(await storedBytes(id)).toEqual(aJpeg());
+});
+
+it('times out on a stall, however long an upload that moves takes', async () => {
+  const { api, upload, attach, allSent } = await setUp();
+  const attachment = await attach();
+  await allSent();
+  jest.useFakeTimers();
+  let request!: Parameters<MediaFolder['upload']>[1];
+  upload.mockImplementationOnce((_name, given) => {
+    request = given;
+    return new Promise((_resolve, reject) => given.signal.addEventListener('abort', reject));
+  });
+  const outcome = api
+    .upload(attachment, 'name', { signal: new AbortController().signal, onProgress() {} })
+    .catch((error) => error);
+  for (let step = 1; step <= 100; step++) {
+    jest.advanceTimersByTime(STALL_MS - 1);
+    request.onProgress(step);
+  }
+  expect(request.signal.aborted).toBe(false);
+  jest.advanceTimersByTime(STALL_MS);
+  expect(await outcome).toMatchObject({ kind: 'timeout' });
+});

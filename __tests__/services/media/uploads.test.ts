@@ -1,0 +1,297 @@
+import { mkdtempSync, readdirSync, readFileSync, renameSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+
+import { removed } from '@/domain/editing/change-set';
+import { MEGABYTE } from '@/domain/rows';
+import { ApiError } from '@/services/http/api-error';
+import { selectAttachments } from '@/services/media/attachments.queries';
+import { MediaService } from '@/services/media/media.service';
+import type { Parent } from '@/services/media/media.types';
+import { SyncScheduler } from '@/services/sync/sync-scheduler.service';
+
+import { twoDevices } from '../../support/device';
+import { aJpeg, anMp4 } from '../../support/files';
+import { openDiskFolder, pickedFile } from '../../support/media-folder';
+import { MemoryMediaApi } from '../../support/memory-media-api';
+import { aFixture } from '../../support/rows';
+import { eventually } from '../../support/server';
+
+const OFFLINE = new ApiError('offline');
+const BUSY = new ApiError('busy', { status: 503 });
+
+let root: string;
+const running: MediaService[] = [];
+
+beforeEach(() => void (root = mkdtempSync(join(tmpdir(), 'planogram-media-'))));
+afterEach(() => {
+  running.splice(0).forEach((media) => media.close());
+  jest.useRealTimers();
+  rmSync(root, { recursive: true });
+});
+
+async function setUp() {
+  const world = await twoDevices();
+  const onShelf: Parent = { parentType: 'fixture', parentId: world.fixture.id };
+  const bytes = new Map<string, Buffer>();
+
+  async function start(device: typeof world.me, home = join(root, 'app')) {
+    const folder = await openDiskFolder(home);
+    const uploads = new MemoryMediaApi(world.server, device.api, folder, bytes);
+    const media = await MediaService.open({ ...device, folder, api: uploads });
+    running.push(media);
+    await device.sync();
+    return {
+      ...device,
+      media,
+      uploads,
+      attach: async (parent = onShelf, content = aJpeg()) => (await media.attach(parent, pickedFile(home, content))).id,
+      stateOf: (id: string) => media.outbox.get(id)?.state,
+      kept: () => readdirSync(join(home, 'documents/user')),
+      /** Goes online, and waits until the server has everything. */
+      async sendAll() {
+        device.api.failure = null;
+        await device.sync();
+        await eventually(() => expect(media.outbox.items).toEqual([]));
+      },
+      async goOffline(failure = OFFLINE) {
+        device.api.failure = failure;
+        await device.sync();
+      },
+      async restart(newHome = home) {
+        media.close();
+        return start(await device.reopen(), newHome);
+      },
+    };
+  }
+  return { ...world, me: await start(world.me), start, onShelf, bytes };
+}
+
+it('keeps an offline photo when the system clears the cache folder', async () => {
+  const { me, bytes } = await setUp();
+  await me.goOffline();
+  const id = await me.attach();
+  rmSync(join(root, 'app/cache'), { recursive: true });
+
+  const again = await me.restart();
+  expect([again.stateOf(id), again.counts()]).toEqual(['local', [1, 0]]);
+  await again.sendAll();
+  expect([bytes.get(id), again.counts()]).toEqual([aJpeg(), [0, 0]]);
+});
+
+it("keeps an offline photo when the app's folder moves", async () => {
+  const { me, bytes } = await setUp();
+  await me.goOffline();
+  const id = await me.attach();
+  renameSync(join(root, 'app'), join(root, 'updated'));
+
+  const again = await me.restart(join(root, 'updated'));
+  expect(readFileSync((await again.media.resolve(id))!)).toEqual(aJpeg());
+  await again.sendAll();
+  expect(bytes.get(id)).toEqual(aJpeg());
+});
+
+it('fails after five retries, each later than the last, and stays failed until Retry', async () => {
+  const { me, bytes } = await setUp();
+  jest.useFakeTimers();
+  me.uploads.failure = BUSY;
+  const id = await me.attach();
+  await jest.advanceTimersByTimeAsync(600_000);
+
+  const { attempts } = me.uploads;
+  const pauses = attempts.slice(1).map((at, index) => Math.floor(Math.log2((at - attempts[index]) / 1000)));
+  expect(pauses).toEqual([0, 1, 2, 3, 4]);
+  const again = await me.restart();
+  await jest.advanceTimersByTimeAsync(600_000);
+  expect([again.stateOf(id), again.counts(), again.uploads.attempts]).toEqual(['failed', [1, 0], []]);
+
+  await again.media.retry(id);
+  await jest.advanceTimersByTimeAsync(0);
+  expect([bytes.get(id), again.counts()]).toEqual([aJpeg(), [0, 0]]);
+});
+
+it('waits as long as the server asks before it retries', async () => {
+  const { me } = await setUp();
+  jest.useFakeTimers();
+  me.uploads.failure = new ApiError('busy', { status: 429, retryAfterMs: 60_000 });
+  await me.attach();
+  await jest.advanceTimersByTimeAsync(60_000);
+  expect(me.uploads.attempts).toHaveLength(1);
+  await jest.advanceTimersByTimeAsync(2_000);
+  expect(me.uploads.attempts).toHaveLength(2);
+});
+
+it.each([
+  ['offline', OFFLINE],
+  ['signed out', new ApiError('unauthorized')],
+  ['with the server down', BUSY],
+])('uses no retry in an hour %s', async (_name, failure) => {
+  const { me, bytes } = await setUp();
+  jest.useFakeTimers();
+  const scheduler = new SyncScheduler(me.engine, me.store, me.api);
+  scheduler.start();
+  await jest.advanceTimersByTimeAsync(0);
+  // The device finds out only when the upload fails.
+  me.api.failure = failure;
+  const id = await me.attach();
+  await jest.advanceTimersByTimeAsync(3_600_000);
+  expect(me.media.outbox.get(id)).toMatchObject({ state: 'local', failures: 0 });
+  expect(me.uploads.attempts).toHaveLength(1);
+
+  me.api.failure = null;
+  await me.sync();
+  await jest.advanceTimersByTimeAsync(0);
+  scheduler.stop();
+  expect(bytes.get(id)).toEqual(aJpeg());
+});
+
+it('waits for a new parent to reach the server', async () => {
+  const { me, segment, server } = await setUp();
+  const shelf = aFixture({ segmentId: segment.id });
+  await me.add('fixtures', shelf);
+  const waiting = await me.attach({ parentType: 'fixture', parentId: shelf.id });
+  const ready = await me.attach();
+  const push = me.api.delayNextReply('push');
+  await push.handled;
+  expect([me.stateOf(waiting), me.stateOf(ready), me.counts()]).toEqual(['local', 'uploaded', [2, 0]]);
+
+  push.release();
+  await me.sendAll();
+  expect([server.row('attachments', waiting).parentId, me.uploads.attempts.length]).toEqual([shelf.id, 2]);
+});
+
+it('sends a photo while a video is still on its way, and the video again after a kill', async () => {
+  const { me, onShelf, bytes } = await setUp();
+  const { started } = me.uploads.delayNextUpload();
+  const video = await me.attach(onShelf, anMp4());
+  await started;
+  const photo = await me.attach();
+  await eventually(() => expect([bytes.has(photo), me.stateOf(video)]).toEqual([true, 'uploading']));
+
+  await me.goOffline();
+  const again = await me.restart();
+  expect(again.stateOf(video)).toBe('local');
+  await again.sendAll();
+  expect(bytes.get(video)).toEqual(anMp4());
+});
+
+describe('an unsent file without a parent', () => {
+  it('is a conflict of its planogram if the parent is never accepted, and can take another', async () => {
+    const { me, server, store, segment, planogram, fixture, position } = await setUp();
+    await me.goOffline();
+    const shelf = aFixture({ segmentId: segment.id });
+    await me.add('fixtures', shelf);
+    const id = await me.attach({ parentType: 'fixture', parentId: shelf.id });
+    const gone = { deleted: true };
+    server.seed({
+      positions: [{ ...position, ...gone }],
+      fixtures: [{ ...fixture, ...gone }],
+      segments: [{ ...segment, ...gone }],
+    });
+    me.api.failure = null;
+    await me.sync();
+
+    const again = await me.restart();
+    expect([again.counts(), again.state().conflicts.byPlanogram.get(planogram.id)]).toEqual([[0, 2], 2]);
+    const onPlanogram: Parent = { parentType: 'planogram', parentId: planogram.id };
+    expect(await again.store.read((sql) => selectAttachments(sql, onPlanogram))).toMatchObject([
+      { attachment: { id }, parentIsDeleted: true },
+    ]);
+    await again.media.move(id, onPlanogram);
+    await again.sendAll();
+    expect(server.row('attachments', id)).toMatchObject(onPlanogram);
+    expect(await again.store.read((sql) => selectAttachments(sql, onPlanogram))).toMatchObject([
+      { attachment: { id }, author: 'me@example.com', place: [store.name, planogram.name] },
+    ]);
+  });
+
+  it('is a conflict if the store around it is deleted', async () => {
+    const { me, store } = await setUp();
+    await me.goOffline();
+    await me.attach();
+    await me.remove('stores', store.id);
+    await eventually(() => expect(me.counts()).toEqual([1, 1]));
+  });
+
+  it('goes on by itself when the delete is undone', async () => {
+    const { me, position, bytes } = await setUp();
+    await me.goOffline();
+    const id = await me.attach({ parentType: 'position', parentId: position.id });
+    await me.remove('positions', position.id);
+    await eventually(() => expect(me.counts()).toEqual([1, 1]));
+    await me.add('positions', position);
+    await me.sendAll();
+    expect([bytes.has(id), me.counts()]).toEqual([true, [0, 0]]);
+  });
+});
+
+it('lists a sent file on its planogram after its parent is deleted, but not the picture of a product', async () => {
+  const { me, position, planogram, product } = await setUp();
+  const picture = await me.attach({ parentType: 'product', parentId: product.id });
+  const label = await me.attach({ parentType: 'product', parentId: product.id });
+  await me.edit('products', product.id, { imageUrl: `/attachments/${picture}` });
+  const photo = await me.attach({ parentType: 'position', parentId: position.id });
+  await me.sendAll();
+  const listed = async () => {
+    const files = await me.store.read((sql) =>
+      selectAttachments(sql, { parentType: 'planogram', parentId: planogram.id }),
+    );
+    return Object.fromEntries(files.map(({ attachment, parentIsDeleted }) => [attachment.id, parentIsDeleted]));
+  };
+  expect(await listed()).toEqual({ [label]: false, [photo]: false });
+  await me.remove('positions', position.id);
+  expect(await listed()).toEqual({ [photo]: true });
+});
+
+describe('deleting', () => {
+  it('a file that never left tells the server nothing', async () => {
+    const { me } = await setUp();
+    await me.goOffline();
+    await me.media.remove(await me.attach());
+    expect([me.counts(), me.kept()]).toEqual([[0, 0], []]);
+  });
+
+  it('a file on its way breaks off the upload, which cannot revive it by arriving late', async () => {
+    const { me, server, bytes } = await setUp();
+    const upload = me.uploads.delayNextUpload();
+    const id = await me.attach();
+    const signal = await upload.started;
+    await me.media.remove(id);
+    await me.sync();
+    upload.release();
+    await me.sendAll();
+    expect([signal.aborted, server.row('attachments', id).deleted, bytes.size]).toEqual([true, true, 0]);
+    expect([me.counts(), me.kept()]).toEqual([[0, 0], []]);
+  });
+
+  it("frees a colleague's copy", async () => {
+    const { me, colleague, start } = await setUp();
+    const id = await me.attach();
+    await me.sendAll();
+    const theirs = await start(colleague, join(root, 'theirs'));
+    expect(readFileSync((await theirs.media.resolve(id))!)).toEqual(aJpeg());
+    await me.act('delete', [removed('attachments', await me.row('attachments', id))]);
+    await me.sync();
+    await theirs.sync();
+    await eventually(() => expect([theirs.kept(), me.kept()]).toEqual([[], []]));
+  });
+});
+
+it('keeps nothing of a refused file, or of one that could not be queued', async () => {
+  const { me, onShelf } = await setUp();
+  await expect(me.attach(onShelf, aJpeg(20 * MEGABYTE + 1))).rejects.toMatchObject({ problem: { reason: 'size' } });
+  await me.driver.exec('PRAGMA query_only = ON');
+  await expect(me.attach()).rejects.toMatchObject({ code: 'SQLITE_READONLY' });
+  expect([me.counts(), me.kept(), readdirSync(join(root, 'app/cache'))]).toEqual([[0, 0], [], []]);
+});
+
+it('reports a queued file that the device has lost, and sends the rest', async () => {
+  const { me, bytes } = await setUp();
+  await me.goOffline();
+  const [lost, safe] = [await me.attach(), await me.attach()];
+  rmSync((await me.media.resolve(lost))!);
+  me.api.failure = null;
+  const again = await me.restart();
+  await eventually(() => expect(bytes.has(safe)).toBe(true));
+  expect(again.media.outbox.get(lost)).toMatchObject({ state: 'failed', failure: { reason: 'missing' } });
+});

@@ -1,0 +1,54 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { timeText } from '@/components/sync-status/words';
+import { Copy, IconButton, ListCard, Tag } from '@/components/ui';
+import { sizeText } from '@/hooks/attachments/file-texts';
+import type { ListedFile } from '@/hooks/attachments/use-attachments';
+import { useFileActions } from '@/hooks/attachments/use-file-actions';
+import { useSystemViewer } from '@/hooks/attachments/use-preview';
+
+import { PreviewSheet } from './PreviewSheet';
+import { UploadTag } from './UploadTag';
+import { UploadTrouble } from './UploadTrouble';
+
+const ICONS = { image: 'image', video: 'film', document: 'file-text' } as const;
+
+interface FileCardProps {
+  file: ListedFile;
+  /** What the file is attached to, where the list does not say. */
+  where?: string;
+}
+
+export function FileCard({ file: { attachment, author }, where }: FileCardProps): ReactElement {
+  const { t } = useTranslation();
+  const { id, kind, fileName, sizeBytes, createdAt } = attachment;
+  const { remove } = useFileActions(attachment);
+  const viewer = useSystemViewer(attachment);
+  const [isPreviewed, setIsPreviewed] = useState(false);
+  const facts = [sizeText(sizeBytes), timeText(createdAt), author].filter(Boolean).join(' · ');
+  return (
+    <>
+      <ListCard
+        testID={`attachment-${id}`}
+        leading={ICONS[kind]}
+        title={fileName}
+        subtitle={facts}
+        onPress={kind === 'document' ? viewer.view : () => setIsPreviewed(true)}
+        trailing={
+          remove && <IconButton icon="trash-2" label={t('attachments.delete', { name: fileName })} onPress={remove} />
+        }
+        below={<UploadTrouble attachment={attachment} />}
+      >
+        <UploadTag id={id} />
+        {viewer.isLoading && <Tag label={t('attachments.opening')} tone="brand" />}
+        {where ? (
+          <Copy variant="caption" ink="neutral" className="shrink">
+            {where}
+          </Copy>
+        ) : null}
+      </ListCard>
+      {isPreviewed && <PreviewSheet attachment={attachment} subtitle={facts} onClose={() => setIsPreviewed(false)} />}
+    </>
+  );
+}

@@ -1,0 +1,106 @@
+import type { Attachment } from '@/domain/rows';
+import { selectDocs } from '@/services/database/rows.queries';
+import type { Sql } from '@/services/database/sql.types';
+import { RowCache } from '@/services/sync/row-cache.service';
+import { itemOf } from '@/services/sync/summarise.service';
+import type { Item } from '@/services/sync/summary.types';
+
+import type { Parent, Upload } from './media.types';
+import { parentRef, selectUploads } from './uploads.queries';
+
+export interface ListedFile {
+  attachment: Attachment;
+  /** The uploader's e-mail address. */
+  author: string | null;
+  parent: Item;
+  parentIsDeleted: boolean;
+  /** The names of the store and planogram around it, outermost first. */
+  place: string[];
+}
+
+type Found = Pick<Upload, 'attachment'> & Partial<Pick<Upload, 'planogramId'>>;
+
+async function described(sql: Sql, found: Found[]): Promise<ListedFile[]> {
+  const cache = new RowCache(sql);
+  const planogramRef = (rowId: string): { table: 'planograms'; rowId: string } => ({ table: 'planograms', rowId });
+  await cache.load(
+    found.flatMap(({ attachment, planogramId }) => [
+      parentRef(attachment),
+      { table: 'users', rowId: attachment.createdBy },
+      ...(planogramId ? [planogramRef(planogramId)] : []),
+    ]),
+  );
+  return found.map(({ attachment, planogramId }) => {
+    const parent = parentRef(attachment);
+    const inside = planogramId ? planogramRef(planogramId) : parent;
+    return {
+      attachment,
+      author: cache.known({ table: 'users', rowId: attachment.createdBy })?.email ?? null,
+      parent: itemOf(cache, parent),
+      parentIsDeleted: cache.held(parent)?.deleted ?? true,
+      place: [cache.enclosing('stores', inside), cache.enclosing('planograms', inside)].flatMap(
+        (row) => row?.name ?? [],
+      ),
+    };
+  });
+}
+
+/** Deleted fixtures and positions count too, since a file outlives its parent. */
+const PARENTS_WITHIN = `
+  f AS (SELECT id FROM fixtures WHERE segmentId IN (SELECT id FROM segments WHERE planogramId = (SELECT id FROM own))),
+  p AS (SELECT id, productId, deleted FROM positions WHERE fixtureId IN f),
+  parents AS (
+    SELECT id FROM own UNION SELECT id FROM f UNION SELECT id FROM p UNION SELECT productId FROM p WHERE deleted = 0
+  )`;
+
+/**
+ * A parent's files, sent or not, newest first. A planogram's include those of everything in it.
+ * A product's picture is left to its form.
+ */
+export async function selectAttachments(sql: Sql, { parentId }: Parent): Promise<ListedFile[]> {
+  const attachments = await selectDocs<Attachment>(
+    sql,
+    `WITH own AS (SELECT ? AS id), ${PARENTS_WITHIN},
+      files AS (
+        SELECT id, doc, 1 AS sent FROM attachments WHERE deleted = 0 AND parentId IN parents
+        UNION ALL
+        SELECT id, doc -> 'attachment', 0 FROM uploads
+        WHERE (doc ->> '$.attachment.parentId' IN parents OR doc ->> 'planogramId' IN own)
+          AND NOT EXISTS (SELECT 1 FROM attachments WHERE attachments.id = uploads.id)
+      )
+    SELECT doc FROM files
+    WHERE NOT EXISTS (
+      SELECT 1 FROM products
+      WHERE products.id = files.doc ->> 'parentId' AND products.doc ->> 'imageUrl' = '/attachments/' || files.id
+    )
+    ORDER BY sent, doc ->> 'createdAt' DESC LIMIT -1`,
+    [parentId],
+  );
+  return described(
+    sql,
+    attachments.map((attachment) => ({ attachment })),
+  );
+}
+
+/** Oldest first. */
+export async function selectUnsentFiles(sql: Sql): Promise<ListedFile[]> {
+  return described(sql, await selectUploads(sql));
+}
+
+export interface PlanogramChoice {
+  id: string;
+  name: string;
+  store: string;
+}
+
+/** The planograms that can take a file, with `firstId` at the top. */
+export function selectPlanogramChoices(sql: Sql, firstId: string | null): Promise<PlanogramChoice[]> {
+  return selectDocs(
+    sql,
+    `SELECT json_object('id', p.id, 'name', p.doc ->> 'name', 'store', s.doc ->> 'name') AS doc
+     FROM planograms p JOIN stores s ON s.id = p.storeId
+     WHERE p.deleted = 0 AND s.deleted = 0
+     ORDER BY p.id IS NOT ?, s.search, p.doc ->> 'name' LIMIT -1`,
+    [firstId],
+  );
+}
