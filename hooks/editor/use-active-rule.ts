@@ -1,17 +1,10 @@
 import type { HighlightRule } from '@/domain/rows';
-import { useLocalQuery } from '@/hooks/data/use-local-query';
-import { findRow } from '@/services/database/rows.queries';
-import type { Sql } from '@/services/database/sql.types';
+import { useRules } from '@/hooks/highlights/use-rules';
 
 import { useViewSettings } from './use-view-settings';
 
-async function findRule(sql: Sql, id: string | null): Promise<HighlightRule | null> {
-  return id === null ? null : findRow(sql, 'highlightRules', id);
-}
-
-/** Null also when the chosen rule has been deleted. */
+/** Null also when the chosen rule has been deleted. All rules are at hand, so choosing one waits for no read. */
 export function useActiveRule(): HighlightRule | null {
   const id = useViewSettings((settings) => settings.activeRuleId);
-  const { data } = useLocalQuery(findRule, [id], ['highlightRules']);
-  return id === null ? null : (data ?? null);
+  return useRules().data?.find((rule) => rule.id === id) ?? null;
 }
