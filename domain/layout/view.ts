@@ -17,6 +17,9 @@ const NEAR_STEP = 80;
 /** Clear of the segment tabs above, the floating controls below and the handles at the sides. */
 const MARGIN = { top: 44, bottom: 72, side: 30 };
 
+/** A drag pans within `zone` points of the screen's edge, and at the edge itself by `speed` points a millisecond. */
+const EDGE = { zone: 40, speed: 0.7 };
+
 /** Where the planogram's bottom left corner is on screen, in points from the top left, and how large it is drawn. */
 export interface View {
   x: number;
@@ -62,6 +65,37 @@ export function keptInReach(view: View, extent: Box, viewport: Viewport): View {
   'worklet';
   const { x, y } = panLimits(view.zoom, extent, viewport);
   return { x: Math.max(x[0], Math.min(view.x, x[1])), y: Math.max(y[0], Math.min(view.y, y[1])), zoom: view.zoom };
+}
+
+/** From 1 at the start of `length` to -1 at its end, and 0 between the zones. */
+function pushAt(at: number, from: number, length: number): number {
+  'worklet';
+  // Only towards the edge, so that picking up an item that lies there does not pan.
+  const depth = at < from ? Math.max(0, EDGE.zone - at) : at > from ? Math.min(0, length - EDGE.zone - at) : 0;
+  return Math.max(-1, Math.min(depth / EDGE.zone, 1));
+}
+
+/** No more of `step` than it takes to bring that end of a stretch inside its room. */
+function stepWithin(step: number, start: number, end: number, roomStart: number, roomEnd: number): number {
+  'worklet';
+  return Math.max(Math.min(0, roomEnd - end), Math.min(step, Math.max(0, roomStart - start)));
+}
+
+/** Where a finger is and where it came down, in points from the top left. */
+export type Stroke = Record<'at' | 'from', { x: number; y: number }>;
+
+/** The view after a drag has lasted `ms` longer. Near the screen's edge it pans, until that end of `extent` shows. */
+export function pannedByDrag(view: View, { at, from }: Stroke, ms: number, extent: Box, viewport: Viewport): View {
+  'worklet';
+  const { width, height } = viewport;
+  const scale = scaleAt(view.zoom);
+  const x = pushAt(at.x, from.x, width) * EDGE.speed * ms;
+  const y = pushAt(at.y, from.y, height) * EDGE.speed * ms;
+  return {
+    x: view.x + stepWithin(x, view.x, view.x + extent.width * scale, MARGIN.side, width - MARGIN.side),
+    y: view.y + stepWithin(y, view.y - extent.height * scale, view.y, MARGIN.top, height - MARGIN.bottom),
+    zoom: view.zoom,
+  };
 }
 
 /** The part of the planogram that is on screen or about to be. It moves in steps, so panning seldom redraws. */

@@ -1,9 +1,15 @@
 import { useEffect } from 'react';
 import { Gesture, type ComposedGesture } from 'react-native-gesture-handler';
-import { cancelAnimation, useSharedValue, withDecay, type SharedValue } from 'react-native-reanimated';
+import {
+  cancelAnimation,
+  useFrameCallback,
+  useSharedValue,
+  withDecay,
+  type SharedValue,
+} from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { gripAt, gripsOf, tabOf, type Grip } from '@/domain/editing';
+import { gripAt, gripsOf, tabOf, type Edge, type Grip } from '@/domain/editing';
 import {
   distanceTo,
   extentOf,
@@ -12,11 +18,13 @@ import {
   MAX_ZOOM,
   MIN_ZOOM,
   panLimits,
+  pannedByDrag,
   pointInPlan,
   scaleAt,
   zoomedAbout,
   type Box,
   type Point,
+  type Stroke,
 } from '@/domain/layout';
 import { editorStore, type EditorState } from '@/services/editor/editor.store';
 
@@ -30,7 +38,18 @@ const SLIP = 8;
 const REACH = 18;
 const LONGEST_TAP_MS = 2000;
 const COASTING = 0.994;
+/** A frame that came late must not throw the view far. */
+const LONGEST_FRAME_MS = 50;
 const NOWHERE: Box = { x: 0, y: 0, width: 0, height: 0 };
+
+interface Held {
+  grip: Grip;
+  /** Where it was gripped, in the planogram. */
+  from: Point;
+  stroke: Stroke;
+  /** As it was before the drag, or a segment that is being widened would run ahead of the view for ever. */
+  extent: Box;
+}
 
 /** What the gestures need to know of the plan, kept where the UI thread can read it. */
 function useTargets(zoom: number): SharedValue<{ grips: Grip[]; extent: Box }> {
@@ -49,12 +68,15 @@ function useTargets(zoom: number): SharedValue<{ grips: Grip[]; extent: Box }> {
   return targets;
 }
 
-/** Tap selects. One finger drags the selected item if it starts on it, and otherwise pans. Two fingers zoom. */
+/**
+ * Tap selects. One finger drags the selected item if it starts on it, and otherwise pans. A drag pans too while the
+ * finger is at the screen's edge. Two fingers zoom.
+ */
 export function useCanvasGestures(camera: Camera, dragging: Dragging, draggedBy: SharedValue<Point>): ComposedGesture {
   const { live, viewport, movedByHand, zoomTo } = camera;
   const { begin, move, end } = dragging;
   const targets = useTargets(camera.zoom);
-  const held = useSharedValue<{ grip: Grip; from: Point } | null>(null);
+  const held = useSharedValue<Held | null>(null);
   const pinching = useSharedValue<{ leastZoom: number } | null>(null);
   const between = useSharedValue({ x: 0, y: 0 });
   const coasting = useSharedValue(false);
@@ -69,9 +91,41 @@ export function useCanvasGestures(camera: Camera, dragging: Dragging, draggedBy:
     else select(itemAt(plan, point, REACH / scaleAt(zoom)));
   };
 
+  const follow = ({ from, stroke }: Held): void => {
+    'worklet';
+    const to = pointInPlan(viewOf(live), stroke.at.x, stroke.at.y);
+    const by = { x: to.x - from.x, y: to.y - from.y };
+    draggedBy.set(by);
+    scheduleOnRN(move, by);
+  };
+
+  const edgePanning = useFrameCallback(({ timeSincePreviousFrame }) => {
+    'worklet';
+    const drag = held.get();
+    if (!drag) return;
+    const view = viewOf(live);
+    const ms = Math.min(timeSincePreviousFrame ?? 0, LONGEST_FRAME_MS);
+    const { x, y } = pannedByDrag(view, drag.stroke, ms, drag.extent, viewport);
+    if (x === view.x && y === view.y) return;
+    live.x.set(x);
+    live.y.set(y);
+    scheduleOnRN(movedByHand, false);
+    follow(drag);
+  }, false);
+
+  const beginDrag = (edge: Edge | null): void => {
+    begin(edge);
+    edgePanning.setActive(true);
+  };
+
+  const endDrag = (keep: boolean): void => {
+    edgePanning.setActive(false);
+    end(keep);
+  };
+
   const letGo = (keep: boolean): void => {
     'worklet';
-    if (held.get()) scheduleOnRN(end, keep);
+    if (held.get()) scheduleOnRN(endDrag, keep);
     held.set(null);
   };
 
@@ -93,30 +147,31 @@ export function useCanvasGestures(camera: Camera, dragging: Dragging, draggedBy:
         cancelAnimation(live.y);
         coasting.set(false);
       }
-      const from = pointInPlan(viewOf(live), event.x, event.y);
-      const grip = gripAt(targets.get().grips, from);
-      held.set(grip && { grip, from });
+      const at = { x: event.x, y: event.y };
+      const from = pointInPlan(viewOf(live), at.x, at.y);
+      const { grips, extent } = targets.get();
+      const grip = gripAt(grips, from);
+      held.set(grip && { grip, from, stroke: { at, from: at }, extent });
     })
     .onStart((event) => {
       'worklet';
       if (event.numberOfPointers > 1) held.set(null);
       const grip = held.get()?.grip;
       draggedBy.set({ x: 0, y: 0 });
-      if (grip) scheduleOnRN(begin, grip.edge);
+      if (grip) scheduleOnRN(beginDrag, grip.edge);
       else scheduleOnRN(movedByHand, false);
     })
     .onChange((event) => {
       'worklet';
       // A second finger means a pinch, which must never move stock.
       if (event.numberOfPointers > 1) letGo(false);
-      const view = viewOf(live);
-      const from = held.get()?.from;
-      if (from) {
-        const to = pointInPlan(view, event.x, event.y);
-        const by = { x: to.x - from.x, y: to.y - from.y };
-        draggedBy.set(by);
-        scheduleOnRN(move, by);
+      const drag = held.get();
+      if (drag) {
+        const moved = { ...drag, stroke: { ...drag.stroke, at: { x: event.x, y: event.y } } };
+        held.set(moved);
+        follow(moved);
       } else {
+        const view = viewOf(live);
         const moved = { x: view.x + event.changeX, y: view.y + event.changeY, zoom: view.zoom };
         const { x, y } = keptInReach(moved, targets.get().extent, viewport);
         live.x.set(x);

@@ -1,7 +1,7 @@
 import { badgeSays, button, eventually, goOffline, setUpBrowser } from '../../support/browser';
 import { seedAndOpen } from '../../support/editor';
 import { stocked } from '../../support/plans';
-import { aFixture, aSegment } from '../../support/rows';
+import { aFixture, aPosition, aSegment } from '../../support/rows';
 import { apart, centreOf, restingBox } from '../../support/touch';
 
 const app = setUpBrowser();
@@ -110,6 +110,71 @@ test('a segment is reordered by its tab and resized by its handle', async () => 
   await fingers.drag(await centreOf(page.getByTestId('handle-right')), cm(-40, 0));
   await serverHas('planograms', rows.planogram.id, { widthCm: 200 });
   await serverHas('fixtures', fixture.id, { widthCm: 80 });
+});
+
+test('a product held at the edge pans the view to the last segment, and can be left there', async () => {
+  const { rows, segment, fixture, a } = stocked('20x1@0');
+  const further = [1, 2, 3].map((index) => aSegment({ planogramId: rows.planogram.id, index, xCm: index * 120 }));
+  const last = aFixture({ segmentId: further[2].id, yCm: fixture.yCm });
+  const aisle = { ...rows, segments: [segment, ...further], fixtures: [fixture, last] };
+  const { page, fingers, ...editor } = await open(aisle, fixture.id);
+  await editor.position(a).tap();
+  const start = await centreOf(editor.position(a));
+  await editor.selectPosition(a);
+  expect((await restingBox(editor.fixture(last.id))).x).toBeGreaterThan(390);
+
+  await fingers.down(start);
+  await fingers.moveTo([{ x: 385, y: start.y }]);
+  await eventually(async () => {
+    const { x, width } = await restingBox(editor.fixture(last.id));
+    expect(Math.round(x + width)).toBe(360);
+  });
+  await fingers.moveTo([{ x: (await centreOf(editor.fixture(last.id))).x, y: start.y }]);
+  // Measuring also rests the finger: a browser takes the tap after a flick as stopping it.
+  expect(await editor.measure(a, last.id)).toEqual({ x: 50, width: 20 });
+  await fingers.up();
+  await serverHas('positions', a, { fixtureId: last.id, xCm: 50 });
+
+  await button(page, 'Undo').tap();
+  await serverHas('positions', a, { fixtureId: fixture.id, xCm: 0 });
+  expect(await centreOf(editor.position(a))).toMatchObject({ y: start.y });
+  expect((await restingBox(editor.position(a))).x).toBeGreaterThan(0);
+});
+
+test('deleting a segment asks first, takes its stock along, closes the gap and can be undone', async () => {
+  const { rows, segment, fixture, a, b } = stocked('10x1@0 10x1@50');
+  const second = aSegment({ planogramId: rows.planogram.id, index: 1, xCm: 120 });
+  const shelf = aFixture({ segmentId: second.id });
+  const kept = aPosition({ fixtureId: shelf.id, productId: rows.products[0].id });
+  const both = { segments: [segment, second], fixtures: [fixture, shelf], positions: [...rows.positions, kept] };
+  const { page, ...editor } = await open({ ...rows, ...both }, fixture.id);
+  const question = page.getByRole('alertdialog');
+  await page.getByTestId(`segment-${segment.id}`).tap();
+  await button(page, 'Actions').tap();
+
+  await button(page, 'Delete segment').tap();
+  await question.getByText('Its 2 positions are deleted with it.').waitFor();
+  await button(question, 'Cancel').tap();
+  expect(await editor.position(a).count()).toBe(1);
+
+  await button(page, 'Delete segment').tap();
+  await button(question, 'Delete').tap();
+  await editor.position(a).waitFor({ state: 'detached' });
+  await serverHas('segments', segment.id, { deleted: true });
+  await serverHas('fixtures', fixture.id, { deleted: true });
+  await serverHas('segments', second.id, { index: 0, xCm: 0 });
+  await serverHas('planograms', rows.planogram.id, { widthCm: 120 });
+  expect((await app.server.liveRows('positions')).map(({ id }) => id)).toEqual([kept.id]);
+
+  await page.getByTestId(`segment-${second.id}`).tap();
+  await button(page, 'Actions').tap();
+  expect(await button(page, /^Delete segment/).isDisabled()).toBe(true);
+  await button(page, 'Close').tap();
+
+  await button(page, 'Undo').first().tap();
+  await serverHas('positions', b, { deleted: false, xCm: 50 });
+  await serverHas('segments', second.id, { index: 1, xCm: 120 });
+  expect(await editor.measure(b, fixture.id)).toEqual({ x: 50, width: 10 });
 });
 
 test('a long aisle opens as an overview, and a tap, the buttons and the wheel zoom it', async () => {

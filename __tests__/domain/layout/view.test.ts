@@ -8,6 +8,7 @@ import {
   MIN_ZOOM,
   nearViewport,
   nextZoom,
+  pannedByDrag,
   pointInPlan,
   revealing,
   rightOf,
@@ -66,4 +67,26 @@ test('what is drawn in full always covers the screen', () => {
       true,
     ]);
   }
+});
+
+describe('a drag near the edge of the screen', () => {
+  // 1,200 × 600 points at this zoom.
+  const extent = { x: 0, y: 0, width: 40_000, height: 20_000 };
+  const view = { x: -300, y: 550, zoom: 1 };
+  const middle = { x: 195, y: 270 };
+  const panned = (at, ms, from = middle) => pannedByDrag(view, { at: { ...middle, ...at }, from }, ms, extent, PHONE);
+
+  test('pans faster the nearer it comes, and not at all from further in', () => {
+    expect([340, 370, 390, 500].map((x) => panned({ x }, 20).x)).toEqual([-300, -307, -314, -314]);
+    expect(panned({ y: 0 }, 20)).toEqual({ ...view, y: 564 });
+  });
+
+  test('stops once that end of the planogram shows', () => {
+    expect(panned({ x: 0, y: 0 }, 9999)).toEqual({ x: 30, y: 644, zoom: 1 });
+    expect(panned({ x: 390, y: 540 }, 9999)).toEqual({ x: -840, y: 468, zoom: 1 });
+  });
+
+  test('does not pan while it leads away from the edge where it began', () => {
+    expect(panned({ x: 20 }, 20, { ...middle, x: 5 })).toEqual(view);
+  });
 });
