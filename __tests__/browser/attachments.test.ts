@@ -17,7 +17,7 @@ import {
   type DeviceOptions,
 } from '../support/browser';
 import { openEditor, seedAndOpen } from '../support/editor';
-import { aJpeg, aPdf, mediaFiles } from '../support/files';
+import { aHeic, aJpeg, aPdf, mediaFiles } from '../support/files';
 import { stocked } from '../support/plans';
 
 const app = setUpBrowser();
@@ -104,10 +104,12 @@ test('a file past a limit is refused by name, and the rest of the pick is attach
   const { page, photo } = await onAShelf();
   const huge = { name: 'huge.jpg', mimeType: 'image/jpeg', buffer: aJpeg(20 * MEGABYTE + 1) };
   const disguised = { name: 'page.png', mimeType: 'image/png', buffer: Buffer.from('<html><p>Hello</p></html>') };
-  await choose(page, 'Gallery', huge, aVideo(185), disguised, photo);
+  const heic = { name: 'IMG_1.heic', mimeType: 'image/heic', buffer: aHeic() };
+  await choose(page, 'Gallery', huge, aVideo(185), disguised, heic, photo);
 
   await page.getByText('huge.jpg is 20.1 MB. The limit for images is 20 MB.').waitFor();
   await page.getByText('aisle.webm is too long. The limit for videos is 3 minutes.').waitFor();
+  await page.getByText('IMG_1.heic cannot be attached.').waitFor();
   await page.getByText('page.png cannot be attached. The accepted types are JPG, PNG').waitFor();
   await fileIs(page, 'shelf.jpg', 'Uploaded');
   expect(mediaFiles(app.server.dataDir)).toHaveLength(1);

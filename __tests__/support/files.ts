@@ -7,6 +7,7 @@ function startingWith(hex: string) {
 }
 
 export const aJpeg = startingWith('ffd8ffe000104a46494600');
+export const aHeic = startingWith('000000186674797068656963000000006d69663168656963');
 export const aPdf = startingWith('255044462d312e370a');
 export const anMp4 = startingWith('000000186674797069736f6d0000020069736f6d6d703431');
 

@@ -34,7 +34,7 @@ export function AddFileButtons({ parent }: { parent: Parent }): ReactElement {
         ))}
       </View>
       {cameraDenied && <CameraAccessNotice />}
-      {problems.length > 0 && <Notice text={problems.join('\n')} />}
+      {problems.length > 0 && <Notice text={problems.join('\n\n')} />}
     </>
   );
 }

@@ -26,7 +26,7 @@ export function FileCard({ file: { attachment, author }, where }: FileCardProps)
   const { remove } = useFileActions(attachment);
   const viewer = useSystemViewer(attachment);
   const [isPreviewed, setIsPreviewed] = useState(false);
-  const facts = [sizeText(sizeBytes), timeText(createdAt), author].filter(Boolean).join(' · ');
+  const facts = [`${sizeText(sizeBytes)} · ${timeText(createdAt)}`, author].filter(Boolean).join('\n');
   return (
     <>
       <ListCard

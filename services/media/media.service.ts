@@ -11,7 +11,8 @@ import { DeviceFiles } from './device-files.service';
 import type { MediaApi, MediaFolder, OutboxItem, Parent, PickedFile } from './media.types';
 import { Outbox } from './outbox.service';
 import { Sender } from './sender.service';
-import { selectDeletedIds, selectSentAfter, selectUploads } from './uploads.queries';
+import { Sweeper } from './sweeper.service';
+import { selectSentAfter, selectUploads } from './uploads.queries';
 
 export interface MediaOptions {
   store: LocalStore;
@@ -35,8 +36,8 @@ export class MediaService {
   private readonly store: LocalStore;
   private readonly folder: MediaFolder;
   private readonly sender: Sender;
+  private readonly sweeper: Sweeper;
   private readonly cleanUps: (() => void)[];
-  private needsSweep = true;
 
   private constructor(
     { store, engine, folder, api, firstRetryMs }: MediaOptions,
@@ -47,13 +48,14 @@ export class MediaService {
     this.store = store;
     this.folder = folder;
     this.sender = new Sender({ outbox, files, api, engine, firstRetryMs });
+    this.sweeper = new Sweeper(store, files);
     const planogramsOf = (counts: (item: OutboxItem) => boolean): (string | null)[] =>
       outbox.items.filter(counts).map(({ planogramId }) => planogramId);
     this.cleanUps = [
       () => this.sender.stop(),
       () => closing.abort(),
       store.subscribe((change) => {
-        this.needsSweep ||= change.topics.has('attachments');
+        if (change.topics.has('attachments')) this.sweeper.markDue();
         if (outbox.isAffectedBy(change)) this.inBackground(this.review());
       }),
       outbox.state.subscribe(({ items }, previous) => items !== previous.items && engine.recount()),
@@ -169,10 +171,7 @@ export class MediaService {
     await this.outbox.review();
     this.sendAgain(({ stamp }) => stamp !== undefined && stamp <= pulledUpTo);
     this.sender.afterSync();
-    if (!this.needsSweep) return;
-    this.needsSweep = false;
-    const deleted = await this.store.read((sql) => selectDeletedIds(sql, this.files.ids()));
-    for (const id of deleted) await this.files.remove(id);
+    await this.sweeper.sweep();
   }
 
   /** For files that the server took, and that a pull should have brought back by now. */

@@ -48,7 +48,7 @@ async function openCamera(source: 'photo' | 'video'): Promise<PickedFile[]> {
     mediaTypes: source === 'photo' ? 'images' : 'videos',
     quality: PHOTO_QUALITY,
     videoMaxDuration: MAX_VIDEO_SECONDS,
-    // iOS only. Three minutes at its default quality would pass the size limit.
+    // iOS only. Three minutes at its default quality can pass the size limit.
     videoQuality: UIImagePickerControllerQualityType.VGA640x480,
   }).catch((error: Error & { code?: string }) => {
     // Up to Android 9 the camera also asks for storage, and this is how it reports a refusal.

@@ -40,6 +40,16 @@ export async function selectDeletedIds(sql: Sql, ids: string[]): Promise<string[
   return found.map(({ id }) => id);
 }
 
+/** Those of `ids` that are shelf photos or videos, and that the server has held since before `stamp`. */
+export async function selectOldFootageIds(sql: Sql, ids: string[], stamp: string): Promise<string[]> {
+  const found = await sql.all<{ id: string }>(
+    `SELECT id FROM attachments WHERE id IN (SELECT value FROM json_each(?))
+      AND updatedAt < ? AND doc ->> 'kind' <> 'document' AND doc ->> 'parentType' <> 'product'`,
+    [JSON.stringify(ids), stamp],
+  );
+  return found.map(({ id }) => id);
+}
+
 export function parentRef({ parentType, parentId }: Parent): RowRef {
   return { table: ATTACHMENT_PARENT_TABLES[parentType], rowId: parentId };
 }

@@ -11,7 +11,7 @@ import type { Parent } from '@/services/media/media.types';
 import { SyncScheduler } from '@/services/sync/sync-scheduler.service';
 
 import { twoDevices } from '../../support/device';
-import { aJpeg, anMp4 } from '../../support/files';
+import { aJpeg, anMp4, aPdf } from '../../support/files';
 import { openDiskFolder, pickedFile } from '../../support/media-folder';
 import { MemoryMediaApi } from '../../support/memory-media-api';
 import { aFixture } from '../../support/rows';
@@ -275,6 +275,28 @@ describe('deleting', () => {
     await theirs.sync();
     await eventually(() => expect([theirs.kept(), me.kept()]).toEqual([[], []]));
   });
+});
+
+it('frees a shelf photo that the server has held for 30 days, but no document, product picture or unsent file', async () => {
+  const { me, server, onShelf, product } = await setUp();
+  const photo = await me.attach();
+  const stay = [await me.attach(onShelf, aPdf()), await me.attach({ parentType: 'product', parentId: product.id })];
+  await me.sendAll();
+  me.uploads.failure = new ApiError('too_large');
+  const unsent = await me.attach();
+  await eventually(() => expect(me.stateOf(unsent)).toBe('failed'));
+
+  async function keptAfter(days: number) {
+    const cursor = new Date(Date.parse(server.row('attachments', photo).updatedAt) + days * 86_400_000).toISOString();
+    await me.store.write([], (tx) => me.store.journal.advance(tx, { cursor }));
+    const { media } = await me.restart();
+    await new Promise((resolve) => setImmediate(resolve));
+    return media;
+  }
+  expect((await keptAfter(29)).files.has(photo)).toBe(true);
+  const media = await keptAfter(31);
+  await eventually(() => expect(media.files.ids().sort()).toEqual([...stay, unsent].sort()));
+  expect(readFileSync((await media.resolve(photo))!)).toEqual(aJpeg());
 });
 
 it('keeps nothing of a refused file, or of one that could not be queued', async () => {

@@ -1,0 +1,197 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { getDocumentAsync } from 'expo-document-picker';
+import { File, Paths } from 'expo-file-system';
+import { ImageManipulator } from 'expo-image-manipulator';
+import * as ImagePicker from 'expo-image-picker';
+import { startActivityAsync } from 'expo-intent-launcher';
+import { fireEvent, screen, waitFor } from 'expo-router/testing-library';
+import { shareAsync } from 'expo-sharing';
+import { useVideoPlayer } from 'expo-video';
+import { randomUUID } from 'node:crypto';
+import { Linking, Platform } from 'react-native';
+
+import { aHeic, aJpeg, anMp4, aPdf } from '@/__tests__/support/files';
+import { layOut, press, setUpPhone } from '@/__tests__/support/native';
+import { requireOutsideJest } from '@/__tests__/support/outside-jest';
+import type * as NodeTransfers from '@/__tests__/support/node-transfers';
+import { aStockedShelf } from '@/__tests__/support/rows';
+
+jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
+jest.mock('expo-image-manipulator', () => ({
+  ...jest.requireActual('expo-image-manipulator'),
+  ImageManipulator: { manipulate: jest.fn() },
+}));
+jest.mock('expo-image-picker', () => ({
+  ...jest.requireActual('expo-image-picker'),
+  requestCameraPermissionsAsync: jest.fn(),
+  launchCameraAsync: jest.fn(),
+  launchImageLibraryAsync: jest.fn(),
+  getPendingResultAsync: jest.fn(async () => null),
+}));
+
+const { postFile, getFile } = requireOutsideJest<typeof NodeTransfers>('./node-transfers.ts');
+const picker = jest.mocked(ImagePicker);
+const phone = setUpPhone();
+const { tables, planogram } = aStockedShelf();
+const KEPT = /\/document\/media\/\w+\/[\w-]{36}\./;
+/** The testing library takes each of two modal sheets to be hidden by the other. */
+const STACKED = { includeHiddenElements: true };
+
+// expo-file-system's own JavaScript runs. Only its native transfers are replaced, by real requests to the server.
+const fileSystem = jest.requireActual('../../node_modules/expo-file-system/src/ExpoFileSystem').default;
+const upload = jest.spyOn(fileSystem.FileSystemUploadTask.prototype, 'start');
+const download = jest.spyOn(fileSystem, 'downloadFileAsync');
+
+beforeAll(() => phone.server.seed(tables));
+beforeEach(() => {
+  jest.clearAllMocks();
+  picker.requestCameraPermissionsAsync.mockResolvedValue({ granted: true } as ImagePicker.PermissionResponse);
+  upload.mockImplementation((url, file, options) => postFile(url, file.name, file.bytesSync(), options));
+  download.mockImplementation(async (url, to, { headers }) => {
+    to.write(await getFile(url, headers));
+    return to.uri;
+  });
+});
+
+function inCache(bytes: Buffer) {
+  const file = new File(Paths.cache, randomUUID());
+  file.write(new Uint8Array(bytes));
+  return file.uri;
+}
+
+function picked(bytes: Buffer, asset: Partial<ImagePicker.ImagePickerAsset> = {}) {
+  return { canceled: false as const, assets: [{ uri: inCache(bytes), width: 1, height: 1, fileName: null, ...asset }] };
+}
+
+async function openTab() {
+  await phone.open(`/planograms/${planogram.id}`);
+  await screen.findByRole('button', { name: 'PDF' });
+  layOut();
+  await press('More');
+  await press('Planogram details');
+  await press(/^Attachments/, 'radio');
+}
+
+function stored(name: RegExp) {
+  return waitFor(async () => {
+    const row = (await phone.server.liveRows('attachments')).find(({ fileName }) => name.test(fileName));
+    if (!row) throw new Error(`The server has no ${name}.`);
+    return row;
+  });
+}
+
+test('a photo moves out of the cache, streams up in a foreground session and is shown from the device', async () => {
+  const photo = picked(aJpeg());
+  picker.launchCameraAsync.mockResolvedValue(photo);
+  await openTab();
+  await press('Take photo');
+
+  const { id, fileName, sizeBytes } = await stored(/^IMG_\d{8}_\d{6}\.jpg$/);
+  expect([sizeBytes, new File(photo.assets[0].uri).exists]).toEqual([2000, false]);
+  expect(picker.launchCameraAsync).toHaveBeenCalledWith(expect.objectContaining({ mediaTypes: 'images' }));
+  expect(upload).toHaveBeenCalledWith(`${phone.server.url}/attachments`, expect.anything(), {
+    httpMethod: 'POST',
+    uploadType: 1,
+    sessionType: 'foreground',
+    fieldName: 'file',
+    mimeType: 'image/jpeg',
+    headers: { Authorization: expect.stringMatching(/^Bearer /) },
+    parameters: { id, fileName, parentType: 'planogram', parentId: planogram.id },
+  });
+
+  await press(new RegExp(`^${fileName}`));
+  const image = await screen.findByLabelText(fileName, STACKED);
+  expect(image.props.source).toEqual([expect.objectContaining({ uri: expect.stringMatching(KEPT) })]);
+  expect(download).not.toHaveBeenCalled();
+});
+
+test('a refused camera offers Settings, and the gallery still works and converts a HEIC named .jpeg', async () => {
+  picker.requestCameraPermissionsAsync.mockResolvedValue({ granted: false } as ImagePicker.PermissionResponse);
+  const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
+  await openTab();
+  await press('Take photo');
+  expect(await screen.findByText('Camera access needed')).toBeOnTheScreen();
+  await press('Open Settings');
+  expect([openSettings.mock.calls.length, picker.launchCameraAsync.mock.calls.length]).toEqual([1, 0]);
+
+  const saveAsync = jest.fn(async () => ({ uri: inCache(aJpeg(3000)) }));
+  const context = { renderAsync: async () => ({ saveAsync, release() {} }), release() {} };
+  jest.mocked(ImageManipulator.manipulate).mockReturnValue(context as never);
+  picker.launchImageLibraryAsync.mockResolvedValue(picked(aHeic(), { fileName: 'End cap.jpeg', fileSize: 1 }));
+  await press('Gallery');
+  expect(await stored(/^End cap\.jpg$/)).toMatchObject({ mime: 'image/jpeg', sizeBytes: 3000 });
+  expect(saveAsync).toHaveBeenCalledWith(expect.objectContaining({ format: 'jpeg' }));
+});
+
+test("a video's length is read in milliseconds, and it plays from the device", async () => {
+  picker.launchCameraAsync.mockResolvedValueOnce(picked(anMp4(), { type: 'video', duration: 181_000 }));
+  picker.launchCameraAsync.mockResolvedValueOnce(picked(anMp4(), { type: 'video', duration: 180_000 }));
+  await openTab();
+  await press('Take video');
+  expect(await screen.findByText(/The limit for videos is 3 minutes/)).toBeOnTheScreen();
+  await press('Take video');
+
+  const { fileName } = await stored(/^VID_.*\.mp4$/);
+  const options = expect.objectContaining({ mediaTypes: 'videos', videoMaxDuration: 180 });
+  expect([picker.launchCameraAsync.mock.lastCall, upload.mock.calls.length]).toEqual([[options], 1]);
+  await press(new RegExp(`^${fileName}`));
+  await waitFor(() => expect(useVideoPlayer).toHaveBeenCalledWith(expect.stringMatching(KEPT)));
+});
+
+test("a document opens in the system's viewer, as a copy under its own name", async () => {
+  const asset = { uri: inCache(aPdf()), name: 'Guide [2].pdf', lastModified: 0 };
+  jest.mocked(getDocumentAsync).mockResolvedValue({ canceled: false, assets: [asset] });
+  jest.spyOn(fileSystem.FileSystemFile.prototype, 'contentUri', 'get').mockReturnValue('content://copy');
+  await openTab();
+  await press('Document');
+  await stored(/^Guide/);
+  expect(jest.mocked(getDocumentAsync).mock.lastCall?.[0]?.type).toHaveLength(3);
+
+  await press(/^Guide/);
+  if (Platform.OS === 'android') {
+    const intent = { data: 'content://copy', type: 'application/pdf', flags: 1 };
+    await waitFor(() => expect(startActivityAsync).toHaveBeenCalledWith('android.intent.action.VIEW', intent));
+    jest.mocked(startActivityAsync).mockRejectedValueOnce(new Error('No Activity found to handle Intent'));
+    await press(/^Guide/);
+  }
+  await waitFor(() => expect(shareAsync).toHaveBeenCalledTimes(1));
+  const [uri] = jest.mocked(shareAsync).mock.lastCall!;
+  expect([decodeURI(uri), new File(uri).size]).toEqual([expect.stringMatching(/cache\/viewed\/Guide _2_\.pdf$/), 2000]);
+});
+
+test("a colleague's photo is kept only when it arrives whole", async () => {
+  const { token } = await phone.server.signIn();
+  await postFile(`${phone.server.url}/attachments`, 'Theirs.jpg', aJpeg(), {
+    headers: { Authorization: `Bearer ${token}` },
+    fieldName: 'file',
+    mimeType: 'image/jpeg',
+    parameters: { parentType: 'planogram', parentId: planogram.id },
+  });
+  const refusal = Platform.OS === 'ios' ? 'response has status 503' : 'response has status: 503';
+  download.mockRejectedValueOnce(new Error(refusal)).mockImplementationOnce(async (_url, to) => {
+    to.write('<html>Sign in to the Wi-Fi</html>');
+    return to.uri;
+  });
+  await openTab();
+  await press(/^Theirs/);
+  expect(await screen.findByText(/cannot answer right now/, STACKED)).toBeOnTheScreen();
+  fireEvent.press(screen.getByText('Try again', STACKED));
+  expect(await screen.findByText(/Connect to download it/, STACKED)).toBeOnTheScreen();
+  fireEvent.press(screen.getByText('Try again', STACKED));
+
+  const [{ uri }] = (await screen.findByLabelText('Theirs.jpg', STACKED)).props.source;
+  expect([uri, new File(uri).size]).toEqual([expect.stringMatching(KEPT), 2000]);
+});
+
+test('a photo that the camera returns after the system ended the app is attached at the next start', async () => {
+  picker.launchCameraAsync.mockReturnValue(new Promise(() => {}));
+  await openTab();
+  await press('Take photo');
+  await waitFor(() => expect(picker.launchCameraAsync).toHaveBeenCalled());
+  screen.unmount();
+
+  picker.getPendingResultAsync.mockResolvedValueOnce(picked(aJpeg(), { fileName: 'Late.jpg' }));
+  await phone.open();
+  expect(await stored(/^Late/)).toMatchObject({ parentId: planogram.id });
+  expect((await AsyncStorage.getAllKeys()).filter((key) => key.startsWith('picking'))).toEqual([]);
+});
