@@ -1,4 +1,6 @@
-import { readFileSync } from 'node:fs';
+import { mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
 import type { Page } from 'playwright-core';
 
 import { MEGABYTE } from '@/domain/rows';
@@ -45,12 +47,15 @@ async function seesPicture(page: Page, name: string) {
   await eventually(async () => expect(await picture.evaluate((img: HTMLImageElement) => img.naturalWidth)).toBe(640));
 }
 
-test('an offline photo survives a reload and a sign-out warning, and then uploads', async () => {
+test('an offline photo outlives its original and a reload, is warned of at sign-out, and then uploads', async () => {
   const { page, photo } = await onAShelf();
   await appIsCached(page);
   await goOffline(page);
-  await choose(page, 'Take photo', photo);
+  const folder = mkdtempSync(join(tmpdir(), 'planogram-photo-'));
+  writeFileSync(join(folder, photo.name), photo.buffer);
+  await choose(page, 'Gallery', join(folder, photo.name));
   await fileIs(page, 'shelf.jpg', 'Local');
+  rmSync(folder, { recursive: true });
 
   await page.goto('/account');
   await button(page, 'Sign out').tap();

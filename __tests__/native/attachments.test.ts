@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
+import { Image } from 'expo-image';
 import { ImageManipulator } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 import { startActivityAsync } from 'expo-intent-launcher';
@@ -72,6 +73,11 @@ async function openTab() {
   await press(/^Attachments/, 'radio');
 }
 
+async function shownImage() {
+  const preview = await screen.findByTestId('attachment-preview', STACKED);
+  return preview.findByType(Image).props.source;
+}
+
 function stored(name: RegExp) {
   return waitFor(async () => {
     const row = (await phone.server.liveRows('attachments')).find(({ fileName }) => name.test(fileName));
@@ -100,8 +106,7 @@ test('a photo moves out of the cache, streams up in a foreground session and is 
   });
 
   await press(new RegExp(`^${fileName}`));
-  const image = await screen.findByLabelText(fileName, STACKED);
-  expect(image.props.source).toEqual([expect.objectContaining({ uri: expect.stringMatching(KEPT) })]);
+  expect(await shownImage()).toMatch(KEPT);
   expect(download).not.toHaveBeenCalled();
 });
 
@@ -179,7 +184,7 @@ test("a colleague's photo is kept only when it arrives whole", async () => {
   expect(await screen.findByText(/Connect to download it/, STACKED)).toBeOnTheScreen();
   fireEvent.press(screen.getByText('Try again', STACKED));
 
-  const [{ uri }] = (await screen.findByLabelText('Theirs.jpg', STACKED)).props.source;
+  const uri = await shownImage();
   expect([uri, new File(uri).size]).toEqual([expect.stringMatching(KEPT), 2000]);
 });
 

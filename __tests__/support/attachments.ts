@@ -52,9 +52,9 @@ export async function openAttachmentsTab(page: Page) {
 }
 
 /** Taps one of the tab's buttons and answers the browser's file picker. */
-export async function choose(page: Page, source: string, ...files: ChosenFile[]) {
+export async function choose(page: Page, source: string, ...files: ChosenFile[] | [path: string]) {
   const [chooser] = await Promise.all([page.waitForEvent('filechooser'), button(page, source).tap()]);
-  await chooser.setFiles(files);
+  await chooser.setFiles(files as ChosenFile[] | string[]);
 }
 
 export function fileCard(page: Page, name: string) {

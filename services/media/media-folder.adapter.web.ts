@@ -13,6 +13,11 @@ async function blobOf({ blob, uri }: PickedFile): Promise<Blob> {
   return blob ?? (await fetch(uri)).blob();
 }
 
+/** A picked blob only points to the user's file, and in a private window IndexedDB stores just that pointer. */
+function copyOf(blob: Blob): Promise<Blob> {
+  return new Response(blob.stream()).blob();
+}
+
 /** A blob opens as the type that it carries, so that type comes from the checked name and never from the sender. */
 function typedByName(name: string, blob: Blob): Blob {
   const [type] = Object.entries(ATTACHMENT_TYPES).find(([, { extension }]) => name.endsWith(`.${extension}`)) ?? [];
@@ -44,7 +49,7 @@ export async function openMediaFolder(storageName: string): Promise<MediaFolder>
       return { sizeBytes: blob.size, head: new Uint8Array(await blob.slice(0, HEAD_BYTES).arrayBuffer()) };
     },
     toJpeg,
-    keep: async (name, file) => write(name, await blobOf(file), 'strict'),
+    keep: async (name, file) => write(name, await copyOf(await blobOf(file)), 'strict'),
     release: ({ uri }) => URL.revokeObjectURL(uri),
     async uriOf(name) {
       const url = urls.get(name) ?? URL.createObjectURL(await read(name));
