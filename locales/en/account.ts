@@ -13,6 +13,7 @@ export const account = {
   storage: 'Your data could not be opened',
   tagline: 'Shelf plans that work without a signal',
   unsentTitle: 'Sign out with unsent work?',
-  unsent_one: '1 edit has not reached the server. It stays on this device until you sign in here again.',
-  unsent_other: '{{count}} edits have not reached the server. They stay on this device until you sign in here again.',
+  unsent_one: '1 edit or file has not reached the server. It stays on this device until you sign in here again.',
+  unsent_other:
+    '{{count}} edits or files have not reached the server. They stay on this device until you sign in here again.',
 } as const;
