@@ -2,10 +2,12 @@ import type { Browser } from 'playwright-core';
 
 import { launchChromium } from '@/__tests__/support/chromium';
 import { everyFixture } from '@/__tests__/support/every-fixture';
-import { A4_LANDSCAPE, documentOf, listRows, packShots, printToPdf, readPdf } from '@/__tests__/support/pdf';
+import { A4_LANDSCAPE, documentOf, listRows, printToPdf, readPdf } from '@/__tests__/support/pdf';
 import { stocked } from '@/__tests__/support/plans';
 import { seededPlanogram } from '@/bench/data/planogram';
 import { documentName } from '@/domain/pdf';
+import { packShot } from '@/scripts/demo/pack-shot';
+import { RANGES } from '@/scripts/demo/ranges';
 
 let browser: Browser;
 beforeAll(async () => {
@@ -78,11 +80,13 @@ test('each option leaves its part out', async () => {
 test('an image is stored once however often it shows, and only missing ones give way to the UPC', async () => {
   const { rows } = stocked('10x6@0 20x1@70');
   const [pictured, missing] = rows.products;
-  const images = await packShots(browser, [pictured!]);
+  const picture = await packShot(RANGES.flakes, 'Honey', 'gold');
+  const images = new Map([[pictured!.id, `data:image/png;base64,${picture.toString('base64')}`]]);
   const html = documentOf(rows, {}, images);
   const pdf = await printToPdf(browser, html);
   expect(html.match(/data:image/g)).toHaveLength(1);
-  expect(pdf.toString('latin1').match(/\/Subtype \/Image/g)).toHaveLength(1);
+  // The picture and its transparency.
+  expect(pdf.toString('latin1').match(/\/Subtype \/Image/g)).toHaveLength(2);
   const [elevation] = await readPdf(pdf);
   expect(elevation!.text).toContain(missing!.upc);
   expect(elevation!.text).not.toContain(pictured!.upc);

@@ -1,12 +1,12 @@
 import '@/locales';
 
 import i18next from 'i18next';
-import type { Browser } from 'playwright-core';
+import type { Browser, Page } from 'playwright-core';
 import type * as Unpdf from 'unpdf';
 
 import { planOf } from '@/domain/layout';
 import { pdfDocument, type PdfOptions } from '@/domain/pdf';
-import type { PlanogramRows, Product } from '@/domain/rows';
+import type { PlanogramRows } from '@/domain/rows';
 import { pdfTexts } from '@/hooks/pdf/pdf-texts';
 
 import { requireOutsideJest } from './outside-jest';
@@ -18,31 +18,25 @@ export function documentOf(rows: PlanogramRows, given: Partial<PdfOptions> = {},
   return pdfDocument({ plan, options, images, texts: pdfTexts(i18next, plan, aStore(), new Date()) });
 }
 
-/** A different JPEG for each product, as data URIs by product id. */
-export async function packShots(browser: Browser, products: readonly Product[]) {
-  const page = await browser.newPage();
-  const shots = await page.evaluate(
-    (all) =>
-      all.map(({ id, brand, widthCm, heightCm }, at): [string, string] => {
-        const scale = 256 / Math.max(widthCm, heightCm);
-        const canvas = Object.assign(document.createElement('canvas'), {
-          width: Math.ceil(widthCm * scale),
-          height: Math.ceil(heightCm * scale),
-        });
-        const pen = canvas.getContext('2d') as CanvasRenderingContext2D;
-        for (let y = 0; y < canvas.height; y += 8) {
-          pen.fillStyle = `hsl(${at * 47.3 + y / 6} 65% ${45 + (y % 32)}%)`;
-          pen.fillRect(0, y, canvas.width, 8);
-        }
-        pen.font = 'bold 28px sans-serif';
-        pen.fillStyle = 'white';
-        pen.fillText(brand, 6, 60, canvas.width - 12);
-        return [id, canvas.toDataURL('image/jpeg', 0.8)];
-      }),
-    products,
-  );
-  await page.close();
-  return new Map(shots);
+/**
+ * The print dialog is the browser's share sheet. It cannot open here, so this takes what it would be given.
+ * The returned function waits for the next document.
+ */
+export async function catchPrints(page: Page) {
+  const jobs = await page.evaluateHandle(() => {
+    const channel = new TransformStream<{ html: string; title: string }>();
+    const writer = channel.writable.getWriter();
+    document.addEventListener(
+      'load',
+      ({ target }) => {
+        if (!(target instanceof HTMLIFrameElement)) return;
+        target.contentWindow!.print = () => void writer.write({ html: target.srcdoc, title: document.title });
+      },
+      true,
+    );
+    return channel.readable.getReader();
+  });
+  return () => jobs.evaluate(async (reader) => (await reader.read()).value!);
 }
 
 /** Prints with no network, on the paper that the document itself asks for. */

@@ -5,6 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { Copy, ListCard } from '@/components/ui';
 import { formatCm, type Product } from '@/domain/rows';
 
+import { ProductImage } from './ProductImage';
+
 export const PRODUCT_CARD_HEIGHT = 92;
 
 export function describeSize(t: TFunction, { widthCm, heightCm, depthCm }: Product): string {
@@ -24,7 +26,7 @@ export function ProductCard({ product, height, onPick }: ProductCardProps): Reac
     <ListCard
       title={name}
       subtitle={[brand || category, upc === name ? '' : upc].filter(Boolean).join(' · ')}
-      leading="package"
+      leading={<ProductImage product={product} size={52} />}
       height={height}
       onPress={onPick && (() => onPick(product))}
     >

@@ -1,10 +1,11 @@
-import { useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button, CheckRow, Notice, Sheet } from '@/components/ui';
 import type { Plan } from '@/domain/layout';
-import type { PdfOptions } from '@/domain/pdf';
+import { printedImages, type PdfOptions } from '@/domain/pdf';
+import { useMissingImages } from '@/hooks/catalogue/use-missing-images';
 import { usePdfExport } from '@/hooks/pdf/use-pdf-export';
 
 const OPTIONS = ['images', 'labels', 'list'] as const;
@@ -13,6 +14,8 @@ export function PdfSheet({ plan, onClose }: { plan: Plan; onClose: () => void })
   const { t } = useTranslation();
   const [options, setOptions] = useState<PdfOptions>({ images: true, labels: true, list: true });
   const { busy, failure, start } = usePdfExport(plan, onClose);
+  const imageIds = useMemo(() => printedImages(plan).map(({ imageId }) => imageId), [plan]);
+  const missing = useMissingImages(imageIds);
   return (
     <Sheet title={t('pdf.title')} subtitle={t('pdf.hint')} onClose={onClose}>
       <View>
@@ -25,6 +28,9 @@ export function PdfSheet({ plan, onClose }: { plan: Plan; onClose: () => void })
           />
         ))}
       </View>
+      {options.images && missing > 0 && (
+        <Notice tone="caution" icon="image" text={t('pdf.missing', { count: missing })} />
+      )}
       {failure !== null && <Notice text={failure} />}
       <Button label={t('pdf.export')} icon="share" busy={busy} onPress={() => start(options)} />
     </Sheet>

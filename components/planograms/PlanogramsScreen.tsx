@@ -17,16 +17,19 @@ import {
   Tag,
 } from '@/components/ui';
 import type { Planogram } from '@/domain/rows';
+import { useImageIdsByPlanogram } from '@/hooks/catalogue/use-missing-images';
 import { useStoreContents, type ListedPlanogram } from '@/hooks/planograms/use-planograms';
 import { useSyncNow } from '@/hooks/sync/use-sync-state';
 import { useGoBack } from '@/hooks/ui/use-go-back';
 
 import { NewPlanogramSheet } from './NewPlanogramSheet';
+import { OfflineTag } from './OfflineTag';
 import { PlanogramMenu } from './PlanogramMenu';
 
 export function PlanogramsScreen({ storeId }: { storeId: string }): ReactElement {
   const { t } = useTranslation();
   const { data, error, reload } = useStoreContents(storeId);
+  const imageIds = useImageIdsByPlanogram(storeId);
   const [isAdding, setIsAdding] = useState(false);
   const [menuFor, setMenuFor] = useState<Planogram | null>(null);
   const goBack = useGoBack('/stores');
@@ -64,6 +67,7 @@ export function PlanogramsScreen({ storeId }: { storeId: string }): ReactElement
       >
         <Tag label={t(`planograms.statuses.${status}`)} tone={status === 'active' ? 'brand' : 'neutral'} />
         <SyncTag planogramId={id} />
+        {imageIds && <OfflineTag imageIds={imageIds.get(id)} />}
       </ListCard>
     );
   }

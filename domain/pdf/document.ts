@@ -1,16 +1,11 @@
 import { walkPositions, type Plan } from '@/domain/layout';
-import type { Product } from '@/domain/rows';
 
 import { drawElevation } from './elevation';
+import { placedProducts } from './images';
 import { listTables } from './list';
 import { element, escaped } from './markup';
 import { PAGE, STYLES } from './paper';
 import type { Entry, Job, PdfSource } from './types';
-
-/** Each once. `plan.rows.products` also holds those that are no longer placed. */
-export function placedProducts(plan: Plan): Product[] {
-  return [...new Set(walkPositions(plan).map(({ position }) => position.product))];
-}
 
 function entriesOf(plan: Plan): Map<string, Entry> {
   const segmentNumbers = new Map(plan.segments.map((segment, at) => [segment, at + 1]));

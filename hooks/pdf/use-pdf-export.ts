@@ -6,6 +6,7 @@ import { documentName, pdfDocument, type PdfOptions } from '@/domain/pdf';
 import { useWorkspace } from '@/hooks/session/use-workspace';
 import { reportError } from '@/services/crash/crash-reports.adapter';
 import { findRow } from '@/services/database/rows.queries';
+import { inlineImages } from '@/services/pdf/pdf-images.service';
 import { deliverPdf, LONGEST_DOCUMENT } from '@/services/pdf/pdf-output.adapter';
 
 import { pdfTexts } from './pdf-texts';
@@ -25,7 +26,7 @@ export function usePdfExport(plan: Plan, onDone: () => void): PdfExport {
   /** Resolves with a refusal, or with null once the PDF is handed over. */
   async function run(options: PdfOptions): Promise<string | null> {
     const store = await workspace.store.read((sql) => findRow(sql, 'stores', plan.planogram.storeId));
-    const images = new Map<string, string>();
+    const images = options.images ? await inlineImages(workspace.media, plan) : new Map<string, string>();
     const html = pdfDocument({ plan, options, images, texts: pdfTexts(i18n, plan, store, new Date()) });
     if (html.length > LONGEST_DOCUMENT) return t('pdf.tooLarge');
     await deliverPdf(html, documentName(plan.planogram.name, store?.code ?? '') || t('pdf.untitled'));

@@ -5,6 +5,8 @@ export const pdf = {
   export: 'Export',
   untitled: 'Planogram',
   failed: 'The PDF could not be made: {{reason}}',
+  missing_one: '{{count}} image is not on this device yet. It prints as a grey box with the UPC.',
+  missing_other: '{{count}} images are not on this device yet. They print as grey boxes with the UPC.',
   tooLarge: 'The images are too large for one PDF. Export it without images.',
 
   facings_one: '{{count}} facing',

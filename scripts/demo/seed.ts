@@ -44,9 +44,9 @@ function madeUpCode(serial: number): string {
   return digits + checkDigitFor(digits);
 }
 
-function productOf({ brand, category, title, amount, sizeCm }: Range, variant: string, serial: number): Product {
+function productOf({ brand, category, title, sizeCm }: Range, variant: string, serial: number): Product {
   const [widthCm, heightCm, depthCm] = sizeCm;
-  const names = { upc: madeUpCode(serial), name: `${variant} ${title} ${amount}`, brand, category };
+  const names = { upc: madeUpCode(serial), name: `${variant} ${title}`, brand, category };
   return newRow<'products'>(randomUUID(), { ...names, widthCm, heightCm, depthCm, imageUrl: null });
 }
 

@@ -3,6 +3,7 @@ import type { User } from '@/domain/rows';
 import type { LocalStore } from '@/services/database/local-store.service';
 import type { HttpClient } from '@/services/http/http-client.service';
 import type { MediaService } from '@/services/media/media.service';
+import type { ProductImages } from '@/services/media/product-images.service';
 import type { SyncEngine } from '@/services/sync/sync-engine.service';
 
 /** All that a signed-in user works with. */
@@ -13,6 +14,7 @@ export interface Workspace {
   engine: SyncEngine;
   http: HttpClient;
   media: MediaService;
+  images: ProductImages;
   /** Runs `cleanUp` at sign-out, before the database closes. */
   onClose(cleanUp: () => void): void;
 }

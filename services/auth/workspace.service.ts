@@ -6,6 +6,7 @@ import { createSyncApi } from '@/services/http/sync-api.service';
 import { createMediaApi } from '@/services/media/media-api.service';
 import { MediaService } from '@/services/media/media.service';
 import type { MediaFolder } from '@/services/media/media.types';
+import { ProductImages } from '@/services/media/product-images.service';
 import { SyncEngine } from '@/services/sync/sync-engine.service';
 import { SyncScheduler } from '@/services/sync/sync-scheduler.service';
 
@@ -47,8 +48,14 @@ export async function openWorkspace(
       throw error;
     },
   );
+  const images = new ProductImages({ store, engine, files: media.files });
   const scheduler = new SyncScheduler(engine, store, api);
-  const cleanUps = [() => scheduler.stop(), () => media.close(), ports.watchWakeSignals(() => scheduler.wake())];
+  const cleanUps = [
+    () => scheduler.stop(),
+    () => images.close(),
+    () => media.close(),
+    ports.watchWakeSignals(() => scheduler.wake()),
+  ];
   scheduler.start();
   return {
     storageName,
@@ -56,6 +63,7 @@ export async function openWorkspace(
     engine,
     http,
     media,
+    images,
     onClose: (cleanUp) => cleanUps.push(cleanUp),
     close() {
       cleanUps.splice(0).forEach((cleanUp) => cleanUp());

@@ -56,6 +56,7 @@ export async function openMediaFolder(storageName: string): Promise<MediaFolder>
       urls.set(name, url);
       return url;
     },
+    blobOf: read,
     async remove(name) {
       await database.delete(FILES, name);
       URL.revokeObjectURL(urls.get(name) ?? '');

@@ -34,7 +34,7 @@ export function isPending(item: OutboxItem): boolean {
 /** One user's attachments on this device. */
 export class MediaService {
   private readonly store: LocalStore;
-  private readonly folder: MediaFolder;
+  readonly folder: MediaFolder;
   private readonly sender: Sender;
   private readonly sweeper: Sweeper;
   private readonly cleanUps: (() => void)[];

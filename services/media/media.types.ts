@@ -73,6 +73,8 @@ export interface MediaFolder {
   /** Frees a picked file, unless it was kept. */
   release(file: PickedFile): void;
   uriOf(name: string): Promise<string>;
+  /** Only in a browser, where it is far quicker than fetching the URI. */
+  blobOf?(name: string): Promise<Blob>;
   remove(name: string): Promise<void>;
   /** Resolves with any reply, and rejects if there is none. */
   upload(name: string, request: UploadRequest): Promise<RawReply>;

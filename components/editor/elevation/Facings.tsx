@@ -6,6 +6,7 @@ import type { PackColours } from '@/constants/elevation';
 import { clamp, type PositionLayout } from '@/domain/layout';
 
 import type { Look } from './drawing';
+import { PicturedFacings, showsPicture } from './PicturedFacings';
 import { PositionLabel } from './PositionLabel';
 
 interface FacingsProps {
@@ -15,7 +16,7 @@ interface FacingsProps {
 }
 
 /** One pack for each facing, wide and high, under the position's label. */
-export function Facings({ item, look, pack }: FacingsProps): ReactElement {
+function Packs({ item, look, pack }: FacingsProps): ReactElement {
   const { facingsWide, facingsHigh } = item.position;
   const width = (item.width * look.scale) / facingsWide;
   const height = (item.height * look.scale) / facingsHigh;
@@ -44,6 +45,11 @@ export function Facings({ item, look, pack }: FacingsProps): ReactElement {
       )}
     </>
   );
+}
+
+export function Facings(props: FacingsProps): ReactElement {
+  const packs = <Packs {...props} />;
+  return showsPicture(props.item, props.look) ? <PicturedFacings {...props}>{packs}</PicturedFacings> : packs;
 }
 
 const styles = StyleSheet.create({

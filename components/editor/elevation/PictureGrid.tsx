@@ -1,0 +1,41 @@
+/** @jsxImportSource react */
+import { Image } from 'expo-image';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+export interface PictureGridProps {
+  uri: string;
+  columns: number;
+  rows: number;
+  /** Of one facing, in points. */
+  width: number;
+  height: number;
+  opacity: number;
+}
+
+/** Fills its parent with one picture for each facing, stretched to the product's size. */
+export function PictureGrid({ uri, columns, rows, width, height, opacity }: PictureGridProps): ReactElement {
+  return (
+    <View testID="facing-images" style={[styles.grid, { opacity }]}>
+      {Array.from({ length: columns * rows }, (_, at) => (
+        <Image
+          key={at}
+          source={uri}
+          contentFit="fill"
+          cachePolicy="memory"
+          style={{
+            position: 'absolute',
+            left: Math.floor(at / rows) * width,
+            bottom: (at % rows) * height,
+            width,
+            height,
+          }}
+        />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { position: 'absolute', left: 0, right: 0, top: 0, bottom: 0, pointerEvents: 'none' },
+});

@@ -1,0 +1,69 @@
+/** @jsxImportSource react */
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { matchesRule, type PositionLayout } from '@/domain/layout';
+import { toHundredths } from '@/domain/rows';
+import { useProductImage } from '@/hooks/catalogue/use-product-image';
+
+import type { Look } from './drawing';
+import { PictureGrid } from './PictureGrid';
+import { PositionLabel } from './PositionLabel';
+
+/** The label keeps to the foot of the picture, as a shelf's price tag does: at most this share, and these points. */
+const LABEL = { share: 0.3, tallest: 28 };
+/** In points: a smaller picture is a smudge. */
+const SMALLEST_PICTURE = 8;
+const UNMATCHED_OPACITY = 0.25;
+const TINT_OPACITY = '55';
+
+interface PicturedFacingsProps {
+  item: PositionLayout;
+  look: Look;
+  /** Drawn while the image is not on the device. */
+  children: ReactElement;
+}
+
+export function showsPicture({ product }: PositionLayout, { showImages, scale }: Look): boolean {
+  const longerSide = toHundredths(Math.max(product.widthCm, product.heightCm)) * scale;
+  return showImages && product.imageUrl !== null && longerSide >= SMALLEST_PICTURE;
+}
+
+export function PicturedFacings({ item, look, children }: PicturedFacingsProps): ReactElement {
+  const uri = useProductImage(item.product);
+  if (!uri) return children;
+
+  const { scale, rule } = look;
+  const { facingsWide, facingsHigh } = item.position;
+  const [width, height] = [item.width * scale, item.height * scale];
+  const tint = rule && matchesRule(rule, item) ? rule.colour : null;
+  return (
+    <>
+      <PictureGrid
+        uri={uri}
+        columns={facingsWide}
+        rows={facingsHigh}
+        width={width / facingsWide}
+        height={height / facingsHigh}
+        opacity={rule && !tint ? UNMATCHED_OPACITY : 1}
+      />
+      {tint && <View style={[styles.tint, { backgroundColor: tint + TINT_OPACITY, borderColor: tint }]} />}
+      {look.showLabels && (
+        <View style={styles.foot}>
+          <PositionLabel
+            plated
+            text={item.product.name}
+            width={width}
+            height={Math.min(height * LABEL.share, LABEL.tallest)}
+            scale={scale}
+          />
+        </View>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  tint: { position: 'absolute', left: 0, right: 0, top: 0, bottom: 0, borderWidth: 2, pointerEvents: 'none' },
+  foot: { position: 'absolute', left: 0, right: 0, bottom: 0, alignItems: 'center', pointerEvents: 'none' },
+});

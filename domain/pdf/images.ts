@@ -1,0 +1,34 @@
+import { walkPositions, type Plan } from '@/domain/layout';
+import { imageIdOf, toHundredths, type Product } from '@/domain/rows';
+
+import { LIST } from './paper';
+import { arrange } from './strips';
+
+/** Nearly 300 to the inch, which is all that a printer shows. */
+const DOTS_PER_PIXEL = 3;
+const MOST_DOTS = 512;
+
+export interface PrintedImage {
+  productId: string;
+  imageId: string;
+  /** In dots, and in the product's proportions. */
+  size: { width: number; height: number };
+}
+
+/** Each once. `plan.rows.products` also holds those that are no longer placed. */
+export function placedProducts(plan: Plan): Product[] {
+  return [...new Set(walkPositions(plan).map(({ position }) => position.product))];
+}
+
+/** The images that the document shows. The more there are, the smaller each prints, which bounds their total size. */
+export function printedImages(plan: Plan): PrintedImage[] {
+  const { scale } = arrange(plan);
+  return placedProducts(plan).flatMap((product) => {
+    const imageId = imageIdOf(product);
+    if (!imageId) return [];
+    const longerCm = Math.max(product.widthCm, product.heightCm);
+    const pixels = Math.max(toHundredths(longerCm) * scale, LIST.imageSize);
+    const dots = (cm: number): number => Math.ceil((cm / longerCm) * Math.min(MOST_DOTS, pixels * DOTS_PER_PIXEL));
+    return { productId: product.id, imageId, size: { width: dots(product.widthCm), height: dots(product.heightCm) } };
+  });
+}

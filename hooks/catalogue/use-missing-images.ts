@@ -1,0 +1,22 @@
+import { useIsFocused } from 'expo-router';
+import { useCallback, useEffect, useSyncExternalStore } from 'react';
+
+import { useLocalQuery } from '@/hooks/data/use-local-query';
+import { useWorkspace } from '@/hooks/session/use-workspace';
+import { selectImageIdsByPlanogram } from '@/services/media/product-images.queries';
+
+const TOPICS = ['positions', 'products', 'attachments'] as const;
+
+/** The images that each planogram of a store shows, by its id. Undefined until they are known. */
+export function useImageIdsByPlanogram(storeId: string): ReadonlyMap<string, string[]> | undefined {
+  // Under the editor, they would otherwise be read again after every tap.
+  return useLocalQuery(selectImageIdsByPlanogram, [storeId], useIsFocused() ? TOPICS : []).data;
+}
+
+/** How many of these images are not on the device. They are fetched before all others. */
+export function useMissingImages(ids: readonly string[]): number {
+  const { images, media } = useWorkspace();
+  const subscribe = useCallback((listener: () => void) => media.files.subscribe(listener), [media]);
+  useEffect(() => images.fetcher.fetchFirst(ids), [images, ids]);
+  return useSyncExternalStore(subscribe, () => ids.filter((id) => !media.files.has(id)).length);
+}
