@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import type { Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { FieldRow, FormNumber, FormText } from '@/components/ui';
+import { FieldRow, FormSize, FormText } from '@/components/ui';
 import type { ProductValues } from '@/hooks/catalogue/use-save-product';
 
 export function ProductFields({ control }: { control: Control<ProductValues> }): ReactElement {
@@ -21,11 +21,7 @@ export function ProductFields({ control }: { control: Control<ProductValues> }):
         <FormText inRow control={control} name="brand" label={t('catalogue.fields.brand')} />
         <FormText inRow control={control} name="category" label={t('catalogue.fields.category')} />
       </FieldRow>
-      <FieldRow>
-        <FormNumber inRow control={control} name="widthCm" label={t('catalogue.fields.width')} />
-        <FormNumber inRow control={control} name="heightCm" label={t('catalogue.fields.height')} />
-        <FormNumber inRow control={control} name="depthCm" label={t('catalogue.fields.depth')} />
-      </FieldRow>
+      <FormSize control={control} withDepth />
     </>
   );
 }

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { FieldRow, FormNumber, FormSheet, FormText } from '@/components/ui';
+import { FormSize, FormSheet, FormText } from '@/components/ui';
 import { planogramFields } from '@/domain/rows';
 import { count } from '@/domain/rows/values';
 import { usePlanogramActions } from '@/hooks/planograms/use-planograms';
@@ -30,11 +30,7 @@ export function NewPlanogramSheet({ storeId, onClose }: { storeId: string; onClo
     >
       <FormText control={control} name="name" label={t('planograms.name')} />
       <FormText control={control} name="category" label={t('planograms.category')} />
-      <FieldRow>
-        <FormNumber inRow control={control} name="widthCm" label={t('planograms.width')} />
-        <FormNumber inRow control={control} name="heightCm" label={t('planograms.height')} />
-        <FormNumber inRow control={control} name="segmentCount" label={t('planograms.segments')} inputMode="numeric" />
-      </FieldRow>
+      <FormSize control={control} />
     </FormSheet>
   );
 }

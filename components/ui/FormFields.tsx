@@ -1,48 +1,43 @@
 import { useState, type ReactElement } from 'react';
-import { useController, type Control, type FieldError, type FieldPath, type FieldValues } from 'react-hook-form';
+import {
+  useController,
+  type Control,
+  type ControllerRenderProps,
+  type FieldPath,
+  type FieldValues,
+} from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { isProblemKey, parseDecimal } from '@/domain/rows';
 
 import { Pills, type Choice } from './Pills';
-import { Labelled, TextField, type TextFieldProps } from './TextField';
+import { FieldRow, Labelled, TextField, type TextFieldProps } from './TextField';
 
 interface Bound<Values extends FieldValues> {
   control: Control<Values>;
   name: FieldPath<Values>;
 }
 
-/** Schemas report a key; `setError` may give a finished sentence. */
-function useErrorText(error: FieldError | undefined): string | undefined {
+type BoundField<Values extends FieldValues> = ControllerRenderProps<Values> & { error?: string };
+
+/** A field's value, with its error in words: schemas report a key, and `setError` may give a finished sentence. */
+function useField<Values extends FieldValues>(bound: Bound<Values>): BoundField<Values> {
   const { t } = useTranslation();
-  const message = error?.message;
-  return message && isProblemKey(message) ? t(`problems.${message}`) : message;
+  const { field, fieldState } = useController(bound);
+  const message = fieldState.error?.message;
+  return { ...field, error: message && isProblemKey(message) ? t(`problems.${message}`) : message };
 }
 
-export function FormText<Values extends FieldValues>({
-  control,
-  name,
-  ...rest
-}: Bound<Values> & TextFieldProps): ReactElement {
-  const {
-    field: { ref, value, onChange },
-    fieldState,
-  } = useController({ control, name });
-  const error = useErrorText(fieldState.error);
+type TypedProps<Values extends FieldValues> = Bound<Values> & TextFieldProps;
+
+export function FormText<Values extends FieldValues>({ control, name, ...rest }: TypedProps<Values>): ReactElement {
+  const { ref, value, onChange, error } = useField({ control, name });
   return <TextField ref={ref} value={value ?? ''} onChangeText={onChange} error={error} {...rest} />;
 }
 
 /** Keeps what was typed on screen and gives the form its number, so the row's own schema can judge it. */
-export function FormNumber<Values extends FieldValues>({
-  control,
-  name,
-  ...rest
-}: Bound<Values> & TextFieldProps): ReactElement {
-  const {
-    field: { ref, value, onChange },
-    fieldState,
-  } = useController({ control, name });
-  const error = useErrorText(fieldState.error);
+export function FormNumber<Values extends FieldValues>({ control, name, ...rest }: TypedProps<Values>): ReactElement {
+  const { ref, value, onChange, error } = useField({ control, name });
   const [typed, setTyped] = useState('');
   const shown = Object.is(parseDecimal(typed), value) ? typed : Number.isFinite(value) ? String(value) : '';
 
@@ -52,6 +47,33 @@ export function FormNumber<Values extends FieldValues>({
   }
 
   return <TextField ref={ref} value={shown} onChangeText={change} error={error} inputMode="decimal" {...rest} />;
+}
+
+interface FormSizeProps<Values extends FieldValues> {
+  control: Control<Values>;
+  withDepth?: boolean;
+}
+
+/** The width and height of a row, side by side. */
+export function FormSize<Values extends { widthCm: number; heightCm: number }>({
+  control,
+  withDepth,
+}: FormSizeProps<Values>): ReactElement {
+  const { t } = useTranslation();
+  const names = withDepth ? (['widthCm', 'heightCm', 'depthCm'] as const) : (['widthCm', 'heightCm'] as const);
+  return (
+    <FieldRow>
+      {names.map((name) => (
+        <FormNumber
+          key={name}
+          inRow
+          control={control}
+          name={name as FieldPath<Values>}
+          label={t(`common.size.${name}`)}
+        />
+      ))}
+    </FieldRow>
+  );
 }
 
 interface FormChoiceProps<Values extends FieldValues> extends Bound<Values> {
@@ -67,10 +89,10 @@ export function FormChoice<Values extends FieldValues>({
   hint,
   choices,
 }: FormChoiceProps<Values>): ReactElement {
-  const { field, fieldState } = useController({ control, name });
+  const { value, onChange, error } = useField({ control, name });
   return (
-    <Labelled label={label} hint={hint} error={useErrorText(fieldState.error)}>
-      <Pills label={label} choices={choices} value={field.value} onChange={field.onChange} />
+    <Labelled label={label} hint={hint} error={error}>
+      <Pills label={label} choices={choices} value={value} onChange={onChange} />
     </Labelled>
   );
 }

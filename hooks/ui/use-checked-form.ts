@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useEffect } from 'react';
 import { useForm, type DefaultValues, type FieldValues, type Resolver, type UseFormReturn } from 'react-hook-form';
 import type { ZodType } from 'zod';
 
@@ -8,5 +9,16 @@ export function useCheckedForm<Values extends FieldValues>(
   firstValues: DefaultValues<NoInfer<Values>>,
 ): UseFormReturn<Values> {
   const resolver = zodResolver(schema as ZodType<Values, FieldValues>) as Resolver<Values>;
-  return useForm<Values>({ resolver, defaultValues: firstValues });
+  const form = useForm<Values>({ resolver, defaultValues: firstValues });
+
+  // Why the last save failed says nothing about other values.
+  useEffect(
+    () =>
+      form.subscribe({
+        formState: { values: true },
+        callback: ({ type, errors }) => type === 'change' && errors?.root && form.clearErrors('root'),
+      }),
+    [form],
+  );
+  return form;
 }

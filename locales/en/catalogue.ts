@@ -19,9 +19,6 @@ export const catalogue = {
     brand: 'Brand',
     category: 'Category',
     size: 'Width × height × depth',
-    width: 'Width (cm)',
-    height: 'Height (cm)',
-    depth: 'Depth (cm)',
   },
   image: {
     label: 'Product image',

@@ -20,6 +20,7 @@ export const common = {
   save: 'Save',
   saveFailed: 'Not saved: {{reason}}',
   search: 'Search',
+  size: { widthCm: 'Width (cm)', heightCm: 'Height (cm)', depthCm: 'Depth (cm)' },
   tryAgain: 'Try again',
   undo: 'Undo',
 } as const;

@@ -39,12 +39,10 @@ export const planograms = {
   edited: 'Edited {{when}}',
   empty: 'No planograms yet',
   emptyHint: 'Add one with the width and height of the real bay.',
-  height: 'Height (cm)',
   mirror: 'Mirror planogram',
   mirrored: 'Mirrored {{name}}',
   name: 'Name',
   segments: 'Segments',
   statuses: { draft: 'Draft', active: 'Active', archived: 'Archived' },
   store: 'Store',
-  width: 'Width (cm)',
 } as const;

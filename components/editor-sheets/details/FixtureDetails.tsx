@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { FieldRow, FormNumber, FormText } from '@/components/ui';
+import { FieldRow, FormNumber, FormSize, FormText } from '@/components/ui';
 import { editFixture } from '@/domain/editing';
 import { isPegboard } from '@/domain/layout';
 import { fixtureFields, type Fixture } from '@/domain/rows';
@@ -23,11 +23,7 @@ export function FixtureDetails({ fixture, name }: { fixture: Fixture; name: stri
       edit={(plan, touched) => editFixture(plan, fixture.id, touched)}
     >
       {fixture.type === 'sign' && <FormText control={control} name="text" label={t('editorSheets.fields.text')} />}
-      <FieldRow>
-        <FormNumber inRow control={control} name="widthCm" label={t('editorSheets.fields.width')} />
-        <FormNumber inRow control={control} name="heightCm" label={t('editorSheets.fields.height')} />
-        <FormNumber inRow control={control} name="depthCm" label={t('editorSheets.fields.depth')} />
-      </FieldRow>
+      <FormSize control={control} withDepth />
       <FieldRow>
         <FormNumber inRow control={control} name="xCm" label={t('editorSheets.fields.x')} />
         <FormNumber inRow control={control} name="yCm" label={t('editorSheets.fields.y')} />

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Copy, FieldRow, FormChoice, FormNumber, FormText } from '@/components/ui';
+import { Copy, FormChoice, FormSize, FormText } from '@/components/ui';
 import { editPlanogram } from '@/domain/editing';
 import { PLANOGRAM_STATUSES, planogramFields, type Planogram } from '@/domain/rows';
 import { useCheckedForm } from '@/hooks/ui/use-checked-form';
@@ -25,10 +25,7 @@ export function PlanogramDetails({ planogram }: { planogram: Planogram }): React
       <FormText control={control} name="name" label={t('editorSheets.fields.name')} />
       <FormText control={control} name="category" label={t('editorSheets.fields.category')} />
       <FormChoice control={control} name="status" label={t('editorSheets.fields.status')} choices={statuses} />
-      <FieldRow>
-        <FormNumber inRow control={control} name="widthCm" label={t('editorSheets.fields.width')} />
-        <FormNumber inRow control={control} name="heightCm" label={t('editorSheets.fields.height')} />
-      </FieldRow>
+      <FormSize control={control} />
       <Copy variant="note" ink="neutral">
         {t('editorSheets.planogramWidthHint')}
       </Copy>
