@@ -5,12 +5,13 @@ import { useTranslation } from 'react-i18next';
 
 import { Copy, ListCard, Tag } from '@/components/ui';
 import { findItem, itemWithId, type Plan } from '@/domain/layout';
-import { fixtureName, goTo, placeText } from '@/hooks/analysis/places';
+import { fixtureName, goTo, placeText, showPlanogramDetails } from '@/hooks/analysis/places';
 import type { RecentEdit } from '@/hooks/analysis/use-recent-edits';
 
-const ICONS = { segments: 'columns', fixtures: 'layout', positions: 'package' } as const;
+const ICONS = { planograms: 'info', segments: 'columns', fixtures: 'layout', positions: 'package' } as const;
 
 function itemName(t: TFunction, edit: RecentEdit): string {
+  if (edit.table === 'planograms') return edit.row.name;
   if (edit.table === 'positions') return edit.productName ?? t('analysis.recent.position');
   return edit.table === 'fixtures' ? fixtureName(edit.row) : t('analysis.recent.segment');
 }
@@ -20,21 +21,28 @@ function whoAndWhen(t: TFunction, { row, author, queuedAs }: RecentEdit): string
   return [author ?? t('analysis.recent.someone'), format(new Date(row.updatedAt), 'd MMM yyyy, HH:mm')];
 }
 
-export function RecentEditCard({ plan, edit }: { plan: Plan; edit: RecentEdit }): ReactElement {
-  const { t } = useTranslation();
+/** Where the edited row is and how to get there. Null if it has been deleted. */
+function whereabouts(t: TFunction, plan: Plan, edit: RecentEdit): { text: string; open: () => void } | null {
+  if (edit.table === 'planograms') return { text: t('editor.planogramDetails'), open: showPlanogramDetails };
   const item = itemWithId(plan, edit.row.id);
   const place = item && findItem(plan, item);
+  return place ? { text: placeText(plan, place), open: () => goTo(item) } : null;
+}
+
+export function RecentEditCard({ plan, edit }: { plan: Plan; edit: RecentEdit }): ReactElement {
+  const { t } = useTranslation();
+  const place = whereabouts(t, plan, edit);
   return (
     <ListCard
       testID="recent-edit"
       title={itemName(t, edit)}
       subtitle={whoAndWhen(t, edit).join(' · ')}
       leading={ICONS[edit.table]}
-      onPress={place ? () => goTo(item) : undefined}
+      onPress={place?.open}
     >
       {place ? (
         <Copy variant="caption" ink="neutral">
-          {placeText(plan, place)}
+          {place.text}
         </Copy>
       ) : (
         <Tag label={t('analysis.recent.deleted')} tone="alert" />

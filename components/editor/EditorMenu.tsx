@@ -4,14 +4,9 @@ import { View } from 'react-native';
 
 import { MenuRow, Sheet } from '@/components/ui';
 import { mirrorPlanogram } from '@/domain/editing';
-import { closeSheet, openSheet, select, useEditor } from '@/hooks/editor/use-editor';
+import { showPlanogramDetails } from '@/hooks/analysis/places';
+import { closeSheet, openSheet, useEditor } from '@/hooks/editor/use-editor';
 import { useEdits } from '@/hooks/editor/use-edits';
-
-/** Details are those of the selection, and with none, of the planogram. */
-function showPlanogramDetails(): void {
-  select(null);
-  openSheet('details');
-}
 
 export function EditorMenu(): ReactElement {
   const { t } = useTranslation();

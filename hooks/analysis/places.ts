@@ -2,7 +2,7 @@ import { t } from 'i18next';
 
 import type { ItemRef, Place, Plan } from '@/domain/layout';
 import type { Fixture } from '@/domain/rows';
-import { closeSheet, selectAndReveal } from '@/hooks/editor/use-editor';
+import { closeSheet, openSheet, select, selectAndReveal } from '@/hooks/editor/use-editor';
 
 export function fixtureName({ type, text }: Fixture): string {
   return [t(`editor.fixtureTypes.${type}`), type === 'sign' && text].filter(Boolean).join(': ');
@@ -19,4 +19,10 @@ export function placeText(plan: Plan, { segment, fixture }: Place): string {
 export function goTo(item: ItemRef): void {
   closeSheet();
   selectAndReveal(item);
+}
+
+/** Details are those of the selection, and with none, of the planogram. */
+export function showPlanogramDetails(): void {
+  select(null);
+  openSheet('details');
 }

@@ -7,6 +7,6 @@ export function useRecentEdits(planogramId: string): LocalQuery<RecentEdit[]> {
   return useLocalQuery(
     selectRecentEdits,
     [planogramId],
-    ['segments', 'fixtures', 'positions', 'products', 'users', 'queue'],
+    ['planograms', 'segments', 'fixtures', 'positions', 'products', 'users', 'queue'],
   );
 }

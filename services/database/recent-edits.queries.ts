@@ -5,7 +5,7 @@ import type { Sql } from './sql.types';
 
 const MOST_EDITS = 50;
 
-type EditedTable = 'segments' | 'fixtures' | 'positions';
+type EditedTable = 'planograms' | 'segments' | 'fixtures' | 'positions';
 
 export type RecentEdit = { [T in EditedTable]: { table: T; row: Row<T> } }[EditedTable] & {
   productName: string | null;
@@ -24,6 +24,7 @@ export function selectRecentEdits(sql: Sql, planogramId: string): Promise<Recent
       f AS (SELECT * FROM fixtures WHERE segmentId IN (SELECT id FROM s)),
       items AS (
         SELECT 'segments' AS source, id, updatedAt, doc, NULL AS productId FROM s
+        UNION ALL SELECT 'planograms', id, updatedAt, doc, NULL FROM planograms WHERE id = ?
         UNION ALL SELECT 'fixtures', id, updatedAt, doc, NULL FROM f
         UNION ALL SELECT 'positions', id, updatedAt, doc, productId FROM positions WHERE fixtureId IN (SELECT id FROM f)
       ),
@@ -36,6 +37,6 @@ export function selectRecentEdits(sql: Sql, planogramId: string): Promise<Recent
       'author', (SELECT users.doc ->> 'email' FROM users WHERE users.id = latest.doc ->> 'updatedBy'),
       'queuedAs', seq
     ) AS doc FROM latest ORDER BY seq DESC, updatedAt DESC LIMIT -1`,
-    [planogramId, MOST_EDITS],
+    [planogramId, planogramId, MOST_EDITS],
   );
 }

@@ -4,7 +4,7 @@ import { stocked } from '../../support/plans';
 
 const app = setUpBrowser();
 
-test('the analysis follows offline edits, and recent edits say who made them', async () => {
+test('the analysis follows offline edits, and recent edits say who changed an item or the planogram', async () => {
   const { rows, a, b } = stocked('10x8@0 20x2@80');
   rows.products[1].brand = 'Birch';
   const { page, context, user, ...editor } = await seedAndOpen(app, rows);
@@ -44,4 +44,16 @@ test('the analysis follows offline edits, and recent edits say who made them', a
   expect(await newest.textContent()).toMatch(/\d{4}, \d\d:\d\d/);
   await newest.tap();
   await editor.says('facings-count', '9');
+
+  await open('Planogram details');
+  await page.getByLabel('Height (cm)').fill('20');
+  await button(page, 'Save').tap();
+  await page.getByRole('alert').waitFor();
+  await page.getByLabel('Height (cm)').fill('190');
+  await page.getByRole('alert').waitFor({ state: 'detached' });
+  await page.getByLabel('Name').fill('Brunch');
+  await button(page, 'Save').tap();
+  await open('Recent edits');
+  await page.getByTestId('recent-edit').getByText('Brunch').tap();
+  expect(await page.getByLabel('Name').inputValue()).toBe('Brunch');
 });
