@@ -6,7 +6,8 @@ import { claimStorage, JOURNAL_MODE } from './storage.adapter';
 export async function openSqlite(name: string): Promise<SqlDriver> {
   await claimStorage();
   const database = await openDatabaseAsync(`${name}.db`);
-  await database.execAsync(`PRAGMA journal_mode = ${JOURNAL_MODE}`);
+  // Without fullfsync, a commit on iOS stays in the drive's cache, where a flat battery loses it.
+  await database.execAsync(`PRAGMA journal_mode = ${JOURNAL_MODE}; PRAGMA fullfsync = ON`);
 
   // Preparing and finalising are a round trip each, so statements are kept.
   const statements = new Map<string, SQLiteStatement>();
