@@ -5,6 +5,7 @@ import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { AppFrame } from '@/components/navigation/AppFrame';
+import { colours } from '@/constants/theme';
 import { useCrashReports } from '@/hooks/crash/use-crash-reports';
 import { useOfflineStart } from '@/hooks/session/use-offline-start';
 
@@ -15,7 +16,7 @@ export default function RootLayout(): ReactElement {
   useOfflineStart();
   return (
     <AppFrame>
-      <Stack screenOptions={{ headerShown: false }} />
+      <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colours.page } }} />
     </AppFrame>
   );
 }

@@ -44,4 +44,7 @@ export const shadows = {
 
 export const durations = { quick: 140, slide: 220, toast: 3000, toastWithAction: 6000 } as const;
 
+/** The margin above every header, where the strip about the connection appears. */
+export const STRIP_HEIGHT = 20;
+
 export const widths = { tablet: 700, sheet: 720, content: 840, rail: 80 } as const;

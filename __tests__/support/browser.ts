@@ -11,7 +11,6 @@ export const PHONE = { width: 390, height: 844 };
 export const TABLET = { width: 1180, height: 820 };
 
 const PATIENCE_MS = 30_000;
-const OFFLINE_STRIP = 'Offline. Edits are saved';
 
 /** The browser itself logs every request that fails, as many do offline. */
 const FAILED_REQUEST = /^Failed to load resource/;
@@ -36,16 +35,17 @@ export async function badgeSays(page: Page, text: string) {
   await shown(page.getByTestId('sync-badge')).filter({ hasText: text }).waitFor();
 }
 
-/** Waits for the offline strip, which moves the screen down, so that what is measured next stays put. */
-export async function goOffline(page: Page) {
-  await page.context().setOffline(true);
-  await page.getByText(OFFLINE_STRIP).waitFor();
+export async function openStatus(page: Page) {
+  await shown(page.getByTestId('sync-badge')).tap();
+  await page.waitForURL('/sync-status');
 }
 
-/** Waits for the strip to go, since a tap made while the screen moves back would miss. */
-export async function goOnline(page: Page) {
-  await page.context().setOffline(false);
-  await page.getByText(OFFLINE_STRIP).waitFor({ state: 'hidden' });
+export function goOffline(page: Page) {
+  return page.context().setOffline(true);
+}
+
+export function goOnline(page: Page) {
+  return page.context().setOffline(false);
 }
 
 /** Waits until the app can be reloaded with no network. */

@@ -9,8 +9,9 @@ export default function SignedInLayout(): ReactElement {
   return (
     <SessionGate>
       <InterruptedPick />
+      {/* From iOS 26 a swipe anywhere goes back unless told not to, and so would a drag to the right in the editor. */}
+      <Stack screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }} />
       <WaitingStrip />
-      <Stack screenOptions={{ headerShown: false }} />
     </SessionGate>
   );
 }

@@ -1,6 +1,6 @@
 import { Image } from 'expo-image';
-import { Redirect, router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { router } from 'expo-router';
+import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
@@ -14,16 +14,24 @@ import { email } from '@/domain/rows/values';
 import { useHasNetwork } from '@/hooks/session/use-has-network';
 import { ApiError, useSession } from '@/hooks/session/use-session';
 import { useCheckedForm } from '@/hooks/ui/use-checked-form';
+import { useGoBack } from '@/hooks/ui/use-go-back';
 
 const credentials = z.object({ email, password: z.string().min(1, problem('required')) });
 
-function SignInForm({ knownEmail }: { knownEmail?: string }): ReactElement {
+interface SignInFormProps {
+  /** Set while a session that the server ended is being renewed. */
+  knownEmail?: string;
+  onLater: () => void;
+}
+
+function SignInForm({ knownEmail, onLater }: SignInFormProps): ReactElement {
   const { t } = useTranslation();
   const { signIn } = useSession();
   const hasNetwork = useHasNetwork();
   const form = useCheckedForm(credentials, { email: knownEmail ?? '', password: '' });
   const { errors, isSubmitting } = useFormState({ control: form.control });
-  const failure = hasNetwork ? errors.root?.message : t('account.connect');
+  const failure = errors.root?.message;
+  const asksToConnect = !hasNetwork && !failure;
 
   async function send(typed: Credentials): Promise<void> {
     try {
@@ -36,41 +44,56 @@ function SignInForm({ knownEmail }: { knownEmail?: string }): ReactElement {
   const submit = (): Promise<void> => form.handleSubmit(send)();
 
   return (
-    <Card className="gap-4">
-      {failure ? <Notice text={failure} /> : null}
-      <FormText
-        control={form.control}
-        name="email"
-        label={t('account.email')}
-        inputMode="email"
-        autoComplete="email"
-        autoCapitalize="none"
-        autoCorrect={false}
-        onSubmitEditing={() => form.setFocus('password')}
-      />
-      <FormText
-        control={form.control}
-        name="password"
-        label={t('account.password')}
-        secureTextEntry
-        autoComplete="current-password"
-        autoCapitalize="none"
-        onSubmitEditing={submit}
-      />
-      <Button label={t('account.signIn')} busy={isSubmitting} onPress={submit} />
-      {knownEmail ? (
-        <Button kind="quiet" label={t('account.notNow')} onPress={() => router.dismissTo('/stores')} />
-      ) : null}
-    </Card>
+    <View className="gap-2">
+      {/* One place for both texts, so the fields stay put when the connection changes. */}
+      <Copy role="status" ink={asksToConnect ? 'alert' : 'neutral'} className="min-h-11 text-center">
+        {t(asksToConnect ? 'account.connect' : knownEmail ? 'account.renew' : 'account.tagline')}
+      </Copy>
+      <Card className="gap-4">
+        {failure ? <Notice text={failure} /> : null}
+        <FormText
+          control={form.control}
+          name="email"
+          label={t('account.email')}
+          inputMode="email"
+          autoComplete="email"
+          autoCapitalize="none"
+          autoCorrect={false}
+          onSubmitEditing={() => form.setFocus('password')}
+        />
+        <FormText
+          control={form.control}
+          name="password"
+          label={t('account.password')}
+          secureTextEntry
+          autoComplete="current-password"
+          autoCapitalize="none"
+          onSubmitEditing={submit}
+        />
+        <Button label={t('account.signIn')} busy={isSubmitting} onPress={submit} />
+        {knownEmail ? <Button kind="quiet" label={t('account.notNow')} onPress={onLater} /> : null}
+      </Card>
+    </View>
   );
 }
 
 export function SignInScreen(): ReactElement {
   const { t } = useTranslation();
   const session = useSession();
-  if (session.status === 'restoring') return <Loading />;
+  const goBack = useGoBack('/stores');
+  const userId = session.status === 'open' ? session.user.id : null;
+  const [firstUserId] = useState(userId);
   const isRenewing = session.status === 'open' && session.needsSignIn;
-  if (session.status !== 'signedOut' && !isRenewing) return <Redirect href="/stores" />;
+  const asksForPassword = session.status === 'signedOut' || isRenewing;
+  const isDone = !asksForPassword && session.status !== 'restoring';
+
+  // A renewal returns to the screen that asked for it. Anyone else starts at their stores.
+  const leave = useEffectEvent(() => (userId && userId === firstUserId ? goBack() : router.dismissTo('/stores')));
+  useEffect(() => {
+    if (isDone) leave();
+  }, [isDone]);
+
+  if (!asksForPassword) return <Loading />;
   return (
     <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
       <ScrollView
@@ -78,17 +101,12 @@ export function SignInScreen(): ReactElement {
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={{ flexGrow: 1, justifyContent: 'center', padding: 20 }}
       >
-        <View className="w-full max-w-md gap-6 self-center">
-          <View className="items-center gap-2">
-            <Image source={logo} alt="" accessibilityLabel="" style={{ width: 84, height: 84 }} />
-            <Copy role="heading" variant="display">
-              {t('account.appName')}
-            </Copy>
-            <Copy ink="neutral" className="text-center">
-              {t(isRenewing ? 'account.renew' : 'account.tagline')}
-            </Copy>
-          </View>
-          <SignInForm knownEmail={isRenewing ? session.user.email : undefined} />
+        <View className="w-full max-w-md gap-2 self-center">
+          <Image source={logo} alt="" accessibilityLabel="" style={{ width: 84, height: 84, alignSelf: 'center' }} />
+          <Copy role="heading" variant="display" className="text-center">
+            {t('account.appName')}
+          </Copy>
+          <SignInForm knownEmail={isRenewing ? session.user.email : undefined} onLater={goBack} />
         </View>
       </ScrollView>
     </KeyboardAvoidingView>

@@ -19,8 +19,16 @@ interface ProductSearchListProps {
 function EmptyCatalogue(): ReactElement {
   const { t } = useTranslation();
   const mayEdit = useMayEditProducts();
-  const isDownloading = useSyncState(({ download, waiting }) => !download.finished && !waiting);
-  if (isDownloading) return <Loading />;
+  const isDownloading = useSyncState(({ download }) => !download.finished);
+  if (isDownloading) {
+    return (
+      <Placeholder
+        icon="download-cloud"
+        title={t('syncStatus.headlines.downloading')}
+        message={t('stores.downloadingHint')}
+      />
+    );
+  }
   const message = t(mayEdit ? 'catalogue.empty.manager' : 'catalogue.empty.field');
   return <Placeholder icon="package" title={t('catalogue.empty.title')} message={message} />;
 }

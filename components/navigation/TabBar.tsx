@@ -29,7 +29,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
 
   return (
     <View
-      className={`border-line bg-card ${isRail ? 'w-rail gap-5 border-r pt-4' : 'border-t'}`}
+      className={`border-line bg-card ${isRail ? 'w-rail gap-5 border-r pt-6' : 'border-t'}`}
       style={{ paddingBottom: insets.bottom }}
     >
       {isRail && (

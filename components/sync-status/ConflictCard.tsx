@@ -17,7 +17,8 @@ interface ConflictCardProps {
 
 function Circumstances({ conflict }: { conflict: Conflict }): ReactElement {
   const { t } = useTranslation();
-  const { reason, message, changedBy, changedAt, createdAt, laterActionCount } = conflict;
+  const { reason, message, changedBy, changedAt, createdAt, laterActionCount, differences } = conflict;
+  const wasDeleted = reason === 'stale' && differences[0]?.theirs === 'deleted';
   const when = changedAt && timeText(changedAt);
   const notes = [
     when &&
@@ -29,7 +30,7 @@ function Circumstances({ conflict }: { conflict: Conflict }): ReactElement {
   return (
     <View className="gap-0.5">
       <Copy variant="label" ink="alert">
-        {t(`syncStatus.reasons.${reason}`)}
+        {t(`syncStatus.reasons.${wasDeleted ? 'deleted' : reason}`)}
       </Copy>
       <Copy variant="note" ink="neutral">
         {notes.filter(Boolean).join('\n')}

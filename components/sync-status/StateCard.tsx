@@ -1,10 +1,12 @@
+import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
-import { Button, Card, Copy, IconSquare, Meter, Notice, type IconName } from '@/components/ui';
-import type { Tone } from '@/constants/theme';
-import { useSyncNow, useSyncState, type SyncState } from '@/hooks/sync/use-sync-state';
+import { Button, Card, Copy, IconSquare, Meter, type IconName } from '@/components/ui';
+import { typeScale, type Tone } from '@/constants/theme';
+import { useHasNetwork } from '@/hooks/session/use-has-network';
+import { useSyncNow, useSyncState, useWaitingReason, type SyncState, type Waiting } from '@/hooks/sync/use-sync-state';
 
 import { timeText } from './words';
 
@@ -17,12 +19,41 @@ const LOOKS = {
   done: { icon: 'check', tone: 'good' },
 } as const satisfies Record<string, { icon: IconName; tone: Tone }>;
 
-function headlineOf({ conflicts, online, waiting, download, pending }: SyncState): keyof typeof LOOKS {
+type Headline = keyof typeof LOOKS;
+
+const NOTE_LINES = 3;
+
+function headlineOf({ conflicts, download, pending }: SyncState, reason: Waiting['reason'] | null): Headline {
   if (conflicts.total > 0) return 'conflicts';
-  if (!online || waiting?.reason === 'offline') return 'offline';
-  if (waiting) return 'waiting';
+  if (reason) return reason === 'offline' ? 'offline' : 'waiting';
   if (!download.finished) return 'downloading';
   return pending.total > 0 ? 'sending' : 'done';
+}
+
+/** Keeps its height whatever it says, so the buttons below stay put while the signal comes and goes. */
+function StateNote({ headline }: { headline: Headline }): ReactElement {
+  const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
+  const hasNetwork = useHasNetwork();
+  const reason = useWaitingReason();
+  const waiting = useSyncState((state) => state.waiting);
+  const hint = headline === 'conflicts' || headline === 'downloading' ? headline : 'running';
+
+  function explain(held: Waiting['reason']): string {
+    const message = waiting?.message ?? '';
+    if (held === 'offline' && hasNetwork) return t('syncStatus.waiting.unreachable');
+    if (held !== 'busy' || !waiting?.retryAfterMs) return t(`syncStatus.waiting.${held}`, { message });
+    return t('syncStatus.waiting.paused', { pause: formatDistanceStrict(0, waiting.retryAfterMs) });
+  }
+
+  return (
+    // Larger letters need both taller lines and more of them.
+    <View className="justify-center" style={{ minHeight: NOTE_LINES * typeScale.sm[1] * fontScale ** 2 }}>
+      <Copy variant="note" ink={reason ? 'caution' : 'neutral'} testID="sync-note">
+        {reason ? explain(reason) : t(`syncStatus.hints.${hint}`)}
+      </Copy>
+    </View>
+  );
 }
 
 function DownloadProgress({ rows, total }: SyncState['download']): ReactElement {
@@ -45,9 +76,8 @@ export function StateCard(): ReactElement {
   const syncNow = useSyncNow();
   // Only a sync that the user asked for spins, or the button would flicker with every background one.
   const [isAsked, setIsAsked] = useState(false);
-  const { lastSyncAt, download, online, waiting } = state;
-  const headline = headlineOf(state);
-  const reason = waiting?.reason ?? (online ? null : 'offline');
+  const { lastSyncAt, download } = state;
+  const headline = headlineOf(state, useWaitingReason());
 
   function sync(): void {
     setIsAsked(true);
@@ -67,13 +97,7 @@ export function StateCard(): ReactElement {
           </Copy>
         </View>
       </View>
-      {reason && (
-        <Notice
-          tone="caution"
-          icon="info"
-          text={t(`syncStatus.waiting.${reason}`, { message: waiting?.message ?? '' })}
-        />
-      )}
+      <StateNote headline={headline} />
       {!download.finished && <DownloadProgress {...download} />}
       <Button label={t('syncStatus.syncNow')} icon="refresh-cw" kind="tinted" busy={isAsked} onPress={sync} />
     </Card>

@@ -21,7 +21,7 @@ function section(id: string, title: string, entries: Entry[] = []): Entry[] {
   return entries.length > 0 ? [{ id, title }, ...entries] : [];
 }
 
-export function SyncStatusScreen(): ReactElement {
+export function SyncStatusScreen({ onBack }: { onBack?: () => void }): ReactElement {
   const { t } = useTranslation();
   const conflicts = useConflicts();
   const pending = usePendingActions();
@@ -68,7 +68,7 @@ export function SyncStatusScreen(): ReactElement {
   }
 
   return (
-    <Screen title={t('syncStatus.title')} actions={<SyncBadge />}>
+    <Screen title={t('syncStatus.title')} onBack={onBack} actions={<SyncBadge />}>
       <CardList
         data={entries}
         keyExtractor={(entry) => ('applyMine' in entry ? `conflict-${entry.id}` : entry.id)}

@@ -1,10 +1,10 @@
-import { router, useIsFocused } from 'expo-router';
+import { router, useIsFocused, useSegments } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable } from 'react-native';
+import { Pressable, View } from 'react-native';
 
-import { Tag } from '@/components/ui';
-import { useSyncCounts, useSyncState } from '@/hooks/sync/use-sync-state';
+import { Copy, Tag } from '@/components/ui';
+import { useSyncCounts, useSyncState, useWaitingReason } from '@/hooks/sync/use-sync-state';
 
 /** The state of one planogram, or of all the user's work. */
 export function SyncTag({ planogramId, testID }: { planogramId?: string; testID?: string }): ReactElement {
@@ -21,16 +21,40 @@ export function SyncTag({ planogramId, testID }: { planogramId?: string; testID?
   return <Tag testID={testID} tone="good" icon="check" label={t('badge.synced')} />;
 }
 
+/** Shows only once the server has ended the session. */
+function RenewButton(): ReactElement | null {
+  const { t } = useTranslation();
+  if (useWaitingReason() !== 'signIn') return null;
+  return (
+    <Pressable
+      role="button"
+      onPress={() => router.push('/sign-in')}
+      className="min-h-11 justify-center active:opacity-60"
+    >
+      <View className="rounded-full bg-brand px-3 py-1.5">
+        <Copy variant="label" ink="inverse">
+          {t('account.signIn')}
+        </Copy>
+      </View>
+    </Pressable>
+  );
+}
+
+/** Leads to Sync status: its tab, or from a screen without tabs, a visit that Back ends. */
 export function SyncBadge(): ReactElement | null {
+  const isInTabs = useSegments().some((segment) => segment === '(tabs)');
   // Screens beneath the open one stay mounted, and need not follow every tap.
   if (!useIsFocused()) return null;
   return (
-    <Pressable
-      role="link"
-      onPress={() => router.navigate('/sync-status')}
-      className="min-h-11 justify-center active:opacity-60"
-    >
-      <SyncTag testID="sync-badge" />
-    </Pressable>
+    <>
+      <RenewButton />
+      <Pressable
+        role="link"
+        onPress={() => router.navigate(isInTabs ? '/(app)/(tabs)/sync-status' : '/(app)/(visit)/sync-status')}
+        className="min-h-11 justify-center active:opacity-60"
+      >
+        <SyncTag testID="sync-badge" />
+      </Pressable>
+    </>
   );
 }

@@ -1,38 +1,38 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
-import { Copy, Icon } from '@/components/ui';
-import { useSession } from '@/hooks/session/use-session';
-import { useSyncState } from '@/hooks/sync/use-sync-state';
+import { Copy, Icon, type IconName } from '@/components/ui';
+import { colours, STRIP_HEIGHT } from '@/constants/theme';
+import { useSyncState, useWaitingReason, type Waiting } from '@/hooks/sync/use-sync-state';
 
-/** Says why nothing is being sent. It stands above the screens, so it covers no control. */
+const LOOKS = {
+  download: { icon: 'download-cloud', backgroundColor: colours.brand.navy },
+  offline: { icon: 'wifi-off', backgroundColor: colours.brand.navy },
+  busy: { icon: 'clock', backgroundColor: colours.brand.navy },
+  signIn: { icon: 'log-in', backgroundColor: colours.caution.DEFAULT },
+  refused: { icon: 'alert-circle', backgroundColor: colours.alert.DEFAULT },
+  device: { icon: 'alert-circle', backgroundColor: colours.alert.DEFAULT },
+} as const satisfies Record<Waiting['reason'] | 'download', { icon: IconName; backgroundColor: string }>;
+
+/** Says what the user is waiting for. It lies in the margin that every header keeps, so it moves and covers nothing. */
 export function WaitingStrip(): ReactElement | null {
   const { t } = useTranslation();
-  const session = useSession();
-  const isOnline = useSyncState((state) => state.online);
-  if (!isOnline) {
-    return (
-      <View role="status" className="flex-row items-center justify-center gap-2 bg-brand-navy px-4 py-1">
-        <Icon name="wifi-off" size={13} ink="inverse" />
-        <Copy variant="tag" ink="inverse" className="shrink">
-          {t('badge.offline')}
-        </Copy>
-      </View>
-    );
-  }
-  if (session.status !== 'open' || !session.needsSignIn) return null;
+  const { finished, rows, total } = useSyncState((state) => state.download);
+  const reason = useWaitingReason() ?? (finished ? null : 'download');
+  if (!reason) return null;
+  const { icon, backgroundColor } = LOOKS[reason];
   return (
-    <Pressable
-      role="link"
-      onPress={() => router.push('/sign-in')}
-      className="min-h-11 flex-row items-center justify-center gap-2 bg-caution-tint px-4 active:opacity-60"
+    <View
+      role="status"
+      testID="waiting-strip"
+      className="absolute left-0 right-0 top-0 flex-row items-center justify-center gap-2 px-2"
+      style={{ height: STRIP_HEIGHT, backgroundColor }}
     >
-      <Icon name="log-in" size={16} ink="caution" />
-      <Copy variant="label" ink="caution" className="shrink">
-        {t('badge.signInAgain')}
+      <Icon name={icon} size={12} ink="inverse" />
+      <Copy variant="tag" ink="inverse" numberOfLines={1} maxFontSizeMultiplier={1.2} className="shrink">
+        {t(`badge.strip.${reason}`, { percent: total ? Math.min(99, Math.floor((100 * rows) / total)) : 0 })}
       </Copy>
-    </Pressable>
+    </View>
   );
 }

@@ -10,7 +10,6 @@ import {
   LoadFailure,
   Loading,
   NoMatches,
-  Notice,
   Placeholder,
   Screen,
   SearchBar,
@@ -43,7 +42,6 @@ function TeamList(): ReactElement {
   const { bottom } = useSafeAreaInsets();
   const { data, error, reload } = useTeam();
   const syncNow = useSyncNow();
-  const isOffline = useSyncState(({ online }) => !online);
   const [query, setQuery] = useState('');
   const [openId, setOpenId] = useState<string | null>(null);
   const [isAdding, setIsAdding] = useState(false);
@@ -55,8 +53,7 @@ function TeamList(): ReactElement {
   const open = users.find(({ id }) => id === openId);
   return (
     <View className="flex-1" style={{ marginBottom: bottom }}>
-      <View className="gap-3 px-4 pb-3">
-        {isOffline && <Notice tone="caution" icon="wifi-off" text={t('team.offline')} />}
+      <View className="px-4 pb-3">
         <SearchBar label={t('team.search')} onChange={setQuery} />
       </View>
       <CardList
@@ -79,8 +76,9 @@ export function TeamScreen(): ReactElement {
   const { t } = useTranslation();
   const goBack = useGoBack('/account');
   const isManager = useCurrentUser().role === 'manager';
+  const isOffline = useSyncState(({ online }) => !online);
   return (
-    <Screen title={t('team.title')} onBack={goBack}>
+    <Screen title={t('team.title')} subtitle={isOffline ? t('team.offline') : undefined} onBack={goBack}>
       {isManager ? (
         <TeamList />
       ) : (

@@ -3,6 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { STRIP_HEIGHT } from '@/constants/theme';
+
 import { IconButton } from './Button';
 import { Copy } from './Copy';
 
@@ -17,7 +19,10 @@ interface ScreenHeaderProps {
 export function ScreenHeader({ title, subtitle, onBack, actions }: ScreenHeaderProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <View className={`min-h-16 flex-row items-center gap-1 py-2 pr-4 ${onBack ? 'pl-1' : 'pl-4'}`}>
+    <View
+      className={`min-h-12 flex-row items-center gap-1 mb-1 pr-4 ${onBack ? 'pl-1' : 'pl-4'}`}
+      style={{ marginTop: STRIP_HEIGHT }}
+    >
       {onBack && <IconButton icon="arrow-left" label={t('common.back')} onPress={onBack} />}
       <View className="flex-1">
         <Copy role="heading" variant={onBack ? 'heading' : 'display'} numberOfLines={1}>

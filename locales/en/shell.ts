@@ -4,8 +4,14 @@ export const badge = {
   conflicts_one: '{{count}} conflict',
   conflicts_other: '{{count}} conflicts',
   downloading: 'Downloading',
-  offline: 'Offline. Edits are saved on this device',
   pending: '{{count}} pending',
-  signInAgain: 'Sign in again to sync your edits',
+  strip: {
+    download: 'First download {{percent}}%. Then you can edit',
+    offline: 'Offline. Edits are saved on this device',
+    busy: 'Sync is delayed. Edits are saved on this device',
+    signIn: 'Sign in again to sync your edits',
+    refused: 'Sync was refused. Edits are saved on this device',
+    device: 'Sync has stopped. See Sync status',
+  },
   synced: 'Synced',
 } as const;

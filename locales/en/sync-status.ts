@@ -12,11 +12,18 @@ export const syncStatus = {
     done: 'Up to date',
   },
   waiting: {
-    offline: 'The server cannot be reached. Your changes are saved on this device and go out when it can.',
-    signIn: 'Sign in again to sync. Your changes are saved on this device.',
-    busy: 'The server is busy or not answering. The app keeps trying by itself.',
+    offline: 'There is no connection. Your changes are saved on this device and go out when it is back.',
+    unreachable: 'The server cannot be reached. If this Wi-Fi has a sign-in page, open it in a browser.',
+    signIn: 'Your session has ended. Your changes are saved on this device and go out once you sign in.',
+    busy: '{{message}} The app keeps trying by itself.',
+    paused: 'The server is busy and asked for a pause of {{pause}}. The app then tries again by itself.',
     refused: 'The server refused to sync. Tell a manager if this goes on. It said: {{message}}',
     device: 'This device could not store what the server sent. Free some space, then sync again. {{message}}',
+  },
+  hints: {
+    downloading: 'Stay connected until it ends. If it is cut off, it carries on from where it stopped.',
+    running: 'Your changes go out as you make them, and those of your colleagues arrive by themselves.',
+    conflicts: 'The server’s version stands until you choose. Yours is kept here, and you can go on working.',
   },
   download: 'First download',
   downloaded: '{{rows}} of {{total}} items. Planograms can be edited once all are here.',
@@ -107,9 +114,10 @@ export const syncStatus = {
 
   reasons: {
     stale: 'It was changed elsewhere before your change arrived.',
+    deleted: 'It was deleted elsewhere before your change arrived.',
     chain: 'It builds on a change that the server did not accept.',
     parent_deleted: 'Something that it needs has been deleted.',
-    in_use: 'It now holds, or is used by, something else.',
+    in_use: 'Someone has added to it, or now uses it.',
     code_taken: 'The server already has a store with this code.',
     invalid: 'The server did not accept it.',
     forbidden: 'The server did not allow it.',

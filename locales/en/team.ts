@@ -4,7 +4,7 @@ export const team = {
   managersOnly: 'Only managers change the team',
   managersOnlyHint: 'Ask a manager to change your role or store.',
   needsConnection: 'This needs a connection. Try again when you are online.',
-  offline: 'You are offline. Changes to the team need a connection.',
+  offline: 'Changes to the team need a connection',
   search: 'Search by e-mail',
   add: 'Add user',
   added: 'Added {{email}}',
