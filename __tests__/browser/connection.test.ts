@@ -215,7 +215,7 @@ test('the first download shows its progress and keeps planograms read-only, and 
 
 test('a new version of the app sends what the old one queued', async () => {
   const webDir = mkdtempSync(join(tmpdir(), 'planogram-web-'));
-  cpSync(WEB_DIR, webDir, { recursive: true });
+  cpSync(WEB_DIR, webDir, { recursive: true, filter: (path) => !/\.(br|gz)$/.test(path) });
   const rewrite = (name, from, to) =>
     writeFileSync(join(webDir, name), readFileSync(join(webDir, name), 'utf8').replace(from, to));
   const server = await startTestServer({ webDir });
@@ -224,10 +224,7 @@ test('a new version of the app sends what the old one queued', async () => {
     await server.seed(tables);
     const { page, context } = await openDevice(app.browser, server, { path: `/planograms/${planogram.id}` });
     await appIsCached(page);
-    // Playwright's own routing would stall the service worker's update.
-    const cdp = await context.newCDPSession(page);
-    await cdp.send('Network.enable');
-    await cdp.send('Network.setBlockedURLs', { urls: ['*/sync/push'] });
+    await context.route('**/sync/push', (route) => route.abort());
     await editorOn(page).selectPosition(position.id);
     await button(page, 'Add facing').tap();
     await badgeSays(page, '1 pending');
@@ -243,7 +240,7 @@ test('a new version of the app sends what the old one queued', async () => {
 
     await page.locator('#next-version').waitFor();
     await badgeSays(page, '1 pending');
-    await cdp.send('Network.setBlockedURLs', { urls: [] });
+    await context.unrouteAll();
     await serverFacings(position.id, 2, server);
   } finally {
     await server.close();
