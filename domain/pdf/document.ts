@@ -17,18 +17,18 @@ function entriesOf(plan: Plan): Map<string, Entry> {
   );
 }
 
-/** Holds each image once, for every facing and row that shows it. */
+/** Holds each image once, as a unit square that every facing and row stretches to its own size. */
 function imageLibrary({ plan, options, images }: PdfSource): { markup: string; imageIds: Map<string, string> } {
   const imageIds = new Map<string, string>();
-  let symbols = '';
+  let squares = '';
   for (const product of options.images ? placedProducts(plan) : []) {
     const href = images.get(product.id);
     if (!href) continue;
     const id = `image-${imageIds.size}`;
     imageIds.set(product.id, id);
-    symbols += element('symbol', { id }, element('image', { href, width: '100%', height: '100%' }));
+    squares += element('image', { id, href, width: 1, height: 1, preserveAspectRatio: 'none' });
   }
-  return { markup: element('svg', { class: 'library' }, symbols), imageIds };
+  return { markup: element('svg', { class: 'library' }, element('defs', {}, squares)), imageIds };
 }
 
 function page({ plan, texts }: Job, body: string, at: number, count: number): string {

@@ -56,6 +56,6 @@ export function drawFixture(fixture: Fixture, area: Area, scale: number, texts: 
     case 'sign':
       return rectangle('sign', area, 2) + paragraph('light', fixture.text || name, area, 18);
     case 'obstruction':
-      return hatched('obstruction', area) + paragraph('dark', name, area, 9, 'plate');
+      return hatched('obstruction', area) + paragraph('dark', name, area, 9, { plate: 'plate' });
   }
 }

@@ -9,7 +9,10 @@ const SMALLEST_FACING = 3;
 const NUMBER_FONT = 9;
 
 export function embeddedImage(id: string, { x, y, width, height }: Area): string {
-  return element('use', { href: `#${id}`, x, y, width, height });
+  return element('use', {
+    href: `#${id}`,
+    transform: `matrix(${[width, 0, 0, height, x, y].map((part) => +part.toFixed(2))})`,
+  });
 }
 
 function facingsOf({ position: { position } }: Entry, area: Area): Area[] {
@@ -54,7 +57,8 @@ function lettering({ options }: Job, entry: Entry, area: Area, pictured: boolean
     : 0;
   const rest = { ...area, y: area.y + size * unit.height, height: area.height - size * unit.height };
   const [nameArea, codeArea] = imageMissing ? nameAndCode(rest) : [pictured ? lowerHalf(area) : rest, rest];
-  const label = options.labels ? paragraph('dark', name, nameArea, 8, 'plate') : '';
+  const style = { plate: 'plate', mostCutLines: pictured ? 1 : Infinity };
+  const label = options.labels ? paragraph('dark', name, nameArea, 8, style) : '';
   return (
     label +
     (imageMissing ? code(upc, label ? codeArea : rest) : '') +
@@ -68,5 +72,5 @@ export function drawPosition(job: Job, entry: Entry, area: Area): string {
     imageId ? embeddedImage(imageId, facing) : rectangle(job.options.images ? 'missing' : 'pack', facing),
   );
   const outline = rectangle(positionWarnings(entry.position).length > 0 ? 'flagged' : 'outline', area);
-  return element('g', {}, facings.join(''), outline, lettering(job, entry, area, imageId !== undefined));
+  return facings.join('') + outline + lettering(job, entry, area, imageId !== undefined);
 }

@@ -20,6 +20,8 @@ interface Column {
 
 /** Rows have one height, so a text of more than `letters` letters is set smaller. */
 function words(text: string, letters = Infinity): string {
+  // This fits in the widest letters too, and every further box slows the printing of a long list.
+  if (text.length <= letters / 2) return escaped(text);
   return element('div', text.length > letters ? { class: 'long' } : {}, escaped(text));
 }
 
@@ -38,13 +40,17 @@ function warningsOf({ fixture, position }: Entry): Warning[] {
 
 function thumbnail({ position }: Entry, { imageIds }: Job): string {
   const size = { width: LIST.imageSize, height: LIST.imageSize };
-  const area = { x: 0, y: 0, ...size };
   const imageId = imageIds.get(position.product.id);
-  return element('svg', size, imageId ? embeddedImage(imageId, area) : rectangle('missing', area));
+  if (!imageId) return element('svg', size, rectangle('missing', { x: 0, y: 0, ...size }));
+  const { widthCm, heightCm } = position.product;
+  const scale = LIST.imageSize / Math.max(widthCm, heightCm);
+  const [width, height] = [widthCm * scale, heightCm * scale];
+  const area = { x: (size.width - width) / 2, y: (size.height - height) / 2, width, height };
+  return element('svg', size, embeddedImage(imageId, area));
 }
 
 const COLUMNS: Column[] = [
-  { name: 'done', width: 36, cell: () => element('i', {}) },
+  { name: 'done', width: LIST.rowHeight, cell: () => '' },
   { name: 'number', width: 38, cell: ({ number }) => String(number) },
   {
     name: 'place',

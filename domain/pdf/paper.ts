@@ -25,7 +25,7 @@ body { width: ${PAGE.width}px; color: ${INK}; font: 11px/13px -apple-system, Rob
 svg { display: block }
 .library { position: absolute; width: 0; height: 0 }
 
-section { height: ${PAGE.height}px; padding: 0 ${PAGE.margin}px; overflow: hidden }
+section { height: ${PAGE.height}px; padding: 0 ${PAGE.margin}px; overflow: hidden; contain: strict }
 section + section { page-break-before: always }
 header, footer { display: flex; justify-content: space-between; white-space: nowrap }
 header { height: ${PAGE.header}px; padding-top: 28px }
@@ -40,8 +40,8 @@ footer { height: ${PAGE.footer}px; padding-top: 9px; font-size: 10px; color: ${S
 table { width: 100%; table-layout: fixed; border-spacing: 0 }
 th, td { padding: 0 5px; text-align: left }
 th { height: ${LIST.headingHeight}px; background: #E5EEFF; font-size: 10px; color: #001B5E }
-td { height: ${LIST.rowHeight}px; border-top: 1px solid ${LINE}; font-size: 11px }
-td div { max-height: 27px; overflow: hidden; overflow-wrap: break-word }
+td { height: ${LIST.rowHeight}px; border-top: 1px solid ${LINE}; font-size: 11px; overflow-wrap: break-word }
+td div { max-height: 27px; overflow: hidden }
 td .long { font-size: 8px; line-height: 9px; display: -webkit-box; -webkit-box-orient: vertical; -webkit-line-clamp: 3 }
 .first td { border-top-color: ${INK} }
 td.number, td.wide, .first .place { font-weight: 700 }
@@ -49,7 +49,8 @@ td.number, td.wide, .first .place { font-weight: 700 }
 .place, .notes { padding-left: 14px }
 td.notes { color: ${RED}; font-weight: 700 }
 td.image { padding: 0 }
-td i { display: block; width: 13px; height: 13px; border: 1px solid ${SOFT}; border-radius: 3px }
+th.done { padding: 0; text-align: center }
+td.done { outline: 1px solid ${SOFT}; outline-offset: -9px }
 
 svg text { text-anchor: middle }
 .caption { fill: ${SOFT} }

@@ -1,3 +1,5 @@
+import { clamp } from '@/domain/layout';
+
 import { element, escaped } from './markup';
 
 /** On the page, in pixels: the origin is top left, and y runs down. */
@@ -75,7 +77,7 @@ interface Setting {
 }
 
 /** The whole text as large as fits; failing that, its start in the smallest font. */
-function set(text: string, width: number, height: number, largest: number): Setting {
+function set(text: string, width: number, height: number, largest: number, mostCutLines: number): Setting {
   const words = text.trim().split(/\s+/);
   const lettersAt = (size: number): number => Math.floor(width / (size * LETTER_WIDTH));
   for (let size = largest; size >= SMALLEST_FONT; size -= 0.5) {
@@ -83,7 +85,7 @@ function set(text: string, width: number, height: number, largest: number): Sett
     if (lines && lines.length * size * LINE_HEIGHT <= height) return { lines, size };
   }
   const letters = Math.max(1, lettersAt(SMALLEST_FONT));
-  const room = letters < 4 ? 0 : Math.max(0, Math.floor(height / (SMALLEST_FONT * LINE_HEIGHT)));
+  const room = letters < 4 ? 0 : clamp(Math.floor(height / (SMALLEST_FONT * LINE_HEIGHT)), 0, mostCutLines);
   // By code point, so that no emoji is cut in half.
   const lines = words.join(' ').match(new RegExp(`.{1,${letters}}`, 'gu')) ?? [];
   const kept = lines
@@ -98,10 +100,23 @@ function centred(area: Area, turned: boolean, ...content: string[]): string {
   return element('g', { transform: `translate(${middle})${turned ? ' rotate(-90)' : ''}` }, ...content);
 }
 
+interface ParagraphStyle {
+  /** The style of a ground behind the text. */
+  plate?: string;
+  /** How much a text may cover when it cannot be shown whole. */
+  mostCutLines?: number;
+}
+
 /** Wraps `text` within `area`, turned on its side where that reads much larger. Empty when there is no room. */
-export function paragraph(style: string, text: string, area: Area, largest: number, plate?: string): string {
-  const level = set(text, area.width - 1, area.height - 1, largest);
-  const upright = set(text, area.height - 1, area.width - 1, largest);
+export function paragraph(
+  style: string,
+  text: string,
+  area: Area,
+  largest: number,
+  { plate, mostCutLines = Infinity }: ParagraphStyle = {},
+): string {
+  const level = set(text, area.width - 1, area.height - 1, largest, mostCutLines);
+  const upright = set(text, area.height - 1, area.width - 1, largest, mostCutLines);
   const turned = area.height > area.width && (upright.size > level.size * 1.3 || level.size === SMALLEST_FONT);
   const { lines, size } = turned ? upright : level;
   if (lines.length === 0) return '';
