@@ -3,6 +3,7 @@ export * from './fields';
 export * from './fold';
 export * from './gtin';
 export * from './length';
+export * from './ordered-id';
 export * from './permissions';
 export * from './problems';
 export * from './product-image';

@@ -21,7 +21,7 @@ import {
   type ImportReport,
   type Unit,
 } from '@/domain/catalogue';
-import { gtinKey, type Product } from '@/domain/rows';
+import { gtinKey, orderedId, type Product } from '@/domain/rows';
 import { findWorkspace } from '@/server/accounts/workspaces';
 import { readSettings } from '@/server/settings';
 import { writeRows } from '@/server/storage/locked-clock';
@@ -47,6 +47,10 @@ function addColumnChoice(argument: string, earlier: ColumnChoice[] = []): Column
     throw new InvalidArgumentError(`Write FIELD=HEADER, where FIELD is one of ${CATALOGUE_FIELDS.join(', ')}.`);
   }
   return [...earlier, [field, header.join('=')]];
+}
+
+function newId(): string {
+  return orderedId(randomUUID(), Date.now());
 }
 
 function listed(headers: string[]): string {
@@ -119,7 +123,7 @@ async function importProducts(file: string, { workspace, unit, column = [], dryR
   try {
     const report = await withStorage(readSettings(), async (storage) => {
       const take = batchTaker(await findWorkspace(storage, workspace), dryRun);
-      return importCatalogue(table, options, { rowsPerBatch: ROWS_PER_BATCH, newId: randomUUID, take });
+      return importCatalogue(table, options, { rowsPerBatch: ROWS_PER_BATCH, newId, take });
     });
     console.log(describeColumns(table, options));
     printReport(report, dryRun);

@@ -1,5 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 
+import { orderedId } from '@/domain/rows';
+
 export function newId(): string {
-  return randomUUID();
+  return orderedId(randomUUID(), Date.now());
 }
