@@ -1,7 +1,7 @@
 import { existsSync } from 'node:fs';
 import { delimiter, join } from 'node:path';
 
-import { chromium } from 'playwright-core';
+import { chromium, type BrowserContextOptions } from 'playwright-core';
 
 const NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'google-chrome-stable'];
 
@@ -11,6 +11,14 @@ export function findChromium() {
   return process.env.CHROMIUM_PATH ?? [...onPath, chromium.executablePath()].find((path) => existsSync(path));
 }
 
+const launchOptions = () => ({ executablePath: findChromium(), args: ['--disable-quic', '--disable-gpu'] });
+
+/** Its contexts are private windows, which keep their files in the browser's memory. */
 export function launchChromium() {
-  return chromium.launch({ executablePath: findChromium(), args: ['--disable-quic', '--disable-gpu'] });
+  return chromium.launch(launchOptions());
+}
+
+/** An ordinary window, whose files are on disk in `folder`. */
+export function launchProfile(folder: string, options: BrowserContextOptions) {
+  return chromium.launchPersistentContext(folder, { ...launchOptions(), ...options });
 }
