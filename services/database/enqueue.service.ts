@@ -66,20 +66,20 @@ export async function enqueue(tx: Transaction, context: QueueContext, changeSets
   const queue = (edit: RowChange): PendingChange[] => {
     const ref = refOf(edit);
     const key = rowKey(ref);
-    const { visible = null, server = null } = rows.get(key) ?? {};
+    const { visible = null, server = null, written = null } = rows.get(key) ?? {};
     // A second delete would write nothing, and so leave a later undo without a version to build on.
     if (!edit.after && visible?.deleted) return [];
     const previous = latest.get(key) ?? journal.pendingChangesOf(ref).at(-1);
     const change = { id: newId(), ...ref, ...contentOf(edit, visible), ...lineage.basisOf(edit, visible, previous) };
     latest.set(key, change);
-    rows.set(key, { ...ref, server, visible: withChange(visible, change) });
+    rows.set(key, { ...ref, server, written, visible: withChange(visible, change) });
     return [change];
   };
   const queued = changeSets
     .map(({ action, changes }) => ({ action, changes: changes.flatMap(queue) }))
     .filter(({ changes }) => changes.length > 0);
-  const written = [...rows].filter(([key]) => latest.has(key)).map(([, row]) => row);
-  await writeStoredRows(tx, written);
+  const changed = [...rows].filter(([key]) => latest.has(key)).map(([, row]) => row);
+  await writeStoredRows(tx, changed);
 
   const actions = [];
   for (const { action, changes } of queued) {
@@ -87,5 +87,5 @@ export async function enqueue(tx: Transaction, context: QueueContext, changeSets
     actions.push({ id: newId(), action, planogramId, createdAt: now().toISOString(), changes });
   }
   await journal.append(tx, actions);
-  return written;
+  return changed;
 }

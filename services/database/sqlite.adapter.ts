@@ -1,13 +1,10 @@
-import { openDatabaseAsync, type SQLiteStatement } from 'expo-sqlite';
+import type { SQLiteStatement } from 'expo-sqlite';
 
 import type { SqlDriver, SqlValue } from './sql.types';
-import { claimStorage, JOURNAL_MODE } from './storage.adapter';
+import { openDatabaseFile } from './storage.adapter';
 
 export async function openSqlite(name: string): Promise<SqlDriver> {
-  await claimStorage();
-  const database = await openDatabaseAsync(`${name}.db`);
-  // Without fullfsync, a commit on iOS stays in the drive's cache, where a flat battery loses it.
-  await database.execAsync(`PRAGMA journal_mode = ${JOURNAL_MODE}; PRAGMA fullfsync = ON`);
+  const database = await openDatabaseFile(`${name}.db`);
 
   // Preparing and finalising are a round trip each, so statements are kept.
   const statements = new Map<string, SQLiteStatement>();

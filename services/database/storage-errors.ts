@@ -5,5 +5,12 @@ export class SecondTabError extends Error {
   }
 }
 
+/** A browser can add database files only while the page loads. */
+export class NoRoomError extends Error {
+  constructor() {
+    super('Reload this page to make room for another account. Nothing is lost.');
+  }
+}
+
 /** The edit was refused before anything was written. */
 export class InvalidEditError extends Error {}

@@ -1,15 +1,34 @@
-import { SecondTabError } from './storage-errors';
+import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
 
-/** The browser's file system has no shared memory, which WAL needs. */
-export const JOURNAL_MODE: string = 'DELETE';
+import { NoRoomError, SecondTabError } from './storage-errors';
+
+/**
+ * In a browser a write costs about the same whatever its size, so a new file gets the largest pages.
+ * WAL flushes once per commit. With no shared memory here, it needs the exclusive lock first.
+ * Every start reads the whole log, so that is emptied at 16 MB.
+ */
+const FILE_SETTINGS = `
+  PRAGMA locking_mode = EXCLUSIVE; PRAGMA page_size = 65536; PRAGMA journal_mode = WAL; PRAGMA wal_autocheckpoint = 256`;
 
 /** Long enough for the page that a reload replaces to let go. */
 const LOCK_WAIT_MS = 2_000;
 
+/** expo-sqlite keeps each database and log in one of this folder's files. An unused one holds only its header. */
+const POOL = { folder: 'expo-sqlite', headerBytes: 4096, fewestSpare: 3, growth: 10 };
+
 let claimed = false;
 
+/** expo-sqlite makes six files and never more, but takes in whatever files it finds when it starts. */
+async function keepSpareFiles(): Promise<void> {
+  const pool = await (await navigator.storage.getDirectory()).getDirectoryHandle(POOL.folder, { create: true });
+  const sizes: number[] = [];
+  for await (const entry of pool.values()) if (entry.kind === 'file') sizes.push((await entry.getFile()).size);
+  if (sizes.length === 0 || sizes.filter((size) => size <= POOL.headerBytes).length >= POOL.fewestSpare) return;
+  for (let made = 0; made < POOL.growth; made++) await pool.getFileHandle(crypto.randomUUID(), { create: true });
+}
+
 /** SQLite's worker keeps every database file open until the page closes, so the lock is held as long. */
-export async function claimStorage(): Promise<void> {
+async function claimStorage(): Promise<void> {
   if (claimed) return;
   if (!window.isSecureContext) throw new Error('This browser stores data only for an HTTPS address or localhost.');
   await new Promise<void>((resolve, reject) => {
@@ -23,4 +42,16 @@ export async function claimStorage(): Promise<void> {
   claimed = true;
   // Not awaited: Firefox asks the user, and the app works whatever the answer.
   navigator.storage.persist().catch(() => undefined);
+  await keepSpareFiles();
+}
+
+export async function openDatabaseFile(name: string): Promise<SQLiteDatabase> {
+  await claimStorage();
+  try {
+    const database = await openDatabaseAsync(name);
+    await database.execAsync(FILE_SETTINGS);
+    return database;
+  } catch (error) {
+    throw /unable to open database file|sqlite3_open/.test(String(error)) ? new NoRoomError() : error;
+  }
 }

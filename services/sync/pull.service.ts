@@ -8,6 +8,11 @@ import { storePage } from './store-page.service';
 
 const ROWS_PER_PAGE = 10_000;
 
+/** Lets the request for the next page leave, and a waiting tap be answered, between reading a page and storing it. */
+function pause(): Promise<void> {
+  return new Promise((resolve) => setTimeout(resolve));
+}
+
 /** Fetches the server's news, asking for the next page while the last one is stored. */
 export class Puller {
   private readonly size: RequestSize;
@@ -29,7 +34,7 @@ export class Puller {
     // Both must end before a failure is reported, or the next sync would run beside them.
     const [next, stored] = await Promise.allSettled([
       page.hasMore ? this.fetchAfter(page) : null,
-      storePage(this.store, page),
+      page.hasMore ? pause().then(() => storePage(this.store, page)) : storePage(this.store, page),
     ]);
     if (stored.status === 'rejected') throw stored.reason;
     if (next.status === 'rejected') throw next.reason;

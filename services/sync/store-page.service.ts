@@ -30,9 +30,9 @@ async function storeBeneathQueue(
     rows.map(({ id }) => ({ table, rowId: id })),
   );
   const news = rows.flatMap((row) => {
-    const ref = { table, rowId: row.id };
-    if (newerOf(stored.get(rowKey(ref))?.server ?? null, row) !== row) return [];
-    return [{ ...ref, server: row, visible: withChanges(row, journal.pendingChangesOf(ref)) }];
+    const held = stored.get(rowKey({ table, rowId: row.id }));
+    if (!held || newerOf(held.server, row) !== row) return [];
+    return [{ ...held, server: row, visible: withChanges(row, journal.pendingChangesOf(held)) }];
   });
   await writeStoredRows(tx, news);
   return news;
