@@ -2,10 +2,10 @@ import Database from 'better-sqlite3';
 
 import type { SqlDriver, SqlValue } from '@/services/database/sql.types';
 
-/** The device's SQL on a real SQLite in Node, with the phone's journal mode. */
+/** The device's SQL on a real SQLite in Node, with the phone's page size and journal mode. */
 export function openNodeSqlite(path = ':memory:'): SqlDriver {
   const database = new Database(path);
-  database.pragma('journal_mode = WAL');
+  database.exec('PRAGMA page_size = 8192; PRAGMA journal_mode = WAL');
   const statements = new Map<string, Database.Statement>();
   const prepared = (source: string) => {
     if (!statements.has(source)) statements.set(source, database.prepare(source));

@@ -42,9 +42,10 @@ class RowUpsert {
     const indexed = indexedColumnsOf(table);
     this.indexed = Object.values(indexed);
     const columns = ['id', 'updatedAt', 'doc', 'server', ...Object.keys(indexed)];
+    // OR FAIL spares SQLite a journal for the statement; a failure takes back the whole transaction anyway.
     // The offset keeps the subquery apart, so that a record is turned into text once, not once for each column.
     const setting = (changed: string[]): string => `
-      INSERT INTO ${table} (${columns.join()}) SELECT ${columns.map((_, at) => `value ->> '$[${at}]'`).join()}
+      INSERT OR FAIL INTO ${table} (${columns.join()}) SELECT ${columns.map((_, at) => `value ->> '$[${at}]'`).join()}
       FROM (SELECT value FROM json_each(?) LIMIT -1 OFFSET 0) WHERE true
       ON CONFLICT (id) DO UPDATE SET ${changed.map((column) => `${column} = excluded.${column}`).join()}`;
     this.always = setting(columns.slice(1));
