@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Plan } from '@/domain/layout';
@@ -6,7 +6,7 @@ import { documentName, pdfDocument, type PdfOptions } from '@/domain/pdf';
 import { useWorkspace } from '@/hooks/session/use-workspace';
 import { reportError } from '@/services/crash/crash-reports.adapter';
 import { findRow } from '@/services/database/rows.queries';
-import { inlineImages } from '@/services/pdf/pdf-images.service';
+import { createImageInliner } from '@/services/pdf/pdf-images.service';
 import { deliverPdf, LONGEST_DOCUMENT } from '@/services/pdf/pdf-output.adapter';
 
 import { pdfTexts } from './pdf-texts';
@@ -22,11 +22,19 @@ export function usePdfExport(plan: Plan, onDone: () => void): PdfExport {
   const { t, i18n } = useTranslation();
   const workspace = useWorkspace();
   const [state, setState] = useState<Omit<PdfExport, 'start'>>({ busy: false, failure: null });
+  const [inlineImages] = useState(() => createImageInliner(workspace.media));
+
+  // The images are scaled while the user reads the options.
+  useEffect(() => {
+    const leaving = new AbortController();
+    void inlineImages(plan, leaving.signal);
+    return () => leaving.abort();
+  }, [inlineImages, plan]);
 
   /** Resolves with a refusal, or with null once the PDF is handed over. */
   async function run(options: PdfOptions): Promise<string | null> {
     const store = await workspace.store.read((sql) => findRow(sql, 'stores', plan.planogram.storeId));
-    const images = options.images ? await inlineImages(workspace.media, plan) : new Map<string, string>();
+    const images = options.images ? await inlineImages(plan) : new Map<string, string>();
     const html = pdfDocument({ plan, options, images, texts: pdfTexts(i18n, plan, store, new Date()) });
     if (html.length > LONGEST_DOCUMENT) return t('pdf.tooLarge');
     await deliverPdf(html, documentName(plan.planogram.name, store?.code ?? '') || t('pdf.untitled'));
