@@ -128,12 +128,16 @@ test('a refused camera offers Settings, and the gallery still works and converts
   expect(saveAsync).toHaveBeenCalledWith(expect.objectContaining({ format: 'jpeg' }));
 });
 
-test("a video's length is read in milliseconds, and it plays from the device", async () => {
-  picker.launchCameraAsync.mockResolvedValueOnce(picked(anMp4(), { type: 'video', duration: 181_000 }));
+test('a recording past the limit can be saved elsewhere, and one within it plays from the device', async () => {
+  const tooLong = picked(anMp4(), { type: 'video', duration: 181_000 });
+  picker.launchCameraAsync.mockResolvedValueOnce(tooLong);
   picker.launchCameraAsync.mockResolvedValueOnce(picked(anMp4(), { type: 'video', duration: 180_000 }));
   await openTab();
   await press('Take video');
-  expect(await screen.findByText(/The limit for videos is 3 minutes/)).toBeOnTheScreen();
+  fireEvent.press(await screen.findByText('Save a copy', STACKED));
+  expect(await screen.findByText(/The limit for videos is 3 minutes\.$/)).toBeOnTheScreen();
+  const { uri } = tooLong.assets[0];
+  expect([jest.mocked(shareAsync).mock.lastCall?.[0], new File(uri).exists]).toEqual([uri, true]);
   await press('Take video');
 
   const { fileName } = await stored(/^VID_.*\.mp4$/);
@@ -164,7 +168,7 @@ test("a document opens in the system's viewer, as a copy under its own name", as
   expect([decodeURI(uri), new File(uri).size]).toEqual([expect.stringMatching(/cache\/viewed\/Guide _2_\.pdf$/), 2000]);
 });
 
-test("a colleague's photo is kept only when it arrives whole", async () => {
+test("a colleague's photo is kept only when there is room and it arrives whole", async () => {
   const { token } = await phone.server.signIn();
   await postFile(`${phone.server.url}/attachments`, 'Theirs.jpg', aJpeg(), {
     headers: { Authorization: `Bearer ${token}` },
@@ -178,7 +182,11 @@ test("a colleague's photo is kept only when it arrives whole", async () => {
     return to.uri;
   });
   await openTab();
+  const room = jest.spyOn(Paths, 'availableDiskSpace', 'get').mockReturnValue(1000);
   await press(/^Theirs/);
+  expect(await screen.findByText(/no room for this file/, STACKED)).toBeOnTheScreen();
+  room.mockRestore();
+  fireEvent.press(screen.getByText('Try again', STACKED));
   expect(await screen.findByText(/cannot answer right now/, STACKED)).toBeOnTheScreen();
   fireEvent.press(screen.getByText('Try again', STACKED));
   expect(await screen.findByText(/Connect to download it/, STACKED)).toBeOnTheScreen();

@@ -2,6 +2,7 @@ import { t } from 'i18next';
 
 import { RefusedFileError } from '@/domain/media/admit-file';
 import { ATTACHMENT_TYPES, MAX_ATTACHMENT_BYTES, MAX_VIDEO_SECONDS, MEGABYTE } from '@/domain/rows';
+import { NotQueuedError } from '@/services/media/media-errors';
 
 const KILOBYTE = 1024;
 
@@ -13,6 +14,7 @@ export function sizeText(bytes: number): string {
 
 /** Why a file was not attached, with the limit that it broke. */
 export function refusalText(name: string, error: Error): string {
+  if (error instanceof NotQueuedError) return t('attachments.refusals.notQueued', { name, reason: error.message });
   if (!(error instanceof RefusedFileError)) return t('attachments.refusals.other', { name, reason: error.message });
   const { problem } = error;
   if (problem.reason === 'size') {

@@ -2,11 +2,14 @@ import { t } from 'i18next';
 import { useEffect, useRef, useState } from 'react';
 
 import { useWorkspace } from '@/hooks/session/use-workspace';
+import { ask } from '@/hooks/ui/use-question';
 import { showFailure, showToast } from '@/hooks/ui/use-toast';
 import { pickFilesFor, resumeInterruptedPick } from '@/services/media/interrupted-pick.service';
+import { NotQueuedError } from '@/services/media/media-errors';
 import type { MediaService } from '@/services/media/media.service';
 import type { Parent, PickedFile } from '@/services/media/media.types';
 import { CameraDeniedError, type FileSource } from '@/services/media/pickers.adapter';
+import { saveElsewhere } from '@/services/media/system-viewer.adapter';
 
 import { refusalText } from './file-texts';
 
@@ -26,11 +29,36 @@ interface Attaching extends Outcome {
 
 const FINE: Outcome = { cameraDenied: false, problems: [] };
 
-/** A refused file does not stop the others. */
-async function attachAll(media: MediaService, parent: Parent, files: PickedFile[]): Promise<string[]> {
+/** Resolves with whether another app was given the file, and so may still be reading it. */
+async function offerCopy(file: PickedFile, problem: string): Promise<boolean> {
+  const agreed = await ask({
+    title: t('attachments.onlyCopy.title'),
+    message: t('attachments.onlyCopy.message', { problem }),
+    confirmLabel: t('attachments.onlyCopy.save'),
+    cancelLabel: t('attachments.onlyCopy.discard'),
+  });
+  if (agreed) await saveElsewhere(file).catch(showFailure);
+  return agreed;
+}
+
+/** A refused file does not stop the others. The camera keeps no copy of what it hands over. */
+async function attachAll(
+  media: MediaService,
+  parent: Parent,
+  files: PickedFile[],
+  mayBeFromCamera: boolean,
+): Promise<string[]> {
   const problems: string[] = [];
   for (const file of files) {
-    await media.attach(parent, file).catch((error: Error) => problems.push(refusalText(file.name, error)));
+    try {
+      await media.attach(parent, file);
+    } catch (error) {
+      const problem = refusalText(file.name, error as Error);
+      problems.push(problem);
+      const isOnlyCopy = mayBeFromCamera && !(error instanceof NotQueuedError);
+      if (isOnlyCopy && (await offerCopy(file, problem))) continue;
+    }
+    media.folder.release(file);
   }
   return problems;
 }
@@ -53,7 +81,7 @@ export function useAttach(parent: Parent): Attaching {
   async function pickAndAttach(source: FileSource): Promise<Outcome> {
     const files = await pickFilesFor(storageName, parent, source);
     setSavingFrom(source);
-    return { ...FINE, problems: await attachAll(media, parent, files) };
+    return { ...FINE, problems: await attachAll(media, parent, files, source === 'photo' || source === 'video') };
   }
 
   function show(next: Outcome): void {
@@ -74,7 +102,7 @@ export function useAttach(parent: Parent): Attaching {
 async function attachInterruptedPick(media: MediaService, storageName: string): Promise<void> {
   const pick = await resumeInterruptedPick(storageName);
   if (!pick?.files.length) return;
-  const problems = await attachAll(media, pick.parent, pick.files);
+  const problems = await attachAll(media, pick.parent, pick.files, true);
   if (problems.length > 0) showToast({ kind: 'error', text: problems.join('\n') });
   else showToast({ text: t('attachments.recovered', { count: pick.files.length }) });
 }

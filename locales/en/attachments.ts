@@ -23,6 +23,13 @@ export const attachments = {
     length: '{{name}} is too long. The limit for videos is {{minutes}} minutes.',
     type: '{{name}} cannot be attached. The accepted types are {{types}}.',
     other: '{{name}} was not saved: {{reason}}',
+    notQueued: '{{name}} is safe on this device, and is attached when the app next starts. It has to wait: {{reason}}',
+  },
+  onlyCopy: {
+    title: 'Keep this file?',
+    message: '{{problem}} Save a copy outside the app, or it is gone.',
+    save: 'Save a copy',
+    discard: 'Discard',
   },
   recovered_one: 'The file that you were adding is attached.',
   recovered_other: 'The {{count}} files that you were adding are attached.',

@@ -1,11 +1,7 @@
-import { ATTACHMENT_TYPES, type Attachment } from '@/domain/rows';
+import type { Attachment } from '@/domain/rows';
 
+import { idInName, nameOfCopy, nameOfOriginal } from './file-names';
 import type { MediaApi, MediaFolder, PickedFile } from './media.types';
-
-/** Players and viewers on a phone go by the extension. */
-function nameFor({ id, mime }: Attachment): string {
-  return `${id}.${ATTACHMENT_TYPES[mime]?.extension}`;
-}
 
 /** The attachments whose content is on this device: the user's own, and downloaded copies. */
 export class DeviceFiles {
@@ -19,7 +15,7 @@ export class DeviceFiles {
     private readonly closed: AbortSignal,
     names: string[],
   ) {
-    this.names = new Map(names.map((name) => [name.slice(0, name.lastIndexOf('.')), name]));
+    this.names = new Map(names.map((name) => [idInName(name), name]));
   }
 
   has(id: string): boolean {
@@ -47,11 +43,12 @@ export class DeviceFiles {
   }
 
   async keep(attachment: Attachment, file: PickedFile): Promise<void> {
-    await this.folder.keep(nameFor(attachment), file);
-    this.arrived(attachment);
+    const name = nameOfOriginal(attachment);
+    await this.folder.keep(name, file);
+    this.arrived(attachment.id, name);
   }
 
-  /** Callers that ask for the same file share one download. It rejects with an `ApiError`. */
+  /** Callers that ask for the same file share one download. It rejects as `MediaApi` does. */
   download(attachment: Attachment): Promise<void> {
     const { id } = attachment;
     if (this.has(id)) return Promise.resolve();
@@ -69,12 +66,13 @@ export class DeviceFiles {
   }
 
   private async fetch(attachment: Attachment): Promise<void> {
-    await this.api.download(attachment, nameFor(attachment), { signal: this.closed, onProgress: () => undefined });
-    this.arrived(attachment);
+    const name = nameOfCopy(attachment);
+    await this.api.download(attachment, name, { signal: this.closed, onProgress: () => undefined });
+    this.arrived(attachment.id, name);
   }
 
-  private arrived(attachment: Attachment): void {
-    this.names.set(attachment.id, nameFor(attachment));
-    this.listeners.forEach((listener) => listener(attachment.id));
+  private arrived(id: string, name: string): void {
+    this.names.set(id, name);
+    this.listeners.forEach((listener) => listener(id));
   }
 }

@@ -2,6 +2,7 @@ import type { UploadReply } from '@/domain/protocol/wire';
 import { ApiError, errorForReply, isRecord } from '@/services/http/api-error';
 import type { HttpClient } from '@/services/http/http-client.service';
 
+import { NoRoomError } from './media-errors';
 import type { MediaApi, MediaFolder, Transfer } from './media.types';
 
 /** A video may take an hour, so only a transfer that stands still times out. */
@@ -27,7 +28,8 @@ async function untilStalled<Result>(
         onProgress(bytes);
       },
     });
-  } catch {
+  } catch (error) {
+    if (error instanceof NoRoomError) throw error;
     throw new ApiError(controller.signal.aborted && !signal.aborted ? 'timeout' : 'offline');
   } finally {
     clearTimeout(timer);

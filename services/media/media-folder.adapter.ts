@@ -1,12 +1,17 @@
 import { Directory, File, FileMode, Paths, UploadType } from 'expo-file-system';
 
 import { HEAD_BYTES } from '@/domain/media/content-type';
+import { MEGABYTE } from '@/domain/rows';
 
+import { NoRoomError } from './media-errors';
 import type { MediaFolder } from './media.types';
 import { toJpeg } from './to-jpeg.adapter';
 
 /** Both platforms reject a download that is not a 2xx, and give the status only in these words. */
 const REFUSED_DOWNLOAD = /response has status:? (\d{3})/;
+
+/** A copy can be fetched again, so it never takes the room that edits need. */
+const SPARE_BYTES = 20 * MEGABYTE;
 
 /** Android's gallery hands out the user's original, as a `content:` URI, when it cannot tell a file's type. */
 function isAppCopy(uri: string): boolean {
@@ -15,6 +20,15 @@ function isAppCopy(uri: string): boolean {
 
 function deleteIfThere(file: File): void {
   if (file.exists) file.delete();
+}
+
+function partialFile(name: string): File {
+  return new File(Paths.cache, `partial-${name}`);
+}
+
+function checkRoomFor(bytes: number): void {
+  // iOS gives null when it cannot tell.
+  if ((Paths.availableDiskSpace ?? Infinity) < bytes + SPARE_BYTES) throw new NoRoomError();
 }
 
 function headOf(file: File): Uint8Array {
@@ -39,7 +53,12 @@ export async function openMediaFolder(storageName: string): Promise<MediaFolder>
       return { sizeBytes: file.size, head: headOf(file) };
     },
     toJpeg,
-    keep: (name, { uri }) => (isAppCopy(uri) ? new File(uri).move(fileAt(name)) : new File(uri).copy(fileAt(name))),
+    async keep(name, { uri }) {
+      if (isAppCopy(uri)) return new File(uri).move(fileAt(name));
+      // A part of a file must never be found under a lasting name.
+      await new File(uri).copy(partialFile(name));
+      await partialFile(name).move(fileAt(name));
+    },
     release({ uri }) {
       if (isAppCopy(uri)) deleteIfThere(new File(uri));
     },
@@ -63,24 +82,26 @@ export async function openMediaFolder(storageName: string): Promise<MediaFolder>
     },
 
     async download(name, sizeBytes, { url, headers, signal, onProgress }) {
+      checkRoomFor(sizeBytes);
       // Android writes straight to the destination, and leaves a part of the file there if the download fails.
-      const partial = (): File => new File(Paths.cache, `download-${name}`);
       try {
-        await File.downloadFileAsync(url, partial(), {
+        await File.downloadFileAsync(url, partialFile(name), {
           headers,
           idempotent: true,
           signal,
           onProgress: ({ bytesWritten }) => onProgress(bytesWritten),
         });
-        if (partial().size !== sizeBytes) return 200;
-        await partial().move(fileAt(name), { overwrite: true });
+        if (partialFile(name).size !== sizeBytes) return 200;
+        await partialFile(name).move(fileAt(name), { overwrite: true });
         return 'kept';
       } catch (error) {
         const status = REFUSED_DOWNLOAD.exec(String(error))?.[1];
-        if (!status) throw error;
-        return Number(status);
+        if (status) return Number(status);
+        // A failed write reads just like a lost connection.
+        checkRoomFor(0);
+        throw error;
       } finally {
-        deleteIfThere(partial());
+        deleteIfThere(partialFile(name));
       }
     },
   };

@@ -4,6 +4,7 @@ import { openDB } from 'idb';
 import { HEAD_BYTES } from '@/domain/media/content-type';
 import { ATTACHMENT_TYPES } from '@/domain/rows';
 
+import { NoRoomError } from './media-errors';
 import type { MediaFolder, PickedFile } from './media.types';
 import { toJpeg } from './to-jpeg.adapter';
 
@@ -39,7 +40,13 @@ export async function openMediaFolder(storageName: string): Promise<MediaFolder>
 
   async function write(name: string, blob: Blob, durability: 'strict' | 'relaxed'): Promise<void> {
     const transaction = database.transaction(FILES, 'readwrite', { durability });
-    await Promise.all([transaction.store.put(typedByName(name, blob), name), transaction.done]);
+    await Promise.all([transaction.store.put(typedByName(name, blob), name), transaction.done]).catch(
+      (error: Error) => {
+        throw [error, transaction.error].some((cause) => cause?.name === 'QuotaExceededError')
+          ? new NoRoomError()
+          : error;
+      },
+    );
   }
 
   return {
@@ -52,7 +59,8 @@ export async function openMediaFolder(storageName: string): Promise<MediaFolder>
     keep: async (name, file) => write(name, await copyOf(await blobOf(file)), 'strict'),
     release: ({ uri }) => URL.revokeObjectURL(uri),
     async uriOf(name) {
-      const url = urls.get(name) ?? URL.createObjectURL(await read(name));
+      const blob = await read(name);
+      const url = urls.get(name) ?? URL.createObjectURL(blob);
       urls.set(name, url);
       return url;
     },
@@ -90,5 +98,8 @@ export async function openMediaFolder(storageName: string): Promise<MediaFolder>
       await write(name, data, 'relaxed');
       return 'kept';
     },
+
+    // The database stays open for a file that is still being saved.
+    close: () => urls.forEach((url) => URL.revokeObjectURL(url)),
   };
 }

@@ -1,13 +1,12 @@
 import { removed, singleChange } from '@/domain/editing/change-set';
-import { admitFile, RefusedFileError, type FileFacts } from '@/domain/media/admit-file';
-import { contentTypeOf, HEIC } from '@/domain/media/content-type';
-import { newRow, type Attachment } from '@/domain/rows';
+import type { Attachment } from '@/domain/rows';
 import type { LocalStore } from '@/services/database/local-store.service';
 import { findRow } from '@/services/database/rows.queries';
 import type { Transaction } from '@/services/database/sql.types';
 import type { SyncEngine } from '@/services/sync/sync-engine.service';
 
 import { DeviceFiles } from './device-files.service';
+import { Intake } from './intake.service';
 import type { MediaApi, MediaFolder, OutboxItem, Parent, PickedFile } from './media.types';
 import { Outbox } from './outbox.service';
 import { Sender } from './sender.service';
@@ -35,6 +34,7 @@ export function isPending(item: OutboxItem): boolean {
 export class MediaService {
   private readonly store: LocalStore;
   readonly folder: MediaFolder;
+  private readonly intake: Intake;
   private readonly sender: Sender;
   private readonly sweeper: Sweeper;
   private readonly cleanUps: (() => void)[];
@@ -47,6 +47,7 @@ export class MediaService {
   ) {
     this.store = store;
     this.folder = folder;
+    this.intake = new Intake(store, folder, files, outbox);
     this.sender = new Sender({ outbox, files, api, engine, firstRetryMs });
     this.sweeper = new Sweeper(store, files);
     const planogramsOf = (counts: (item: OutboxItem) => boolean): (string | null)[] =>
@@ -54,6 +55,7 @@ export class MediaService {
     this.cleanUps = [
       () => this.sender.stop(),
       () => closing.abort(),
+      () => folder.close?.(),
       store.subscribe((change) => {
         if (change.topics.has('attachments')) this.sweeper.markDue();
         if (outbox.isAffectedBy(change)) this.inBackground(this.review());
@@ -74,28 +76,17 @@ export class MediaService {
     const outbox = new Outbox(store, uploads);
     await outbox.review();
     const closing = new AbortController();
-    return new MediaService(options, new DeviceFiles(folder, api, closing.signal, names), outbox, closing);
+    const media = new MediaService(options, new DeviceFiles(folder, api, closing.signal, names), outbox, closing);
+    await media.intake.recover(names);
+    return media;
   }
 
   /**
-   * Takes the picked file over, and resolves with its attachment once both are on disk. It needs no connection.
-   * It rejects with a `RefusedFileError` for a file past a limit.
+   * Resolves once the file and its attachment are on disk, and needs no connection. It rejects with a
+   * `RefusedFileError` for a file past a limit. The caller releases `picked`, which may be the only copy.
    */
-  async attach(parent: Parent, picked: PickedFile, id = this.store.newId()): Promise<Attachment> {
-    const { store, files, outbox } = this;
-    return this.withAdmitted(picked, async (file, facts) => {
-      const { parentType, parentId } = parent;
-      const row = newRow<'attachments'>(id, { parentType, parentId, ...facts, remoteId: null });
-      const attachment = { ...row, createdBy: store.userId, createdAt: store.now().toISOString() };
-      await files.keep(attachment, file);
-      try {
-        await store.write(['uploads'], (tx) => outbox.queue(tx, attachment, false));
-      } catch (error) {
-        await files.remove(id);
-        throw error;
-      }
-      return attachment;
-    });
+  attach(parent: Parent, picked: PickedFile): Promise<Attachment> {
+    return this.intake.attach(parent, picked);
   }
 
   /**
@@ -119,7 +110,7 @@ export class MediaService {
   async move(id: string, { parentType, parentId }: Parent): Promise<void> {
     await this.store.write(['uploads'], async (tx) => {
       const item = this.outbox.get(id);
-      if (item) await this.outbox.queue(tx, { ...item.attachment, parentType, parentId }, item.tried);
+      if (item) await this.outbox.queue(tx, [{ ...item.attachment, parentType, parentId }], item.tried);
     });
     this.sender.resume(id);
   }
@@ -133,8 +124,9 @@ export class MediaService {
       const unsent = outbox.get(id);
       const reachedServer = sent ?? (unsent?.tried ? unsent.attachment : null);
       if (reachedServer) await store.commit(singleChange(removed('attachments', reachedServer)));
-      if (unsent) await outbox.drop([id]);
+      // The file goes first, since one without an entry would be queued again.
       await this.files.remove(id);
+      if (unsent) await outbox.drop([id]);
     } finally {
       sender.resume(id);
     }
@@ -142,23 +134,6 @@ export class MediaService {
 
   close(): void {
     this.cleanUps.splice(0).forEach((cleanUp) => cleanUp());
-  }
-
-  private async withAdmitted<Result>(
-    file: PickedFile,
-    work: (file: PickedFile, facts: FileFacts) => Promise<Result>,
-  ): Promise<Result> {
-    try {
-      const { sizeBytes, head } = await this.folder.measure(file);
-      const mime = contentTypeOf(head, file.name);
-      if (mime !== HEIC) return await work(file, admitFile({ ...file, mime, sizeBytes }));
-      const converted = await this.folder.toJpeg(file).catch(() => {
-        throw new RefusedFileError({ reason: 'type' });
-      });
-      return await this.withAdmitted(converted, work);
-    } finally {
-      this.folder.release(file);
-    }
   }
 
   private async review(): Promise<void> {
@@ -182,10 +157,10 @@ export class MediaService {
   }
 
   private async queueLostFiles(tx: Transaction, upTo: string): Promise<void> {
-    for (const attachment of await selectSentAfter(tx, this.store.userId, upTo)) {
-      const unsent = { ...attachment, updatedAt: null, updatedBy: null, remoteId: null };
-      if (this.files.has(attachment.id)) await this.outbox.queue(tx, unsent, true);
-    }
+    const unsent = (await selectSentAfter(tx, this.store.userId, upTo))
+      .filter(({ id }) => this.files.has(id))
+      .map((attachment) => ({ ...attachment, updatedAt: null, updatedBy: null, remoteId: null }));
+    await this.outbox.queue(tx, unsent, true);
     tx.afterCommit(() => this.sendAgain(() => true));
   }
 

@@ -80,9 +80,11 @@ export interface MediaFolder {
   upload(name: string, request: UploadRequest): Promise<RawReply>;
   /** Keeps the reply's body only if it has `sizeBytes`. Otherwise it resolves with the reply's status. */
   download(name: string, sizeBytes: number, request: TransferRequest): Promise<'kept' | number>;
+  /** Only in a browser, where it ends the URIs that were handed out. */
+  close?(): void;
 }
 
-/** Moves files between the media folder and the server. It rejects with an `ApiError` only. */
+/** Moves files between the media folder and the server. It rejects with an `ApiError` or a `NoRoomError`. */
 export interface MediaApi {
   upload(attachment: Attachment, name: string, transfer: Transfer): Promise<UploadReply>;
   download(attachment: Attachment, name: string, transfer: Transfer): Promise<void>;

@@ -46,13 +46,16 @@ export class Outbox {
     return this.state.getState().items.get(id);
   }
 
-  /** Queues the file afresh, with all its retries. */
-  async queue(tx: Transaction, attachment: Attachment, tried: boolean): Promise<void> {
-    const { table, rowId } = parentRef(attachment);
-    const planogramId = await findPlanogramId(tx, table, rowId);
-    const upload = { attachment, planogramId, tried, failures: 0, failure: null };
-    await upsertUpload(tx, upload);
-    tx.afterCommit(() => this.put([atRest(upload)]));
+  /** Queues the files afresh, with all their retries. */
+  async queue(tx: Transaction, attachments: Attachment[], tried: boolean): Promise<void> {
+    const uploads: Upload[] = [];
+    for (const attachment of attachments) {
+      const { table, rowId } = parentRef(attachment);
+      const planogramId = await findPlanogramId(tx, table, rowId);
+      uploads.push({ attachment, planogramId, tried, failures: 0, failure: null });
+    }
+    for (const upload of uploads) await upsertUpload(tx, upload);
+    tx.afterCommit(() => this.put(uploads.map(atRest)));
   }
 
   /** Stores a change to an upload, unless it has left in the meantime. */

@@ -6,6 +6,8 @@ import { Platform } from 'react-native';
 import { nameWithExtension } from '@/domain/media/admit-file';
 import { ATTACHMENT_TYPES, type Attachment } from '@/domain/rows';
 
+import type { PickedFile } from './media.types';
+
 const GRANT_READ_URI_PERMISSION = 1;
 
 /** A file URL leaves these as they are, and Android's URI parser then rejects it. */
@@ -29,4 +31,9 @@ export async function openInSystemViewer(uri: string, attachment: Attachment): P
   if (Platform.OS !== 'android') return share();
   const intent = { data: copy.contentUri, type: mime, flags: GRANT_READ_URI_PERMISSION };
   await startActivityAsync('android.intent.action.VIEW', intent).catch(share);
+}
+
+/** Opens the share sheet, where the user can keep a file outside the app. */
+export function saveElsewhere({ uri, name }: PickedFile): Promise<void> {
+  return shareAsync(uri, { dialogTitle: name });
 }

@@ -251,6 +251,16 @@ describe('deleting', () => {
     expect([me.counts(), me.kept()]).toEqual([[0, 0], []]);
   });
 
+  it('a file does not bring it back, if the app is killed half way', async () => {
+    const { me } = await setUp();
+    await me.goOffline();
+    const id = await me.attach();
+    const remove = jest.spyOn(me.media.folder, 'remove').mockReturnValue(new Promise(() => {}));
+    void me.media.remove(id);
+    await eventually(() => expect(remove).toHaveBeenCalled());
+    expect((await me.restart()).media.outbox.get(id)?.attachment.fileName).toBe('shelf.jpg');
+  });
+
   it('a file on its way breaks off the upload, which cannot revive it by arriving late', async () => {
     const { me, server, bytes } = await setUp();
     const upload = me.uploads.delayNextUpload();
@@ -299,12 +309,28 @@ it('frees a shelf photo that the server has held for 30 days, but no document, p
   expect(readFileSync((await media.resolve(photo))!)).toEqual(aJpeg());
 });
 
-it('keeps nothing of a refused file, or of one that could not be queued', async () => {
+it('leaves a refused file where it was', async () => {
   const { me, onShelf } = await setUp();
   await expect(me.attach(onShelf, aJpeg(20 * MEGABYTE + 1))).rejects.toMatchObject({ problem: { reason: 'size' } });
+  expect([me.counts(), me.kept(), readdirSync(join(root, 'app/cache')).length]).toEqual([[0, 0], [], 1]);
+});
+
+it('queues at the next start a photo that was saved just before a kill, or on a full disk', async () => {
+  const { me, server, onShelf, bytes } = await setUp();
+  await me.goOffline();
+  jest.spyOn(me.store, 'write').mockReturnValueOnce(new Promise(() => {}));
+  void me.attach();
   await me.driver.exec('PRAGMA query_only = ON');
-  await expect(me.attach()).rejects.toMatchObject({ code: 'SQLITE_READONLY' });
-  expect([me.counts(), me.kept(), readdirSync(join(root, 'app/cache'))]).toEqual([[0, 0], [], []]);
+  await expect(me.attach(onShelf, aJpeg(3000))).rejects.toThrow('readonly');
+  expect((await me.restart()).counts()).toEqual([0, 0]);
+  await me.driver.exec('PRAGMA query_only = OFF');
+
+  const again = await me.restart();
+  expect(again.counts()).toEqual([2, 0]);
+  await again.sendAll();
+  expect([...bytes.values()]).toEqual(expect.arrayContaining([aJpeg(), aJpeg(3000)]));
+  expect(server.row('attachments', [...bytes.keys()][0])).toMatchObject({ ...onShelf, fileName: 'Recovered.jpg' });
+  expect((await again.restart()).uploads.attempts).toEqual([]);
 });
 
 it('reports a queued file that the device has lost, and sends the rest', async () => {
