@@ -1,4 +1,6 @@
+import { addSegment, type Accepted } from '@/domain/editing';
 import { removed, updated } from '@/domain/editing/change-set';
+import { planOf } from '@/domain/layout';
 import { applyMine, ConflictChangedError, keepTheirs } from '@/services/sync/resolve-conflict.service';
 
 import { twoDevices } from '../../support/device';
@@ -58,6 +60,21 @@ it('folds what failed because of one conflict into one entry that survives a res
 });
 
 describe('Apply mine', () => {
+  it("lines my segment up with a colleague's, and gives the planogram their summed width", async () => {
+    const { me, colleague, planogram } = await twoDevices();
+    for (const { store } of [me, colleague]) {
+      const plan = planOf((await store.loadPlanogram(planogram.id))!);
+      await store.commit((addSegment(plan, store.newId) as Accepted).changeSet);
+    }
+    await colleague.sync();
+    await me.sync();
+    await applyMine(me.store, (await me.conflicts())[0]);
+    await me.sync();
+    const rows = (await me.store.loadPlanogram(planogram.id))!;
+    const places = rows.segments.map(({ xCm }) => xCm).sort();
+    expect([me.counts(), rows.planogram.widthCm, places]).toEqual([[0, 0], 360, [0, 120, 240]]);
+  });
+
   it('sets only my fields, and only once', async () => {
     const { me, server, position, other } = await contestedMirror();
     const [conflict] = await me.conflicts();
