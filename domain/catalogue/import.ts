@@ -1,4 +1,5 @@
 import { added, updated, type NewId, type RowChange } from '@/domain/editing/change-set';
+import { groupBy } from '@/domain/group-by';
 import { gtinKey, newRow, sameFields, type Product } from '@/domain/rows';
 
 import { checkColumns, planColumns, type ImportOptions } from './columns';
@@ -47,22 +48,25 @@ function newProduct(entry: Entry, newId: NewId): Product | Fault {
 }
 
 function merge(entries: Entries, known: readonly Product[], newId: NewId, report: ImportReport): RowChange[] {
-  const stored = new Map(known.map((product) => [gtinKey(product.upc), product]));
+  // Two managers who are offline can each add a product with the same code.
+  const stored = groupBy(new Set(known), (product) => gtinKey(product.upc));
   const changes: RowChange[] = [];
   for (const [key, { line, entry }] of entries) {
-    const before = stored.get(key);
-    // The stored code keeps its leading zeros, which a spreadsheet may have dropped.
-    const after = before ? { ...before, ...entry, upc: before.upc } : newProduct(entry, newId);
-    if (isFault(after)) {
-      report.refused.push({ line, fault: after });
-    } else if (!before) {
-      report.added++;
-      changes.push(added('products', after));
-    } else if (sameFields('products', before, after)) {
-      report.unchanged++;
+    const holders = stored.get(key);
+    if (holders) {
+      // The stored code keeps its leading zeros, which a spreadsheet may have dropped.
+      const patchOf = ({ upc }: Product): Entry => ({ ...entry, upc });
+      const stale = holders.filter((one) => !sameFields('products', one, { ...one, ...patchOf(one) }));
+      report[stale.length > 0 ? 'updated' : 'unchanged']++;
+      changes.push(...stale.map((one) => updated('products', one, patchOf(one))));
+      continue;
+    }
+    const product = newProduct(entry, newId);
+    if (isFault(product)) {
+      report.refused.push({ line, fault: product });
     } else {
-      report.updated++;
-      changes.push(updated('products', before, after));
+      report.added++;
+      changes.push(added('products', product));
     }
   }
   return changes;

@@ -224,3 +224,10 @@ describe('a file that cannot be read', () => {
     expect(() => checkCatalogueSize(50 * 2 ** 20 + 1)).toThrow('larger than 50 MB');
   });
 });
+
+test('a UPC that two offline managers both added updates both products, each once', async () => {
+  const upc = nextUpc();
+  const [stale, current, other] = [aProduct({ upc }), aProduct({ upc, widthCm: 12 }), aProduct({ upc })];
+  const { written, updated, unchanged } = await run(`upc,width\n${upc},12`, {}, [stale, other, stale, current]);
+  expect([written, updated, unchanged]).toEqual([[stale, other].map((one) => ({ ...one, widthCm: 12 })), 1, 0]);
+});
