@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { mkdtempSync, rmSync } from 'node:fs';
+import { mkdtempSync, rmSync, truncateSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
@@ -101,9 +101,16 @@ describe.each(ENGINES)('backup and restore on %s', (engine) => {
     await server.seed({ highlightRules: [aRule()] });
     await expect(backUpLive()).rejects.toThrow('not empty');
     await expect(restoreInto(server)).rejects.toThrow('--overwrite');
+    truncateSync(join(folder, 'planogram.db'));
+    await expect(restoreInto(server, { overwrite: true })).rejects.toThrow('holds no data');
     rmSync(join(folder, 'backup.json'));
     await expect(restoreInto(server, { overwrite: true })).rejects.toThrow('not a whole backup');
     expect(await server.liveRows('highlightRules')).toHaveLength(1);
+  });
+
+  test('an empty database, as a command run in the wrong folder leaves, is not backed up', async () => {
+    const backUpEmpty = withStorage({ dataDir: join(folder, 'wrong') }, (empty) => backUp(empty, join(folder, 'to')));
+    await expect(backUpEmpty).rejects.toThrow('no data');
   });
 
   test('a device that saw a lost commit is told how far the server still agrees', async () => {

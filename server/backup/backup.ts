@@ -5,6 +5,7 @@ import { pipeline } from 'node:stream/promises';
 
 import { sql } from 'kysely';
 
+import { listWorkspaces } from '@/server/accounts/workspaces';
 import { flush } from '@/server/media/files';
 import { withIncomingPath } from '@/server/media/receive-file';
 import { rowById } from '@/server/storage/rows';
@@ -15,6 +16,10 @@ import { copyFilesOf, type CopyReport, type StoredFile } from './copy-media';
 
 /** Written last, so a folder without it is not a whole backup. */
 const MANIFEST = 'backup.json';
+
+async function holdsData(storage: Storage): Promise<boolean> {
+  return (await listWorkspaces(storage)).length > 0;
+}
 
 async function anyDeleted(storage: Storage, files: StoredFile[]): Promise<boolean> {
   for (const { workspaceId, id } of files) {
@@ -40,6 +45,7 @@ async function copyOneMoment(storage: Storage, folder: string): Promise<CopyRepo
 
 /** A backup is a SQLite data folder, whichever engine it came from. Servers may keep running. */
 export async function backUp(storage: Storage, folder: string): Promise<CopyReport> {
+  if (!(await holdsData(storage))) throw new Error('There is no data. Set DATA_DIR or DATABASE_URL as for the server.');
   if (existsSync(folder) && readdirSync(folder).length > 0)
     throw new Error(`${folder} is not empty. Name a new folder.`);
   await mkdir(folder, { recursive: true, mode: 0o700 });
@@ -58,7 +64,7 @@ export function checkIsBackup(folder: string): void {
 /** The files go first and the database changes in one commit, so an interrupted restore leaves the old data whole. */
 export async function restore(storage: Storage, folder: string, { overwrite = false } = {}): Promise<CopyReport> {
   checkIsBackup(folder);
-  if (!overwrite && (await storage.db.selectFrom('workspaces').select('id').limit(1).executeTakeFirst())) {
+  if (!overwrite && (await holdsData(storage))) {
     throw new Error(
       'This server already holds data. Restore into an empty one, or add --overwrite to replace the data.',
     );
@@ -68,6 +74,8 @@ export async function restore(storage: Storage, folder: string, { overwrite = fa
     await mkdir(scratch);
     await pipeline(createReadStream(join(folder, SQLITE_FILE)), createWriteStream(join(scratch, SQLITE_FILE)));
     return withStorage({ dataDir: scratch }, async (copy) => {
+      // SQLite takes a file that a failed copy left empty for a new database.
+      if (!(await holdsData(copy))) throw new Error(`${join(folder, SQLITE_FILE)} holds no data.`);
       const report = await copyFilesOf(copy, { ...copy, dataDir: folder }, storage);
       await copyDatabase(copy, storage);
       return report;

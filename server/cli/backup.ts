@@ -16,7 +16,7 @@ function print(done: string, { files, missing }: CopyReport): void {
 
 async function runBackup(folder: string): Promise<void> {
   const settings = readSettings();
-  // Run from the wrong folder, a nightly job would otherwise save empty backups without complaint.
+  // Run from the wrong folder, a nightly job would otherwise create a data folder there.
   if (!settings.databaseUrl && !existsSync(join(settings.dataDir, SQLITE_FILE))) {
     throw new Error(`There is no data in ${settings.dataDir}. Set DATA_DIR as for the server.`);
   }
