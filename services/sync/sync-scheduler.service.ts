@@ -1,11 +1,14 @@
 import type { SyncApi } from '@/domain/protocol/wire';
+import type { StoreChange } from '@/services/database/change-feed.service';
 import type { LocalStore } from '@/services/database/local-store.service';
 
 import type { SyncEngine } from './sync-engine.service';
 import type { SyncState } from './sync.types';
 
-/** Lets the tap paint, and lets a run of taps share a push. */
+/** Lets the tap paint first. */
 const WRITE_DELAY_MS = 100;
+/** Edits of one row that come closer together than this are a run of taps, which is pushed once in this time. */
+const RUN_MS = 1_000;
 const FIRST_RETRY_MS = 1_000;
 const LONGEST_RETRY_MS = 30_000;
 const LONGEST_RETRY_AFTER_MS = 3_600_000;
@@ -22,6 +25,7 @@ export class SyncScheduler {
   private timer: ReturnType<typeof setTimeout> | null = null;
   private listening: AbortController | null = null;
   private dueAt = Infinity;
+  private lastEdit = { rowId: '', at: -Infinity, isRepeat: false };
   private failures = 0;
   private failedWaits = 0;
   private unsubscribes: (() => void)[] = [];
@@ -34,7 +38,7 @@ export class SyncScheduler {
 
   start(): void {
     this.unsubscribes = [
-      this.store.subscribe(({ topics }) => topics.has('queue') && this.pushSoon()),
+      this.store.subscribe((change) => this.notice(change)),
       this.engine.state.subscribe((state, previous) => previous.syncing && !state.syncing && this.planNext(state)),
     ];
     void this.engine.sync();
@@ -54,10 +58,20 @@ export class SyncScheduler {
     void this.engine.sync();
   }
 
+  private notice({ origin, topics, rows: [row] }: StoreChange): void {
+    if (origin === 'local' && row) {
+      const { rowId, at } = this.lastEdit;
+      const now = performance.now();
+      this.lastEdit = { rowId: row.id, at: now, isRepeat: row.id === rowId && now - at < RUN_MS };
+    }
+    if (topics.has('queue')) this.pushSoon();
+  }
+
   private pushSoon(): void {
     const { syncing, waiting } = this.engine.state.getState();
     const isDue = !syncing && !waiting && this.store.journal.actions.size > 0;
-    if (isDue) this.syncIn(WRITE_DELAY_MS);
+    const isInRun = this.lastEdit.isRepeat && performance.now() - this.lastEdit.at < RUN_MS;
+    if (isDue) this.syncIn(isInRun ? RUN_MS : WRITE_DELAY_MS);
   }
 
   private planNext({ waiting }: SyncState): void {

@@ -58,3 +58,23 @@ it('polls slowly, yet pushes at once, where waiting for news is blocked', async 
   await jest.advanceTimersByTimeAsync(200);
   expect(me.counts()).toEqual([0, 0]);
 });
+
+it('pushes a run of taps once a second, and an edit of another row at once', async () => {
+  const { me, position } = await startScheduled(() => undefined);
+  const pushes = () => me.api.calls.filter((call) => call === 'push').length;
+  for (let facingsWide = 2; facingsWide <= 21; facingsWide++) {
+    await me.edit('positions', position.id, { facingsWide });
+    await jest.advanceTimersByTimeAsync(150);
+  }
+  expect(pushes()).toBe(3);
+  await jest.advanceTimersByTimeAsync(1000);
+  expect(me.counts()).toEqual([0, 0]);
+
+  await me.edit('positions', position.id, { facingsWide: 2 });
+  await me.edit('positions', position.id, { facingsWide: 3 });
+  await jest.advanceTimersByTimeAsync(150);
+  await me.edit('positions', position.id, { facingsWide: 4 });
+  await me.edit('fixtures', position.fixtureId, { yCm: 55 });
+  await jest.advanceTimersByTimeAsync(150);
+  expect(me.counts()).toEqual([0, 0]);
+});
