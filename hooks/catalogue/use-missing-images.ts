@@ -1,7 +1,6 @@
-import { useIsFocused } from 'expo-router';
 import { useCallback, useEffect, useSyncExternalStore } from 'react';
 
-import { useLocalQuery } from '@/hooks/data/use-local-query';
+import { useScreenQuery } from '@/hooks/data/use-local-query';
 import { useWorkspace } from '@/hooks/session/use-workspace';
 import { selectImageIdsByPlanogram } from '@/services/media/product-images.queries';
 
@@ -9,8 +8,7 @@ const TOPICS = ['positions', 'products', 'attachments'] as const;
 
 /** The images that each planogram of a store shows, by its id. Undefined until they are known. */
 export function useImageIdsByPlanogram(storeId: string): ReadonlyMap<string, string[]> | undefined {
-  // Under the editor, they would otherwise be read again after every tap.
-  return useLocalQuery(selectImageIdsByPlanogram, [storeId], useIsFocused() ? TOPICS : []).data;
+  return useScreenQuery(selectImageIdsByPlanogram, [storeId], TOPICS).data;
 }
 
 /** How many of these images are not on the device. They are fetched before all others. */

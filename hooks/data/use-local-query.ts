@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { useEffect, useState } from 'react';
 
 import { useWorkspace } from '@/hooks/session/use-workspace';
@@ -28,6 +29,7 @@ export function useLocalQuery<Args extends unknown[], Data>(
   query: (sql: Sql, ...args: Args) => Promise<Data>,
   args: NoInfer<Args>,
   topics: readonly Topic[],
+  paused = false,
 ): LocalQuery<Data> {
   const { store } = useWorkspace();
   const [outcome, setOutcome] = useState<Outcome<Data>>({ error: null });
@@ -36,13 +38,23 @@ export function useLocalQuery<Args extends unknown[], Data>(
   const request = JSON.stringify([args, topics, attempt]);
 
   useEffect(() => {
+    if (paused) return;
     const [givenArgs, givenTopics] = JSON.parse(request) as [Args, Topic[]];
     return watchQuery(store, (sql) => query(sql, ...givenArgs), givenTopics, {
       next: (data) => setOutcome({ request, data, error: null }),
       error: (error) => setOutcome(({ data }) => ({ request, data, error })),
     });
-  }, [store, query, request]);
+  }, [store, query, request, paused]);
 
   const loading = outcome.request !== request;
   return { data: outcome.data, loading, error: loading ? null : outcome.error, reload: () => setAttempt(attempt + 1) };
+}
+
+/** As `useLocalQuery`, but it rests while its screen lies under another, where it would hold up the editor. */
+export function useScreenQuery<Args extends unknown[], Data>(
+  query: (sql: Sql, ...args: Args) => Promise<Data>,
+  args: NoInfer<Args>,
+  topics: readonly Topic[],
+): LocalQuery<Data> {
+  return useLocalQuery(query, args, topics, !useIsFocused());
 }

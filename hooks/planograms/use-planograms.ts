@@ -1,10 +1,9 @@
-import { useIsFocused } from 'expo-router';
 import { t } from 'i18next';
 
 import { createPlanogram, type EditResult } from '@/domain/editing';
 import { planOf } from '@/domain/layout';
 import type { Fields } from '@/domain/rows';
-import { useLocalQuery, type LocalQuery } from '@/hooks/data/use-local-query';
+import { useScreenQuery, type LocalQuery } from '@/hooks/data/use-local-query';
 import { refusalText } from '@/hooks/editor/edit-texts';
 import type { PlanEdit } from '@/hooks/editor/use-edits';
 import { useWorkspace } from '@/hooks/session/use-workspace';
@@ -15,8 +14,7 @@ export type { ListedPlanogram } from '@/services/database/stores.queries';
 const TOPICS = ['stores', 'planograms', 'segments', 'fixtures', 'positions'] as const;
 
 export function useStoreContents(storeId: string): LocalQuery<StoreContents> {
-  // Under the editor, the list would otherwise be read again after every tap.
-  return useLocalQuery(selectStoreContents, [storeId], useIsFocused() ? TOPICS : []);
+  return useScreenQuery(selectStoreContents, [storeId], TOPICS);
 }
 
 /** Each rejects with the reason in words. */
