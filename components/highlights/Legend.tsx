@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Copy, IconButton } from '@/components/ui';
-import { matchesRule, sum, walkFixtures } from '@/domain/layout';
+import { matchCount } from '@/domain/layout';
 import type { HighlightRule } from '@/domain/rows';
 import { useActiveRule } from '@/hooks/editor/use-active-rule';
 import { useEditor } from '@/hooks/editor/use-editor';
@@ -15,9 +15,7 @@ import { Swatch } from './Swatch';
 function RuleLegend({ rule }: { rule: HighlightRule }): ReactElement {
   const { t } = useTranslation();
   const condition = useRuleText(rule);
-  const count = useEditor(({ plan }) =>
-    sum(plan ? walkFixtures(plan) : [], ({ fixture }) => sum(fixture.positions, (item) => +matchesRule(rule, item))),
-  );
+  const count = useEditor(({ plan }) => (plan ? matchCount(plan, rule) : 0));
   return (
     <View testID="legend" className="flex-row items-center gap-3 border-t border-line bg-card pl-4 pr-1">
       <Swatch colour={rule.colour} />

@@ -1,7 +1,8 @@
 import { foldCase, parseDecimal, type HighlightRule } from '@/domain/rows';
 
 import type { Stock } from './fixture-layout';
-import { compareText } from './geometry';
+import { compareText, sum } from './geometry';
+import type { FixtureLayout, Plan } from './types';
 
 type Condition = Pick<HighlightRule, 'field' | 'op' | 'value'>;
 
@@ -14,4 +15,19 @@ function comparedWithRule({ field, value }: Condition, { position, product }: St
 export function matchesRule(rule: Condition, stock: Stock): boolean {
   const order = comparedWithRule(rule, stock);
   return rule.op === 'eq' ? order === 0 : rule.op === 'lt' ? order < 0 : order > 0;
+}
+
+const counted = new WeakMap<FixtureLayout, { rule: Condition; count: number }>();
+
+function matchesOn(layout: FixtureLayout, rule: Condition): number {
+  const known = counted.get(layout);
+  if (known?.rule === rule) return known.count;
+  const count = sum(layout.positions, (item) => +matchesRule(rule, item));
+  counted.set(layout, { rule, count });
+  return count;
+}
+
+/** How many positions match. After a tap it looks at that one fixture again. */
+export function matchCount(plan: Plan, rule: Condition): number {
+  return sum(plan.segments, ({ fixtures }) => sum(fixtures, (layout) => matchesOn(layout, rule)));
 }

@@ -12,6 +12,7 @@ import {
 import {
   facingsThatFit,
   findFixture,
+  matchCount,
   matchesRule,
   neighbourOf,
   overfilledBy,
@@ -222,4 +223,12 @@ test.each([
   [{ field: 'facingsWide', value: '10,0' }, true],
 ])('the rule %j matches: %p', (rule, expected) => {
   expect(matchesRule(aRule(rule), { product: aProduct(), position: aPosition({ facingsWide: 10 }) })).toBe(expected);
+});
+
+test('the count of matches follows a tap and a change of rule', () => {
+  const shelf = stocked('10x1@0 10x1@50 10x2@80');
+  const single = aRule({ field: 'facingsWide', op: 'lt', value: '2' });
+  expect(matchCount(shelf.plan, single)).toBe(2);
+  expect(matchCount(tap('a', 1)(shelf.plan, shelf), single)).toBe(1);
+  expect(matchCount(shelf.plan, { ...single, value: '3' })).toBe(3);
 });
