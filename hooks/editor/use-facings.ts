@@ -3,10 +3,11 @@ import { useEffect, useRef } from 'react';
 import { setFacings, type FacingsField } from '@/domain/editing';
 import { findPosition, type PositionPlace } from '@/domain/layout';
 import { MAX_FACINGS } from '@/domain/rows';
+import type { EditorState } from '@/services/editor/editor.store';
 import { playHaptic } from '@/services/editor/haptics.adapter';
 import type { Edit } from '@/services/editor/plan-session.service';
 
-import { editorState } from './use-editor';
+import { editorState, selectedPlace } from './use-editor';
 import { useEdits } from './use-edits';
 
 const REPEAT_MS = 110;
@@ -24,6 +25,11 @@ export interface FacingsControls {
 function selectedPosition(): PositionPlace | null {
   const { plan, selection } = editorState();
   return plan && selection && findPosition(plan, selection.id);
+}
+
+/** For `useEditor`. 0 while no position is selected. */
+export function selectedCount(state: EditorState, field: FacingsField): number {
+  return selectedPlace(state)?.position?.position[field] ?? 0;
 }
 
 /** The edit that changes the count by one, or null at the end of its range. */

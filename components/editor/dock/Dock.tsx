@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 
-import { useEditor, useSelectedPlace } from '@/hooks/editor/use-editor';
+import { selectedPlace, useEditor, useSelectedPlace } from '@/hooks/editor/use-editor';
 
 import { FacingsBar } from './FacingsBar';
 import { FixtureBar } from './FixtureBar';
@@ -12,22 +12,25 @@ import { SegmentBar } from './SegmentBar';
 /** As tall as the facings bar. Whatever is selected takes the same room, so a tap never shifts the drawing. */
 const BAR = { minHeight: 152 };
 
-function Selected({ expanded }: { expanded: boolean }): ReactElement {
+function StructureBar(): ReactElement {
   const place = useSelectedPlace();
   const number = useEditor(
     ({ plan }) => (plan?.segments.findIndex(({ segment }) => segment.id === place?.segment.segment.id) ?? 0) + 1,
   );
-  const { segment, fixture, position } = place ?? {};
-  if (fixture && position) {
-    return (
-      <View className="gap-5">
-        <FacingsBar fixture={fixture} item={position} expanded={expanded} />
-        {expanded && <PositionControls fixture={fixture} item={position} />}
-      </View>
-    );
-  }
+  const { segment, fixture } = place ?? {};
   if (fixture) return <FixtureBar layout={fixture} segmentNumber={number} />;
   return segment ? <SegmentBar segment={segment.segment} number={number} /> : <PlanSummary />;
+}
+
+function Selected({ expanded }: { expanded: boolean }): ReactElement {
+  const isPosition = useEditor((state) => selectedPlace(state)?.position !== undefined);
+  if (!isPosition) return <StructureBar />;
+  return (
+    <View className="gap-5">
+      <FacingsBar expanded={expanded} />
+      {expanded && <PositionControls />}
+    </View>
+  );
 }
 
 /** The controls of the selection. They stand under or beside the canvas, and so never cover what they change. */

@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
 import { Copy, IconButton } from '@/components/ui';
-import { facingsThatFit, fitOf, positionWarnings, type FixtureLayout, type PositionLayout } from '@/domain/layout';
+import { facingsThatFit, fitOf, positionWarnings } from '@/domain/layout';
 import { toCm } from '@/domain/rows';
 import { fitText, warningText } from '@/hooks/editor/edit-texts';
-import { openSheet, select, useEditor } from '@/hooks/editor/use-editor';
-import { useFacings } from '@/hooks/editor/use-facings';
+import { openSheet, select, useEditor, useSelectedPlace } from '@/hooks/editor/use-editor';
+import { selectedCount, useFacings } from '@/hooks/editor/use-facings';
 import { usePositionActions } from '@/hooks/editor/use-position-actions';
 import { useShortcuts } from '@/hooks/editor/use-shortcuts';
 
@@ -17,37 +17,65 @@ import { Stepper } from './Stepper';
 
 const TARGET = { minWidth: 48, minHeight: 48 };
 
-interface FacingsBarProps {
-  fixture: FixtureLayout;
-  item: PositionLayout;
-  /** Whether the rest of the position's controls stand below, and not in a sheet. */
-  expanded: boolean;
-}
+// The parts that a tap changes each read the selection themselves, so that the buttons around them are left alone.
 
-function Heading({ item }: { item: PositionLayout }): ReactElement {
+function Heading(): ReactElement | null {
   const { t } = useTranslation();
+  const item = useSelectedPlace()?.position;
+  if (!item) return null;
   const { facingsHigh: high, facingsDeep: deep } = item.position;
   const warnings = positionWarnings(item).map(warningText);
   const more = warnings.length > 0 ? warnings : [t('editor.positionStack', { high, deep })];
   return (
-    <Pressable
-      role="button"
-      onPress={() => openSheet('details')}
-      accessibilityHint={t('editor.details')}
-      className="min-h-12 flex-1 justify-center rounded-input px-1 active:bg-fill"
-    >
+    <>
       <Copy variant="strong" numberOfLines={1} className="text-center">
         {item.product.name}
       </Copy>
       <Copy variant="note" ink={warnings.length > 0 ? 'caution' : 'neutral'} numberOfLines={1} className="text-center">
         {[t('editor.positionWidth', { cm: toCm(item.width) }), ...more].join(' · ')}
       </Copy>
+    </>
+  );
+}
+
+function Room(): ReactElement | null {
+  const { t } = useTranslation();
+  const { fixture, position: item } = useSelectedPlace() ?? {};
+  if (!fixture || !item) return null;
+  const fit = fitOf(fixture, item);
+  return (
+    <>
+      <FitMeter fit={fit} own={item.width} note={t('editor.moreFit', { count: facingsThatFit(fixture, item) })} />
+      <Announcement text={t('editor.facingsChanged', { count: item.position.facingsWide, fit: fitText(fit) })} />
+    </>
+  );
+}
+
+function Count({ disabled }: { disabled: boolean }): ReactElement {
+  const { t } = useTranslation();
+  const count = useEditor((state) => selectedCount(state, 'facingsWide'));
+  return (
+    <Pressable
+      role="button"
+      aria-label={t('editor.typeCount', { name: t('editor.facings.facingsWide.name'), n: count })}
+      disabled={disabled}
+      onPress={() => openSheet('count')}
+      className="h-14 w-16 items-center justify-center rounded-input border border-line-firm active:bg-fill"
+    >
+      <Copy variant="display" testID="facings-count" maxFontSizeMultiplier={1.3}>
+        {count}
+      </Copy>
     </Pressable>
   );
 }
 
-/** All that changing facings takes, under one thumb. */
-export function FacingsBar({ fixture, item, expanded }: FacingsBarProps): ReactElement {
+interface FacingsBarProps {
+  /** Whether the rest of the position's controls stand below, and not in a sheet. */
+  expanded: boolean;
+}
+
+/** All that changing the selected position's facings takes, under one thumb. */
+export function FacingsBar({ expanded }: FacingsBarProps): ReactElement {
   const { t } = useTranslation();
   const readOnly = useEditor((state) => state.readOnly);
   const { step } = useFacings('facingsWide');
@@ -62,16 +90,21 @@ export function FacingsBar({ fixture, item, expanded }: FacingsBarProps): ReactE
     Escape: () => select(null),
   });
 
-  const count = item.position.facingsWide;
-  const fit = fitOf(fixture, item);
   return (
     <View className="gap-2">
       <View className="flex-row items-center">
         <IconButton icon="chevron-left" kind="outline" label={t('editor.previous')} style={TARGET} onPress={previous} />
-        <Heading item={item} />
+        <Pressable
+          role="button"
+          onPress={() => openSheet('details')}
+          accessibilityHint={t('editor.details')}
+          className="min-h-12 flex-1 justify-center rounded-input px-1 active:bg-fill"
+        >
+          <Heading />
+        </Pressable>
         <IconButton icon="chevron-right" kind="outline" label={t('editor.next')} style={TARGET} onPress={next} />
       </View>
-      <FitMeter fit={fit} own={item.width} note={t('editor.moreFit', { count: facingsThatFit(fixture, item) })} />
+      <Room />
       <View className="flex-row items-center gap-2">
         {!expanded && (
           <IconButton
@@ -82,18 +115,8 @@ export function FacingsBar({ fixture, item, expanded }: FacingsBarProps): ReactE
             onPress={remove}
           />
         )}
-        <Stepper field="facingsWide" count={count}>
-          <Pressable
-            role="button"
-            aria-label={t('editor.typeCount', { name: t('editor.facings.facingsWide.name'), n: count })}
-            disabled={readOnly}
-            onPress={() => openSheet('count')}
-            className="h-14 w-16 items-center justify-center rounded-input border border-line-firm active:bg-fill"
-          >
-            <Copy variant="display" testID="facings-count" maxFontSizeMultiplier={1.3}>
-              {count}
-            </Copy>
-          </Pressable>
+        <Stepper field="facingsWide">
+          <Count disabled={readOnly} />
         </Stepper>
         {!expanded && (
           <IconButton
@@ -104,7 +127,6 @@ export function FacingsBar({ fixture, item, expanded }: FacingsBarProps): ReactE
           />
         )}
       </View>
-      <Announcement text={t('editor.facingsChanged', { count, fit: fitText(fit) })} />
     </View>
   );
 }

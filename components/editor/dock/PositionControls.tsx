@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Copy, MenuRow } from '@/components/ui';
-import { positionSize, type FixtureLayout, type PositionLayout } from '@/domain/layout';
+import { positionSize } from '@/domain/layout';
 import { toCm } from '@/domain/rows';
 import { warningText } from '@/hooks/editor/edit-texts';
-import { openSheet, useEditor } from '@/hooks/editor/use-editor';
+import { openSheet, useEditor, useSelectedPlace } from '@/hooks/editor/use-editor';
 import { usePositionActions } from '@/hooks/editor/use-position-actions';
 
 import { Stepper } from './Stepper';
@@ -29,7 +29,7 @@ function CountRow({ field, count, note, warning }: CountRowProps): ReactElement 
           {warning ?? note}
         </Copy>
       </View>
-      <Stepper field={field} count={count}>
+      <Stepper field={field}>
         <Copy variant="title" aria-live="polite" testID={`${field}-count`} className="min-w-10 text-center">
           {count}
         </Copy>
@@ -39,10 +39,12 @@ function CountRow({ field, count, note, warning }: CountRowProps): ReactElement 
 }
 
 /** What the facings bar has no room for. */
-export function PositionControls({ fixture, item }: { fixture: FixtureLayout; item: PositionLayout }): ReactElement {
+export function PositionControls(): ReactElement | null {
   const { t } = useTranslation();
   const readOnly = useEditor((state) => state.readOnly);
   const { mirror, remove } = usePositionActions();
+  const { fixture, position: item } = useSelectedPlace() ?? {};
+  if (!fixture || !item) return null;
   const { position, product } = item;
   const depth = { cm: toCm(positionSize(position, product).depth), room: fixture.fixture.depthCm };
   const tooTall = item.tooTallBy > 0 ? warningText({ code: 'tooTall', cm: toCm(item.tooTallBy) }) : null;

@@ -1,20 +1,20 @@
 import { useEffect, type ReactElement } from 'react';
 
 import { Sheet } from '@/components/ui';
-import { closeSheet, useSelectedPlace } from '@/hooks/editor/use-editor';
+import { closeSheet, selectedPlace, useEditor } from '@/hooks/editor/use-editor';
 
 import { PositionControls } from './PositionControls';
 
 export function PositionSheet(): ReactElement | null {
-  const { fixture, position } = useSelectedPlace() ?? {};
-  const isGone = !position;
+  const name = useEditor((state) => selectedPlace(state)?.position?.product.name);
+  const isGone = name === undefined;
   useEffect(() => {
     if (isGone) closeSheet();
   }, [isGone]);
-  if (!fixture || !position) return null;
+  if (isGone) return null;
   return (
-    <Sheet title={position.product.name} onClose={closeSheet}>
-      <PositionControls fixture={fixture} item={position} />
+    <Sheet title={name} onClose={closeSheet}>
+      <PositionControls />
     </Sheet>
   );
 }

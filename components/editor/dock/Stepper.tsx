@@ -6,7 +6,7 @@ import { Icon } from '@/components/ui';
 import type { FacingsField } from '@/domain/editing';
 import { MAX_FACINGS } from '@/domain/rows';
 import { useEditor } from '@/hooks/editor/use-editor';
-import { useFacings, type FacingsControls } from '@/hooks/editor/use-facings';
+import { selectedCount, useFacings, type FacingsControls } from '@/hooks/editor/use-facings';
 
 const HOLD_MS = 450;
 
@@ -39,23 +39,24 @@ function StepButton({ by, label, disabled, prominent, controls }: StepButtonProp
 
 interface StepperProps {
   field: FacingsField;
-  count: number;
   /** The count, shown between the buttons. */
   children: ReactNode;
 }
 
 /** − and + for one count of the selected position. Holding either repeats it. */
-export function Stepper({ field, count, children }: StepperProps): ReactElement {
+export function Stepper({ field, children }: StepperProps): ReactElement {
   const { t } = useTranslation();
   const controls = useFacings(field);
   const readOnly = useEditor((state) => state.readOnly);
+  const isAtLeast = useEditor((state) => selectedCount(state, field) <= 1);
+  const isAtMost = useEditor((state) => selectedCount(state, field) >= MAX_FACINGS[field]);
   const prominent = field === 'facingsWide';
   return (
     <>
       <StepButton
         by={-1}
         label={t(`editor.facings.${field}.fewer`)}
-        disabled={readOnly || count <= 1}
+        disabled={readOnly || isAtLeast}
         prominent={prominent}
         controls={controls}
       />
@@ -63,7 +64,7 @@ export function Stepper({ field, count, children }: StepperProps): ReactElement 
       <StepButton
         by={1}
         label={t(`editor.facings.${field}.more`)}
-        disabled={readOnly || count >= MAX_FACINGS[field]}
+        disabled={readOnly || isAtMost}
         prominent={prominent}
         controls={controls}
       />
