@@ -11,6 +11,8 @@ export default {
   // eslint-disable-next-line @typescript-eslint/no-require-imports -- the preset ships no module types
   presets: [require('nativewind/preset')],
   darkMode: 'class',
+  // Otherwise a browser works out some fifty variables for every element of a drawing.
+  experimental: { optimizeUniversalDefaults: true },
   theme: {
     colors: colours,
     fontSize: Object.fromEntries(

@@ -1,6 +1,6 @@
-import { useRef, useState, type ReactElement } from 'react';
+import { useLayoutEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 
@@ -29,6 +29,7 @@ function Stage({ viewport }: { viewport: Viewport }): ReactElement {
   const surface = useRef<View>(null);
   useWheel(surface, camera.wheel);
 
+  const { drawn } = camera;
   const { x, y, zoom } = camera.live;
   const panned = useAnimatedStyle(() => ({ transform: [{ translateX: x.get() }, { translateY: y.get() }] }));
   const zoomed = useAnimatedStyle(() => ({ transform: [{ scale: zoom.get() }] }));
@@ -47,9 +48,9 @@ function Stage({ viewport }: { viewport: Viewport }): ReactElement {
           <Animated.View style={[styles.origin, OWN_LAYER, panned]}>
             <Animated.View style={[styles.origin, zoomed]}>
               {/* Cancels the zoom that is already laid out, in the same commit as that layout, so nothing flickers. */}
-              <View style={[styles.origin, { transform: [{ scale: 1 / camera.zoom }] }]}>
-                <Elevation zoom={camera.zoom} nearby={camera.nearby} />
-                {dragging.ghost && <DragGhost {...dragging.ghost} by={draggedBy} scale={scaleAt(camera.zoom)} />}
+              <View style={[styles.origin, { transform: [{ scale: 1 / drawn.zoom }] }]}>
+                <Elevation zoom={drawn.zoom} nearby={drawn.nearby} />
+                {dragging.ghost && <DragGhost {...dragging.ghost} by={draggedBy} scale={scaleAt(drawn.zoom)} />}
               </View>
             </Animated.View>
           </Animated.View>
@@ -69,24 +70,33 @@ function Stage({ viewport }: { viewport: Viewport }): ReactElement {
   );
 }
 
+function resizedTo({ width, height }: Viewport): (viewport: Viewport | null) => Viewport | null {
+  return (viewport) => {
+    // A screen that lies under another measures as nothing.
+    const isNews = width > 0 && height > 0 && (width !== viewport?.width || height !== viewport.height);
+    return isNews ? { width, height } : viewport;
+  };
+}
+
 /** The planogram to scale. */
 export function Canvas(): ReactElement {
   const [viewport, setViewport] = useState<Viewport | null>(null);
   const hasPlan = useEditor(({ plan }) => plan !== null);
   const knowsZoom = useViewSettingsRead();
 
-  function measure({ nativeEvent: { layout } }: LayoutChangeEvent): void {
-    const { width, height } = layout;
-    // A screen that lies under another measures as nothing.
-    if (width > 0 && height > 0 && (width !== viewport?.width || height !== viewport.height))
-      setViewport({ width, height });
-  }
+  const room = useRef<View>(null);
+  // The first layout event would come a frame later.
+  useLayoutEffect(
+    () => room.current?.measure((_x, _y, width, height) => setViewport(resizedTo({ width, height }))),
+    [],
+  );
 
   return (
     <View
+      ref={room}
       className="flex-1 overflow-hidden web:overflow-clip"
       style={{ backgroundColor: elevation.room }}
-      onLayout={measure}
+      onLayout={({ nativeEvent }) => setViewport(resizedTo(nativeEvent.layout))}
     >
       {viewport && hasPlan && knowsZoom && <Stage viewport={viewport} />}
     </View>

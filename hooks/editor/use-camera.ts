@@ -33,13 +33,16 @@ const WHEEL_REST_MS = 120;
 
 export type LiveView = Record<keyof View, SharedValue<number>>;
 
-/** What React has laid out. Gestures move `live` alone, and this follows when they end, so text stays sharp. */
+/** What React has laid out. Gestures and glides move `live` at once, and this follows, so text stays sharp. */
 interface Drawn {
   zoom: number;
   nearby: Box;
 }
 
-export interface Camera extends Drawn {
+export interface Camera {
+  /** The zoom that the user last chose. The drawing may still be on its way there. */
+  zoom: number;
+  drawn: Drawn;
   live: LiveView;
   viewport: Viewport;
   fit: () => void;
@@ -48,6 +51,8 @@ export interface Camera extends Drawn {
   wheel: (factor: number, x: number, y: number) => void;
   /** Tells it that the user has panned, or has finished zooming. */
   movedByHand: (zoomed: boolean) => void;
+  /** Tells it that a drag has panned. */
+  movedByDrag: () => void;
 }
 
 export function viewOf(live: LiveView): View {
@@ -70,6 +75,7 @@ export function useCamera(firstPlan: Plan, viewport: Viewport): Camera {
   const [lastZoom] = useState(() => viewSettingsStore.getState().zoom);
   const [first] = useState(() => openingView(firstPlan, viewport, lastZoom));
   const [drawn, setDrawn] = useState(() => drawnAt(first, viewport));
+  const [chosenZoom, setChosenZoom] = useState(first.zoom);
   const x = useSharedValue(first.x);
   const y = useSharedValue(first.y);
   const zoom = useSharedValue(first.zoom);
@@ -82,13 +88,19 @@ export function useCamera(firstPlan: Plan, viewport: Viewport): Camera {
   const extent = (): Box => extentOf(editorState().plan ?? firstPlan);
   const current = (): View => heading.current ?? viewOf(live);
 
+  /** As a transition, so that the controls answer and the view moves while hundreds of positions are laid out. */
+  function draw(view: View): void {
+    setChosenZoom(view.zoom);
+    startTransition(() => setDrawn(drawnAt(view, viewport)));
+  }
+
   function glideTo(view: View, isFit = false): void {
     heading.current = view;
     showsAll.current = isFit;
     x.set(withTiming(view.x, GLIDE));
     y.set(withTiming(view.y, GLIDE));
     zoom.set(withTiming(view.zoom, GLIDE));
-    setDrawn(drawnAt(view, viewport));
+    draw(view);
   }
 
   function fit(): void {
@@ -114,9 +126,9 @@ export function useCamera(firstPlan: Plan, viewport: Viewport): Camera {
     if (!zoomed) return;
     const view = viewOf(live);
     if (view.zoom >= MIN_ZOOM) {
-      setDrawn(drawnAt(view, viewport));
+      draw(view);
       changeViewSettings({ zoom: view.zoom });
-    } else if (view.zoom > drawn.zoom) {
+    } else if (view.zoom > chosenZoom) {
       zoomAboutCentre(MIN_ZOOM);
     }
   }
@@ -161,16 +173,23 @@ export function useCamera(firstPlan: Plan, viewport: Viewport): Camera {
   const drawnZoom = drawn.zoom;
   function drawNear(nearby: Box): void {
     const hasMoved = (now: Drawn): boolean => now.nearby.x !== nearby.x || now.nearby.y !== nearby.y;
-    // As a transition, so that mounting what comes into reach never holds up a frame of the pan.
-    startTransition(() => setDrawn((now) => (now.zoom === drawnZoom && hasMoved(now) ? { ...now, nearby } : now)));
+    setDrawn((now) => (now.zoom === drawnZoom && hasMoved(now) ? { ...now, nearby } : now));
   }
+  /** So that mounting what comes into reach never holds up a frame of the pan. */
+  const drawNearSoon = (nearby: Box): void => startTransition(() => drawNear(nearby));
   useAnimatedReaction(
     () => (zoom.get() === drawnZoom ? nearViewport({ x: x.get(), y: y.get(), zoom: drawnZoom }, viewport) : null),
     (nearby, before) => {
-      if (nearby && (nearby.x !== before?.x || nearby.y !== before.y)) scheduleOnRN(drawNear, nearby);
+      if (nearby && (nearby.x !== before?.x || nearby.y !== before.y)) scheduleOnRN(drawNearSoon, nearby);
     },
   );
 
+  function movedByDrag(): void {
+    movedByHand(false);
+    // At once, since the drag's preview would interrupt a transition at every frame.
+    if (zoom.get() === drawnZoom) drawNear(nearViewport(viewOf(live), viewport));
+  }
+
   const zoomTo = (box: Box): void => glideTo(fitted(box, viewport, MIN_ZOOM));
-  return { ...drawn, live, viewport, fit, zoomTo, stepZoom, wheel, movedByHand };
+  return { zoom: chosenZoom, drawn, live, viewport, fit, zoomTo, stepZoom, wheel, movedByHand, movedByDrag };
 }

@@ -73,7 +73,7 @@ function useTargets(zoom: number): SharedValue<{ grips: Grip[]; extent: Box }> {
  * finger is at the screen's edge. Two fingers zoom.
  */
 export function useCanvasGestures(camera: Camera, dragging: Dragging, draggedBy: SharedValue<Point>): ComposedGesture {
-  const { live, viewport, movedByHand, zoomTo } = camera;
+  const { live, viewport, movedByHand, movedByDrag, zoomTo } = camera;
   const { begin, move, end } = dragging;
   const targets = useTargets(camera.zoom);
   const held = useSharedValue<Held | null>(null);
@@ -109,7 +109,7 @@ export function useCanvasGestures(camera: Camera, dragging: Dragging, draggedBy:
     if (x === view.x && y === view.y) return;
     live.x.set(x);
     live.y.set(y);
-    scheduleOnRN(movedByHand, false);
+    scheduleOnRN(movedByDrag);
     follow(drag);
   }, false);
 

@@ -1,36 +1,33 @@
 /** @jsxImportSource react */
-import { useMemo, type ReactElement } from 'react';
+import { useDeferredValue, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { MIN_ZOOM, overfullFixtures, scaleAt, type Box, type Stock } from '@/domain/layout';
-import { MAX_FACINGS } from '@/domain/rows';
+import { MIN_ZOOM, overfullFixtures, scaleAt, type Box } from '@/domain/layout';
 import { useActiveRule } from '@/hooks/editor/use-active-rule';
 import { useEditor } from '@/hooks/editor/use-editor';
 import { useViewSettings } from '@/hooks/editor/use-view-settings';
 
 import type { Look } from './drawing';
+import { namesIn } from './names';
 import { OverflowMark } from './OverflowMark';
 import { SegmentView } from './SegmentView';
 import { SelectionFrame } from './SelectionFrame';
 
-/** Up to this many positions, all stay mounted as plain boxes, so a pinch never uncovers bare shelves. */
+/** Up to this many positions, all stay mounted as plain boxes, so a pinch never uncovers empty bays. */
 const MOST_KEPT_MOUNTED = 600;
 
 function useLook(zoom: number): Look {
   const { t } = useTranslation();
-  const showImages = useViewSettings((settings) => settings.showImages);
-  const showLabels = useViewSettings((settings) => settings.showLabels);
-  const rule = useActiveRule();
+  // Deferred, so that a switch answers before the whole planogram has been drawn again.
+  const showImages = useDeferredValue(useViewSettings((settings) => settings.showImages));
+  const showLabels = useDeferredValue(useViewSettings((settings) => settings.showLabels));
+  const rule = useDeferredValue(useActiveRule());
   const culls = useEditor(({ plan }) => (plan?.rows.positions.size ?? 0) > MOST_KEPT_MOUNTED);
-  // Translating once for each count, and not for each of thousands of positions, opens a large planogram sooner.
-  const describe = useMemo(() => {
-    const counts = Array.from({ length: MAX_FACINGS.facingsWide + 1 }, (_, n) => t('editor.facingsSpoken', { n }));
-    return ({ position, product }: Stock): string => `${product.name}, ${counts[position.facingsWide]}`;
-  }, [t]);
+  const names = useMemo(() => namesIn(t), [t]);
   return useMemo(
-    () => ({ scale: scaleAt(zoom), showImages, showLabels, rule, culls, describe }),
-    [zoom, showImages, showLabels, rule, culls, describe],
+    () => ({ scale: scaleAt(zoom), showImages, showLabels, rule, culls, names }),
+    [zoom, showImages, showLabels, rule, culls, names],
   );
 }
 

@@ -1,5 +1,5 @@
 /** @jsxImportSource react */
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { PackColours } from '@/constants/elevation';
@@ -47,10 +47,20 @@ function Packs({ item, look, pack }: FacingsProps): ReactElement {
   );
 }
 
-export function Facings(props: FacingsProps): ReactElement {
+/** A tap shifts the position's neighbours, and a sync stamps it anew. Neither changes what is drawn inside. */
+function drawAlike({ item: one, look }: FacingsProps, { item: other, look: otherLook }: FacingsProps): boolean {
+  return (
+    look === otherLook &&
+    one.product === other.product &&
+    one.position.facingsWide === other.position.facingsWide &&
+    one.position.facingsHigh === other.position.facingsHigh
+  );
+}
+
+export const Facings = memo(function Facings(props: FacingsProps): ReactElement {
   const packs = <Packs {...props} />;
   return showsPicture(props.item, props.look) ? <PicturedFacings {...props}>{packs}</PicturedFacings> : packs;
-}
+}, drawAlike);
 
 const styles = StyleSheet.create({
   pack: { position: 'absolute', borderWidth: 1, pointerEvents: 'none' },

@@ -1,6 +1,5 @@
 /** @jsxImportSource react */
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { depthOrder, rightOf, type FixtureLayout } from '@/domain/layout';
@@ -21,13 +20,12 @@ interface FixtureViewProps {
 }
 
 export const FixtureView = memo(function FixtureView({ layout, look, from, to }: FixtureViewProps): ReactElement {
-  const { t } = useTranslation();
   const { fixture } = layout;
   return (
     <View style={[styles.box, frame(layout, look.scale), { zIndex: depthOrder(layout) }]}>
       <View
         testID={`fixture-${fixture.id}`}
-        aria-label={fixture.text || t(`editor.fixtureTypes.${fixture.type}`)}
+        aria-label={look.names.ofFixture(fixture)}
         style={StyleSheet.absoluteFill}
         {...activation(() => selectAndReveal({ kind: 'fixture', id: fixture.id }))}
       >

@@ -49,15 +49,14 @@ export function PicturedFacings({ item, look, children }: PicturedFacingsProps):
       />
       {tint && <View style={[styles.tint, { backgroundColor: tint + TINT_OPACITY, borderColor: tint }]} />}
       {look.showLabels && (
-        <View style={styles.foot}>
-          <PositionLabel
-            plated
-            text={item.product.name}
-            width={width}
-            height={Math.min(height * LABEL.share, LABEL.tallest)}
-            scale={scale}
-          />
-        </View>
+        <PositionLabel
+          plated
+          atFoot
+          text={item.product.name}
+          width={width}
+          height={Math.min(height * LABEL.share, LABEL.tallest)}
+          scale={scale}
+        />
       )}
     </>
   );
@@ -65,5 +64,4 @@ export function PicturedFacings({ item, look, children }: PicturedFacingsProps):
 
 const styles = StyleSheet.create({
   tint: { position: 'absolute', left: 0, right: 0, top: 0, bottom: 0, borderWidth: 2, pointerEvents: 'none' },
-  foot: { position: 'absolute', left: 0, right: 0, bottom: 0, alignItems: 'center', pointerEvents: 'none' },
 });

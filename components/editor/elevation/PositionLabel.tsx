@@ -22,10 +22,12 @@ interface PositionLabelProps {
   scale: number;
   /** Over several packs or a picture, the text needs a ground of its own. */
   plated: boolean;
+  /** Otherwise it stands in the middle. */
+  atFoot?: boolean;
 }
 
 /** The product's name, running upward on a narrow pack. */
-export function PositionLabel({ text, width, height, scale, plated }: PositionLabelProps): ReactElement | null {
+export function PositionLabel({ text, width, height, scale, plated, atFoot }: PositionLabelProps): ReactElement | null {
   const upward = width < NARROW && height > width * 1.2;
   const [along, across] = upward ? [height * 0.85, width] : [width, height];
   if (along < LEAST.along || across < LEAST.across) return null;
@@ -44,6 +46,7 @@ export function PositionLabel({ text, width, height, scale, plated }: PositionLa
       style={[
         styles.text,
         plated && styles.plate,
+        atFoot && styles.foot,
         upward && styles.upward,
         { fontSize, lineHeight, width: upward ? length : undefined, maxWidth: length },
       ]}
@@ -56,5 +59,6 @@ export function PositionLabel({ text, width, height, scale, plated }: PositionLa
 const styles = StyleSheet.create({
   text: { color: colours.ink.DEFAULT, fontWeight: '500', textAlign: 'center', pointerEvents: 'none' },
   plate: { backgroundColor: elevation.labelPlate, borderRadius: 2, paddingHorizontal: 1 },
+  foot: { marginTop: 'auto' },
   upward: { transform: [{ rotate: '-90deg' }] },
 });

@@ -32,7 +32,7 @@ export const PositionView = memo(function PositionView({ item, look, near }: Pos
       testID={`position-${id}`}
       // The arrow keys walk the positions; hundreds of tab stops would bury the controls.
       tabIndex={-1}
-      aria-label={look.describe(item)}
+      aria-label={look.names.ofStock(item)}
       style={[styles.box, frame(item, look.scale), !detailed && { backgroundColor: pack.edge }]}
       {...activation(() => selectAndReveal({ kind: 'position', id }))}
     >

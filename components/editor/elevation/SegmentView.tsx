@@ -59,6 +59,7 @@ export const SegmentView = memo(function SegmentView({
       {layout.fixtures.map((fixture) => {
         const reach = reachOf(fixture);
         const isNear = overlap(reach, near);
+        if (look.culls && !isNear) return null;
         const from = isNear ? Math.max(near.x, reach.x) - fixture.x : 0;
         const to = isNear ? Math.min(rightOf(near), rightOf(reach)) - fixture.x : 0;
         return <FixtureView key={fixture.fixture.id} layout={fixture} look={look} from={from} to={to} />;

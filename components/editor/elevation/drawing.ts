@@ -4,6 +4,7 @@ import { mutedPack, packColours, type PackColours } from '@/constants/elevation'
 import { matchesRule, type Box, type Stock } from '@/domain/layout';
 import type { HighlightRule } from '@/domain/rows';
 
+import type { Names } from './names';
 import { tiled } from './tiles';
 
 /** How everything is drawn. A new one redraws the whole planogram. */
@@ -13,9 +14,9 @@ export interface Look {
   showImages: boolean;
   showLabels: boolean;
   rule: HighlightRule | null;
-  /** Whether positions far from the viewport are left out, and not only their facings and labels. */
+  /** Whether fixtures and positions far from the viewport are left out, and not only facings and labels. */
   culls: boolean;
-  describe: (stock: Stock) => string;
+  names: Names;
 }
 
 export function frame(box: Box, scale: number): ViewStyle {
