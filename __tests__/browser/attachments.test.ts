@@ -120,6 +120,27 @@ test('a file past a limit is refused by name, and the rest of the pick is attach
   expect(mediaFiles(app.server.dataDir)).toHaveLength(1);
 });
 
+test('a refused recording can be saved as a download', async () => {
+  const { page } = await onAShelf();
+  const video = aVideo(185);
+  await choose(page, 'Take video', video);
+  const [saved] = await Promise.all([page.waitForEvent('download'), button(page, 'Save a copy').tap()]);
+  expect([saved.suggestedFilename(), readFileSync(await saved.path())]).toEqual([video.name, video.buffer]);
+});
+
+test('a download that the browser has no room for does not count as being offline', async () => {
+  const { page, rows } = await onAShelf();
+  await choose(page, 'Gallery', { name: 'large.jpg', mimeType: 'image/jpeg', buffer: aJpeg(15 * MEGABYTE) });
+  await fileIs(page, 'large.jpg', 'Uploaded');
+
+  const colleague = await openEditor(app, rows.planogram.id);
+  const tools = await colleague.context.newCDPSession(colleague.page);
+  await tools.send('Storage.overrideQuotaForOrigin', { origin: app.server.url, quotaSize: 12 * MEGABYTE });
+  await openPlanogramFiles(colleague.page);
+  await fileCard(colleague.page, 'large.jpg').getByRole('button').first().tap();
+  await colleague.page.getByText('no room for this file').waitFor();
+});
+
 test('a refused upload says why, and Retry sends it', async () => {
   const { page, context, photo } = await onAShelf();
   await context.route('**/attachments', (route) => route.fulfill({ status: 413, body: 'Too large' }), { times: 1 });

@@ -58,7 +58,7 @@ export class MediaService {
       () => folder.close?.(),
       store.subscribe((change) => {
         if (change.topics.has('attachments')) this.sweeper.markDue();
-        if (outbox.isAffectedBy(change)) this.inBackground(this.review());
+        if (outbox.notice(change)) this.inBackground(this.review());
       }),
       outbox.state.subscribe(({ items }, previous) => items !== previous.items && engine.recount()),
       engine.addCompanion({

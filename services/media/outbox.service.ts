@@ -29,7 +29,9 @@ function atRest(upload: Upload): OutboxItem {
  */
 export class Outbox {
   readonly state = createStore<OutboxState>(() => ({ items: new Map(), progress: {} }));
-  private consulted = new Set<string>();
+  /** The keys of the rows by which parents were judged. A ready parent stays so until one of them changes. */
+  private readonly consulted = new Set<string>();
+  private consultedChanged = false;
 
   constructor(
     private readonly store: LocalStore,
@@ -91,10 +93,12 @@ export class Outbox {
     });
   }
 
-  isAffectedBy({ origin, topics, rows }: StoreChange): boolean {
+  /** Returns whether the change calls for a review. */
+  notice({ origin, topics, rows }: StoreChange): boolean {
     if (this.state.getState().items.size === 0) return false;
-    if (origin === 'reset' || topics.has('uploads') || topics.has('attachments')) return true;
-    return rows.some(({ table, id }) => this.consulted.has(rowKey({ table, rowId: id })));
+    this.consultedChanged ||=
+      origin === 'reset' || rows.some(({ table, id }) => this.consulted.has(rowKey({ table, rowId: id })));
+    return this.consultedChanged || topics.has('uploads') || topics.has('attachments');
   }
 
   /** Judges the parents again, and lets go of the files that the server has or that the user has deleted. */
@@ -116,9 +120,14 @@ export class Outbox {
   }
 
   private async judgeParents(sql: Sql, settled: Set<string>): Promise<void> {
-    const attachments = this.items.map(({ attachment }) => attachment);
+    const judgesAll = this.consultedChanged;
+    const attachments = this.items.flatMap(({ attachment, parent }) =>
+      judgesAll || parent !== 'ready' || settled.has(attachment.id) ? attachment : [],
+    );
     const { states, consulted } = await selectParentStates(sql, attachments);
-    this.consulted = consulted;
+    if (judgesAll) this.consulted.clear();
+    consulted.forEach((key) => this.consulted.add(key));
+    this.consultedChanged = false;
     // Until the first download ends, a missing parent may simply not have come yet.
     const isComplete = this.store.journal.checkpoint.download.finished;
     const changed = attachments.flatMap(({ id }, index) => {

@@ -14,7 +14,7 @@ import { twoDevices } from '../../support/device';
 import { aJpeg, anMp4, aPdf } from '../../support/files';
 import { openDiskFolder, pickedFile } from '../../support/media-folder';
 import { MemoryMediaApi } from '../../support/memory-media-api';
-import { aFixture } from '../../support/rows';
+import { aFixture, aPosition } from '../../support/rows';
 import { eventually } from '../../support/server';
 
 const OFFLINE = new ApiError('offline');
@@ -158,6 +158,23 @@ it('waits for a new parent to reach the server', async () => {
   push.release();
   await me.sendAll();
   expect([server.row('attachments', waiting).parentId, me.uploads.attempts.length]).toEqual([shelf.id, 2]);
+});
+
+it('reads no more for one more photo when many are waiting', async () => {
+  const { me, server, fixture, product } = await setUp();
+  const positions = Array.from({ length: 30 }, () => aPosition({ fixtureId: fixture.id, productId: product.id }));
+  server.seed({ positions });
+  await me.sync();
+  await me.goOffline();
+  const read = jest.spyOn(me.driver, 'all');
+  const lettersRead: number[] = [];
+  for (const { id } of positions) {
+    read.mockClear();
+    await me.attach({ parentType: 'position', parentId: id });
+    await me.media.outbox.review();
+    lettersRead.push(JSON.stringify(await Promise.all(read.mock.results.map(({ value }) => value))).length);
+  }
+  expect(lettersRead.at(-1)).toBeLessThan(2 * lettersRead[0]);
 });
 
 it('sends a photo while a video is still on its way, and the video again after a kill', async () => {
