@@ -1,9 +1,9 @@
-import { randomUUID } from 'expo-crypto';
 import { t } from 'i18next';
 
 import type { Accepted, EditResult, NewId } from '@/domain/editing';
 import { itemWithId, type Plan } from '@/domain/layout';
 import { hideToast, showToast, useToast } from '@/hooks/ui/use-toast';
+import { newId } from '@/services/database/new-id.adapter';
 import { editorStore } from '@/services/editor/editor.store';
 import { playHaptic } from '@/services/editor/haptics.adapter';
 import type { Edit, PlanSession } from '@/services/editor/plan-session.service';
@@ -38,7 +38,7 @@ function showSubject(result: Accepted | null): void {
 }
 
 function make(edit: PlanEdit): EditResult | null {
-  const result = attempt((session) => session.run((plan) => edit(plan, randomUUID)));
+  const result = attempt((session) => session.run((plan) => edit(plan, newId)));
   if (result?.ok && ['add', 'duplicate', 'mirror'].includes(result.changeSet.action.verb)) showSubject(result);
   return result;
 }

@@ -10,7 +10,7 @@ import { migrate } from './migrations';
 import { selectPlanogramRows } from './planogram-rows.queries';
 import type { Sql, SqlDriver, Transaction } from './sql.types';
 
-/** FULL flushes every commit to disk. The cache, in KiB, holds the indexes that a download writes all over. */
+/** FULL flushes every commit to disk. The cache, in KiB, holds the indexes that an import writes all over. */
 const SETTINGS = 'PRAGMA synchronous = FULL; PRAGMA cache_size = -32000; PRAGMA temp_store = MEMORY;';
 
 export interface LocalStoreOptions {

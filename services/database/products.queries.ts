@@ -24,7 +24,7 @@ export async function findProduct(sql: Sql, id: string): Promise<Product | null>
 
 /** The live products with these `gtinKey`s. The search column ends with the key, so only its index is read. */
 export function selectProductsByUpc(sql: Sql, upcKeys: string[]): Promise<Product[]> {
-  const clauses = `INDEXED BY products_by_search
-    WHERE deleted = 0 AND substr(search, -14) IN (SELECT value FROM json_each(?))`;
+  const clauses = `WHERE rowid IN (
+    SELECT rowid FROM products WHERE deleted = 0 AND substr(search, -14) IN (SELECT value FROM json_each(?)))`;
   return selectRows(sql, 'products', clauses, [JSON.stringify(upcKeys)]);
 }

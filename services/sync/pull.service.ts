@@ -6,7 +6,7 @@ import { ApiError } from '@/services/http/api-error';
 import { RequestSize } from './request-size';
 import { storePage } from './store-page.service';
 
-const ROWS_PER_PAGE = 10_000;
+const ROWS_PER_PAGE = 5_000;
 
 /** Lets the request for the next page leave, and a waiting tap be answered, between reading a page and storing it. */
 function pause(): Promise<void> {

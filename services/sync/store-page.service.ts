@@ -1,6 +1,7 @@
 import type { PulledTables, PullReply } from '@/domain/protocol/wire';
 import { TABLE_NAMES, type StampedRow, type TableName } from '@/domain/rows';
 import type { VisibleRow } from '@/services/database/change-feed.service';
+import { buildLateIndexes, dropLateIndexes } from '@/services/database/late-indexes.queries';
 import type { LocalStore } from '@/services/database/local-store.service';
 import { newerOf, withChanges } from '@/services/database/overlay';
 import type { Checkpoint } from '@/services/database/queue.types';
@@ -96,8 +97,10 @@ export function storePage(store: LocalStore, page: PullReply): Promise<void> {
       await tx.run('INSERT INTO heldPages (tables) VALUES (?)', [JSON.stringify(page.tables)]);
       return;
     }
+    if (!download.finished && page.hasMore) await dropLateIndexes(tx);
     const isBulk = !download.finished || (await releaseHeldPages(tx, store));
     const news = await storeTables(tx, store, page.tables, !isBulk);
+    if (!download.finished && !page.hasMore) await buildLateIndexes(tx);
     tx.afterCommit(() => (isBulk ? feed.announce('reset', [], TABLE_NAMES) : feed.announce('remote', news)));
   });
 }

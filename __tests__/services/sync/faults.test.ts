@@ -3,9 +3,10 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
 import { removed } from '@/domain/editing/change-set';
-import type { Attachment } from '@/domain/rows';
+import { gtinKey, type Attachment } from '@/domain/rows';
 import { backUp, restore } from '@/server/backup/backup';
 import { closeStorage, openStorage } from '@/server/storage/storage';
+import { selectProductsByUpc } from '@/services/database/products.queries';
 import { ApiError } from '@/services/http/api-error';
 import { HttpClient } from '@/services/http/http-client.service';
 import { createSyncApi } from '@/services/http/sync-api.service';
@@ -88,6 +89,20 @@ it('resumes a first download that was killed between pages', async () => {
   await restarted.sync();
   expect(restarted.state().download).toEqual({ finished: true, rows: 8, total: 8 });
   expect((await restarted.store.loadPlanogram(planogram.id))?.positions).toHaveLength(1);
+});
+
+it('finds products during a first download, and has every index after it', async () => {
+  const { me, server, product } = await twoDevices();
+  const indexesOf = ({ driver }: typeof me) =>
+    driver.all(`SELECT sql FROM sqlite_schema WHERE type = 'index' ORDER BY name`);
+  const api = new MemorySyncApi(server, me.api.user);
+  cutAfter(api, 2);
+  const fresh = await openDevice(api, api.user.id, { rowsPerPage: 3 });
+  await fresh.sync();
+  expect(await indexesOf(fresh)).not.toEqual(await indexesOf(me));
+  expect(await selectProductsByUpc(fresh.driver, [gtinKey(product.upc)])).toMatchObject([{ id: product.id }]);
+  await (await fresh.reopen()).sync();
+  expect(await indexesOf(fresh)).toEqual(await indexesOf(me));
 });
 
 it('shows nothing of a later pull until its last page, across a restart', async () => {
