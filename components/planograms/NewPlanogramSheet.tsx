@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { FormSize, FormSheet, FormText } from '@/components/ui';
+import { FormNumber, FormSheet, FormSize, FormText } from '@/components/ui';
 import { planogramFields } from '@/domain/rows';
 import { count } from '@/domain/rows/values';
 import { usePlanogramActions } from '@/hooks/planograms/use-planograms';
@@ -31,6 +31,13 @@ export function NewPlanogramSheet({ storeId, onClose }: { storeId: string; onClo
       <FormText control={control} name="name" label={t('planograms.name')} />
       <FormText control={control} name="category" label={t('planograms.category')} />
       <FormSize control={control} />
+      <FormNumber
+        control={control}
+        name="segmentCount"
+        label={t('planograms.segments')}
+        hint={t('planograms.segmentsHint')}
+        inputMode="numeric"
+      />
     </FormSheet>
   );
 }

@@ -29,6 +29,8 @@ import { StoreFormSheet } from './StoreFormSheet';
 export function StoresScreen(): ReactElement {
   const { t } = useTranslation();
   const [typed, setTyped] = useState('');
+  // Choosing a store in single-store mode ends the search, with a fresh search bar.
+  const [switches, setSwitches] = useState(0);
   const [editing, setEditing] = useState<{ listed?: ListedStore } | null>(null);
   const { data, error, reload } = useStores(typed);
   const { pinnedId, pin } = usePinnedStore();
@@ -39,7 +41,11 @@ export function StoresScreen(): ReactElement {
   const stores = (pinnedId && !query ? data?.filter(({ store }) => store.id === pinnedId) : data) ?? [];
 
   function open(storeId: string): void {
-    if (pinnedId) pin(storeId);
+    if (pinnedId) {
+      pin(storeId);
+      setTyped('');
+      setSwitches(switches + 1);
+    }
     router.push(`/stores/${storeId}`);
   }
 
@@ -86,7 +92,7 @@ export function StoresScreen(): ReactElement {
   return (
     <Screen title={t(pinnedId ? 'stores.mine' : 'navigation.stores')} actions={<SyncBadge />}>
       <View className="px-4 pb-3">
-        <SearchBar label={t(pinnedId ? 'stores.switch' : 'stores.search')} onChange={setTyped} />
+        <SearchBar key={switches} label={t(pinnedId ? 'stores.switch' : 'stores.search')} onChange={setTyped} />
       </View>
       <CardList
         data={stores}

@@ -52,9 +52,11 @@ function Handle(): ReactElement {
 function Panel({ title, subtitle, onClose, unsaved = false, tall = false, children }: SheetProps): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  const { width } = useWindowDimensions();
+  const { width, height } = useWindowDimensions();
   const floats = useIsTablet();
   const paddingBottom = floats ? MARGIN : insets.bottom + 16;
+  const topInset = insets.top + MARGIN;
+  const bottomInset = floats ? insets.bottom + MARGIN : 0;
 
   async function close(): Promise<void> {
     const mayClose =
@@ -70,8 +72,8 @@ function Panel({ title, subtitle, onClose, unsaved = false, tall = false, childr
   }
 
   const header = (
-    <View className={`flex-row items-center gap-2 ${tall ? 'pb-3 pl-4 pr-2' : '-mr-2'}`}>
-      <View className="flex-1">
+    <View className={`flex-row items-start gap-2 ${tall ? 'pb-3 pl-4 pr-2' : '-mr-2'}`}>
+      <View className="flex-1 pt-2">
         <Copy role="heading" aria-level={2} variant="title" numberOfLines={2}>
           {title}
         </Copy>
@@ -103,8 +105,10 @@ function Panel({ title, subtitle, onClose, unsaved = false, tall = false, childr
         // Attached, its container scrolls in a browser when a field takes focus during the slide.
         detached
         enableOverDrag={false}
-        topInset={insets.top + MARGIN}
-        bottomInset={floats ? insets.bottom + MARGIN : 0}
+        topInset={topInset}
+        bottomInset={bottomInset}
+        // After a resize the library will not move a sheet to position 0, and would leave its end off the screen.
+        maxDynamicContentSize={height - topInset - bottomInset - 1}
         style={floats && { marginHorizontal: Math.max(MARGIN, (width - widths.sheet) / 2) }}
       >
         {tall ? (
