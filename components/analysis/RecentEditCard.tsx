@@ -1,9 +1,9 @@
-import { format } from 'date-fns/format';
 import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Copy, ListCard, Tag } from '@/components/ui';
+import { timeText } from '@/components/sync-status/words';
+import { ListCard, Tag } from '@/components/ui';
 import { findItem, itemWithId, type Plan } from '@/domain/layout';
 import { fixtureName, goTo, placeText, showPlanogramDetails } from '@/hooks/analysis/places';
 import type { RecentEdit } from '@/hooks/analysis/use-recent-edits';
@@ -16,9 +16,9 @@ function itemName(t: TFunction, edit: RecentEdit): string {
   return edit.table === 'fixtures' ? fixtureName(edit.row) : t('analysis.recent.segment');
 }
 
-function whoAndWhen(t: TFunction, { row, author, queuedAs }: RecentEdit): string[] {
-  if (queuedAs !== null || row.updatedAt === null) return [t('analysis.recent.you'), t('analysis.recent.waiting')];
-  return [author ?? t('analysis.recent.someone'), format(new Date(row.updatedAt), 'd MMM yyyy, HH:mm')];
+function whenAndWho(t: TFunction, { row, author, queuedAs }: RecentEdit): string[] {
+  if (queuedAs !== null || row.updatedAt === null) return [t('analysis.recent.waiting'), t('analysis.recent.you')];
+  return [timeText(row.updatedAt), author ?? t('analysis.recent.someone')];
 }
 
 /** Where the edited row is and how to get there. Null if it has been deleted. */
@@ -36,17 +36,12 @@ export function RecentEditCard({ plan, edit }: { plan: Plan; edit: RecentEdit })
     <ListCard
       testID="recent-edit"
       title={itemName(t, edit)}
-      subtitle={whoAndWhen(t, edit).join(' · ')}
+      subtitle={place?.text}
+      caption={whenAndWho(t, edit).join(' · ')}
       leading={ICONS[edit.table]}
       onPress={place?.open}
     >
-      {place ? (
-        <Copy variant="caption" ink="neutral">
-          {place.text}
-        </Copy>
-      ) : (
-        <Tag label={t('analysis.recent.deleted')} tone="alert" />
-      )}
+      {!place && <Tag label={t('analysis.recent.deleted')} tone="alert" />}
     </ListCard>
   );
 }

@@ -26,7 +26,7 @@ export function FileCard({ file: { attachment, author }, where }: FileCardProps)
   const { remove } = useFileActions(attachment);
   const viewer = useSystemViewer(attachment);
   const [isPreviewed, setIsPreviewed] = useState(false);
-  const facts = [`${sizeText(sizeBytes)} · ${timeText(createdAt)}`, author].filter(Boolean).join('\n');
+  const facts = `${sizeText(sizeBytes)} · ${timeText(createdAt)}`;
   return (
     <>
       <ListCard
@@ -34,6 +34,7 @@ export function FileCard({ file: { attachment, author }, where }: FileCardProps)
         leading={ICONS[kind]}
         title={fileName}
         subtitle={facts}
+        caption={author}
         onPress={kind === 'document' ? viewer.view : () => setIsPreviewed(true)}
         trailing={
           remove && <IconButton icon="trash-2" label={t('attachments.delete', { name: fileName })} onPress={remove} />

@@ -23,8 +23,8 @@ export function FileImport({ file: { name, table }, onChooseAnother, onDone }: F
   const { progress, report, error, start } = useImportRun();
   const isRunning = progress !== undefined;
 
-  return (
-    <ScreenBody>
+  const heading = (
+    <>
       <ListCard
         title={name}
         subtitle={t('importing.rows', { count: table.rows.length })}
@@ -39,20 +39,33 @@ export function FileImport({ file: { name, table }, onChooseAnother, onDone }: F
         }
       />
       {error && <Notice text={t('importing.stopped', { reason: error.message })} />}
+    </>
+  );
+
+  if (!isRunning && !report) {
+    return (
+      <ImportSetup table={table} options={options} onChange={setOptions} onStart={() => start(table, options)}>
+        {heading}
+      </ImportSetup>
+    );
+  }
+  return (
+    <ScreenBody>
+      {heading}
       {isRunning ? (
         <Card>
           <Copy variant="strong">{t('importing.percent', { percent: Math.round(progress * 100) })}</Copy>
           <Meter label={t('importing.running')} share={progress} />
         </Card>
-      ) : report ? (
-        <>
-          <Notice tone="good" icon="check-circle" text={t('importing.saved')} />
-          <ImportCounts report={report} />
-          <Button label={t('importing.showProducts')} onPress={onDone} />
-          <RefusedRows rows={report.refused} />
-        </>
       ) : (
-        <ImportSetup table={table} options={options} onChange={setOptions} onStart={() => start(table, options)} />
+        report && (
+          <>
+            <Notice tone="good" icon="check-circle" text={t('importing.saved')} />
+            <ImportCounts report={report} />
+            <Button label={t('importing.showProducts')} onPress={onDone} />
+            <RefusedRows rows={report.refused} />
+          </>
+        )
       )}
     </ScreenBody>
   );

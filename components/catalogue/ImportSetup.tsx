@@ -1,7 +1,7 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Loading, Notice, SectionTitle } from '@/components/ui';
+import { Button, Loading, Notice, ScreenBody, SectionTitle } from '@/components/ui';
 import type { CatalogueTable, ImportOptions } from '@/domain/catalogue';
 import { useFaultText } from '@/hooks/catalogue/use-fault-text';
 import { useImportPreview } from '@/hooks/catalogue/use-import-preview';
@@ -16,16 +16,26 @@ interface ImportSetupProps {
   options: ImportOptions;
   onChange: (options: ImportOptions) => void;
   onStart: () => void;
+  /** Stands above the columns. */
+  children: ReactNode;
 }
 
 /** The choice of columns and unit, and what importing with them would do. */
-export function ImportSetup({ table, options, onChange, onStart }: ImportSetupProps): ReactElement {
+export function ImportSetup({ table, options, onChange, onStart, children }: ImportSetupProps): ReactElement {
   const { t } = useTranslation();
   const faultText = useFaultText();
   const { preview, error } = useImportPreview(table, options);
   const count = preview ? preview.added + preview.updated : 0;
+  const startButton = (
+    <Button
+      label={count > 0 ? t('importing.start', { count }) : t('importing.nothingToImport')}
+      disabled={count === 0}
+      onPress={onStart}
+    />
+  );
   return (
-    <>
+    <ScreenBody footer={preview && startButton}>
+      {children}
       {error && <Notice text={faultText(error)} />}
       <SectionTitle>{t('importing.columns')}</SectionTitle>
       <ImportColumns table={table} options={options} onChange={onChange} />
@@ -34,11 +44,6 @@ export function ImportSetup({ table, options, onChange, onStart }: ImportSetupPr
         <>
           <SectionTitle>{t('importing.preview')}</SectionTitle>
           <ImportCounts report={preview} />
-          <Button
-            label={count > 0 ? t('importing.start', { count }) : t('importing.nothingToImport')}
-            disabled={count === 0}
-            onPress={onStart}
-          />
           {count > 0 && <SectionTitle>{t('importing.samples')}</SectionTitle>}
           {preview.samples.map((product) => (
             <ProductCard key={product.id} product={product} />
@@ -46,6 +51,6 @@ export function ImportSetup({ table, options, onChange, onStart }: ImportSetupPr
           <RefusedRows rows={preview.refused} />
         </>
       )}
-    </>
+    </ScreenBody>
   );
 }

@@ -2,7 +2,7 @@ import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Copy, ListCard } from '@/components/ui';
+import { ListCard } from '@/components/ui';
 import { formatCm, type Product } from '@/domain/rows';
 
 import { ProductImage } from './ProductImage';
@@ -26,13 +26,10 @@ export function ProductCard({ product, height, onPick }: ProductCardProps): Reac
     <ListCard
       title={name}
       subtitle={[brand || category, upc === name ? '' : upc].filter(Boolean).join(' · ')}
+      caption={describeSize(t, product)}
       leading={<ProductImage product={product} size={52} />}
       height={height}
       onPress={onPick && (() => onPick(product))}
-    >
-      <Copy variant="caption" ink="neutral" numberOfLines={1}>
-        {describeSize(t, product)}
-      </Copy>
-    </ListCard>
+    />
   );
 }

@@ -12,11 +12,12 @@ import { PRODUCT_CARD_HEIGHT, ProductCard } from './ProductCard';
 
 interface ProductSearchListProps {
   onPick: (product: Product) => void;
-  autoFocus?: boolean;
+  /** For a manager, when there are no products and the list's own screen can add some. */
+  emptyHint?: string;
   onRefresh?: () => Promise<unknown>;
 }
 
-function EmptyCatalogue(): ReactElement {
+function EmptyCatalogue({ hint }: { hint?: string }): ReactElement {
   const { t } = useTranslation();
   const mayEdit = useMayEditProducts();
   const isDownloading = useSyncState(({ download }) => !download.finished);
@@ -29,12 +30,12 @@ function EmptyCatalogue(): ReactElement {
       />
     );
   }
-  const message = t(mayEdit ? 'catalogue.empty.manager' : 'catalogue.empty.field');
+  const message = mayEdit ? (hint ?? t('catalogue.empty.manager')) : t('catalogue.empty.field');
   return <Placeholder icon="package" title={t('catalogue.empty.title')} message={message} />;
 }
 
 /** A search bar over the matching products. It fills its parent, which may be a screen or a tall sheet. */
-export function ProductSearchList({ onPick, autoFocus, onRefresh }: ProductSearchListProps): ReactElement {
+export function ProductSearchList({ onPick, emptyHint, onRefresh }: ProductSearchListProps): ReactElement {
   const { t } = useTranslation();
   const { data, error, reload, search, loadMore } = useProductSearch();
   const cardHeight = Math.round(PRODUCT_CARD_HEIGHT * Math.max(1, useWindowDimensions().fontScale));
@@ -46,7 +47,7 @@ export function ProductSearchList({ onPick, autoFocus, onRefresh }: ProductSearc
   return (
     <View className="flex-1 gap-3">
       <View className="px-4">
-        <SearchBar label={t('catalogue.search')} onChange={search} autoFocus={autoFocus} />
+        <SearchBar label={t('catalogue.search')} onChange={search} />
       </View>
       {error ? (
         <LoadFailure error={error} onRetry={reload} />
@@ -63,7 +64,7 @@ export function ProductSearchList({ onPick, autoFocus, onRefresh }: ProductSearc
           onEndReached={loadMore}
           onEndReachedThreshold={0.5}
           onRefresh={onRefresh}
-          ListEmptyComponent={data.typed ? <NoMatches query={data.typed} /> : <EmptyCatalogue />}
+          ListEmptyComponent={data.typed ? <NoMatches query={data.typed} /> : <EmptyCatalogue hint={emptyHint} />}
         />
       )}
     </View>

@@ -22,7 +22,11 @@ export function ProductsScreen(): ReactElement {
   );
   return (
     <Screen title={t('catalogue.title')} actions={mayEdit && importButton}>
-      <ProductSearchList onPick={({ id }) => setOpenId(id)} onRefresh={syncNow} />
+      <ProductSearchList
+        onPick={({ id }) => setOpenId(id)}
+        emptyHint={t('catalogue.empty.managerHere')}
+        onRefresh={syncNow}
+      />
       {mayEdit && <FloatingButton label={t('catalogue.add')} onPress={() => setIsAdding(true)} />}
       {isAdding && <ProductFormSheet onClose={() => setIsAdding(false)} />}
       {openId && <ProductSheet productId={openId} onClose={() => setOpenId(null)} />}

@@ -58,7 +58,12 @@ export function ActionsSheet(): ReactElement | null {
   return (
     <Sheet title={name} onClose={closeSheet}>
       <View>
-        <MenuRow icon="info" label={t('editor.details')} onPress={() => openSheet('details')} />
+        <MenuRow
+          icon="info"
+          label={t('editor.details')}
+          hint={fixture && t('editor.menuHints.details')}
+          onPress={() => openSheet('details')}
+        />
         {fixture && fixture.positions.length > 0 && !isPegboard(fixture.fixture.type) && (
           <MenuRow
             icon="align-left"

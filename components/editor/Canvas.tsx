@@ -19,6 +19,10 @@ import { DragGhost } from './DragGhost';
 import { Elevation } from './elevation/Elevation';
 import { KEEPS_FINGERS, OWN_LAYER } from './surface';
 
+const NARROW_WIDTH = 360;
+/** How far the overview's hint reaches up from the canvas's lower edge. */
+const HINT_TOP = 100;
+
 function Stage({ viewport }: { viewport: Viewport }): ReactElement {
   const { t } = useTranslation();
   const [firstPlan] = useState(() => editorState().plan as Plan);
@@ -30,6 +34,7 @@ function Stage({ viewport }: { viewport: Viewport }): ReactElement {
   useWheel(surface, camera.wheel);
 
   const { drawn } = camera;
+  const roomBelow = (viewport.height - firstPlan.planogram.heightCm * scaleAt(camera.zoom)) / 2;
   const { x, y, zoom } = camera.live;
   const panned = useAnimatedStyle(() => ({ transform: [{ translateX: x.get() }, { translateY: y.get() }] }));
   const zoomed = useAnimatedStyle(() => ({ transform: [{ scale: zoom.get() }] }));
@@ -56,7 +61,7 @@ function Stage({ viewport }: { viewport: Viewport }): ReactElement {
           </Animated.View>
         </View>
       </GestureDetector>
-      {camera.zoom < MIN_ZOOM && (
+      {camera.zoom < MIN_ZOOM && roomBelow >= HINT_TOP && (
         <Copy
           variant="label"
           ink="neutral"
@@ -65,7 +70,12 @@ function Stage({ viewport }: { viewport: Viewport }): ReactElement {
           {t('editor.hints.overview')}
         </Copy>
       )}
-      <CanvasControls zoom={camera.zoom} onZoom={camera.stepZoom} onFit={camera.fit} />
+      <CanvasControls
+        zoom={camera.zoom}
+        narrow={viewport.width < NARROW_WIDTH}
+        onZoom={camera.stepZoom}
+        onFit={camera.fit}
+      />
     </>
   );
 }

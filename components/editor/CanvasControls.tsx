@@ -56,15 +56,17 @@ function OverfullCounter(): ReactElement | null {
 
 interface CanvasControlsProps {
   zoom: number;
+  /** The narrowest phones have no room for the percentage beside the overfull counter. */
+  narrow: boolean;
   onZoom: (direction: 1 | -1) => void;
   onFit: () => void;
 }
 
 /** Floats along the bottom of the canvas, where a fitted planogram leaves it room. */
-export function CanvasControls({ zoom, onZoom, onFit }: CanvasControlsProps): ReactElement {
+export function CanvasControls({ zoom, narrow, onZoom, onFit }: CanvasControlsProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <View className="absolute bottom-2 left-2 right-2 flex-row justify-between gap-2" pointerEvents="box-none">
+    <View className="absolute bottom-2 left-2 right-2 flex-row justify-between gap-1" pointerEvents="box-none">
       <UndoRedo />
       <OverfullCounter />
       <View className={CLUSTER} style={shadows.raised}>
@@ -74,9 +76,11 @@ export function CanvasControls({ zoom, onZoom, onFit }: CanvasControlsProps): Re
           disabled={nextZoom(zoom, -1) === null}
           onPress={() => onZoom(-1)}
         />
-        <Copy variant="tag" testID="zoom-level" maxFontSizeMultiplier={1.2} className="min-w-9 text-center">
-          {zoom < MIN_ZOOM ? t('editor.fit') : t('editor.zoom', { percent: Math.round(zoom * 100) })}
-        </Copy>
+        {!narrow && (
+          <Copy variant="tag" testID="zoom-level" maxFontSizeMultiplier={1.2} className="min-w-9 text-center">
+            {zoom < MIN_ZOOM ? t('editor.fit') : t('editor.zoom', { percent: Math.round(zoom * 100) })}
+          </Copy>
+        )}
         <IconButton
           icon="zoom-in"
           label={t('editor.zoomIn')}

@@ -21,9 +21,24 @@ export function EditorMenu(): ReactElement {
   return (
     <Sheet title={name} onClose={closeSheet}>
       <View>
-        <MenuRow icon="info" label={t('editor.planogramDetails')} onPress={showPlanogramDetails} />
-        <MenuRow icon="bar-chart-2" label={t('editor.analysis')} onPress={() => openSheet('analysis')} />
-        <MenuRow icon="clock" label={t('editor.recentEdits')} onPress={() => openSheet('recentEdits')} />
+        <MenuRow
+          icon="info"
+          label={t('editor.planogramDetails')}
+          hint={t('editor.menuHints.planogramDetails')}
+          onPress={showPlanogramDetails}
+        />
+        <MenuRow
+          icon="bar-chart-2"
+          label={t('editor.analysis')}
+          hint={t('editor.menuHints.analysis')}
+          onPress={() => openSheet('analysis')}
+        />
+        <MenuRow
+          icon="clock"
+          label={t('editor.recentEdits')}
+          hint={t('editor.menuHints.recentEdits')}
+          onPress={() => openSheet('recentEdits')}
+        />
         <MenuRow icon="repeat" label={t('editor.mirrorPlanogram')} onPress={mirror} />
       </View>
     </Sheet>

@@ -24,9 +24,11 @@ function Workbench(): ReactElement {
       <Legend />
       <View className={`flex-1 ${isWide ? 'flex-row' : ''}`}>
         <Canvas />
-        <Dock beside={isWide} />
+        <View className={isWide ? 'w-[340px] border-l border-line' : ''}>
+          <Dock beside={isWide} />
+          <Toolbar />
+        </View>
       </View>
-      <Toolbar />
       <EditorSheets />
     </View>
   );

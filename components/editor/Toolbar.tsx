@@ -33,7 +33,7 @@ function Tool({ icon, caption, label = caption, checked, lit = checked, disabled
       <View className={`h-7 w-11 items-center justify-center rounded-full ${lit ? 'bg-brand-tint' : 'bg-transparent'}`}>
         <Icon name={icon} ink={ink} />
       </View>
-      <Copy variant={lit ? 'tag' : 'caption'} ink={ink} numberOfLines={1} maxFontSizeMultiplier={1.15}>
+      <Copy variant="caption" ink={ink} numberOfLines={1} maxFontSizeMultiplier={1.15}>
         {caption}
       </Copy>
     </Pressable>

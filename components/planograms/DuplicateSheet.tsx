@@ -16,8 +16,9 @@ export function DuplicateSheet({ planogram, onClose }: { planogram: Planogram; o
   const { t } = useTranslation();
   const { change } = usePlanogramActions();
   const stores = useStores('').data ?? [];
+  // A name with no room for another word is offered as it is.
   const form = useCheckedForm(copyFields, {
-    name: t('planograms.copyName', { name: planogram.name }),
+    name: copyFields.shape.name.safeParse(t('planograms.copyName', { name: planogram.name })).data ?? planogram.name,
     storeId: planogram.storeId,
   });
   const { field } = useController({ control: form.control, name: 'storeId' });

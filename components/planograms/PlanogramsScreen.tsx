@@ -1,8 +1,8 @@
-import { format } from 'date-fns/format';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { timeText } from '@/components/sync-status/words';
 import { SyncBadge, SyncTag } from '@/components/sync/SyncBadge';
 import {
   Button,
@@ -50,12 +50,12 @@ export function PlanogramsScreen({ storeId }: { storeId: string }): ReactElement
 
   function renderCard({ planogram, lastEdit }: ListedPlanogram): ReactElement {
     const { id, name, category, status } = planogram;
-    const edited = lastEdit && t('planograms.edited', { when: format(lastEdit, 'd MMM yyyy, HH:mm') });
     return (
       <ListCard
         leading="layout"
         title={name}
-        subtitle={[category, edited].filter(Boolean).join(' · ')}
+        subtitle={category}
+        caption={lastEdit && t('planograms.edited', { when: timeText(lastEdit) })}
         onPress={() => router.push(`/planograms/${id}`)}
         trailing={
           <IconButton

@@ -1,4 +1,5 @@
 import { format } from 'date-fns/format';
+import { isThisYear } from 'date-fns/isThisYear';
 import { t } from 'i18next';
 
 import type { Fields, FixtureType, HighlightRule, PlanogramStatus, TableName } from '@/domain/rows';
@@ -9,7 +10,7 @@ type FieldName = { [T in TableName]: keyof Fields<T> }[TableName];
 const MOST_NAMES_LISTED = 10;
 
 export function timeText(stamp: string): string {
-  return format(new Date(stamp), 'd MMM, HH:mm');
+  return format(stamp, isThisYear(stamp) ? 'd MMM, HH:mm' : 'd MMM yyyy, HH:mm');
 }
 
 export function itemText({ table, name, fixtureType }: Item): string {
@@ -40,7 +41,10 @@ export function fieldLabel(field: string): string {
 
 export function valueText(field: string, value: ShownValue): string {
   if (value === null || value === '') return t('syncStatus.none');
-  if (typeof value === 'object') return itemText(value);
+  if (typeof value === 'object') {
+    const item = itemText(value);
+    return value.fixtureYCm === null ? item : t('syncStatus.fixtureAt', { item, y: value.fixtureYCm });
+  }
   switch (field) {
     case 'index':
       return String(Number(value) + 1);

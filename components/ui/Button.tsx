@@ -37,7 +37,7 @@ export function Button({
       role="button"
       aria-busy={busy}
       disabled={disabled || busy}
-      className={`min-h-12 flex-row items-center justify-center gap-2 rounded-input px-4 py-2 ${surface} ${disabled ? 'opacity-40' : ''} ${className}`}
+      className={`min-h-12 flex-row items-center justify-center gap-2 rounded-input px-3 py-2 ${surface} ${disabled ? 'opacity-40' : ''} ${className}`}
       {...rest}
     >
       {busy ? (

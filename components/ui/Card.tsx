@@ -13,6 +13,8 @@ export function Card({ className = '', ...rest }: ViewProps): ReactElement {
 interface ListCardProps {
   title: string;
   subtitle?: string;
+  /** One small line under the subtitle. */
+  caption?: string | null;
   /** An icon's name, or something to show in its place, such as a picture. */
   leading: IconName | ReactElement;
   /** Tags under the subtitle. */
@@ -30,6 +32,7 @@ interface ListCardProps {
 export function ListCard({
   title,
   subtitle,
+  caption,
   leading,
   children,
   trailing,
@@ -39,7 +42,7 @@ export function ListCard({
   testID,
 }: ListCardProps): ReactElement {
   const lines = height ? 1 : 2;
-  const layout = 'flex-1 flex-row items-center gap-3 self-stretch px-4 py-3';
+  const layout = `flex-1 flex-row items-center gap-3 self-stretch py-3 pl-4 ${trailing ? 'pr-0' : 'pr-4'}`;
   const content = (
     <>
       {typeof leading === 'string' ? <IconSquare name={leading} /> : leading}
@@ -50,6 +53,11 @@ export function ListCard({
         {subtitle ? (
           <Copy variant="note" ink="neutral" numberOfLines={lines}>
             {subtitle}
+          </Copy>
+        ) : null}
+        {caption ? (
+          <Copy variant="caption" ink="neutral" numberOfLines={1}>
+            {caption}
           </Copy>
         ) : null}
         {children ? <View className="mt-1 flex-row flex-wrap items-center gap-1.5">{children}</View> : null}

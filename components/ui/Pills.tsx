@@ -18,7 +18,7 @@ interface PillsProps<Value> {
 /** One of a few: a list's filter, a sheet's tabs or a form's choice. */
 export function Pills<Value>({ label, choices, value, onChange }: PillsProps<Value>): ReactElement {
   return (
-    <View role="radiogroup" aria-label={label} className="flex-row flex-wrap gap-2">
+    <View role="radiogroup" aria-label={label} className="flex-row flex-wrap gap-1.5">
       {choices.map((choice) => {
         const chosen = choice.value === value;
         return (
@@ -27,7 +27,7 @@ export function Pills<Value>({ label, choices, value, onChange }: PillsProps<Val
             role="radio"
             aria-checked={chosen}
             onPress={() => onChange(choice.value)}
-            className={`min-h-11 min-w-12 max-w-full items-center justify-center rounded-full border px-4 active:opacity-70 ${chosen ? 'border-brand bg-brand' : 'border-line bg-card'}`}
+            className={`min-h-11 min-w-12 max-w-full items-center justify-center rounded-full border px-3 active:opacity-70 ${chosen ? 'border-brand bg-brand' : 'border-line bg-card'}`}
           >
             <Copy variant="label" ink={chosen ? 'inverse' : 'neutral'}>
               {choice.label}

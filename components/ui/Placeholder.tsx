@@ -30,7 +30,7 @@ export function Placeholder({ icon, title, message, tone, children }: Placeholde
           {message}
         </Copy>
       ) : null}
-      {children ? <View className="mt-3 gap-2">{children}</View> : null}
+      {children ? <View className="mt-3 min-w-48 gap-2">{children}</View> : null}
     </View>
   );
 }

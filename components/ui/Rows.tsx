@@ -32,6 +32,8 @@ export function MenuRow({ icon, label, hint, destructive, disabled, onPress }: M
   return (
     <Pressable
       role="button"
+      aria-label={label}
+      accessibilityHint={hint}
       disabled={disabled}
       onPress={onPress}
       className={`-mx-2 min-h-14 flex-row items-center gap-3 rounded-input p-2 active:bg-fill ${disabled ? 'opacity-40' : ''}`}

@@ -20,7 +20,7 @@ export function ScreenHeader({ title, subtitle, onBack, actions }: ScreenHeaderP
   const { t } = useTranslation();
   return (
     <View
-      className={`min-h-12 flex-row items-center gap-1 mb-1 pr-4 ${onBack ? 'pl-1' : 'pl-4'}`}
+      className={`min-h-14 flex-row items-center gap-1 pr-4 ${onBack ? 'pl-1' : 'pl-4'}`}
       style={{ marginTop: STRIP_HEIGHT }}
     >
       {onBack && <IconButton icon="arrow-left" label={t('common.back')} onPress={onBack} />}
@@ -43,7 +43,7 @@ export function ScreenHeader({ title, subtitle, onBack, actions }: ScreenHeaderP
 export function Screen({ children, ...header }: ScreenHeaderProps & { children: ReactNode }): ReactElement {
   return (
     <View className="flex-1 items-center bg-page">
-      <View className="w-full max-w-content flex-1">
+      <View className="w-full max-w-content flex-1 gap-1">
         <ScreenHeader {...header} />
         {children}
       </View>
@@ -51,18 +51,31 @@ export function Screen({ children, ...header }: ScreenHeaderProps & { children: 
   );
 }
 
+interface ScreenBodyProps {
+  children: ReactNode;
+  /** The main action, kept in view under the scrolling part. */
+  footer?: ReactNode;
+}
+
 /** The scrolling body of a Screen that is not a list. */
-export function ScreenBody({ children }: { children: ReactNode }): ReactElement {
+export function ScreenBody({ children, footer }: ScreenBodyProps): ReactElement {
   const { bottom } = useSafeAreaInsets();
   return (
-    <ScrollView
-      tabIndex={0}
-      keyboardShouldPersistTaps="handled"
-      automaticallyAdjustKeyboardInsets
-      contentContainerStyle={{ flexGrow: 1, gap: 12, paddingHorizontal: 16, paddingBottom: bottom + 24 }}
-    >
-      {children}
-    </ScrollView>
+    <>
+      <ScrollView
+        tabIndex={0}
+        keyboardShouldPersistTaps="handled"
+        automaticallyAdjustKeyboardInsets
+        contentContainerStyle={{ flexGrow: 1, gap: 12, paddingHorizontal: 16, paddingBottom: bottom + 24 }}
+      >
+        {children}
+      </ScrollView>
+      {footer && (
+        <View className="px-4 pt-2" style={{ paddingBottom: bottom + 12 }}>
+          {footer}
+        </View>
+      )}
+    </>
   );
 }
 

@@ -80,11 +80,10 @@ export function TextField({ label, error, hint, inRow, ...rest }: TextFieldProps
 interface SearchBarProps {
   label: string;
   onChange: (query: string) => void;
-  autoFocus?: boolean;
 }
 
 /** Holds its own text, so that a slow list never delays a keystroke. */
-export function SearchBar({ label, onChange, autoFocus }: SearchBarProps): ReactElement {
+export function SearchBar({ label, onChange }: SearchBarProps): ReactElement {
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
   const [focused, setFocused] = useState(false);
@@ -107,7 +106,6 @@ export function SearchBar({ label, onChange, autoFocus }: SearchBarProps): React
         onChangeText={change}
         onFocus={() => setFocused(true)}
         onBlur={() => setFocused(false)}
-        autoFocus={autoFocus}
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"

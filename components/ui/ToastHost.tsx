@@ -3,14 +3,14 @@ import { AccessibilityInfo, Pressable, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { durations, shadows } from '@/constants/theme';
+import { durations, shadows, STRIP_HEIGHT } from '@/constants/theme';
 import { hideToast, useToast } from '@/hooks/ui/use-toast';
 
 import { Copy } from './Copy';
 import { Icon } from './Icon';
 
 /** Under the header, where a toast hides neither the facings bar nor a sheet's buttons. */
-const TOP = 96;
+const TOP = STRIP_HEIGHT + 56;
 const READING_MS_PER_CHARACTER = 50;
 
 /** Draws the message of `showToast`. Taps pass through one that has no action. */

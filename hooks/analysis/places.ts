@@ -12,7 +12,8 @@ export function fixtureName({ type, text }: Fixture): string {
 export function placeText(plan: Plan, { segment, fixture }: Place): string {
   const number = plan.segments.indexOf(segment) + 1;
   if (!fixture) return t('editor.segment', { number });
-  return t('editor.fixturePlace', { number, width: fixture.fixture.widthCm, y: fixture.fixture.yCm });
+  const { type, yCm } = fixture.fixture;
+  return t('editor.place', { number, type: t(`editor.fixtureTypes.${type}`), height: yCm });
 }
 
 /** Leaves the open sheet for the item. */

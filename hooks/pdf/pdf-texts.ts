@@ -23,7 +23,7 @@ export function pdfTexts({ t, language }: I18n, plan: Plan, store: Store | null,
     page: (number, pages) => t('pdf.page', { number, pages }),
     segment: (number, width) => t('pdf.segment', { number, width }),
     fixtureType,
-    place: (number, type, height) => t('pdf.place', { number, type: fixtureType(type), height }),
+    place: (number, type, height) => t('editor.place', { number, type: fixtureType(type), height }),
     warning: ({ code, cm }) => t(`editor.warnings.${code}`, { cm: formatCm(cm) }),
   };
 }

@@ -46,7 +46,7 @@ export const attachments = {
   noPlanograms: 'No planograms',
   noPlanogramsHint: 'Create one, then come back. The file stays on this device.',
   delete: 'Delete {{name}}',
-  deleteTitle: 'Delete {{name}}?',
+  deleteTitle: 'Delete “{{name}}”?',
   deleteSent: 'It is deleted for everyone. This cannot be undone.',
   deleteUnsent: 'It has not been uploaded, so the app has no other copy. This cannot be undone.',
   opening: 'Opening',

@@ -10,7 +10,8 @@ export const catalogue = {
   andMore: 'and {{count}} more',
   empty: {
     title: 'No products yet',
-    manager: 'Add them one by one, or import a CSV file on the Products tab.',
+    manager: 'Add or import them on the Products tab.',
+    managerHere: 'Add one with the + button, or import a CSV file.',
     field: 'A manager adds the products. They appear here after the next sync.',
   },
   fields: {
@@ -58,7 +59,7 @@ export const catalogue = {
   },
   delete: {
     action: 'Delete product',
-    title: 'Delete {{name}}?',
+    title: 'Delete “{{name}}”?',
     message: 'It leaves the catalogue for everyone.',
     done: 'Deleted {{name}}',
     blockedTitle: 'This product is in use',

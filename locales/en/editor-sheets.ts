@@ -10,7 +10,7 @@ export const editorSheets = {
     chest: 'A deep cabinet or freezer',
     bar: 'Products hang under it',
   },
-  fixtureInSegment: '{{fixture}} in segment\u00a0{{number}}',
+  fixtureInSegment: '{{fixture}}, segment\u00a0{{number}}',
   noHolder: 'Nothing can hold a product yet',
   noHolderHint: 'Add a shelf, pegboard, bin, chest or bar first.',
 

@@ -17,6 +17,7 @@ export const editor = {
     chest: 'Chest',
     bar: 'Bar',
   },
+  place: 'Segment {{number}} · {{type}} at {{height}} cm',
   fixturePlace: 'Segment {{number}} · {{width}} cm wide · {{y}} cm up',
 
   addFixture: 'Add fixture',
@@ -34,6 +35,12 @@ export const editor = {
   planogramDetails: 'Planogram details',
   analysis: 'Analysis',
   recentEdits: 'Recent edits',
+  menuHints: {
+    details: 'With its photos and files',
+    planogramDetails: 'Name, status, size, photos and files',
+    analysis: 'Space, share of shelf and warnings',
+    recentEdits: 'Who changed what, and when',
+  },
   actions: 'Actions',
   deselect: 'Clear selection',
   undo: 'Undo',
@@ -51,7 +58,7 @@ export const editor = {
     noPositions: 'Add a product to fill the first fixture.',
     overview: 'Tap a segment to zoom in',
     select: 'Tap a product to change its facings.',
-    segment: 'Drag its tab to reorder it, or its handle to resize it.',
+    segment: 'Drag its tab to move it, or its handle to resize.',
     fixture: 'Drag it to move it, or a handle to resize it.',
   },
   totals: {
@@ -84,7 +91,7 @@ export const editor = {
   positionMore: 'Height, depth and more',
   usedHeight: '{{cm}} cm tall',
   usedDepth: '{{cm}} of {{room}} cm',
-  moreFit_zero: 'No more fit',
+  moreFit_zero: 'No room for more',
   moreFit_one: '1 more fits',
   moreFit_other: '{{count}} more fit',
   positionCount_one: '{{count}} position',

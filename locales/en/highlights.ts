@@ -1,6 +1,6 @@
 export const highlights = {
   title: 'Highlight rules',
-  subtitle: 'One rule at a time tints the products that it matches',
+  subtitle: 'One rule at a time tints its products',
   none: 'No highlight',
   empty: 'No rules yet. Make one to tint a brand, a category, a product or a number of facings.',
   add: 'New rule',
@@ -23,6 +23,6 @@ export const highlights = {
   colours: { orange: 'Orange', yellow: 'Yellow', green: 'Green', blue: 'Blue', purple: 'Purple', pink: 'Pink' },
   gone: 'Someone has deleted this rule.',
   delete: 'Delete rule',
-  deleteTitle: 'Delete {{name}}?',
+  deleteTitle: 'Delete “{{name}}”?',
   deleteMessage: 'The rule is removed for everyone in the workspace.',
 } as const;

@@ -17,7 +17,6 @@ export const pdf = {
     'Front view to scale, with heights in cm. Red hatching is overflow, and a dashed outline is a warning.',
   listNote: 'Segment by segment, from the top down and from left to right. Lengths are in cm, measured on the fixture.',
   segment: 'Segment {{number}} · {{width}} cm',
-  place: 'Segment {{number}} · {{type}} at {{height}} cm',
   columns: {
     done: 'Done',
     number: 'No.',

@@ -56,6 +56,7 @@ export const syncStatus = {
     redo: 'Redid a change to {{item}}',
   },
   namedItem: '{{kind}} “{{name}}”',
+  fixtureAt: '{{item}} at {{y}} cm',
   kinds: {
     users: 'User',
     stores: 'Store',

@@ -33,8 +33,9 @@ function nameOf(cache: RowCache, { table, rowId }: RowRef): string | null {
 }
 
 export function itemOf(cache: RowCache, { table, rowId }: RowRef): Item {
-  const fixtureType = table === 'fixtures' ? (cache.known({ table, rowId })?.type ?? null) : null;
-  return { table, id: rowId, name: nameOf(cache, { table, rowId }), fixtureType };
+  const fixture = table === 'fixtures' ? cache.known({ table, rowId }) : null;
+  const name = nameOf(cache, { table, rowId });
+  return { table, id: rowId, name, fixtureType: fixture?.type ?? null, fixtureYCm: fixture?.yCm ?? null };
 }
 
 export function shownValue(cache: RowCache, table: TableName, fields: object, field: string): ShownValue {

@@ -14,6 +14,8 @@ export interface Item {
   /** Its name; a position's product, a sign's text or a segment's number from 1. Null where it has none. */
   name: string | null;
   fixtureType: FixtureType | null;
+  /** Tells one shelf from another. */
+  fixtureYCm: number | null;
 }
 
 /** A reference, such as `productId`, is given as the item that it points to. */

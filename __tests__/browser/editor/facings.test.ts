@@ -181,5 +181,5 @@ test('a link opens at its item, and a product that grows is redrawn', async () =
   await app.server.seed({ products: [{ ...rows.products[0], widthCm: 20.1 }] });
   await editor.says('fixture-fit', 'Over by 0.3 cm');
   expect(await editor.measure(b, fixture.id)).toEqual({ x: 60.3, width: 60 });
-  await page.getByText('No more fit').waitFor();
+  await page.getByText('No room for more').waitFor();
 });

@@ -47,7 +47,7 @@ export function Dock({ beside }: { beside: boolean }): ReactElement {
       </View>
     );
   return (
-    <View className="w-[340px] border-l border-t border-line bg-card">
+    <View className="flex-1 border-t border-line bg-card">
       <ScrollView contentContainerStyle={{ padding: 16 }}>{bar}</ScrollView>
     </View>
   );

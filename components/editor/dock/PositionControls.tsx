@@ -64,7 +64,12 @@ export function PositionControls(): ReactElement | null {
         warning={tooDeep}
       />
       <View>
-        <MenuRow icon="info" label={t('editor.details')} onPress={() => openSheet('details')} />
+        <MenuRow
+          icon="info"
+          label={t('editor.details')}
+          hint={t('editor.menuHints.details')}
+          onPress={() => openSheet('details')}
+        />
         <MenuRow icon="repeat" label={t('editor.mirrorPosition')} disabled={readOnly} onPress={mirror} />
         <MenuRow icon="trash-2" label={t('editor.deletePosition')} destructive disabled={readOnly} onPress={remove} />
       </View>
