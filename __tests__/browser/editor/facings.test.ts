@@ -51,6 +51,29 @@ test('twenty taps as fast as they come add twenty, while pushes and pulls go on'
   await editor.says('facings-count', '21');
 });
 
+test('a thumb that slides on + counts, one that slides off does not, and a mouse counts once', async () => {
+  const { rows, a } = stocked('2x1@0');
+  const { page, fingers, ...editor } = await seedAndOpen(app, rows);
+  await editor.selectPosition(a);
+  const plus = await centreOf(button(page, 'Add facing'));
+
+  for (const slide of [
+    { x: 25, y: 0 },
+    { x: 0, y: -60 },
+  ]) {
+    await Promise.all([
+      fingers.down(plus),
+      fingers.moveTo([{ x: plus.x + slide.x, y: plus.y + slide.y }], 1),
+      fingers.up(),
+    ]);
+  }
+  await button(page, 'Add facing').click();
+
+  await editor.says('facings-count', '3');
+  await badgeSays(page, 'Synced');
+  await serverHas(a, { facingsWide: 3 });
+});
+
 test('a held button repeats up to the limit, as one change and one undo step', async () => {
   const { rows, a } = stocked('1x92@0');
   const { page, context, fingers, ...editor } = await seedAndOpen(app, rows);

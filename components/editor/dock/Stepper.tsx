@@ -7,6 +7,7 @@ import type { FacingsField } from '@/domain/editing';
 import { MAX_FACINGS } from '@/domain/rows';
 import { useEditor } from '@/hooks/editor/use-editor';
 import { selectedCount, useFacings, type FacingsControls } from '@/hooks/editor/use-facings';
+import { usePressOnLift } from '@/hooks/ui/use-press-on-lift';
 
 const HOLD_MS = 450;
 
@@ -21,16 +22,25 @@ interface StepButtonProps {
 function StepButton({ by, label, disabled, prominent, controls }: StepButtonProps): ReactElement {
   const solid = prominent && by === 1;
   const surface = solid ? 'bg-brand active:bg-brand-pressed' : 'bg-brand-tint active:bg-brand-edge';
+  const step = (): void => controls.step(by);
+  const lift = usePressOnLift(() => disabled || step());
+
+  function hold(): void {
+    lift.cancel();
+    controls.hold(by);
+  }
+
   return (
     <Pressable
+      {...lift.props}
       role="button"
       aria-label={label}
       disabled={disabled}
       delayLongPress={HOLD_MS}
-      onPress={() => controls.step(by)}
-      onLongPress={() => controls.hold(by)}
+      onPress={step}
+      onLongPress={hold}
       onPressOut={controls.release}
-      className={`items-center justify-center rounded-input web:select-none ${prominent ? 'h-14 min-w-12 flex-1' : 'h-12 w-14'} ${surface} ${disabled ? 'opacity-40' : ''}`}
+      className={`items-center justify-center rounded-input web:select-none ${prominent ? 'h-14 min-w-12 flex-1 web:touch-none' : 'h-12 w-14'} ${surface} ${disabled ? 'opacity-40' : ''}`}
     >
       <Icon name={by === 1 ? 'plus' : 'minus'} size={prominent ? 26 : 20} ink={solid ? 'inverse' : 'brand'} />
     </Pressable>
