@@ -11,7 +11,7 @@ import { useOfflineStart } from '@/hooks/session/use-offline-start';
 
 export { CrashScreen as ErrorBoundary } from '@/components/crash/CrashScreen';
 
-export default function RootLayout(): ReactElement {
+export default function AppRoot(): ReactElement {
   useCrashReports();
   useOfflineStart();
   return (

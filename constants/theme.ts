@@ -37,10 +37,7 @@ export const typeScale = {
   '2xl': [28, 34],
 } as const;
 
-export const shadows = {
-  soft: { boxShadow: '0 2px 6px rgba(15, 23, 42, 0.05)' },
-  raised: { boxShadow: '0 6px 16px rgba(15, 23, 42, 0.08)' },
-} as const;
+export const RAISED = { boxShadow: '0 6px 16px rgba(15, 23, 42, 0.08)' } as const;
 
 export const durations = { quick: 140, slide: 220, toast: 3000, toastWithAction: 6000 } as const;
 

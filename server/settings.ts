@@ -2,7 +2,7 @@ import { resolve } from 'node:path';
 
 import { z } from 'zod';
 
-import { parseInput } from './api-error';
+import { parseInput } from './request-refusal';
 
 export interface Settings {
   host: string;

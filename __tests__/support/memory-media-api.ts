@@ -1,6 +1,6 @@
 import { readFileSync, writeFileSync } from 'node:fs';
 
-import { ApiError } from '@/services/http/api-error';
+import { CallError } from '@/services/http/call-error';
 import type { MediaApi, MediaFolder } from '@/services/media/media.types';
 
 import type { MemoryServer, MemorySyncApi } from './memory-sync-api';
@@ -8,7 +8,7 @@ import type { MemoryServer, MemorySyncApi } from './memory-sync-api';
 /** Stores bytes in a map, and their rows in a `MemoryServer`. It is down whenever the user's `MemorySyncApi` is. */
 export class MemoryMediaApi implements MediaApi {
   /** While set, every upload fails with it although syncs succeed. */
-  failure: ApiError | null = null;
+  failure: CallError | null = null;
   /** When each upload began. */
   readonly attempts: number[] = [];
   private hindrance: ((signal: AbortSignal) => Promise<void>) | null = null;
@@ -39,7 +39,7 @@ export class MemoryMediaApi implements MediaApi {
   download: MediaApi['download'] = async ({ id }, name) => {
     const content = this.bytes.get(id);
     if (this.line.failure) throw this.line.failure;
-    if (!content) throw new ApiError('refused', { status: 404 });
+    if (!content) throw new CallError('refused', { status: 404 });
     writeFileSync(await this.folder.uriOf(name), content);
   };
 

@@ -6,7 +6,7 @@ import { loadLedger, type LedgerSource } from '@/domain/protocol/load-ledger';
 import { StampClock, stampRow, type RowTables, type TableRow } from '@/domain/protocol/stamps';
 import type { PulledTables, PullRequest, PushRequest, SyncApi } from '@/domain/protocol/wire';
 import { fieldValue, newRow, TABLE_NAMES, type Role, type Row, type StampedRow, type TableName } from '@/domain/rows';
-import { ApiError } from '@/services/http/api-error';
+import { CallError } from '@/services/http/call-error';
 
 type Call = keyof SyncApi;
 
@@ -94,7 +94,7 @@ export class MemoryServer {
 /** One user's line to a `MemoryServer`, which can be set to delay or fail. */
 export class MemorySyncApi implements SyncApi {
   /** While set, every call fails with it before reaching the server. */
-  failure: ApiError | null = null;
+  failure: CallError | null = null;
   readonly calls: Call[] = [];
   private readonly nextReplies = new Map<Call, () => Promise<void>>();
 
@@ -122,7 +122,7 @@ export class MemorySyncApi implements SyncApi {
   }
 
   loseNextReply(call: Call) {
-    this.nextReplies.set(call, () => Promise.reject(new ApiError('timeout')));
+    this.nextReplies.set(call, () => Promise.reject(new CallError('timeout')));
   }
 
   private async answer<Reply>(call: Call, handle: () => Reply | Promise<Reply>) {

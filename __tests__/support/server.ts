@@ -190,7 +190,7 @@ export async function startTestServer({ engine, web, now, ...options }: TestServ
 export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
 export type TestClient = Awaited<ReturnType<TestServer['signIn']>>;
 
-/** The real push and pull on SQLite in memory, with no HTTP, timers or password hashing. Refusals throw ApiError. */
+/** The real push and pull on SQLite in memory, with no HTTP, timers or password hashing. It throws RequestRefusal. */
 export async function openDirectServer(now?: () => number) {
   const scope = await findOrCreateWorkspace(await openStorage({ now }), WORKSPACE);
   let usersMade = 0;

@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { TeamMenuRows } from '@/components/team/TeamMenuRows';
-import { Card, ListCard, MenuRow, Screen, ScreenBody } from '@/components/ui';
+import { Panel, ListCard, MenuRow, Screen, ScreenBody } from '@/components/ui';
 import { useSession } from '@/hooks/session/use-session';
 import { useCurrentUser } from '@/hooks/session/use-workspace';
 import { useSyncCounts } from '@/hooks/sync/use-sync-state';
 import { ask } from '@/hooks/ui/use-question';
-import { showFailure } from '@/hooks/ui/use-toast';
+import { showFailure } from '@/hooks/ui/use-shown-toast';
 
 export function AccountScreen(): ReactElement {
   const { t } = useTranslation();
@@ -29,10 +29,10 @@ export function AccountScreen(): ReactElement {
     <Screen title={t('navigation.account')}>
       <ScreenBody>
         <ListCard leading="user" title={user.email} subtitle={t(`account.roles.${user.role}`)} />
-        <Card>
+        <Panel>
           <TeamMenuRows />
           <MenuRow icon="log-out" label={t('account.signOut')} destructive onPress={leave} />
-        </Card>
+        </Panel>
       </ScreenBody>
     </Screen>
   );

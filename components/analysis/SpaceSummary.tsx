@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Card, Copy, FactRow, Meter } from '@/components/ui';
+import { Panel, Copy, FactRow, Meter } from '@/components/ui';
 import { analyse, type Plan } from '@/domain/layout';
 import { toCm } from '@/domain/rows';
 
@@ -10,7 +10,7 @@ export function SpaceSummary({ plan }: { plan: Plan }): ReactElement {
   const { t } = useTranslation();
   const { room, used, free, overflow, positions, facings, capacity } = analyse(plan);
   return (
-    <Card testID="space-summary">
+    <Panel testID="space-summary">
       <View className="flex-row justify-between gap-4">
         <Copy variant="strong">{t('analysis.spaceUsed')}</Copy>
         <Copy variant="strong" className="flex-1 text-right">
@@ -23,6 +23,6 @@ export function SpaceSummary({ plan }: { plan: Plan }): ReactElement {
       <FactRow label={t('analysis.positions')} value={String(positions)} />
       <FactRow label={t('analysis.facings')} value={String(facings)} />
       <FactRow label={t('analysis.capacity')} value={t('analysis.units', { count: capacity })} />
-    </Card>
+    </Panel>
   );
 }

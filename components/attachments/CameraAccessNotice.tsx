@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
 
 import { Button, Copy, Notice } from '@/components/ui';
-import { showFailure } from '@/hooks/ui/use-toast';
+import { showFailure } from '@/hooks/ui/use-shown-toast';
 
 /** Only phones show it: a browser reaches the camera through its file picker, which needs no permission. */
 export function CameraAccessNotice(): ReactElement {

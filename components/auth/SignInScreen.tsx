@@ -7,12 +7,12 @@ import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { z } from 'zod';
 
 import logo from '@/assets/logo.png';
-import { Button, Card, Copy, FormText, Loading, Notice } from '@/components/ui';
+import { Button, Panel, Copy, FormText, Loading, Notice } from '@/components/ui';
 import type { Credentials } from '@/domain/protocol/wire';
 import { problem } from '@/domain/rows';
 import { email } from '@/domain/rows/values';
 import { useHasNetwork } from '@/hooks/session/use-has-network';
-import { ApiError, useSession } from '@/hooks/session/use-session';
+import { CallError, useSession } from '@/hooks/session/use-session';
 import { useCheckedForm } from '@/hooks/ui/use-checked-form';
 import { useGoBack } from '@/hooks/ui/use-go-back';
 
@@ -37,7 +37,7 @@ function SignInForm({ knownEmail, onLater }: SignInFormProps): ReactElement {
     try {
       await signIn(typed);
     } catch (error) {
-      const isOffline = error instanceof ApiError && error.kind === 'offline';
+      const isOffline = error instanceof CallError && error.kind === 'offline';
       form.setError('root', { message: isOffline ? t('account.connect') : (error as Error).message });
     }
   }
@@ -49,7 +49,7 @@ function SignInForm({ knownEmail, onLater }: SignInFormProps): ReactElement {
       <Copy role="status" ink={asksToConnect ? 'alert' : 'neutral'} className="min-h-11 text-center">
         {t(asksToConnect ? 'account.connect' : knownEmail ? 'account.renew' : 'account.tagline')}
       </Copy>
-      <Card className="gap-4">
+      <Panel className="gap-4">
         {failure ? <Notice text={failure} /> : null}
         <FormText
           control={form.control}
@@ -72,7 +72,7 @@ function SignInForm({ knownEmail, onLater }: SignInFormProps): ReactElement {
         />
         <Button label={t('account.signIn')} busy={isSubmitting} onPress={submit} />
         {knownEmail ? <Button kind="quiet" label={t('account.notNow')} onPress={onLater} /> : null}
-      </Card>
+      </Panel>
     </View>
   );
 }

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Card, Copy, IconButton, ListCard, Meter, Notice, ScreenBody } from '@/components/ui';
+import { Button, Panel, Copy, IconButton, ListCard, Meter, Notice, ScreenBody } from '@/components/ui';
 import type { ImportOptions } from '@/domain/catalogue';
 import type { CatalogueFile } from '@/hooks/catalogue/use-catalogue-file';
 import { useImportRun } from '@/hooks/catalogue/use-import-run';
@@ -53,10 +53,10 @@ export function FileImport({ file: { name, table }, onChooseAnother, onDone }: F
     <ScreenBody>
       {heading}
       {isRunning ? (
-        <Card>
+        <Panel>
           <Copy variant="strong">{t('importing.percent', { percent: Math.round(progress * 100) })}</Copy>
           <Meter label={t('importing.running')} share={progress} />
-        </Card>
+        </Panel>
       ) : (
         report && (
           <>

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Card, ChoiceField, Copy, FieldRow, Labelled, Pills } from '@/components/ui';
+import { Panel, ChoiceField, Copy, FieldRow, Labelled, Pills } from '@/components/ui';
 import {
   FILE_UNITS,
   planColumns,
@@ -38,7 +38,7 @@ export function ImportColumns({ table, options, onChange }: ImportColumnsProps):
   const givenUnits = SIZE_FIELDS.flatMap((field) => units[field] ?? []).map((unit) => t(`importing.units.${unit}`));
 
   return (
-    <Card>
+    <Panel>
       {FIELD_ROWS.map((fields) => (
         <FieldRow key={fields.join()}>
           {fields.map((field) => (
@@ -67,6 +67,6 @@ export function ImportColumns({ table, options, onChange }: ImportColumnsProps):
           />
         </Labelled>
       )}
-    </Card>
+    </Panel>
   );
 }

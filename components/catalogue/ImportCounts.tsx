@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Card, Copy } from '@/components/ui';
+import { Panel, Copy } from '@/components/ui';
 import type { ImportReport } from '@/domain/catalogue';
 
 const INKS = { added: 'good', updated: 'brand', unchanged: 'neutral', refused: 'alert' } as const;
@@ -11,7 +11,7 @@ export function ImportCounts({ report }: { report: ImportReport }): ReactElement
   const { t } = useTranslation();
   const counts = { ...report, refused: report.refused.length };
   return (
-    <Card className="flex-row flex-wrap justify-around">
+    <Panel className="flex-row flex-wrap justify-around">
       {(Object.keys(INKS) as (keyof typeof INKS)[]).map((kind) => (
         <View key={kind} accessible className="items-center">
           <Copy variant="title" ink={counts[kind] > 0 ? INKS[kind] : 'neutral'} testID={`import-${kind}`}>
@@ -22,6 +22,6 @@ export function ImportCounts({ report }: { report: ImportReport }): ReactElement
           </Copy>
         </View>
       ))}
-    </Card>
+    </Panel>
   );
 }

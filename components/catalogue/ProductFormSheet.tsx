@@ -7,7 +7,7 @@ import { productFields, type Product } from '@/domain/rows';
 import { useImageDraft } from '@/hooks/catalogue/use-image-draft';
 import { useSaveProduct, type ProductValues } from '@/hooks/catalogue/use-save-product';
 import { useCheckedForm } from '@/hooks/ui/use-checked-form';
-import { showToast } from '@/hooks/ui/use-toast';
+import { showToast } from '@/hooks/ui/use-shown-toast';
 
 import { DeleteProductButton } from './DeleteProductButton';
 import { ProductFields } from './ProductFields';

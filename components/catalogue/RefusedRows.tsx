@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button, Card, Copy, SectionTitle } from '@/components/ui';
+import { Button, Panel, Copy, SectionTitle } from '@/components/ui';
 import type { RefusedRow } from '@/domain/catalogue';
 import { useFaultText } from '@/hooks/catalogue/use-fault-text';
 
@@ -17,7 +17,7 @@ export function RefusedRows({ rows }: { rows: RefusedRow[] }): ReactElement | nu
   return (
     <>
       <SectionTitle>{t('importing.refusedRows')}</SectionTitle>
-      <Card>
+      <Panel>
         {rows.slice(0, shown).map(({ line, fault }) => (
           <View key={line} accessible testID="refused-row">
             <Copy variant="label" ink="alert">
@@ -35,7 +35,7 @@ export function RefusedRows({ rows }: { rows: RefusedRow[] }): ReactElement | nu
             onPress={() => setShown(shown + SHOWN_PER_TAP)}
           />
         )}
-      </Card>
+      </Panel>
     </>
   );
 }

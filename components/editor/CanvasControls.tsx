@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
 import { Copy, Icon, IconButton } from '@/components/ui';
-import { shadows } from '@/constants/theme';
+import { RAISED } from '@/constants/theme';
 import { MIN_ZOOM, nextZoom, overfullFixtures } from '@/domain/layout';
 import { editorState, selectAndReveal, selectedPlace, useEditor } from '@/hooks/editor/use-editor';
 import { useEdits } from '@/hooks/editor/use-edits';
@@ -18,7 +18,7 @@ function UndoRedo(): ReactElement {
   const canRedo = useEditor(({ history }) => history.undone.length > 0);
   useShortcuts({ 'Mod+z': undo, 'Mod+Shift+z': redo, 'Mod+y': redo });
   return (
-    <View className={CLUSTER} style={shadows.raised}>
+    <View className={CLUSTER} style={RAISED}>
       <IconButton icon="corner-up-left" label={t('editor.undo')} disabled={!canUndo} onPress={undo} />
       <IconButton icon="corner-up-right" label={t('editor.redo')} disabled={!canRedo} onPress={redo} />
     </View>
@@ -44,7 +44,7 @@ function OverfullCounter(): ReactElement | null {
       aria-label={t('editor.nextOverfull', { count })}
       onPress={showNextOverfull}
       className="min-h-11 min-w-11 shrink flex-row items-center justify-center gap-1 rounded-input bg-alert-solid px-2 active:bg-alert"
-      style={shadows.raised}
+      style={RAISED}
     >
       <Icon name="alert-triangle" size={14} ink="inverse" />
       <Copy variant="label" ink="inverse" numberOfLines={1} className="shrink">
@@ -69,7 +69,7 @@ export function CanvasControls({ zoom, narrow, onZoom, onFit }: CanvasControlsPr
     <View className="absolute bottom-2 left-2 right-2 flex-row justify-between gap-1" pointerEvents="box-none">
       <UndoRedo />
       <OverfullCounter />
-      <View className={CLUSTER} style={shadows.raised}>
+      <View className={CLUSTER} style={RAISED}>
         <IconButton
           icon="zoom-out"
           label={t('editor.zoomOut')}

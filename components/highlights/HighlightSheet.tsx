@@ -13,14 +13,14 @@ import { useRules } from '@/hooks/highlights/use-rules';
 import { RuleFormSheet } from './RuleFormSheet';
 import { Swatch } from './Swatch';
 
-interface OptionProps {
+interface RuleChoiceProps {
   ruleId: string | null;
   colour: string;
   chosen: boolean;
   children: ReactNode;
 }
 
-function Option({ ruleId, colour, chosen, children }: OptionProps): ReactElement {
+function RuleChoice({ ruleId, colour, chosen, children }: RuleChoiceProps): ReactElement {
   return (
     <Pressable
       role="radio"
@@ -68,14 +68,14 @@ export function HighlightSheet(): ReactElement {
         <Copy ink="neutral">{t('highlights.empty')}</Copy>
       ) : (
         <View role="radiogroup" aria-label={t('highlights.title')} className="gap-1">
-          <Option ruleId={null} colour={mutedPack.edge} chosen={!rules.some(({ id }) => id === activeId)}>
+          <RuleChoice ruleId={null} colour={mutedPack.edge} chosen={!rules.some(({ id }) => id === activeId)}>
             <Copy variant="strong">{t('highlights.none')}</Copy>
-          </Option>
+          </RuleChoice>
           {rules.map((rule) => (
             <View key={rule.id} className="flex-row items-center gap-1">
-              <Option ruleId={rule.id} colour={rule.colour} chosen={rule.id === activeId}>
+              <RuleChoice ruleId={rule.id} colour={rule.colour} chosen={rule.id === activeId}>
                 <RuleWords rule={rule} />
-              </Option>
+              </RuleChoice>
               <IconButton
                 icon="edit-2"
                 label={t('highlights.editNamed', { name: rule.name })}

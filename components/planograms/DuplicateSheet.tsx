@@ -8,7 +8,7 @@ import { planogramFields, type Planogram } from '@/domain/rows';
 import { usePlanogramActions } from '@/hooks/planograms/use-planograms';
 import { useStores } from '@/hooks/stores/use-stores';
 import { useCheckedForm } from '@/hooks/ui/use-checked-form';
-import { showToast } from '@/hooks/ui/use-toast';
+import { showToast } from '@/hooks/ui/use-shown-toast';
 
 const copyFields = planogramFields.pick({ name: true, storeId: true });
 

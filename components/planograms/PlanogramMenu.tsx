@@ -7,7 +7,7 @@ import { deletePlanogram, mirrorPlanogram } from '@/domain/editing';
 import type { Planogram } from '@/domain/rows';
 import { usePlanogramActions } from '@/hooks/planograms/use-planograms';
 import { ask } from '@/hooks/ui/use-question';
-import { showFailure, showToast } from '@/hooks/ui/use-toast';
+import { showFailure, showToast } from '@/hooks/ui/use-shown-toast';
 
 import { DuplicateSheet } from './DuplicateSheet';
 

@@ -6,7 +6,7 @@ import { storeFields, type Fields } from '@/domain/rows';
 import { useStoreActions, type ListedStore } from '@/hooks/stores/use-stores';
 import { useCheckedForm } from '@/hooks/ui/use-checked-form';
 import { ask } from '@/hooks/ui/use-question';
-import { showFailure } from '@/hooks/ui/use-toast';
+import { showFailure } from '@/hooks/ui/use-shown-toast';
 
 /** Edits `listed`, or adds a store. */
 export function StoreFormSheet({ listed, onClose }: { listed?: ListedStore; onClose: () => void }): ReactElement {

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button, Card, Copy, Notice } from '@/components/ui';
+import { Button, Panel, Copy, Notice } from '@/components/ui';
 import type { Conflict } from '@/hooks/sync/use-conflicts';
 
 import { ActionHeading } from './ActionHeading';
@@ -51,7 +51,7 @@ export function ConflictCard({ conflict, onApplyMine, onKeepTheirs }: ConflictCa
   }
 
   return (
-    <Card testID="conflict">
+    <Panel testID="conflict">
       <ActionHeading action={conflict} />
       <Circumstances conflict={conflict} />
       <Comparison conflict={conflict} />
@@ -80,6 +80,6 @@ export function ConflictCard({ conflict, onApplyMine, onKeepTheirs }: ConflictCa
           onPress={() => choose(onKeepTheirs)}
         />
       </View>
-    </Card>
+    </Panel>
   );
 }

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Card, Copy } from '@/components/ui';
+import { Panel, Copy } from '@/components/ui';
 import type { PendingAction } from '@/hooks/sync/use-pending-actions';
 
 import { ActionHeading } from './ActionHeading';
@@ -17,7 +17,7 @@ export function PendingCard({ action }: { action: PendingAction }): ReactElement
     attempts > 0 && t('syncStatus.attempts', { count: attempts }),
   ];
   return (
-    <Card testID="pending-action">
+    <Panel testID="pending-action">
       <ActionHeading action={action} />
       <View className="gap-0.5">
         {fields.map(({ field, from, to }) => (
@@ -33,6 +33,6 @@ export function PendingCard({ action }: { action: PendingAction }): ReactElement
           {notes.filter(Boolean).join(' · ')}
         </Copy>
       </View>
-    </Card>
+    </Panel>
   );
 }

@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
-import { Button, Card, Copy, IconSquare, Meter, type IconName } from '@/components/ui';
+import { Button, Panel, Copy, IconSquare, Meter, type IconName } from '@/components/ui';
 import { typeScale, type Tone } from '@/constants/theme';
 import { useHasNetwork } from '@/hooks/session/use-has-network';
 import { useSyncNow, useSyncState, useWaitingReason, type SyncState, type Waiting } from '@/hooks/sync/use-sync-state';
@@ -85,7 +85,7 @@ export function StateCard(): ReactElement {
   }
 
   return (
-    <Card>
+    <Panel>
       <View className="flex-row items-center gap-3">
         <IconSquare name={LOOKS[headline].icon} tone={LOOKS[headline].tone} />
         <View className="flex-1">
@@ -100,6 +100,6 @@ export function StateCard(): ReactElement {
       <StateNote headline={headline} />
       {!download.finished && <DownloadProgress {...download} />}
       <Button label={t('syncStatus.syncNow')} icon="refresh-cw" kind="tinted" busy={isAsked} onPress={sync} />
-    </Card>
+    </Panel>
   );
 }

@@ -6,7 +6,7 @@ import { Button, Sheet } from '@/components/ui';
 import { ConflictChangedError, type Conflict, type useConflicts } from '@/hooks/sync/use-conflicts';
 import type { ActionSummary, Item } from '@/hooks/sync/use-pending-actions';
 import { ask } from '@/hooks/ui/use-question';
-import { showFailure, showToast } from '@/hooks/ui/use-toast';
+import { showFailure, showToast } from '@/hooks/ui/use-shown-toast';
 
 import { ActionHeading } from './ActionHeading';
 import { CorrectionSheet } from './CorrectionSheet';

@@ -7,7 +7,7 @@ import type { NewUserRequest } from '@/domain/protocol/wire';
 import type { Store } from '@/domain/rows';
 import { isRefusal, useAccountCalls } from '@/hooks/team/use-account-calls';
 import { useCheckedForm } from '@/hooks/ui/use-checked-form';
-import { showToast } from '@/hooks/ui/use-toast';
+import { showToast } from '@/hooks/ui/use-shown-toast';
 
 import { AccessFields } from './AccessFields';
 import { OTHERS_PASSWORD } from './password-input';

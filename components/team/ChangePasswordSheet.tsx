@@ -6,7 +6,7 @@ import { FormSheet, FormText } from '@/components/ui';
 import { passwordChangeRequest } from '@/domain/protocol/requests';
 import { isRefusal, useAccountCalls } from '@/hooks/team/use-account-calls';
 import { useCheckedForm } from '@/hooks/ui/use-checked-form';
-import { showToast } from '@/hooks/ui/use-toast';
+import { showToast } from '@/hooks/ui/use-shown-toast';
 
 const passwordFields = passwordChangeRequest.extend({ again: z.string() });
 

@@ -6,7 +6,7 @@ import { newUserRequest } from '@/domain/protocol/requests';
 import type { User } from '@/domain/rows';
 import { useAccountCalls } from '@/hooks/team/use-account-calls';
 import { useCheckedForm } from '@/hooks/ui/use-checked-form';
-import { showToast } from '@/hooks/ui/use-toast';
+import { showToast } from '@/hooks/ui/use-shown-toast';
 
 import { OTHERS_PASSWORD } from './password-input';
 

@@ -8,7 +8,7 @@ import { useCurrentUser } from '@/hooks/session/use-workspace';
 import { useAccountCalls } from '@/hooks/team/use-account-calls';
 import { useCheckedForm } from '@/hooks/ui/use-checked-form';
 import { ask } from '@/hooks/ui/use-question';
-import { showToast } from '@/hooks/ui/use-toast';
+import { showToast } from '@/hooks/ui/use-shown-toast';
 
 import { AccessFields } from './AccessFields';
 import { ResetPasswordSheet } from './ResetPasswordSheet';

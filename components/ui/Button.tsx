@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, Pressable, type PressableProps } from 'react-native';
 
-import { shadows } from '@/constants/theme';
+import { RAISED } from '@/constants/theme';
 
 import { Copy, inkColour, type Ink } from './Copy';
 import { Icon, type IconName } from './Icon';
@@ -87,7 +87,7 @@ export function FloatingButton({ label, onPress }: { label: string; onPress: () 
       aria-label={label}
       onPress={onPress}
       className={`absolute bottom-5 right-5 h-14 w-14 items-center justify-center rounded-card ${KINDS.primary.surface}`}
-      style={shadows.raised}
+      style={RAISED}
     >
       <Icon name="plus" size={26} ink="inverse" />
     </Pressable>

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { shadows } from '@/constants/theme';
+import { RAISED } from '@/constants/theme';
 import { useQuestion } from '@/hooks/ui/use-question';
 
 import { Button } from './Button';
@@ -22,7 +22,7 @@ export function QuestionHost(): ReactElement | null {
   return (
     <Dialog role="alertdialog" label={title} onDismiss={() => answer(false)}>
       <View className="max-h-[85%] w-full max-w-lg px-3" style={{ paddingBottom: bottom + 16 }}>
-        <View className="shrink items-center gap-3 rounded-sheet bg-card p-6" style={shadows.raised}>
+        <View className="shrink items-center gap-3 rounded-sheet bg-card p-6" style={RAISED}>
           <IconSquare
             name={destructive ? 'alert-triangle' : 'help-circle'}
             tone={destructive ? 'alert' : 'brand'}

@@ -49,7 +49,7 @@ function Handle(): ReactElement {
   );
 }
 
-function Panel({ title, subtitle, onClose, unsaved = false, tall = false, children }: SheetProps): ReactElement {
+function SheetPanel({ title, subtitle, onClose, unsaved = false, tall = false, children }: SheetProps): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
@@ -133,7 +133,7 @@ function Panel({ title, subtitle, onClose, unsaved = false, tall = false, childr
 export function Sheet(props: SheetProps): ReactElement {
   return (
     <Portal>
-      <Panel {...props} />
+      <SheetPanel {...props} />
     </Portal>
   );
 }

@@ -3,8 +3,8 @@ import { AccessibilityInfo, Pressable, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { durations, shadows, STRIP_HEIGHT } from '@/constants/theme';
-import { hideToast, useToast } from '@/hooks/ui/use-toast';
+import { durations, RAISED, STRIP_HEIGHT } from '@/constants/theme';
+import { hideToast, useShownToast } from '@/hooks/ui/use-shown-toast';
 
 import { Copy } from './Copy';
 import { Icon } from './Icon';
@@ -16,7 +16,7 @@ const READING_MS_PER_CHARACTER = 50;
 /** Draws the message of `showToast`. Taps pass through one that has no action. */
 export function ToastHost(): ReactElement | null {
   const { top } = useSafeAreaInsets();
-  const toast = useToast((state) => state.toast);
+  const toast = useShownToast((state) => state.toast);
 
   useEffect(() => {
     if (!toast) return;
@@ -43,7 +43,7 @@ export function ToastHost(): ReactElement | null {
       <View
         role="status"
         className="min-h-14 w-full max-w-lg flex-row items-center gap-3 rounded-2xl bg-ink py-1.5 pl-4 pr-2"
-        style={shadows.raised}
+        style={RAISED}
       >
         <Icon name={kind === 'error' ? 'alert-circle' : 'info'} ink="inverse" />
         <Copy variant="note" ink="inverse" className="flex-1">

@@ -1,5 +1,5 @@
 export * from './Button';
-export * from './Card';
+export * from './Panel';
 export * from './CardList';
 export * from './ChoiceField';
 export * from './Copy';

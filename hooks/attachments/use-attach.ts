@@ -3,7 +3,7 @@ import { useEffect, useRef, useState } from 'react';
 
 import { useWorkspace } from '@/hooks/session/use-workspace';
 import { ask } from '@/hooks/ui/use-question';
-import { showFailure, showToast } from '@/hooks/ui/use-toast';
+import { showFailure, showToast } from '@/hooks/ui/use-shown-toast';
 import { pickFilesFor, resumeInterruptedPick } from '@/services/media/interrupted-pick.service';
 import { NotQueuedError } from '@/services/media/media-errors';
 import type { MediaService } from '@/services/media/media.service';

@@ -3,7 +3,7 @@ import { t } from 'i18next';
 import { mayDeleteAttachment, type Attachment } from '@/domain/rows';
 import { useCurrentUser, useWorkspace } from '@/hooks/session/use-workspace';
 import { ask } from '@/hooks/ui/use-question';
-import { showFailure } from '@/hooks/ui/use-toast';
+import { showFailure } from '@/hooks/ui/use-shown-toast';
 import type { Parent } from '@/services/media/media.types';
 
 interface FileActions {

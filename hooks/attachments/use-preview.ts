@@ -3,15 +3,15 @@ import { useEffect, useState } from 'react';
 
 import type { Attachment } from '@/domain/rows';
 import { useWorkspace } from '@/hooks/session/use-workspace';
-import { showFailure } from '@/hooks/ui/use-toast';
-import { ApiError } from '@/services/http/api-error';
+import { showFailure } from '@/hooks/ui/use-shown-toast';
+import { CallError } from '@/services/http/call-error';
 import { openInSystemViewer } from '@/services/media/system-viewer.adapter';
 import type { MediaService } from '@/services/media/media.service';
 
 /** Rejects with words for the user. */
 async function uriOf(media: MediaService, id: string): Promise<string> {
   const uri = await media.resolve(id).catch((error: Error) => {
-    const isUnreachable = error instanceof ApiError && (error.kind === 'offline' || error.kind === 'timeout');
+    const isUnreachable = error instanceof CallError && (error.kind === 'offline' || error.kind === 'timeout');
     throw isUnreachable ? new Error(t('attachments.notDownloaded')) : error;
   });
   if (uri === null) throw new Error(t('attachments.failures.missing'));

@@ -5,7 +5,7 @@ import { removed, singleChange } from '@/domain/editing/change-set';
 import type { Product } from '@/domain/rows';
 import { useWorkspace } from '@/hooks/session/use-workspace';
 import { ask } from '@/hooks/ui/use-question';
-import { showToast } from '@/hooks/ui/use-toast';
+import { showToast } from '@/hooks/ui/use-shown-toast';
 import { selectProductUses, type ProductUse } from '@/services/database/product-uses.queries';
 import { findRow } from '@/services/database/rows.queries';
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { CatalogueTable, ImportOptions, ImportReport } from '@/domain/catalogue';
 import { useWorkspace } from '@/hooks/session/use-workspace';
-import { showToast } from '@/hooks/ui/use-toast';
+import { showToast } from '@/hooks/ui/use-shown-toast';
 import { runImport } from '@/services/catalogue/import.service';
 
 interface RunState {

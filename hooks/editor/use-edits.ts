@@ -2,7 +2,7 @@ import { t } from 'i18next';
 
 import type { Accepted, EditResult, NewId } from '@/domain/editing';
 import { itemWithId, type Plan } from '@/domain/layout';
-import { hideToast, showToast, useToast } from '@/hooks/ui/use-toast';
+import { hideToast, showToast, useShownToast } from '@/hooks/ui/use-shown-toast';
 import { newId } from '@/services/database/new-id.adapter';
 import { editorStore } from '@/services/editor/editor.store';
 import { playHaptic } from '@/services/editor/haptics.adapter';
@@ -73,7 +73,7 @@ function runWithUndo(edit: PlanEdit, done: string): void {
   const stop = editorStore.subscribe(({ history }) => {
     if (history.done.at(-1) === step) return;
     stop();
-    if (useToast.getState().toast === toast) hideToast();
+    if (useShownToast.getState().toast === toast) hideToast();
   });
 }
 

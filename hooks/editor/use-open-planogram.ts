@@ -5,7 +5,7 @@ import { useEffect, useRef } from 'react';
 import { itemWithId } from '@/domain/layout';
 import { useWorkspace } from '@/hooks/session/use-workspace';
 import { useSyncState } from '@/hooks/sync/use-sync-state';
-import { showToast } from '@/hooks/ui/use-toast';
+import { showToast } from '@/hooks/ui/use-shown-toast';
 import { editorStore, openEditor, type EditorState } from '@/services/editor/editor.store';
 
 import { editorState, selectAndReveal, useEditor } from './use-editor';

@@ -6,7 +6,7 @@ import { useLocalQuery, type LocalQuery } from '@/hooks/data/use-local-query';
 import { changeViewSettings } from '@/hooks/editor/use-view-settings';
 import { useWorkspace } from '@/hooks/session/use-workspace';
 import { ask } from '@/hooks/ui/use-question';
-import { showToast } from '@/hooks/ui/use-toast';
+import { showToast } from '@/hooks/ui/use-shown-toast';
 import { selectHighlightRules } from '@/services/database/highlight-rules.queries';
 import { findRow } from '@/services/database/rows.queries';
 

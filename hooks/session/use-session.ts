@@ -3,12 +3,12 @@ import { useStore } from 'zustand';
 
 import type { Credentials, LoginReply } from '@/domain/protocol/wire';
 import { appSession } from '@/services/auth/app-session.service';
-import type { SessionState } from '@/services/auth/session.types';
+import type { SignInState } from '@/services/auth/session.types';
 
-export { ApiError, type ApiErrorKind } from '@/services/http/api-error';
+export { CallError, type CallErrorKind } from '@/services/http/call-error';
 
 interface SessionActions {
-  /** Also answers `needsSignIn`. Rejects with an `ApiError`: `offline`, `unauthorized` for a wrong password, `busy`… */
+  /** Also answers `needsSignIn`. Rejects with a `CallError`: `offline`, `unauthorized` for a wrong password, `busy`… */
   signIn: (credentials: Credentials) => Promise<void>;
   /** Keeps unsent work for the user's next sign-in. */
   signOut: () => Promise<void>;
@@ -18,7 +18,7 @@ interface SessionActions {
   retry: () => Promise<void>;
 }
 
-export type Session = SessionState & SessionActions;
+export type Session = SignInState & SessionActions;
 
 const ACTIONS: SessionActions = {
   signIn: (credentials) => appSession.signIn(credentials),

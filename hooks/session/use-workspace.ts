@@ -3,9 +3,9 @@ import { useStore } from 'zustand';
 
 import type { User } from '@/domain/rows';
 import { appSession } from '@/services/auth/app-session.service';
-import type { SessionState, Workspace } from '@/services/auth/session.types';
+import type { SignInState, Workspace } from '@/services/auth/session.types';
 
-type OpenSession = Extract<SessionState, { status: 'open' }>;
+type OpenSession = Extract<SignInState, { status: 'open' }>;
 
 /** A screen that is leaving after sign-out may render once more, and then gets what it had when it mounted. */
 function useOpenSession<Part>(pick: (session: OpenSession) => Part): Part {

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import type { NewUserRequest, PasswordChangeRequest, UserChangeRequest } from '@/domain/protocol/wire';
-import { ApiError, useSession } from '@/hooks/session/use-session';
+import { CallError, useSession } from '@/hooks/session/use-session';
 import { useWorkspace } from '@/hooks/session/use-workspace';
 import { addUser, changeOwnPassword, changeUser } from '@/services/team/team.service';
 
@@ -13,7 +13,7 @@ interface AccountCalls {
 
 /** Whether the server refused a call with this error code, such as `email_taken`. */
 export function isRefusal(error: unknown, code: string): error is Error {
-  return error instanceof ApiError && error.details.reply?.error === code;
+  return error instanceof CallError && error.details.reply?.error === code;
 }
 
 /** These go straight to the server and are never queued, since the queue must not hold a password. */
@@ -23,7 +23,7 @@ export function useAccountCalls(): AccountCalls {
   const { adopt } = useSession();
 
   function explain(error: unknown): never {
-    throw error instanceof ApiError && error.kind === 'offline' ? new Error(t('team.needsConnection')) : error;
+    throw error instanceof CallError && error.kind === 'offline' ? new Error(t('team.needsConnection')) : error;
   }
 
   return {

@@ -1,5 +1,5 @@
 import type { Credentials } from '@/domain/protocol/wire';
-import { ApiError } from '@/server/api-error';
+import { RequestRefusal } from '@/server/request-refusal';
 import type { Storage } from '@/server/storage/storage';
 
 import { randomPassword } from './passwords';
@@ -18,7 +18,7 @@ export async function createFirstManager(storage: Storage): Promise<Credentials 
     return credentials;
   } catch (error) {
     // Another server on the same database was first, and has printed the password.
-    if (error instanceof ApiError && error.code === 'email_taken') return null;
+    if (error instanceof RequestRefusal && error.code === 'email_taken') return null;
     throw error;
   }
 }

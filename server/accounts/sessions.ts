@@ -5,7 +5,7 @@ import { sql } from 'kysely';
 import { credentials } from '@/domain/protocol/requests';
 import type { LoginReply } from '@/domain/protocol/wire';
 import type { StampedRow } from '@/domain/rows';
-import { ApiError, parseInput } from '@/server/api-error';
+import { RequestRefusal, parseInput } from '@/server/request-refusal';
 import { withLockedClock } from '@/server/storage/locked-clock';
 import { rowById } from '@/server/storage/rows';
 import type { Schema } from '@/server/storage/schema';
@@ -39,7 +39,7 @@ export function checkPassword(
 }
 
 export async function signIn(storage: Storage, body: unknown, address: string): Promise<LoginReply> {
-  const wrong = new ApiError(401, 'wrong_credentials', 'The e-mail or password is wrong.');
+  const wrong = new RequestRefusal(401, 'wrong_credentials', 'The e-mail or password is wrong.');
   const account = await checkPassword(storage, { ...parseInput(credentials, body), address });
   if (!account) throw wrong;
 
@@ -47,7 +47,7 @@ export async function signIn(storage: Storage, body: unknown, address: string): 
   const { value } = await withLockedClock({ ...storage, workspaceId: account.workspace_id }, async (locked) => {
     const user = await rowById(locked, 'users', account.user_id);
     if (!user || (await accountByEmail(locked, account.email))?.password_hash !== account.password_hash) throw wrong;
-    if (user.disabled) throw new ApiError(401, 'disabled', 'This account is disabled. Ask a manager.');
+    if (user.disabled) throw new RequestRefusal(401, 'disabled', 'This account is disabled. Ask a manager.');
 
     const token = randomBytes(32).toString('base64url');
     const expired = storage.now() - UNUSED_LIFETIME_MS;
@@ -70,7 +70,7 @@ export async function authenticate({ db, now }: Storage, token: string): Promise
     where s.token_hash = ${tokenHash}`.execute(db);
   const [session] = rows;
   if (!session || now() - session.used_at > UNUSED_LIFETIME_MS)
-    throw new ApiError(401, 'unauthorized', 'Sign in again.');
+    throw new RequestRefusal(401, 'unauthorized', 'Sign in again.');
   if (now() - session.used_at > NOTE_USE_EVERY_MS) {
     await db.updateTable('sessions').set({ used_at: now() }).where('token_hash', '=', tokenHash).execute();
   }

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { ApiError } from '@/server/api-error';
+import { RequestRefusal } from '@/server/request-refusal';
 import type { Storage } from '@/server/storage/storage';
 
 const WINDOW_MS = 15 * 60_000;
@@ -31,7 +31,7 @@ async function checkTriesLeft({ db, now }: Storage, { email, address }: Attempt)
   const blocking = fromHere.length >= allowedHere ? fromHere : forEmail;
   const retryAfterSeconds = Math.ceil((Math.min(...blocking.map((one) => one.tried_at)) + WINDOW_MS - now()) / 1000);
   const message = `Too many wrong passwords. Try again in ${Math.ceil(retryAfterSeconds / 60)} min.`;
-  throw new ApiError(429, 'rate_limited', message, { retryAfterSeconds });
+  throw new RequestRefusal(429, 'rate_limited', message, { retryAfterSeconds });
 }
 
 async function countOutcome({ db, now }: Storage, { email, address }: Attempt, wasRight: boolean): Promise<void> {

@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { newUserRequest, passwordChangeRequest, userChangeRequest } from '@/domain/protocol/requests';
 import type { LoginReply } from '@/domain/protocol/wire';
 import { newRow, sameFields, type StampedRow, type User } from '@/domain/rows';
-import { ApiError, parseInput } from '@/server/api-error';
+import { RequestRefusal, parseInput } from '@/server/request-refusal';
 import { withLockedClock, writeRow } from '@/server/storage/locked-clock';
 import { liveRows, rowById, type Scope } from '@/server/storage/rows';
 
@@ -12,7 +12,7 @@ import { checkPassword, signIn } from './sessions';
 
 async function checkStore(scope: Scope, storeId: string | null | undefined): Promise<void> {
   if (storeId && (await rowById(scope, 'stores', storeId))?.deleted !== false) {
-    throw new ApiError(400, 'invalid', 'singleStoreId: This store is not on the server.');
+    throw new RequestRefusal(400, 'invalid', 'singleStoreId: This store is not on the server.');
   }
 }
 
@@ -23,7 +23,7 @@ function manages(user: User): boolean {
 async function checkManagerRemains(scope: Scope, before: User, after: User): Promise<void> {
   if (!manages(before) || manages(after)) return;
   if ((await liveRows(scope, 'users')).some((other) => other.id !== before.id && manages(other))) return;
-  throw new ApiError(409, 'last_manager', 'This is the last manager. Make someone else a manager first.');
+  throw new RequestRefusal(409, 'last_manager', 'This is the last manager. Make someone else a manager first.');
 }
 
 /** `by` is the manager who asked, or null for the command line. */
@@ -41,7 +41,7 @@ export async function addUser(scope: Scope, request: unknown, by: string | null 
       .onConflict((conflict) => conflict.column('email').doNothing())
       .returning('user_id')
       .executeTakeFirst();
-    if (!inserted) throw new ApiError(409, 'email_taken', `${email} already has an account.`);
+    if (!inserted) throw new RequestRefusal(409, 'email_taken', `${email} already has an account.`);
     return writeRow(locked, 'users', user, by);
   });
   return value;
@@ -59,7 +59,7 @@ export async function changeUser(
   const { value } = await withLockedClock(scope, async (locked) => {
     const { db } = locked;
     const before = await rowById(locked, 'users', userId);
-    if (!before) throw new ApiError(404, 'not_found', 'There is no such user.');
+    if (!before) throw new RequestRefusal(404, 'not_found', 'There is no such user.');
     const after = { ...before, ...fields };
     if (after.singleStoreId !== before.singleStoreId) await checkStore(locked, after.singleStoreId);
     await checkManagerRemains(locked, before, after);
@@ -83,7 +83,7 @@ export async function changeOwnPassword(
   const { currentPassword, newPassword } = parseInput(passwordChangeRequest, request);
   if (!(await checkPassword(scope, { email: user.email, password: currentPassword, address }))) {
     // Not a 401, which tells a client that its token is dead.
-    throw new ApiError(403, 'wrong_password', 'The current password is wrong.');
+    throw new RequestRefusal(403, 'wrong_password', 'The current password is wrong.');
   }
   await changeUser(scope, user.id, { password: newPassword }, user.id);
   return signIn(scope, { email: user.email, password: newPassword }, address);

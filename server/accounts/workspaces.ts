@@ -4,7 +4,7 @@ import { z } from 'zod';
 
 import { foldCase } from '@/domain/rows';
 import { requiredText } from '@/domain/rows/values';
-import { ApiError, parseInput } from '@/server/api-error';
+import { RequestRefusal, parseInput } from '@/server/request-refusal';
 import type { Scope } from '@/server/storage/rows';
 import type { Storage } from '@/server/storage/storage';
 
@@ -19,7 +19,7 @@ export function listWorkspaces({ db }: Storage): Promise<{ id: string; name: str
 async function lookUp(storage: Storage, name: string | undefined): Promise<Scope | null> {
   const all = await listWorkspaces(storage);
   if (name === undefined && all.length > 1) {
-    throw new ApiError(
+    throw new RequestRefusal(
       400,
       'invalid',
       `Choose a workspace with --workspace: ${all.map((one) => one.name).join(', ')}.`,
@@ -34,7 +34,7 @@ export async function findWorkspace(storage: Storage, name?: string): Promise<Sc
   const scope = await lookUp(storage, name);
   if (scope) return scope;
   const missing = name === undefined ? 'There is no workspace yet' : `There is no workspace named ${name}`;
-  throw new ApiError(404, 'not_found', `${missing}. "planogram user add" creates one.`);
+  throw new RequestRefusal(404, 'not_found', `${missing}. "planogram user add" creates one.`);
 }
 
 export async function findOrCreateWorkspace(storage: Storage, name?: string): Promise<Scope> {

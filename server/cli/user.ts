@@ -9,7 +9,7 @@ import { randomPassword } from '@/server/accounts/passwords';
 import { accountByEmail } from '@/server/accounts/sessions';
 import { addUser, changeUser } from '@/server/accounts/team';
 import { findOrCreateWorkspace, findWorkspace, listWorkspaces } from '@/server/accounts/workspaces';
-import { parseInput } from '@/server/api-error';
+import { parseInput } from '@/server/request-refusal';
 import { readSettings } from '@/server/settings';
 import { liveRows, type Scope } from '@/server/storage/rows';
 import { withStorage, type Storage } from '@/server/storage/storage';

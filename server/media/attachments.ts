@@ -11,7 +11,7 @@ import {
   type StampedRow,
   type TableName,
 } from '@/domain/rows';
-import { ApiError, parseInput } from '@/server/api-error';
+import { RequestRefusal, parseInput } from '@/server/request-refusal';
 import { withLockedClock, writeRow } from '@/server/storage/locked-clock';
 import { rowById, type Scope } from '@/server/storage/rows';
 import { push } from '@/server/sync/push';
@@ -33,7 +33,7 @@ async function isReachable(scope: Scope, table: TableName, id: string): Promise<
 async function repeatUpload(scope: Scope, actor: Actor, known: StoredAttachment, file: ReceivedFile): Promise<void> {
   if (known.deleted) return;
   if (known.createdBy !== actor.id || known.sizeBytes !== file.sizeBytes || known.mime !== file.mime) {
-    throw new ApiError(409, 'id_taken', 'Another file has this id.');
+    throw new RequestRefusal(409, 'id_taken', 'Another file has this id.');
   }
   const path = attachmentPath(scope, known.id);
   if (!existsSync(path)) await moveDurably(file.path, path);
@@ -54,7 +54,7 @@ export async function addAttachment(
       return known;
     }
     if (!(await isReachable(locked, ATTACHMENT_PARENT_TABLES[fields.parentType], fields.parentId))) {
-      throw new ApiError(409, 'parent_deleted', `Its ${fields.parentType} was deleted, or is not on the server.`);
+      throw new RequestRefusal(409, 'parent_deleted', `Its ${fields.parentType} was deleted, or is not on the server.`);
     }
     const { path, ...content } = file;
     await moveDurably(path, attachmentPath(locked, id));
@@ -67,13 +67,13 @@ export async function addAttachment(
 
 export async function liveAttachment(scope: Scope, id: string): Promise<StoredAttachment> {
   const row = await rowById(scope, 'attachments', id);
-  if (!row || row.deleted) throw new ApiError(404, 'not_found', 'There is no such attachment.');
+  if (!row || row.deleted) throw new RequestRefusal(404, 'not_found', 'There is no such attachment.');
   return row;
 }
 
 export async function deleteAttachment(scope: Scope, actor: Actor, id: string): Promise<StampedRow | null> {
   const { results } = await push(scope, actor, { changes: [{ table: 'attachments', rowId: id, op: 'delete' }] });
   const [{ row = null, reason, message = '' } = {}] = results;
-  if (reason) throw new ApiError(403, reason, message);
+  if (reason) throw new RequestRefusal(403, reason, message);
   return row;
 }

@@ -8,7 +8,7 @@ import { pipeline } from 'node:stream/promises';
 import { fileTypeFromFile } from 'file-type/node';
 
 import { ATTACHMENT_TYPES, MAX_ATTACHMENT_BYTES, MEGABYTE, type AttachmentKind } from '@/domain/rows';
-import { ApiError } from '@/server/api-error';
+import { RequestRefusal } from '@/server/request-refusal';
 import type { Storage } from '@/server/storage/storage';
 
 import { mediaFolder } from './files';
@@ -34,7 +34,7 @@ function incomingFolder(storage: Storage): string {
 
 export function checkSize(kind: AttachmentKind, bytes: number): void {
   const most = MAX_ATTACHMENT_BYTES[kind];
-  if (bytes > most) throw new ApiError(413, 'too_large', `The limit for ${kind}s is ${most / MEGABYTE} MB.`);
+  if (bytes > most) throw new RequestRefusal(413, 'too_large', `The limit for ${kind}s is ${most / MEGABYTE} MB.`);
 }
 
 /** Runs `work` with a path for a file on its way in, and removes whatever is still there afterwards. */
@@ -64,9 +64,14 @@ export async function receiveFile(source: Readable, claimedMime: string, path: s
   const detected = (await fileTypeFromFile(path).catch(() => undefined))?.mime ?? '';
   const mime = MAIN_TYPE_OF[detected] ?? detected;
   const kind = ATTACHMENT_TYPES[mime]?.kind;
-  if (!kind) throw new ApiError(415, 'unsupported_type', `This file's content is none of ${ACCEPTED.join(', ')}.`);
+  if (!kind)
+    throw new RequestRefusal(415, 'unsupported_type', `This file's content is none of ${ACCEPTED.join(', ')}.`);
   if (claimedKind && claimedKind !== kind) {
-    throw new ApiError(415, 'unsupported_type', `This file was sent as ${claimedMime}, but its content is ${mime}.`);
+    throw new RequestRefusal(
+      415,
+      'unsupported_type',
+      `This file was sent as ${claimedMime}, but its content is ${mime}.`,
+    );
   }
   checkSize(kind, sizeBytes);
   return { path, kind, mime, sizeBytes };

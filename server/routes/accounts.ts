@@ -3,13 +3,14 @@ import type { FastifyInstance, FastifyRequest } from 'fastify';
 import type { UserReply } from '@/domain/protocol/wire';
 import { signIn, signOut } from '@/server/accounts/sessions';
 import { addUser, changeOwnPassword, changeUser } from '@/server/accounts/team';
-import { ApiError } from '@/server/api-error';
+import { RequestRefusal } from '@/server/request-refusal';
 import type { Storage } from '@/server/storage/storage';
 
 import { idInPath, tokenOf } from './request';
 
 async function requireManager(request: FastifyRequest): Promise<void> {
-  if (request.user.role !== 'manager') throw new ApiError(403, 'forbidden', 'Only a manager can change the team.');
+  if (request.user.role !== 'manager')
+    throw new RequestRefusal(403, 'forbidden', 'Only a manager can change the team.');
 }
 
 export function signInRoutes(app: FastifyInstance, storage: Storage): void {

@@ -6,7 +6,7 @@ import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 
 import type { UploadReply } from '@/domain/protocol/wire';
 import { ATTACHMENT_TYPES, MAX_ATTACHMENT_BYTES, type Attachment } from '@/domain/rows';
-import { ApiError } from '@/server/api-error';
+import { RequestRefusal } from '@/server/request-refusal';
 import { addAttachment, deleteAttachment, liveAttachment } from '@/server/media/attachments';
 import { attachmentPath } from '@/server/media/files';
 import {
@@ -40,10 +40,14 @@ async function readForm(request: FastifyRequest, path: string): Promise<{ form: 
     }
   } catch (error) {
     // A failed system call, such as a write to a full disk, is the server's fault and worth a retry.
-    if (error instanceof ApiError || 'syscall' in (error as Error)) throw error;
-    throw new ApiError(400, 'invalid', `Send a whole multipart form with one file (${(error as Error).message}).`);
+    if (error instanceof RequestRefusal || 'syscall' in (error as Error)) throw error;
+    throw new RequestRefusal(
+      400,
+      'invalid',
+      `Send a whole multipart form with one file (${(error as Error).message}).`,
+    );
   }
-  if (!file) throw new ApiError(400, 'invalid', 'The form has no file.');
+  if (!file) throw new RequestRefusal(400, 'invalid', 'The form has no file.');
   return { form, file };
 }
 

@@ -3,7 +3,7 @@ import type { FastifyInstance, FastifyRequest } from 'fastify';
 import type { StampedRow } from '@/domain/rows';
 import { id } from '@/domain/rows/values';
 import { authenticate } from '@/server/accounts/sessions';
-import { ApiError } from '@/server/api-error';
+import { RequestRefusal } from '@/server/request-refusal';
 import type { Scope } from '@/server/storage/rows';
 import type { Storage } from '@/server/storage/storage';
 
@@ -21,7 +21,7 @@ export function tokenOf(request: FastifyRequest): string {
 
 export function idInPath(request: FastifyRequest): string {
   const parsed = id.safeParse((request.params as { id?: string }).id);
-  if (!parsed.success) throw new ApiError(404, 'not_found', 'The id in this address is not a UUID.');
+  if (!parsed.success) throw new RequestRefusal(404, 'not_found', 'The id in this address is not a UUID.');
   return parsed.data;
 }
 

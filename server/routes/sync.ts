@@ -6,7 +6,7 @@ import type { FastifyInstance, FastifyReply } from 'fastify';
 import { waitRequest } from '@/domain/protocol/requests';
 import { MAX_PUSH_BYTES, type WaitReply } from '@/domain/protocol/wire';
 import { isLoopback } from '@/server/addresses';
-import { parseInput } from '@/server/api-error';
+import { parseInput } from '@/server/request-refusal';
 import type { Storage } from '@/server/storage/storage';
 import { News } from '@/server/sync/news';
 import { pullJson } from '@/server/sync/pull';

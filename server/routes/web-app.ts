@@ -3,7 +3,7 @@ import serveFiles from '@fastify/static';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 
 import { API_PREFIXES } from '@/domain/protocol/wire';
-import { ApiError } from '@/server/api-error';
+import { RequestRefusal } from '@/server/request-refusal';
 
 /** Expo puts a hash of the content into the names of bundles and assets. */
 const HASHED_NAME = /[.-][0-9a-f]{32}[.@][^/\\]*$/;
@@ -60,6 +60,6 @@ export async function webAppRoutes(app: FastifyInstance, folder: string | undefi
   }
   app.setNotFoundHandler((request, reply) => {
     if (folder && isScreen(request)) return reply.sendFile('index.html');
-    throw new ApiError(404, 'not_found', 'There is nothing at this address.');
+    throw new RequestRefusal(404, 'not_found', 'There is nothing at this address.');
   });
 }

@@ -1,6 +1,6 @@
 import { randomBytes } from 'node:crypto';
 
-import { ApiError } from '@/server/api-error';
+import { RequestRefusal } from '@/server/request-refusal';
 
 import type { Scope } from './rows';
 
@@ -41,5 +41,7 @@ export async function checkHead({ db, workspaceId }: Scope, head: string | undef
     .executeTakeFirst();
   if (shared?.head === head) return;
   const upTo = new Date(shared?.stamp ?? 0).toISOString();
-  throw new ApiError(409, 'restored', 'The server was restored from a backup. Download everything again.', { upTo });
+  throw new RequestRefusal(409, 'restored', 'The server was restored from a backup. Download everything again.', {
+    upTo,
+  });
 }

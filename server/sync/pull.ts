@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import { pullRequest } from '@/domain/protocol/requests';
 import { MAX_ROWS_IN_UNPAGED_PULL, type PullReply } from '@/domain/protocol/wire';
 import { TABLE_NAMES, type TableName } from '@/domain/rows';
-import { ApiError, parseInput } from '@/server/api-error';
+import { RequestRefusal, parseInput } from '@/server/request-refusal';
 import { checkHead, timesOf } from '@/server/storage/heads';
 import type { Scope } from '@/server/storage/rows';
 
@@ -18,7 +18,7 @@ async function countAfter({ db, workspaceId }: Scope, stamp: number, most = Numb
 async function checkFitsOneReply(scope: Scope, since: number): Promise<void> {
   if ((await countAfter(scope, since, MAX_ROWS_IN_UNPAGED_PULL + 1)) <= MAX_ROWS_IN_UNPAGED_PULL) return;
   const message = `More than ${MAX_ROWS_IN_UNPAGED_PULL} rows have changed. Pull them in pages, with "limit".`;
-  throw new ApiError(400, 'limit_needed', message);
+  throw new RequestRefusal(400, 'limit_needed', message);
 }
 
 type Page = Record<TableName, string | null> & {

@@ -3,7 +3,7 @@ import { loadLedger, type LedgerSource } from '@/domain/protocol/load-ledger';
 import { pushRequest } from '@/domain/protocol/requests';
 import { MAX_CHANGES_PER_PUSH, type PushReply, type PushRequest } from '@/domain/protocol/wire';
 import type { Actor } from '@/domain/rows';
-import { ApiError, parseInput } from '@/server/api-error';
+import { RequestRefusal, parseInput } from '@/server/request-refusal';
 import { removeFilesOf } from '@/server/media/files';
 import { checkHead } from '@/server/storage/heads';
 import { withLockedClock } from '@/server/storage/locked-clock';
@@ -28,7 +28,7 @@ function sourceOf(scope: Scope): LedgerSource {
 export async function checkPush(scope: Scope, actor: Actor, body: unknown): Promise<CheckedPush> {
   const changes = (body as Partial<PushRequest> | null | undefined)?.changes;
   if (Array.isArray(changes) && changes.length > MAX_CHANGES_PER_PUSH) {
-    throw new ApiError(413, 'too_large', `A push holds at most ${MAX_CHANGES_PER_PUSH} changes.`);
+    throw new RequestRefusal(413, 'too_large', `A push holds at most ${MAX_CHANGES_PER_PUSH} changes.`);
   }
   const request = parseInput(pushRequest, body);
   await checkHead(scope, request.head);

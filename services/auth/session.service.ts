@@ -7,7 +7,7 @@ import { SecondTabError } from '@/services/database/storage-errors';
 import { HttpClient } from '@/services/http/http-client.service';
 import { createSyncApi } from '@/services/http/sync-api.service';
 
-import type { SavedSession, SessionState, SessionVault } from './session.types';
+import type { SavedSession, SignInState, SessionVault } from './session.types';
 import { openWorkspace, type DevicePorts, type RunningWorkspace } from './workspace.service';
 
 export interface SessionPorts extends DevicePorts {
@@ -16,10 +16,10 @@ export interface SessionPorts extends DevicePorts {
   vault: SessionVault;
 }
 
-type OpenState = Extract<SessionState, { status: 'open' }>;
+type OpenState = Extract<SignInState, { status: 'open' }>;
 
 export class SessionService {
-  readonly state = createStore<SessionState>(() => ({ status: 'restoring' }));
+  readonly state = createStore<SignInState>(() => ({ status: 'restoring' }));
   private workspace: RunningWorkspace | null = null;
   private lastStep: Promise<unknown> = Promise.resolve();
 
@@ -41,7 +41,7 @@ export class SessionService {
     });
   }
 
-  /** Rejects with an `ApiError` if the server is out of reach or refuses. */
+  /** Rejects with a `CallError` if the server is out of reach or refuses. */
   async signIn(credentials: Credentials): Promise<void> {
     const api = createSyncApi(new HttpClient({ baseUrl: this.ports.serverUrl() }));
     await this.adopt(await api.login(credentials));
@@ -101,7 +101,7 @@ export class SessionService {
     );
   }
 
-  private async close(next: SessionState): Promise<void> {
+  private async close(next: SignInState): Promise<void> {
     const { workspace } = this;
     this.workspace = null;
     this.state.setState(next, true);

@@ -19,7 +19,7 @@ export interface Workspace {
   onClose(cleanUp: () => void): void;
 }
 
-export type SessionState =
+export type SignInState =
   | { status: 'restoring' }
   | { status: 'signedOut' }
   /** With `needsSignIn`, the server has refused the token: reading and editing go on, and sync waits. */

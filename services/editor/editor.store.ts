@@ -2,7 +2,7 @@ import { createStore } from 'zustand/vanilla';
 
 import { findItem, type ItemRef } from '@/domain/layout';
 
-import { LOADING, PlanSession, type PlanStorage, type SessionState } from './plan-session.service';
+import { LOADING, PlanSession, type PlanStorage, type OpenPlanState } from './plan-session.service';
 
 export type SheetName =
   | 'addFixture'
@@ -17,7 +17,7 @@ export type SheetName =
   | 'position'
   | 'count';
 
-export interface EditorState extends SessionState {
+export interface EditorState extends OpenPlanState {
   planogramId: string | null;
   session: PlanSession | null;
   /** Until the first download ends, the planogram may be incomplete. */
@@ -41,7 +41,7 @@ export function openEditor(
 ): () => void {
   const session = new PlanSession(planogramId, storage, publish, onSaveFailed);
 
-  function publish(update: Partial<SessionState>): void {
+  function publish(update: Partial<OpenPlanState>): void {
     const { session: open, selection } = editorStore.getState();
     // A closed session still saves what it holds, but draws nothing.
     if (open !== session) return;

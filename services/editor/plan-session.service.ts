@@ -10,7 +10,7 @@ export type Edit = (plan: Plan) => EditResult;
 
 export type PlanStorage = Pick<LocalStore, 'loadPlanogram' | 'commit' | 'subscribe'>;
 
-export interface SessionState {
+export interface OpenPlanState {
   status: 'loading' | 'ready' | 'missing' | 'failed';
   loadError: Error | null;
   /** What is drawn, with any preview. */
@@ -18,7 +18,7 @@ export interface SessionState {
   history: History;
 }
 
-export const LOADING: SessionState = { status: 'loading', loadError: null, plan: null, history: NO_HISTORY };
+export const LOADING: OpenPlanState = { status: 'loading', loadError: null, plan: null, history: NO_HISTORY };
 
 /** One open planogram. An edit is drawn at once and saved after. */
 export class PlanSession {
@@ -32,7 +32,7 @@ export class PlanSession {
   constructor(
     private readonly planogramId: string,
     private readonly storage: PlanStorage,
-    private readonly publish: (state: Partial<SessionState>) => void,
+    private readonly publish: (state: Partial<OpenPlanState>) => void,
     private readonly onSaveFailed: (error: Error) => void,
   ) {}
 

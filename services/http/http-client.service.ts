@@ -1,6 +1,6 @@
 import axios, { type AxiosResponse } from 'axios';
 
-import { ApiError, errorForReply, isRecord } from './api-error';
+import { CallError, errorForReply, isRecord } from './call-error';
 
 export const REQUEST_TIMEOUT_MS = 15_000;
 
@@ -38,7 +38,7 @@ export class HttpClient {
     return this.token === null ? {} : { Authorization: `Bearer ${this.token}` };
   }
 
-  /** Rejects with an `ApiError` only. */
+  /** Rejects with a `CallError` only. */
   async request<Reply>(request: HttpRequest): Promise<Reply> {
     const { token } = this;
     const { status, data, headers } = await this.send(request);
@@ -74,7 +74,7 @@ export class HttpClient {
         onUploadProgress: patient ? restartTimer : undefined,
       });
     } catch {
-      throw new ApiError(controller.signal.aborted && !signal?.aborted ? 'timeout' : 'offline');
+      throw new CallError(controller.signal.aborted && !signal?.aborted ? 'timeout' : 'offline');
     } finally {
       ended = true;
       clearTimeout(timer);

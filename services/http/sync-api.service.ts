@@ -1,6 +1,6 @@
 import type { Change, SyncApi } from '@/domain/protocol/wire';
 
-import { isRecord } from './api-error';
+import { isRecord } from './call-error';
 import type { HttpClient } from './http-client.service';
 
 export function isLoginReply({ token, user }: Record<string, unknown>): boolean {

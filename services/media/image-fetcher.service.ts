@@ -1,6 +1,6 @@
 import type { LocalStore } from '@/services/database/local-store.service';
 import { findRow } from '@/services/database/rows.queries';
-import { ApiError } from '@/services/http/api-error';
+import { CallError } from '@/services/http/call-error';
 import type { SyncEngine } from '@/services/sync/sync-engine.service';
 
 import type { DeviceFiles } from './device-files.service';
@@ -90,7 +90,7 @@ export class ImageFetcher {
         this.failures = 0;
       }
     } catch (error) {
-      if (error instanceof ApiError && error.details.status === 404) this.lost.add(id);
+      if (error instanceof CallError && error.details.status === 404) this.lost.add(id);
       else this.restAfterFailure(id);
     }
     this.running.delete(id);

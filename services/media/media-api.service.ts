@@ -1,5 +1,5 @@
 import type { UploadReply } from '@/domain/protocol/wire';
-import { ApiError, errorForReply, isRecord } from '@/services/http/api-error';
+import { CallError, errorForReply, isRecord } from '@/services/http/call-error';
 import type { HttpClient } from '@/services/http/http-client.service';
 
 import { NoRoomError } from './media-errors';
@@ -30,7 +30,7 @@ async function untilStalled<Result>(
     });
   } catch (error) {
     if (error instanceof NoRoomError) throw error;
-    throw new ApiError(controller.signal.aborted && !signal.aborted ? 'timeout' : 'offline');
+    throw new CallError(controller.signal.aborted && !signal.aborted ? 'timeout' : 'offline');
   } finally {
     clearTimeout(timer);
     signal.removeEventListener('abort', abort);

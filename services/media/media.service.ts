@@ -91,7 +91,7 @@ export class MediaService {
 
   /**
    * A URI to show the attachment by, after downloading it if need be. Null if the device knows no such attachment.
-   * It rejects with an `ApiError` if the download fails.
+   * It rejects with a `CallError` if the download fails.
    */
   async resolve(id: string): Promise<string | null> {
     if (!this.files.has(id)) {

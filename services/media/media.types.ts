@@ -84,7 +84,7 @@ export interface MediaFolder {
   close?(): void;
 }
 
-/** Moves files between the media folder and the server. It rejects with an `ApiError` or a `NoRoomError`. */
+/** Moves files between the media folder and the server. It rejects with a `CallError` or a `NoRoomError`. */
 export interface MediaApi {
   upload(attachment: Attachment, name: string, transfer: Transfer): Promise<UploadReply>;
   download(attachment: Attachment, name: string, transfer: Transfer): Promise<void>;

@@ -1,11 +1,11 @@
-import { ApiError } from '@/services/http/api-error';
+import { CallError } from '@/services/http/call-error';
 import type { SyncEngine } from '@/services/sync/sync-engine.service';
 
 import type { DeviceFiles } from './device-files.service';
 import type { MediaApi, OutboxItem } from './media.types';
 import type { Outbox } from './outbox.service';
 
-export const MAX_RETRIES = 5;
+export const UPLOAD_RETRY_LIMIT = 5;
 export const FIRST_RETRY_MS = 1_000;
 
 const LONGEST_RETRY_AFTER_MS = 3_600_000;
@@ -20,7 +20,7 @@ function laneOf({ attachment }: OutboxItem): Lane {
 }
 
 /** Sending the same bytes again would get the same answer. */
-function isFinal({ kind, details }: ApiError): boolean {
+function isFinal({ kind, details }: CallError): boolean {
   return kind === 'too_large' || kind === 'invalid' || (kind === 'refused' && details.reply !== undefined);
 }
 
@@ -82,7 +82,7 @@ export class Sender {
     try {
       await this.upload(item, controller.signal).catch(async (error: unknown) => {
         outbox.mark(id, { state: 'local' });
-        if (!(error instanceof ApiError)) throw error;
+        if (!(error instanceof CallError)) throw error;
         if (!controller.signal.aborted) await this.recover(item, error);
       });
     } catch {
@@ -109,7 +109,7 @@ export class Sender {
     void engine.sync();
   }
 
-  private async recover({ attachment: { id }, failures }: OutboxItem, error: ApiError): Promise<void> {
+  private async recover({ attachment: { id }, failures }: OutboxItem, error: CallError): Promise<void> {
     const { outbox, engine } = this.parts;
     const { kind, message, details } = error;
     const isFree = kind === 'unauthorized' || details.reply?.error === 'parent_deleted';
@@ -121,7 +121,7 @@ export class Sender {
     await outbox.review();
     if (engine.state.getState().waiting || outbox.get(id)?.parent !== 'ready') return;
     if (isFree) return this.rest(id, LONG_REST);
-    if (failures >= MAX_RETRIES) return outbox.save(id, { failure: { reason: 'retries', message } });
+    if (failures >= UPLOAD_RETRY_LIMIT) return outbox.save(id, { failure: { reason: 'retries', message } });
     await outbox.save(id, { failures: failures + 1 });
     this.rest(id, 2 ** failures, details.retryAfterMs);
   }

@@ -1,7 +1,7 @@
 import type { PullReply, SyncApi } from '@/domain/protocol/wire';
 import type { LocalStore } from '@/services/database/local-store.service';
 import type { Checkpoint } from '@/services/database/queue.types';
-import { ApiError } from '@/services/http/api-error';
+import { CallError } from '@/services/http/call-error';
 
 import { RequestSize } from './request-size';
 import { storePage } from './store-page.service';
@@ -48,7 +48,7 @@ export class Puller {
       this.size.succeeded();
       return page;
     } catch (error) {
-      if (error instanceof ApiError && error.kind === 'timeout') this.size.lost(limit);
+      if (error instanceof CallError && error.kind === 'timeout') this.size.lost(limit);
       throw error;
     }
   }

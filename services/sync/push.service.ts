@@ -1,7 +1,7 @@
 import type { Change, SyncApi } from '@/domain/protocol/wire';
 import type { LocalStore } from '@/services/database/local-store.service';
 import type { QueuedAction } from '@/services/database/queue.types';
-import { ApiError } from '@/services/http/api-error';
+import { CallError } from '@/services/http/call-error';
 
 import { RequestSize } from './request-size';
 import { setAside, settlePush } from './settle.service';
@@ -48,13 +48,13 @@ export class Pusher {
       await settlePush(this.store, batch, reply);
       this.size.succeeded();
     } catch (error) {
-      if (!(error instanceof ApiError)) throw error;
+      if (!(error instanceof CallError)) throw error;
       await this.recover(error, batch, changes.length);
     }
   }
 
   /** Returns if pushing can go on at once, and throws if it has to wait. */
-  private async recover(error: ApiError, batch: QueuedAction[], sent: number): Promise<void> {
+  private async recover(error: CallError, batch: QueuedAction[], sent: number): Promise<void> {
     const { store, size } = this;
     const { kind, message } = error;
     if (kind === 'too_large' || kind === 'invalid') {

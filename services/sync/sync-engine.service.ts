@@ -2,14 +2,14 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { SyncApi } from '@/domain/protocol/wire';
 import type { LocalStore } from '@/services/database/local-store.service';
-import { ApiError, type ApiErrorKind } from '@/services/http/api-error';
+import { CallError, type CallErrorKind } from '@/services/http/call-error';
 
 import { Puller } from './pull.service';
 import { Pusher } from './push.service';
 import { startOver } from './restore.service';
 import type { SyncCompanion, SyncState, Tally, Waiting } from './sync.types';
 
-const WAITING_REASONS: Partial<Record<ApiErrorKind, Waiting['reason']>> = {
+const WAITING_REASONS: Partial<Record<CallErrorKind, Waiting['reason']>> = {
   offline: 'offline',
   unauthorized: 'signIn',
   timeout: 'busy',
@@ -17,7 +17,7 @@ const WAITING_REASONS: Partial<Record<ApiErrorKind, Waiting['reason']>> = {
 };
 
 function waitingFor(error: unknown): Waiting {
-  if (!(error instanceof ApiError)) return { reason: 'device', message: error instanceof Error ? error.message : '' };
+  if (!(error instanceof CallError)) return { reason: 'device', message: error instanceof Error ? error.message : '' };
   const { kind, message, details } = error;
   return { reason: WAITING_REASONS[kind] ?? 'refused', message, retryAfterMs: details.retryAfterMs };
 }
@@ -111,7 +111,7 @@ export class SyncEngine {
       await this.pusher.push();
       await this.puller.pull();
     } catch (error) {
-      if (!(error instanceof ApiError) || error.kind !== 'restored') throw error;
+      if (!(error instanceof CallError) || error.kind !== 'restored') throw error;
       const upTo = error.details.reply?.upTo ?? '';
       await startOver(this.store, upTo, async (tx) => {
         for (const companion of this.companions) await companion.beforeRestore?.(tx, upTo);

@@ -7,7 +7,7 @@ import type {
 } from '@/domain/protocol/wire';
 import type { Workspace } from '@/services/auth/session.types';
 import { writeServerRows } from '@/services/database/stored-rows.queries';
-import { isRecord } from '@/services/http/api-error';
+import { isRecord } from '@/services/http/call-error';
 import type { HttpRequest } from '@/services/http/http-client.service';
 import { isLoginReply } from '@/services/http/sync-api.service';
 

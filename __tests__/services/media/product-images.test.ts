@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { twoDevices } from '@/__tests__/support/device';
 import { aPosition, aProduct } from '@/__tests__/support/rows';
 import { imageIdOf, imageUrlOf, newRow, type Product } from '@/domain/rows';
-import { errorForReply } from '@/services/http/api-error';
+import { errorForReply } from '@/services/http/call-error';
 import { DeviceFiles } from '@/services/media/device-files.service';
 import type { MediaApi, MediaFolder } from '@/services/media/media.types';
 import { selectImageIdsByPlanogram } from '@/services/media/product-images.queries';

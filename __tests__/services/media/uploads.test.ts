@@ -4,7 +4,7 @@ import { join } from 'node:path';
 
 import { removed } from '@/domain/editing/change-set';
 import { MEGABYTE } from '@/domain/rows';
-import { ApiError } from '@/services/http/api-error';
+import { CallError } from '@/services/http/call-error';
 import { selectAttachments } from '@/services/media/attachments.queries';
 import { MediaService } from '@/services/media/media.service';
 import type { Parent } from '@/services/media/media.types';
@@ -17,8 +17,8 @@ import { MemoryMediaApi } from '../../support/memory-media-api';
 import { aFixture, aPosition } from '../../support/rows';
 import { eventually } from '../../support/server';
 
-const OFFLINE = new ApiError('offline');
-const BUSY = new ApiError('busy', { status: 503 });
+const OFFLINE = new CallError('offline');
+const BUSY = new CallError('busy', { status: 503 });
 
 let root: string;
 const running: MediaService[] = [];
@@ -113,7 +113,7 @@ it('fails after five retries, each later than the last, and stays failed until R
 it('waits as long as the server asks before it retries', async () => {
   const { me } = await setUp();
   jest.useFakeTimers();
-  me.uploads.failure = new ApiError('busy', { status: 429, retryAfterMs: 60_000 });
+  me.uploads.failure = new CallError('busy', { status: 429, retryAfterMs: 60_000 });
   await me.attach();
   await jest.advanceTimersByTimeAsync(60_000);
   expect(me.uploads.attempts).toHaveLength(1);
@@ -123,7 +123,7 @@ it('waits as long as the server asks before it retries', async () => {
 
 it.each([
   ['offline', OFFLINE],
-  ['signed out', new ApiError('unauthorized')],
+  ['signed out', new CallError('unauthorized')],
   ['with the server down', BUSY],
 ])('uses no retry in an hour %s', async (_name, failure) => {
   const { me, bytes } = await setUp();
@@ -309,7 +309,7 @@ it('frees a shelf photo that the server has held for 30 days, but no document, p
   const photo = await me.attach();
   const stay = [await me.attach(onShelf, aPdf()), await me.attach({ parentType: 'product', parentId: product.id })];
   await me.sendAll();
-  me.uploads.failure = new ApiError('too_large');
+  me.uploads.failure = new CallError('too_large');
   const unsent = await me.attach();
   await eventually(() => expect(me.stateOf(unsent)).toBe('failed'));
 

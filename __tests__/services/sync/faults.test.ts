@@ -7,7 +7,7 @@ import { gtinKey, type Attachment } from '@/domain/rows';
 import { backUp, restore } from '@/server/backup/backup';
 import { closeStorage, openStorage } from '@/server/storage/storage';
 import { selectProductsByUpc } from '@/services/database/products.queries';
-import { ApiError } from '@/services/http/api-error';
+import { CallError } from '@/services/http/call-error';
 import { HttpClient } from '@/services/http/http-client.service';
 import { createSyncApi } from '@/services/http/sync-api.service';
 import { applyMine } from '@/services/sync/resolve-conflict.service';
@@ -75,7 +75,7 @@ it('keeps an edit made while a pull is being applied', async () => {
 /** Lets `pages` pulls through, then fails. */
 function cutAfter(api: MemorySyncApi, pages: number) {
   const { pull } = api;
-  api.pull = (request) => (pages-- === 0 ? Promise.reject(new ApiError('offline')) : pull(request));
+  api.pull = (request) => (pages-- === 0 ? Promise.reject(new CallError('offline')) : pull(request));
 }
 
 it('resumes a first download that was killed between pages', async () => {

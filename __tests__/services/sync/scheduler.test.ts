@@ -1,4 +1,4 @@
-import { ApiError } from '@/services/http/api-error';
+import { CallError } from '@/services/http/call-error';
 import { SyncScheduler } from '@/services/sync/sync-scheduler.service';
 
 import { twoDevices } from '../../support/device';
@@ -20,7 +20,7 @@ beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
 it('backs off without giving up, and tries at once on reconnect', async () => {
-  const { me, scheduler } = await startScheduled(({ me }) => (me.api.failure = new ApiError('offline')));
+  const { me, scheduler } = await startScheduled(({ me }) => (me.api.failure = new CallError('offline')));
   await jest.advanceTimersByTimeAsync(10 * MINUTE);
   expect(me.api.calls.length).toBeGreaterThan(20);
   expect(me.api.calls.length).toBeLessThan(50);
@@ -31,7 +31,7 @@ it('backs off without giving up, and tries at once on reconnect', async () => {
 });
 
 it('honours Retry-After, whatever is edited or reconnected', async () => {
-  const busy = new ApiError('busy', { retryAfterMs: MINUTE });
+  const busy = new CallError('busy', { retryAfterMs: MINUTE });
   const { me, scheduler, position } = await startScheduled(({ me }) => (me.api.failure = busy));
   me.api.failure = null;
   await me.edit('positions', position.id, { facingsWide: 2 });
@@ -43,7 +43,9 @@ it('honours Retry-After, whatever is edited or reconnected', async () => {
 });
 
 it('sends nothing by itself after a 401', async () => {
-  const { me, scheduler, position } = await startScheduled(({ me }) => (me.api.failure = new ApiError('unauthorized')));
+  const { me, scheduler, position } = await startScheduled(
+    ({ me }) => (me.api.failure = new CallError('unauthorized')),
+  );
   await me.edit('positions', position.id, { facingsWide: 2 });
   scheduler.wake();
   await jest.advanceTimersByTimeAsync(10 * MINUTE);
@@ -51,7 +53,9 @@ it('sends nothing by itself after a 401', async () => {
 });
 
 it('polls slowly, yet pushes at once, where waiting for news is blocked', async () => {
-  const { me, position } = await startScheduled(({ me }) => (me.api.wait = () => Promise.reject(new ApiError('busy'))));
+  const { me, position } = await startScheduled(
+    ({ me }) => (me.api.wait = () => Promise.reject(new CallError('busy'))),
+  );
   await jest.advanceTimersByTimeAsync(10 * MINUTE);
   expect(me.api.calls.length).toBeLessThan(50);
   await me.edit('positions', position.id, { facingsWide: 2 });

@@ -13,7 +13,7 @@ import { openDirectServer } from '../server';
 import { openNodeSqlite } from '../sqlite';
 import { Dice, Life, Network, randomAction } from './world';
 
-const STEPS = 60;
+const STEPS_PER_RUN = 60;
 const YEAR_MS = 365 * 86_400_000;
 
 class Phone {
@@ -141,7 +141,7 @@ export async function simulate(seed: number, tamper: (change: Change, isRepeat: 
     for (const phone of phones) await phone.start().then(() => phone.app.sync());
     network.stormy = true;
 
-    for (let step = 0; step < STEPS; step++) {
+    for (let step = 0; step < STEPS_PER_RUN; step++) {
       const phone = dice.pick(phones);
       const roll = dice.below(20);
       if (roll < 10) await phone.edit(planogram.id, product.id);

@@ -2,7 +2,7 @@ import { added, removed, updated, type ActionVerb, type RowChange } from '@/doma
 import type { Change, SyncApi } from '@/domain/protocol/wire';
 import type { PlanogramRows, StampedRow } from '@/domain/rows';
 import type { SqlDriver } from '@/services/database/sql.types';
-import { ApiError } from '@/services/http/api-error';
+import { CallError } from '@/services/http/call-error';
 
 import { copy } from '../memory-sync-api';
 import { aFixture, aPosition } from '../rows';
@@ -96,10 +96,10 @@ export class Network {
     const { dice } = this;
     life.check();
     await dice.dawdle(40);
-    if (this.stormy && dice.chance(0.15)) throw new ApiError(dice.pick(['offline', 'unauthorized', 'busy'] as const));
+    if (this.stormy && dice.chance(0.15)) throw new CallError(dice.pick(['offline', 'unauthorized', 'busy'] as const));
     const reply = copy(await deliver());
     await dice.dawdle(80);
-    if (this.stormy && dice.chance(0.2)) throw new ApiError('timeout');
+    if (this.stormy && dice.chance(0.2)) throw new CallError('timeout');
     return reply;
   }
 }

@@ -7,7 +7,7 @@ import type { ErrorReply } from '@/domain/protocol/wire';
  * - `restored`: the server went back to a backup.
  * - `refused`: any other 4xx.
  */
-export type ApiErrorKind =
+export type CallErrorKind =
   'offline' | 'timeout' | 'busy' | 'unauthorized' | 'too_large' | 'invalid' | 'restored' | 'refused';
 
 interface Details {
@@ -17,7 +17,7 @@ interface Details {
   retryAfterMs?: number;
 }
 
-const MESSAGES: Record<ApiErrorKind, string> = {
+const MESSAGES: Record<CallErrorKind, string> = {
   offline: 'The server cannot be reached.',
   timeout: 'The server took too long to answer.',
   busy: 'The server cannot answer right now.',
@@ -28,16 +28,16 @@ const MESSAGES: Record<ApiErrorKind, string> = {
   refused: 'The server refused the request.',
 };
 
-export class ApiError extends Error {
+export class CallError extends Error {
   /** Whether the same request may succeed later. */
   readonly retry: boolean;
 
   constructor(
-    readonly kind: ApiErrorKind,
+    readonly kind: CallErrorKind,
     readonly details: Details = {},
   ) {
     super(details.reply?.message ?? (details.status ? `${MESSAGES[kind]} (${details.status})` : MESSAGES[kind]));
-    this.name = 'ApiError';
+    this.name = 'CallError';
     this.retry = kind === 'offline' || kind === 'timeout' || kind === 'busy';
   }
 }
@@ -50,7 +50,7 @@ function isErrorReply(body: unknown): body is ErrorReply {
   return isRecord(body) && typeof body.error === 'string' && typeof body.message === 'string';
 }
 
-function kindOf(status: number, reply: ErrorReply | undefined): ApiErrorKind {
+function kindOf(status: number, reply: ErrorReply | undefined): CallErrorKind {
   // 511 is how a well-behaved Wi-Fi portal asks for a sign-in of its own.
   if (status < 400 || status === 511) return 'offline';
   if (status === 408 || status === 429 || status >= 500) return 'busy';
@@ -68,8 +68,8 @@ function delayOf(retryAfter: string): number | undefined {
 }
 
 /** For any reply that is not the expected one. `body` is parsed JSON where the reply held some. */
-export function errorForReply(status: number, body: unknown, retryAfter = ''): ApiError {
+export function errorForReply(status: number, body: unknown, retryAfter = ''): CallError {
   const reply = isErrorReply(body) ? body : undefined;
   const kind = kindOf(status, reply);
-  return new ApiError(kind, kind === 'offline' ? {} : { status, reply, retryAfterMs: delayOf(retryAfter) });
+  return new CallError(kind, kind === 'offline' ? {} : { status, reply, retryAfterMs: delayOf(retryAfter) });
 }

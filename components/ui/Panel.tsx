@@ -6,7 +6,7 @@ import { IconSquare, type IconName } from './Icon';
 
 const SURFACE = 'rounded-card border border-line bg-card';
 
-export function Card({ className = '', ...rest }: ViewProps): ReactElement {
+export function Panel({ className = '', ...rest }: ViewProps): ReactElement {
   return <View className={`${SURFACE} gap-3 p-4 ${className}`} {...rest} />;
 }
 

@@ -6,15 +6,15 @@ export interface ToastMessage {
   action?: { label: string; onPress: () => void };
 }
 
-export const useToast = create<{ toast: ToastMessage | null }>(() => ({ toast: null }));
+export const useShownToast = create<{ toast: ToastMessage | null }>(() => ({ toast: null }));
 
 /** Replaces the toast on screen. */
 export function showToast(toast: ToastMessage): void {
-  useToast.setState({ toast });
+  useShownToast.setState({ toast });
 }
 
 export function hideToast(): void {
-  useToast.setState({ toast: null });
+  useShownToast.setState({ toast: null });
 }
 
 export function showFailure(error: Error): void {

@@ -4,7 +4,7 @@ import type { ErrorReply } from '@/domain/protocol/wire';
 import { describeProblems } from '@/domain/rows';
 
 /** A refusal whose message is meant for the caller, over HTTP or on the command line. */
-export class ApiError extends Error {
+export class RequestRefusal extends Error {
   constructor(
     readonly status: number,
     readonly code: string,
@@ -21,6 +21,6 @@ export class ApiError extends Error {
 
 export function parseInput<S extends z.ZodType>(schema: S, input: unknown): z.output<S> {
   const parsed = schema.safeParse(input);
-  if (!parsed.success) throw new ApiError(400, 'invalid', describeProblems(parsed.error));
+  if (!parsed.success) throw new RequestRefusal(400, 'invalid', describeProblems(parsed.error));
   return parsed.data;
 }
