@@ -1,22 +1,36 @@
 // The files in support/released were written by released versions. Add to them; never replace one.
-import { copyFileSync } from 'node:fs';
+import { copyFileSync, cpSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { openDevice } from '@/__tests__/support/device';
+import { aJpeg } from '@/__tests__/support/files';
+import { openDiskFolder } from '@/__tests__/support/media-folder';
+import { MemoryMediaApi } from '@/__tests__/support/memory-media-api';
 import { MemoryServer, MemorySyncApi } from '@/__tests__/support/memory-sync-api';
-import { freshData, startTestServer } from '@/__tests__/support/server';
+import { eventually, freshData, startTestServer } from '@/__tests__/support/server';
 import { openNodeSqlite } from '@/__tests__/support/sqlite';
 import { selectRows } from '@/services/database/rows.queries';
+import { MediaService } from '@/services/media/media.service';
 
 const released = (name: string) => join(__dirname, '../support/released', name);
 
-test('a device database of format 1 opens with its queue and its conflict', async () => {
+/** The app starts on a copy of the file, beside an empty server. */
+async function openReleasedDevice(name: string) {
   const data = await freshData();
   const file = join(data.dataDir, 'device.db');
-  copyFileSync(released('device-1.db'), file);
+  copyFileSync(released(name), file);
   const server = new MemoryServer();
   const user = server.addUser();
   const device = await openDevice(new MemorySyncApi(server, user), user.id, { driver: openNodeSqlite(file) });
+  const close = async () => {
+    await device.store.close();
+    await data.remove();
+  };
+  return { server, device, dataDir: data.dataDir, close };
+}
+
+test.each([1, 2])('a device database of format %i opens with its queue and its conflict', async (format) => {
+  const { device, close } = await openReleasedDevice(`device-${format}.db`);
 
   expect((await device.pending()).map(({ fields }) => fields)).toEqual([
     [{ field: 'yCm', from: 40, to: 55 }],
@@ -26,8 +40,27 @@ test('a device database of format 1 opens with its queue and its conflict', asyn
     { changedBy: 'colleague@example.com', differences: [{ fields: [{ field: 'facingsWide', mine: 2, theirs: 5 }] }] },
   ]);
   expect(await device.store.read((sql) => selectRows(sql, 'fixtures', ''))).toMatchObject([{ yCm: 55, depthCm: 50 }]);
-  await device.store.close();
-  await data.remove();
+  await close();
+});
+
+test('a device of format 2 keeps its unsent photo, and uploads it', async () => {
+  const { server, device, dataDir, close } = await openReleasedDevice('device-2.db');
+  cpSync(released('device-2-media'), join(dataDir, 'documents/user'), { recursive: true });
+  const folder = await openDiskFolder(dataDir);
+  const api = new MemoryMediaApi(server, device.api, folder);
+  const media = await MediaService.open({ ...device, folder, api });
+
+  const [shelf] = await device.store.read((sql) => selectRows(sql, 'fixtures', ''));
+  const attachment = { fileName: 'Étagère 1.jpg', parentType: 'fixture', parentId: shelf.id };
+  expect(media.outbox.items).toMatchObject([{ attachment, failure: null }]);
+  expect(device.counts()).toEqual([3, 1]);
+
+  await device.sync();
+  await eventually(() => expect(api.bytes.size).toBe(1));
+  expect([...api.bytes.values()]).toEqual([aJpeg()]);
+  expect(server.all('attachments')).toMatchObject([attachment]);
+  media.close();
+  await close();
 });
 
 test('a server database of format 1 opens with its accounts and rows', async () => {
