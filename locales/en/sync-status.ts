@@ -144,7 +144,7 @@ export const syncStatus = {
   kept: 'Their version is kept.',
   changedMeanwhile: 'This conflict has just changed. Look at it again before you choose.',
   confirmTitle: 'Apply your version?',
-  restores: 'This brings back what was deleted: {{items}}.',
+  restores: 'This brings back what was deleted: {{items}}. Anything else that went with it stays deleted.',
   alsoDeletes: 'This also deletes what was added since: {{items}}.',
   andMore: '{{items}} and {{count}} more',
   lapsedTitle: 'Their version is kept',

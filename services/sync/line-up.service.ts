@@ -1,21 +1,68 @@
 import { restack, segmentRows } from '@/domain/editing/segments';
 import { groupBy } from '@/domain/group-by';
-import { planOf } from '@/domain/layout';
-import type { Planogram, Segment } from '@/domain/rows';
+import { compareText, planOf } from '@/domain/layout';
+import { toHundredths, type Planogram, type Segment } from '@/domain/rows';
 import { isLive } from '@/services/database/overlay';
+import type { RowRef } from '@/services/database/row-key';
 import type { Sql } from '@/services/database/sql.types';
 
 import type { Replay } from './replay';
 import type { RowCache } from './row-cache.service';
 
-/** The id of each segment and planogram that the replay changes, with the id of its planogram. */
-function changedIn({ changeSets }: Replay): { id: string; planogramId: string }[] {
-  return changeSets
+/** The segments and planograms that the replay changes, by the id of their planogram. */
+function changedByPlanogram({ changeSets }: Replay): Map<string, { id: string }[]> {
+  const changed = changeSets
     .flatMap(({ changes }) => changes)
     .flatMap(({ table, id, before, after }) => {
       if (table === 'planograms') return [{ id, planogramId: id }];
       return table === 'segments' ? [{ id, planogramId: ((after ?? before) as Segment).planogramId }] : [];
     });
+  return groupBy(changed, ({ planogramId }) => planogramId);
+}
+
+async function segmentsOf(
+  sql: Sql,
+  cache: RowCache,
+  replay: Replay,
+  planogramId: string,
+  changed: { id: string }[],
+): Promise<Segment[]> {
+  const stored = await sql.all<{ id: string }>('SELECT id FROM segments WHERE planogramId = ?', [planogramId]);
+  const refs = [...stored, ...changed].map(({ id }) => ({ table: 'segments', rowId: id }) as const);
+  await cache.load(refs);
+  return refs.flatMap((ref) => (replay.current(ref) as Segment | null) ?? []);
+}
+
+/** The segments that went with a planogram are the last deleted, as many as make up its width. */
+function deletedWith(planogram: Planogram, segments: Segment[]): Segment[] {
+  let missing = toHundredths(planogram.widthCm);
+  const found: Segment[] = [];
+  for (const segment of [...segments].sort((one, other) => compareText(other.updatedAt ?? '', one.updatedAt ?? ''))) {
+    if (missing <= 0) break;
+    missing -= toHundredths(segment.widthCm);
+    found.push(segment);
+  }
+  return found.sort((one, other) => one.index - other.index);
+}
+
+/** A deleted planogram that the replay brings back bare gets its segments too. Returns all that comes back so. */
+export async function restoreSegments(sql: Sql, cache: RowCache, replay: Replay): Promise<RowRef[]> {
+  const restored: RowRef[] = [];
+  for (const [rowId, changed] of changedByPlanogram(replay)) {
+    const ref = { table: 'planograms', rowId } as const;
+    const tombstone = cache.held(ref) as Planogram | null;
+    if (!tombstone?.deleted || !isLive(replay.current(ref))) continue;
+    const segments = await segmentsOf(sql, cache, replay, rowId, changed);
+    if (segments.some(({ deleted }) => !deleted)) continue;
+    restored.push(ref);
+    for (const segment of deletedWith(tombstone, segments)) {
+      const segmentRef = { table: 'segments', rowId: segment.id } as const;
+      replay.put(segmentRef, { ...segment, deleted: false });
+      restored.push(segmentRef);
+    }
+    replay.finish({ verb: 'edit', ...ref });
+  }
+  return restored;
 }
 
 /**
@@ -23,13 +70,10 @@ function changedIn({ changeSets }: Replay): { id: string; planogramId: string }[
  * Where they no longer are, one more action sets them.
  */
 export async function lineUpSegments(sql: Sql, cache: RowCache, replay: Replay): Promise<void> {
-  for (const [rowId, changed] of groupBy(changedIn(replay), ({ planogramId }) => planogramId)) {
+  for (const [rowId, changed] of changedByPlanogram(replay)) {
     const planogram = replay.current({ table: 'planograms', rowId }) as Planogram | null;
     if (!isLive(planogram)) continue;
-    const stored = await sql.all<{ id: string }>('SELECT id FROM segments WHERE planogramId = ?', [rowId]);
-    const refs = [...stored, ...changed].map(({ id }) => ({ table: 'segments', rowId: id }) as const);
-    await cache.load(refs);
-    const segments = refs.map((ref) => replay.current(ref)).filter(isLive) as Segment[];
+    const segments = (await segmentsOf(sql, cache, replay, rowId, changed)).filter(isLive);
     const plan = planOf({ planogram, segments, fixtures: [], positions: [], products: [] });
     const result = restack(plan, { verb: 'resize', table: 'planograms', rowId }, segmentRows(plan));
     if (!result.ok) continue;

@@ -8,7 +8,7 @@ import type { Sql } from '@/services/database/sql.types';
 
 import type { EntryRows } from './entry-rows.service';
 import { referencesIn } from './fold-refusals';
-import { lineUpSegments } from './line-up.service';
+import { lineUpSegments, restoreSegments } from './line-up.service';
 import { Replay } from './replay';
 import { itemOf } from './summarise.service';
 import type { ApplyMine, BlockReason, FormRow, Item, Named } from './summary.types';
@@ -136,6 +136,7 @@ export async function planApplyMine(sql: Sql, rows: EntryRows, correction?: Corr
   const block = found ?? (correction ? null : standingRefusal(rows)) ?? (await productInUse(sql, replay.changeSets));
   const toItem = (ref: RowRef): Item => itemOf(rows.cache, ref);
   if (!block) {
+    restores.push(...(await restoreSegments(sql, rows.cache, replay)));
     await lineUpSegments(sql, rows.cache, replay);
     const applyMine = { possible: true, restores: restores.map(toItem), alsoDeletes: alsoDeletes.map(toItem) } as const;
     return { applyMine, changeSets: replay.changeSets };

@@ -1,4 +1,4 @@
-import { addSegment, type Accepted } from '@/domain/editing';
+import { addSegment, deletePlanogram, deleteSegment, type Accepted } from '@/domain/editing';
 import { removed, updated } from '@/domain/editing/change-set';
 import { planOf } from '@/domain/layout';
 import { applyMine, ConflictChangedError, keepTheirs } from '@/services/sync/resolve-conflict.service';
@@ -133,6 +133,34 @@ describe('Apply mine', () => {
     await me.sync();
     expect(server.row('positions', mine.id).deleted).toBe(false);
     expect(server.row('positions', position.id).deleted).toBe(true);
+  });
+
+  it('brings a renamed planogram back with the segments that it had when it was deleted', async () => {
+    const { me, colleague, server, planogram, segment } = await twoDevices();
+    const colleagueDoes = async (edit) => {
+      const plan = planOf(await colleague.store.loadPlanogram(planogram.id));
+      const { changeSet } = edit(plan) as Accepted;
+      await colleague.store.commit(changeSet);
+      return changeSet.action.rowId;
+    };
+    const dropped = await colleagueDoes((plan) => addSegment(plan, colleague.store.newId, { widthCm: 60 }));
+    const kept = await colleagueDoes((plan) => addSegment(plan, colleague.store.newId, { widthCm: 80 }));
+    await colleagueDoes((plan) => deleteSegment(plan, dropped));
+    await colleagueDoes(deletePlanogram);
+    await colleague.sync();
+    await me.edit('planograms', planogram.id, { name: 'Muesli' });
+    await me.sync();
+
+    const [conflict] = await me.conflicts();
+    await applyMine(me.store, conflict);
+    await me.sync();
+    expect(server.row('planograms', planogram.id)).toMatchObject({ name: 'Muesli', widthCm: 200, deleted: false });
+    expect(server.all('segments').filter(({ deleted }) => !deleted)).toMatchObject([
+      { id: segment.id, xCm: 0 },
+      { id: kept, xCm: 120 },
+    ]);
+    expect(conflict.applyMine).toMatchObject({ restores: [{ id: planogram.id }, { id: segment.id }, { id: kept }] });
+    expect(me.counts()).toEqual([0, 0]);
   });
 
   it('does not offer a field user to restore a store', async () => {
