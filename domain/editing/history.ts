@@ -39,11 +39,16 @@ function orphanCount({ rows }: Plan): number {
   );
 }
 
+function placesDeletedProduct({ rows }: Plan, change: RowChange): boolean {
+  return change.table === 'positions' && !!change.after && !!rows.products.get(change.after.productId)?.deleted;
+}
+
 function replay(plan: Plan, step: ChangeSet, verb: 'undo' | 'redo'): EditResult {
   const wanted = verb === 'undo' ? reversed(step.changes) : step.changes;
   const changes = wanted.map((change) => rebased(plan, change)).filter((change) => change !== null);
   // A colleague may also have filled a fixture that this would delete, or deleted one that this would fill.
-  if (changes.length < wanted.length || orphanCount(withChanges(plan, changes)) > orphanCount(plan)) {
+  const leavesOrphans = orphanCount(withChanges(plan, changes)) > orphanCount(plan);
+  if (changes.length < wanted.length || leavesOrphans || changes.some((change) => placesDeletedProduct(plan, change))) {
     return refuse({ code: 'changedSince' });
   }
   const moreRows = sum(changes, ({ before, after }) => (before ? 0 : 1) - (after ? 0 : 1));

@@ -1,7 +1,7 @@
 import type { RowChange } from '@/domain/editing/change-set';
 import { groupBy } from '@/domain/group-by';
 import {
-  sameFields,
+  sameVersion,
   toHundredths,
   type Fixture,
   type Planogram,
@@ -45,7 +45,7 @@ function layOut(planogram: Planogram, rows: PlanRows, earlier?: Plan): Plan {
 }
 
 function keptRow<T extends Row>(table: TableName, earlier: T | undefined, row: T): T {
-  return earlier && earlier.updatedAt === row.updatedAt && sameFields(table, earlier, row) ? earlier : row;
+  return earlier && sameVersion(table, earlier, row) ? earlier : row;
 }
 
 function byId<T extends Row>(table: TableName, rows: readonly T[], earlier?: ReadonlyMap<string, T>): Map<string, T> {

@@ -104,3 +104,8 @@ export function changedFields(table: TableName, before: Row | null, after: Row):
 export function sameFields(table: TableName, one: Row, other: Row): boolean {
   return FIELD_NAMES[table].every((field) => fieldValue(one, field) === fieldValue(other, field));
 }
+
+/** A pending edit or delete leaves the stamp as it was, so that alone does not tell. */
+export function sameVersion(table: TableName, one: Row, other: Row): boolean {
+  return one.updatedAt === other.updatedAt && one.deleted === other.deleted && sameFields(table, one, other);
+}

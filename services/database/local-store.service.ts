@@ -80,8 +80,8 @@ export class LocalStore {
   }
 
   /** Subscribe first: what is announced before this resolves is already in the result. */
-  loadPlanogram(id: string): Promise<PlanogramRows | null> {
-    return this.read((sql) => selectPlanogramRows(sql, id));
+  loadPlanogram(id: string, alsoProducts: string[] = []): Promise<PlanogramRows | null> {
+    return this.read((sql) => selectPlanogramRows(sql, id, alsoProducts));
   }
 
   subscribe(listener: (change: StoreChange) => void): () => void {

@@ -8,7 +8,7 @@ function idsOf(rows: { id: string }[]): string {
 }
 
 /** Null once the planogram or its store is deleted. */
-export async function selectPlanogramRows(sql: Sql, id: string): Promise<PlanogramRows | null> {
+export async function selectPlanogramRows(sql: Sql, id: string, alsoProducts: string[]): Promise<PlanogramRows | null> {
   const planogram = await findRow(sql, 'planograms', id);
   if (!planogram || (await isInDeletedStore(sql, planogram))) return null;
   const liveIn = (parent: string): string => `WHERE deleted = 0 AND ${parent} IN (SELECT value FROM json_each(?))`;
@@ -16,7 +16,8 @@ export async function selectPlanogramRows(sql: Sql, id: string): Promise<Planogr
   const fixtures = await selectRows(sql, 'fixtures', liveIn('segmentId'), [idsOf(segments)]);
   const positions = await selectRows(sql, 'positions', liveIn('fixtureId'), [idsOf(fixtures)]);
   // A product deleted under a pending position is still drawn, from its tombstone.
-  const products = await selectByIds(sql, 'products', new Set(positions.map(({ productId }) => productId)));
+  const productIds = new Set([...positions.map(({ productId }) => productId), ...alsoProducts]);
+  const products = await selectByIds(sql, 'products', productIds);
   return { planogram, segments, fixtures, positions, products };
 }
 

@@ -1,6 +1,6 @@
 import type { RowChange } from '@/domain/editing';
 import { rowIn, type Plan } from '@/domain/layout';
-import { fieldValue, referencesOf, sameFields, type Product, type Row, type TableName } from '@/domain/rows';
+import { fieldValue, referencesOf, sameVersion, type Product, type Row, type TableName } from '@/domain/rows';
 import type { ChangedRow } from '@/services/database/change-feed.service';
 
 export interface News {
@@ -29,7 +29,7 @@ export function newsFor(plan: Plan, announced: readonly ChangedRow[]): News {
       news.needsReload ||= parentIsHeld;
     } else if (!row || holdsWhatItNames(plan, table, row).includes(false)) {
       news.needsReload = true;
-    } else if (held.updatedAt !== row.updatedAt || !sameFields(table, held, row)) {
+    } else if (!sameVersion(table, held, row)) {
       if (table === 'products') news.products.push(row);
       else news.changes.push({ table, id, before: held, after: row } as RowChange);
     }

@@ -126,7 +126,9 @@ export class PlanSession {
       while (this.stale) {
         this.stale = false;
         const editsBefore = this.editsMade;
-        const rows = await this.storage.loadPlanogram(this.planogramId);
+        // An undo may place a product again, so those no longer placed are read too.
+        const productIds = [...(this.plan?.rows.products.keys() ?? [])];
+        const rows = await this.storage.loadPlanogram(this.planogramId, productIds);
         // Rows read before a tap would take that tap off the screen.
         if (this.editsMade !== editsBefore) this.stale = true;
         else this.show(rows);

@@ -1,8 +1,18 @@
-import { added, addPosition, changeSet, deletePlanogram, setFacings, singleChange, updated } from '@/domain/editing';
+import {
+  added,
+  addPosition,
+  changeSet,
+  deletePlanogram,
+  deletePosition,
+  setFacings,
+  singleChange,
+  updated,
+} from '@/domain/editing';
 import { findFixture } from '@/domain/layout';
 import { LocalStore } from '@/services/database/local-store.service';
 import { editorStore, openEditor } from '@/services/editor/editor.store';
 
+import { twoDevices } from '../../support/device';
 import { drawn, newId, stocked } from '../../support/plans';
 import { aFixture, aProduct } from '../../support/rows';
 import { eventually } from '../../support/server';
@@ -97,4 +107,25 @@ test('a planogram that is deleted while it is open is reported as missing', asyn
   const { store } = await opened();
   await store.commit(deletePlanogram(state().plan).changeSet);
   await eventually(() => expect(state()).toMatchObject({ status: 'missing', plan: null }));
+});
+
+test.each(['me', 'colleague'])('an undo onto a product deleted by %s is dropped, not queued', async (who) => {
+  const world = await twoDevices();
+  const { me, planogram, position, product } = world;
+  const close = openEditor(planogram.id, me.store, () => undefined);
+  await eventually(() => expect(state().status).toBe('ready'));
+  state().session.run((plan) => deletePosition(plan, position.id));
+  await eventually(() => expect(me.counts()).toEqual([1, 0]));
+  await me.sync();
+  await world[who].sync();
+  await world[who].remove('products', product.id);
+  await world.colleague.sync();
+  if (who === 'colleague') await me.sync();
+  // Waits behind the editor's own reload.
+  await me.store.loadPlanogram(planogram.id);
+
+  expect(state().session.travel('undo')).toEqual({ ok: false, refusal: { code: 'changedSince' } });
+  await me.sync();
+  expect([state().history.done, me.counts()]).toEqual([[], [0, 0]]);
+  close();
 });
