@@ -26,15 +26,18 @@ export function ImportSetup({ table, options, onChange, onStart, children }: Imp
   const faultText = useFaultText();
   const { preview, error } = useImportPreview(table, options);
   const count = preview ? preview.added + preview.updated : 0;
-  const startButton = (
-    <Button
-      label={count > 0 ? t('importing.start', { count }) : t('importing.nothingToImport')}
-      disabled={count === 0}
-      onPress={onStart}
-    />
+  const outcome = preview && (
+    <>
+      <ImportCounts report={preview} />
+      <Button
+        label={count > 0 ? t('importing.start', { count }) : t('importing.nothingToImport')}
+        disabled={count === 0}
+        onPress={onStart}
+      />
+    </>
   );
   return (
-    <ScreenBody footer={preview && startButton}>
+    <ScreenBody footer={outcome}>
       {children}
       {error && <Notice text={faultText(error)} />}
       <SectionTitle>{t('importing.columns')}</SectionTitle>
@@ -42,8 +45,6 @@ export function ImportSetup({ table, options, onChange, onStart, children }: Imp
       {!preview && !error && <Loading />}
       {preview && (
         <>
-          <SectionTitle>{t('importing.preview')}</SectionTitle>
-          <ImportCounts report={preview} />
           {count > 0 && <SectionTitle>{t('importing.samples')}</SectionTitle>}
           {preview.samples.map((product) => (
             <ProductCard key={product.id} product={product} />

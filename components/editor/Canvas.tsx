@@ -7,6 +7,7 @@ import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanima
 import { Copy } from '@/components/ui';
 import { elevation } from '@/constants/elevation';
 import { MIN_ZOOM, scaleAt, type Plan, type Viewport } from '@/domain/layout';
+import { toHundredths } from '@/domain/rows';
 import { useCamera } from '@/hooks/editor/use-camera';
 import { useCanvasGestures } from '@/hooks/editor/use-canvas-gestures';
 import { useDrag } from '@/hooks/editor/use-drag';
@@ -34,7 +35,7 @@ function Stage({ viewport }: { viewport: Viewport }): ReactElement {
   useWheel(surface, camera.wheel);
 
   const { drawn } = camera;
-  const roomBelow = (viewport.height - firstPlan.planogram.heightCm * scaleAt(camera.zoom)) / 2;
+  const roomBelow = (viewport.height - toHundredths(firstPlan.planogram.heightCm) * scaleAt(camera.zoom)) / 2;
   const { x, y, zoom } = camera.live;
   const panned = useAnimatedStyle(() => ({ transform: [{ translateX: x.get() }, { translateY: y.get() }] }));
   const zoomed = useAnimatedStyle(() => ({ transform: [{ scale: zoom.get() }] }));

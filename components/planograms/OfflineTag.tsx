@@ -13,6 +13,6 @@ export function OfflineTag({ imageIds = NO_IMAGES }: { imageIds?: string[] }): R
   const missing = useMissingImages(imageIds);
   const hasRows = useSyncState((state) => state.download.finished);
   if (!hasRows) return null;
-  if (missing === 0) return <Tag icon="hard-drive" label={t('catalogue.image.readyOffline')} />;
+  if (missing === 0) return <Tag label={t('catalogue.image.readyOffline')} />;
   return <Tag tone="caution" icon="download-cloud" label={t('catalogue.image.toDownload', { count: missing })} />;
 }

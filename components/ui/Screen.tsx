@@ -71,7 +71,7 @@ export function ScreenBody({ children, footer }: ScreenBodyProps): ReactElement 
         {children}
       </ScrollView>
       {footer && (
-        <View className="px-4 pt-2" style={{ paddingBottom: bottom + 12 }}>
+        <View className="gap-2 border-t border-line px-4 pt-2" style={{ paddingBottom: bottom + 12 }}>
           {footer}
         </View>
       )}

@@ -29,7 +29,6 @@ export const importing = {
   unitHint: 'Used where the file names none.',
   unitFromFile: 'The file gives the unit of its sizes: {{units}}.',
   units: { mm: 'mm', cm: 'cm', m: 'm', in: 'inches', ft: 'feet' },
-  preview: 'What would change',
   added: 'New',
   updated: 'Updated',
   unchanged: 'Unchanged',
