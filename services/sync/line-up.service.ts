@@ -6,6 +6,7 @@ import { isLive } from '@/services/database/overlay';
 import type { RowRef } from '@/services/database/row-key';
 import type { Sql } from '@/services/database/sql.types';
 
+import type { EntryRows } from './entry-rows.service';
 import type { Replay } from './replay';
 import type { RowCache } from './row-cache.service';
 
@@ -46,7 +47,7 @@ function deletedWith(planogram: Planogram, segments: Segment[]): Segment[] {
 }
 
 /** A deleted planogram that the replay brings back bare gets its segments too. Returns all that comes back so. */
-export async function restoreSegments(sql: Sql, cache: RowCache, replay: Replay): Promise<RowRef[]> {
+export async function restoreSegments(sql: Sql, { cache, changes }: EntryRows, replay: Replay): Promise<RowRef[]> {
   const restored: RowRef[] = [];
   for (const [rowId, changed] of changedByPlanogram(replay)) {
     const ref = { table: 'planograms', rowId } as const;
@@ -56,6 +57,7 @@ export async function restoreSegments(sql: Sql, cache: RowCache, replay: Replay)
     if (segments.some(({ deleted }) => !deleted)) continue;
     restored.push(ref);
     for (const segment of deletedWith(tombstone, segments)) {
+      if (changes.some((change) => change.op === 'delete' && change.rowId === segment.id)) continue;
       const segmentRef = { table: 'segments', rowId: segment.id } as const;
       replay.put(segmentRef, { ...segment, deleted: false });
       restored.push(segmentRef);

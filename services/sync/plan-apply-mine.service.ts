@@ -136,7 +136,7 @@ export async function planApplyMine(sql: Sql, rows: EntryRows, correction?: Corr
   const block = found ?? (correction ? null : standingRefusal(rows)) ?? (await productInUse(sql, replay.changeSets));
   const toItem = (ref: RowRef): Item => itemOf(rows.cache, ref);
   if (!block) {
-    restores.push(...(await restoreSegments(sql, rows.cache, replay)));
+    restores.push(...(await restoreSegments(sql, rows, replay)));
     await lineUpSegments(sql, rows.cache, replay);
     const applyMine = { possible: true, restores: restores.map(toItem), alsoDeletes: alsoDeletes.map(toItem) } as const;
     return { applyMine, changeSets: replay.changeSets };

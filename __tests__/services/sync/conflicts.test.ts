@@ -6,6 +6,13 @@ import { applyMine, ConflictChangedError, keepTheirs } from '@/services/sync/res
 import { twoDevices } from '../../support/device';
 import { aPlanogram, aPosition, aProduct, aStore } from '../../support/rows';
 
+/** Saves an edit of the planogram as the device holds it, and returns the id of its subject. */
+async function editPlan({ store }, planogramId: string, edit) {
+  const { changeSet } = edit(planOf(await store.loadPlanogram(planogramId))) as Accepted;
+  await store.commit(changeSet);
+  return changeSet.action.rowId;
+}
+
 /** Offline I mirror two positions, then add a facing to each. Meanwhile a colleague changes the first. */
 async function contestedMirror() {
   const world = await twoDevices();
@@ -137,16 +144,14 @@ describe('Apply mine', () => {
 
   it('brings a renamed planogram back with the segments that it had when it was deleted', async () => {
     const { me, colleague, server, planogram, segment } = await twoDevices();
-    const colleagueDoes = async (edit) => {
-      const plan = planOf(await colleague.store.loadPlanogram(planogram.id));
-      const { changeSet } = edit(plan) as Accepted;
-      await colleague.store.commit(changeSet);
-      return changeSet.action.rowId;
-    };
-    const dropped = await colleagueDoes((plan) => addSegment(plan, colleague.store.newId, { widthCm: 60 }));
-    const kept = await colleagueDoes((plan) => addSegment(plan, colleague.store.newId, { widthCm: 80 }));
-    await colleagueDoes((plan) => deleteSegment(plan, dropped));
-    await colleagueDoes(deletePlanogram);
+    const dropped = await editPlan(colleague, planogram.id, (plan) =>
+      addSegment(plan, colleague.store.newId, { widthCm: 60 }),
+    );
+    const kept = await editPlan(colleague, planogram.id, (plan) =>
+      addSegment(plan, colleague.store.newId, { widthCm: 80 }),
+    );
+    await editPlan(colleague, planogram.id, (plan) => deleteSegment(plan, dropped));
+    await editPlan(colleague, planogram.id, deletePlanogram);
     await colleague.sync();
     await me.edit('planograms', planogram.id, { name: 'Muesli' });
     await me.sync();
@@ -161,6 +166,22 @@ describe('Apply mine', () => {
     ]);
     expect(conflict.applyMine).toMatchObject({ restores: [{ id: planogram.id }, { id: segment.id }, { id: kept }] });
     expect(me.counts()).toEqual([0, 0]);
+  });
+
+  it('brings a planogram back without the segment that I deleted', async () => {
+    const { me, colleague, server, planogram, segment } = await twoDevices();
+    const extra = await editPlan(me, planogram.id, (plan) => addSegment(plan, me.store.newId));
+    await me.sync();
+    await colleague.sync();
+    await editPlan(colleague, planogram.id, deletePlanogram);
+    await colleague.sync();
+    await editPlan(me, planogram.id, (plan) => deleteSegment(plan, extra));
+    await me.sync();
+
+    await applyMine(me.store, (await me.conflicts())[0]);
+    await me.sync();
+    expect(server.all('segments').filter(({ deleted }) => !deleted)).toMatchObject([{ id: segment.id }]);
+    expect(server.row('planograms', planogram.id)).toMatchObject({ widthCm: 120, deleted: false });
   });
 
   it('does not offer a field user to restore a store', async () => {
