@@ -17,11 +17,7 @@ interface SubmitProps<Values extends FieldValues> {
 }
 
 /** A form's button, with the reason why the last save failed. */
-export function SubmitButton<Values extends FieldValues>({
-  form,
-  submitLabel,
-  onSubmit,
-}: SubmitProps<Values>): ReactElement {
+function SubmitButton<Values extends FieldValues>({ form, submitLabel, onSubmit }: SubmitProps<Values>): ReactElement {
   const { t } = useTranslation();
   const { dirtyFields, errors, isSubmitting } = useFormState({ control: form.control });
 

@@ -5,9 +5,9 @@ import { MEGABYTE } from '@/domain/rows';
 import { CatalogueError } from './faults';
 import { recogniseColumns } from './headers';
 
-export const MAX_CATALOGUE_BYTES = 50 * MEGABYTE;
-export const MAX_CATALOGUE_ROWS = 200_000;
-export const MAX_CATALOGUE_COLUMNS = 500;
+const MAX_CATALOGUE_BYTES = 50 * MEGABYTE;
+const MAX_CATALOGUE_ROWS = 200_000;
+const MAX_CATALOGUE_COLUMNS = 500;
 
 const SEPARATORS = [',', ';', '\t', '|'];
 const HEADER_SEARCH = { rows: 50, characters: 100_000 };

@@ -4,7 +4,7 @@ import { changedFields, sameFields } from '@/domain/rows';
 import { reversed, type ChangeSet, type RowChange } from './change-set';
 import { accept, refuse, refuseIfFull, type EditResult } from './result';
 
-export const MAX_UNDO_STEPS = 50;
+const MAX_UNDO_STEPS = 50;
 
 /** This user's own steps, oldest first in `done`. Colleagues' edits never enter it. */
 export interface History {

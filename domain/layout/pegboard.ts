@@ -37,7 +37,7 @@ export function hungFrom(peg: Point, size: Pick<Box, 'width' | 'height'>): Box {
 }
 
 /** The whole cells that a hanging box covers. */
-export function cellsUnder(grid: PegGrid, box: Box): Box {
+function cellsUnder(grid: PegGrid, box: Box): Box {
   const cover = (length: Hundredths): Hundredths => Math.ceil(length / grid.pitch) * grid.pitch;
   return hungFrom({ x: box.x, y: topOf(box) }, { width: cover(box.width), height: cover(box.height) });
 }

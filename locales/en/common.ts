@@ -1,6 +1,4 @@
 export const common = {
-  add: 'Add',
-  all: 'All',
   back: 'Back',
   cancel: 'Cancel',
   clearSearch: 'Clear search',
@@ -10,7 +8,6 @@ export const common = {
   discard: 'Discard',
   discardMessage: 'What you typed has not been saved.',
   discardTitle: 'Discard your changes?',
-  edit: 'Edit',
   keepEditing: 'Keep editing',
   loadFailed: 'This could not be loaded',
   loading: 'Loading',

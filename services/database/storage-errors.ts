@@ -6,7 +6,7 @@ export class SecondTabError extends Error {
 }
 
 /** A browser can add database files only while the page loads. */
-export class NoRoomError extends Error {
+export class NoSpareFileError extends Error {
   constructor() {
     super('Reload this page to make room for another account. Nothing is lost.');
   }

@@ -1,6 +1,6 @@
 import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
 
-import { NoRoomError, SecondTabError } from './storage-errors';
+import { NoSpareFileError, SecondTabError } from './storage-errors';
 
 /**
  * In a browser a write costs about the same whatever its size, so a new file gets the largest pages.
@@ -52,6 +52,6 @@ export async function openDatabaseFile(name: string): Promise<SQLiteDatabase> {
     await database.execAsync(FILE_SETTINGS);
     return database;
   } catch (error) {
-    throw /unable to open database file|sqlite3_open/.test(String(error)) ? new NoRoomError() : error;
+    throw /unable to open database file|sqlite3_open/.test(String(error)) ? new NoSpareFileError() : error;
   }
 }

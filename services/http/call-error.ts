@@ -17,6 +17,9 @@ interface Details {
   retryAfterMs?: number;
 }
 
+/** A mistaken header must not hold back unsent work for days. */
+const LONGEST_RETRY_AFTER_MS = 3_600_000;
+
 const MESSAGES: Record<CallErrorKind, string> = {
   offline: 'The server cannot be reached.',
   timeout: 'The server took too long to answer.',
@@ -29,16 +32,12 @@ const MESSAGES: Record<CallErrorKind, string> = {
 };
 
 export class CallError extends Error {
-  /** Whether the same request may succeed later. */
-  readonly retry: boolean;
-
   constructor(
     readonly kind: CallErrorKind,
     readonly details: Details = {},
   ) {
     super(details.reply?.message ?? (details.status ? `${MESSAGES[kind]} (${details.status})` : MESSAGES[kind]));
     this.name = 'CallError';
-    this.retry = kind === 'offline' || kind === 'timeout' || kind === 'busy';
   }
 }
 
@@ -64,7 +63,7 @@ function kindOf(status: number, reply: ErrorReply | undefined): CallErrorKind {
 /** The header holds seconds or a date. */
 function delayOf(retryAfter: string): number | undefined {
   const delay = /^\d+$/.test(retryAfter) ? Number(retryAfter) * 1000 : Date.parse(retryAfter) - Date.now();
-  return delay > 0 ? delay : undefined;
+  return delay > 0 ? Math.min(delay, LONGEST_RETRY_AFTER_MS) : undefined;
 }
 
 /** For any reply that is not the expected one. `body` is parsed JSON where the reply held some. */

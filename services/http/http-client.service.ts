@@ -2,7 +2,7 @@ import axios, { type AxiosResponse } from 'axios';
 
 import { CallError, errorForReply, isRecord } from './call-error';
 
-export const REQUEST_TIMEOUT_MS = 15_000;
+const REQUEST_TIMEOUT_MS = 15_000;
 
 export interface HttpClientOptions {
   baseUrl: string;

@@ -5,10 +5,9 @@ import type { DeviceFiles } from './device-files.service';
 import type { MediaApi, OutboxItem } from './media.types';
 import type { Outbox } from './outbox.service';
 
-export const UPLOAD_RETRY_LIMIT = 5;
-export const FIRST_RETRY_MS = 1_000;
+const UPLOAD_RETRY_LIMIT = 5;
+const FIRST_RETRY_MS = 1_000;
 
-const LONGEST_RETRY_AFTER_MS = 3_600_000;
 /** The pause after a failure that uses no retry although the server can be reached, in units of the first retry. */
 const LONG_REST = 30;
 
@@ -131,7 +130,7 @@ export class Sender {
     const { firstRetryMs = FIRST_RETRY_MS } = this.parts;
     // The jitter spreads out devices that the same server failed at the same moment.
     const backoffMs = firstRetryMs * units * (1 + Math.random() / 4);
-    const timer = setTimeout(() => this.resume(id), Math.min(retryAfterMs, LONGEST_RETRY_AFTER_MS) + backoffMs);
+    const timer = setTimeout(() => this.resume(id), retryAfterMs + backoffMs);
     this.resting.set(id, timer);
   }
 }

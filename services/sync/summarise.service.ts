@@ -9,7 +9,7 @@ import { RowCache } from './row-cache.service';
 import type { ActionSummary, Item, Named, PendingAction, ShownValue } from './summary.types';
 
 /** A longer list helps nobody, and the count says how many there are. */
-export const MOST_PENDING_LISTED = 100;
+const MOST_PENDING_LISTED = 100;
 
 function nameOf(cache: RowCache, { table, rowId }: RowRef): string | null {
   switch (table) {

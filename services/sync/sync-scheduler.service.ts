@@ -11,7 +11,6 @@ const WRITE_DELAY_MS = 100;
 const RUN_MS = 1_000;
 const FIRST_RETRY_MS = 1_000;
 const LONGEST_RETRY_MS = 30_000;
-const LONGEST_RETRY_AFTER_MS = 3_600_000;
 /** Keeps a server that answers `wait` at once from being asked in a tight loop. */
 const SHORTEST_WAIT_MS = 100;
 
@@ -84,7 +83,7 @@ export class SyncScheduler {
     }
     this.listening?.abort();
     if (waiting.reason === 'signIn') return;
-    this.syncIn(Math.min(waiting.retryAfterMs ?? 0, LONGEST_RETRY_AFTER_MS) + backoffAfter(this.failures++));
+    this.syncIn((waiting.retryAfterMs ?? 0) + backoffAfter(this.failures++));
   }
 
   private async listen(): Promise<void> {
