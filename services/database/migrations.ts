@@ -2,7 +2,8 @@ import type { SqlDriver } from './sql.types';
 
 /**
  * `doc` is the row that the user sees, as JSON; the other columns repeat what queries filter by.
- * `server` is NULL unless changes are pending, and then holds the server's version (JSON null if it has none).
+ * `server` is NULL unless changes are pending. Then it holds the fields that, laid over `doc`, give the server's
+ * version (JSON null if it has none).
  */
 function rowTable(name: string, ...columns: string[]): string {
   return `CREATE TABLE ${name} (
@@ -46,6 +47,7 @@ const MIGRATIONS = [
   CREATE TABLE checkpoint (id INTEGER PRIMARY KEY CHECK (id = 1), doc TEXT NOT NULL);
   `,
   'CREATE TABLE uploads (id TEXT PRIMARY KEY NOT NULL, doc TEXT NOT NULL)',
+  '/* Changes no table. It keeps out earlier versions, which would take `server` for a whole row. */',
 ];
 
 export async function migrate(driver: SqlDriver, migrations: readonly string[] = MIGRATIONS): Promise<void> {

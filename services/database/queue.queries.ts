@@ -1,4 +1,5 @@
 import type { ActionHeader, Checkpoint, ConflictEntry, PendingChange, QueuedAction } from './queue.types';
+import { RecordInsert } from './record-insert';
 import { selectDocs } from './rows.queries';
 import type { Sql } from './sql.types';
 
@@ -22,15 +23,14 @@ export async function selectQueue(sql: Sql): Promise<QueuedAction[]> {
   return actions;
 }
 
+const QUEUE_INSERT = new RecordInsert('pendingChanges', ['seq', 'action', 'change']);
+
 /** One record per change. The first of an action also holds the action's header. */
 export function insertActions(sql: Sql, actions: QueuedAction[]): Promise<void> {
   const records = actions.flatMap(({ seq, id, action, planogramId, createdAt, changes }) =>
     changes.map((change, index) => [seq + index, index === 0 ? { id, action, planogramId, createdAt } : null, change]),
   );
-  return sql.run(
-    'INSERT INTO pendingChanges (seq, action, change) SELECT value ->> 0, value ->> 1, value ->> 2 FROM json_each(?)',
-    [JSON.stringify(records)],
-  );
+  return QUEUE_INSERT.run(sql, records);
 }
 
 function seqsOf(actions: readonly QueuedAction[]): string {

@@ -10,6 +10,8 @@ import {
   type TableName,
 } from '@/domain/rows';
 
+import { RecordInsert, type SqlRecord } from './record-insert';
+
 /** The columns that a table's indexes are built on, each with how a row gives its value. */
 type IndexedColumns = Record<string, (row: Row) => unknown>;
 
@@ -30,32 +32,41 @@ function indexedColumnsOf(table: TableName): IndexedColumns {
   return { deleted, ...Object.fromEntries(references.map((field) => [field, (row: Row) => fieldValue(row, field)])) };
 }
 
-/** Writes a table's rows with one statement, whose parameter is a JSON list of `toRecord`s. */
+/** The fields in which the server's version differs. A whole copy would split the row's page on its first edit. */
+function beneath(row: Row, server: Row | null): object | 'null' {
+  if (!server) return 'null';
+  const differing = Object.keys(row).filter((field) => fieldValue(row, field) !== fieldValue(server, field));
+  return Object.fromEntries(differing.map((field) => [field, fieldValue(server, field) ?? null]));
+}
+
+/** The ways to write a table's rows, each given as a `toRecord`. */
 class RowUpsert {
-  readonly always: string;
-  readonly ifNewer: string;
+  readonly always: RecordInsert;
+  readonly ifNewer: RecordInsert;
+  readonly ifNewerReturningId: RecordInsert;
   /** SQLite rewrites the index pages of every column that is set, changed or not, and most edits move nothing. */
-  readonly leavingIndexes: string;
+  readonly leavingIndexes: RecordInsert;
   private readonly indexed: IndexedColumns[string][];
 
   constructor(table: TableName) {
     const indexed = indexedColumnsOf(table);
     this.indexed = Object.values(indexed);
-    const columns = ['id', 'updatedAt', 'doc', 'server', ...Object.keys(indexed)];
-    // OR FAIL spares SQLite a journal for the statement; a failure takes back the whole transaction anyway.
-    // The offset keeps the subquery apart, so that a record is turned into text once, not once for each column.
-    const setting = (changed: string[]): string => `
-      INSERT OR FAIL INTO ${table} (${columns.join()}) SELECT ${columns.map((_, at) => `value ->> '$[${at}]'`).join()}
-      FROM (SELECT value FROM json_each(?) LIMIT -1 OFFSET 0) WHERE true
-      ON CONFLICT (id) DO UPDATE SET ${changed.map((column) => `${column} = excluded.${column}`).join()}`;
-    this.always = setting(columns.slice(1));
-    this.ifNewer = `${this.always} WHERE excluded.updatedAt > updatedAt`;
-    this.leavingIndexes = setting(['updatedAt', 'doc', 'server']);
+    const content = ['updatedAt', 'doc', 'server'];
+    const all = [...content, ...Object.keys(indexed)];
+    const setting = (changed: string[], ending = ''): RecordInsert => {
+      const updates = changed.map((column) => `${column} = excluded.${column}`).join();
+      return new RecordInsert(table, ['id', ...all], `ON CONFLICT (id) DO UPDATE SET ${updates} ${ending}`);
+    };
+    const isNewer = 'WHERE excluded.updatedAt > updatedAt';
+    this.always = setting(all);
+    this.ifNewer = setting(all, isNewer);
+    this.ifNewerReturningId = setting(all, `${isNewer} RETURNING id`);
+    this.leavingIndexes = setting(content);
   }
 
   /** `server` is the version beneath the row's pending changes, or the row itself if it has none. */
-  toRecord(row: Row, server: Row | null = row): unknown[] {
-    const record: unknown[] = [row.id, row.updatedAt, row, server === row ? null : (server ?? 'null')];
+  toRecord(row: Row, server: Row | null = row): SqlRecord {
+    const record: SqlRecord = [row.id, row.updatedAt, row, server === row ? null : beneath(row, server)];
     for (const valueOf of this.indexed) record.push(valueOf(row));
     return record;
   }

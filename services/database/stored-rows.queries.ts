@@ -1,13 +1,14 @@
 import { groupBy } from '@/domain/group-by';
 import type { Row, StampedRow, TableName } from '@/domain/rows';
 
+import type { SqlRecord } from './record-insert';
 import { rowKey, type RowRef } from './row-key';
 import { UPSERTS } from './row-upsert';
 import { selectDocs } from './rows.queries';
-import type { Sql } from './sql.types';
+import type { Sql, SqlValue } from './sql.types';
 
 /** Few enough to prepare within a frame, so that taps are answered during a download. */
-const ROWS_PER_STATEMENT = 1000;
+const ROWS_PER_STATEMENT = 200;
 
 export interface StoredRow extends RowRef {
   /** The server's version with the queue on top. */
@@ -17,20 +18,41 @@ export interface StoredRow extends RowRef {
   readonly written: Row | null;
 }
 
+/** A row's `doc`, then its `server` column if changes are pending. */
+type Versions = [Row, (object | null)?];
+
+const VERSIONS = `'[' || doc || coalesce(',' || server, '') || ']' AS doc`;
+
+function serverVersion([visible, beneath]: Versions): Row | null {
+  return beneath === undefined ? visible : beneath && { ...visible, ...beneath };
+}
+
+/** The rows that match `clauses`, without their pending changes. */
+export async function selectServerRows(
+  sql: Sql,
+  table: TableName,
+  clauses: string,
+  params: SqlValue[],
+): Promise<Row[]> {
+  const found = await selectDocs<Versions>(sql, `SELECT ${VERSIONS} FROM ${table} ${clauses}`, params);
+  return found.flatMap((versions) => serverVersion(versions) ?? []);
+}
+
 /** Has an entry for every ref, also for rows that the device does not hold. */
 export async function readStoredRows(sql: Sql, refs: Iterable<RowRef>): Promise<Map<string, StoredRow>> {
   const stored = new Map<string, StoredRow>();
   for (const [table, wanted] of groupBy(refs, (ref) => ref.table)) {
     const ids = new Set(wanted.map(({ rowId }) => rowId));
-    const found = await selectDocs<[Row, (Row | null)?]>(
+    const found = await selectDocs<Versions>(
       sql,
-      `SELECT '[' || doc || coalesce(',' || server, '') || ']' AS doc
-       FROM json_each(?) wanted CROSS JOIN ${table} ON ${table}.id = wanted.value`,
+      `SELECT ${VERSIONS} FROM json_each(?) wanted CROSS JOIN ${table} ON ${table}.id = wanted.value`,
       [JSON.stringify([...ids])],
     );
     for (const rowId of ids)
       stored.set(rowKey({ table, rowId }), { table, rowId, visible: null, server: null, written: null });
-    for (const [visible, server = visible] of found) {
+    for (const versions of found) {
+      const [visible] = versions;
+      const server = serverVersion(versions);
       stored.set(rowKey({ table, rowId: visible.id }), { table, rowId: visible.id, visible, server, written: visible });
     }
   }
@@ -40,36 +62,35 @@ export async function readStoredRows(sql: Sql, refs: Iterable<RowRef>): Promise<
 export async function writeStoredRows(sql: Sql, rows: Iterable<StoredRow>): Promise<void> {
   for (const [table, stored] of groupBy(rows, (row) => row.table)) {
     const upsert = UPSERTS[table];
-    const inPlace: unknown[] = [];
-    const moved: unknown[] = [];
+    const inPlace: SqlRecord[] = [];
+    const moved: SqlRecord[] = [];
     const gone: string[] = [];
     for (const { rowId, visible, server, written } of stored) {
       if (!visible) gone.push(rowId);
       else (written && upsert.indexesAlike(written, visible) ? inPlace : moved).push(upsert.toRecord(visible, server));
     }
-    if (inPlace.length > 0) await sql.run(upsert.leavingIndexes, [JSON.stringify(inPlace)]);
-    if (moved.length > 0) await sql.run(upsert.always, [JSON.stringify(moved)]);
+    await upsert.leavingIndexes.run(sql, inPlace);
+    await upsert.always.run(sql, moved);
     if (gone.length > 0) {
       await sql.run(`DELETE FROM ${table} WHERE id IN (SELECT value FROM json_each(?))`, [JSON.stringify(gone)]);
     }
   }
 }
 
-function toServerRecords(table: TableName, rows: StampedRow[]): string {
-  return JSON.stringify(rows.map((row) => UPSERTS[table].toRecord(row)));
+function toServerRecords(table: TableName, rows: StampedRow[]): SqlRecord[] {
+  return rows.map((row) => UPSERTS[table].toRecord(row));
 }
 
 /** For rows without pending changes. A row replaces only an older one. */
 export async function writeServerRows(sql: Sql, table: TableName, rows: StampedRow[]): Promise<void> {
   for (let from = 0; from < rows.length; from += ROWS_PER_STATEMENT) {
-    await sql.run(UPSERTS[table].ifNewer, [toServerRecords(table, rows.slice(from, from + ROWS_PER_STATEMENT))]);
+    await UPSERTS[table].ifNewer.run(sql, toServerRecords(table, rows.slice(from, from + ROWS_PER_STATEMENT)));
   }
 }
 
 /** As `writeServerRows`, and returns the rows that were news to the device. */
 export async function writeServerNews(sql: Sql, table: TableName, rows: StampedRow[]): Promise<StampedRow[]> {
-  const statement = `${UPSERTS[table].ifNewer} RETURNING id`;
-  const written = await sql.all<{ id: string }>(statement, [toServerRecords(table, rows)]);
+  const written = await UPSERTS[table].ifNewerReturningId.all<{ id: string }>(sql, toServerRecords(table, rows));
   const ids = new Set(written.map(({ id }) => id));
   return rows.filter(({ id }) => ids.has(id));
 }

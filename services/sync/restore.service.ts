@@ -1,12 +1,12 @@
 import type { Action } from '@/domain/editing/change-set';
 import { groupBy } from '@/domain/group-by';
-import { changedFields, MAX_ROWS_PER_PLANOGRAM, TABLE_NAMES, type Row } from '@/domain/rows';
+import { changedFields, MAX_ROWS_PER_PLANOGRAM, TABLE_NAMES } from '@/domain/rows';
 import type { LocalStore } from '@/services/database/local-store.service';
 import { NO_CHECKPOINT } from '@/services/database/queue.queries';
 import type { Cause, ConflictEntry, RefusedAction, RefusedChange } from '@/services/database/queue.types';
 import { rowKey, type RowRef } from '@/services/database/row-key';
-import { selectDocs } from '@/services/database/rows.queries';
 import type { Sql, Transaction } from '@/services/database/sql.types';
+import { selectServerRows } from '@/services/database/stored-rows.queries';
 
 import { toRefusedAction } from './fold-refusals';
 import { RowCache } from './row-cache.service';
@@ -17,11 +17,10 @@ const EDITABLE_TABLES = TABLE_NAMES.filter((table) => table !== 'users' && table
 async function lostChanges(sql: Sql, store: LocalStore, upTo: string): Promise<RefusedChange[]> {
   const changes: RefusedChange[] = [];
   for (const table of EDITABLE_TABLES) {
-    const rows = await selectDocs<Row>(
-      sql,
-      `SELECT coalesce(server, doc) AS doc FROM ${table} WHERE updatedAt > ? AND doc ->> 'updatedBy' = ?`,
-      [upTo, store.userId],
-    );
+    const rows = await selectServerRows(sql, table, `WHERE updatedAt > ? AND doc ->> 'updatedBy' = ?`, [
+      upTo,
+      store.userId,
+    ]);
     for (const row of rows) {
       const payload = row.deleted ? null : changedFields(table, null, row);
       const op = payload ? 'upsert' : 'delete';
