@@ -45,6 +45,11 @@ async function readPage({ db, workspaceId }: Scope, since: number, limit: number
   return rows[0] as Page;
 }
 
+/** One curly quote would make a device decode the whole page the slow way, and hold it at two bytes a character. */
+function escapedToAscii(json: string): string {
+  return json.replace(/[\u0080-\uffff]/g, (unit) => `\\u${unit.charCodeAt(0).toString(16).padStart(4, '0')}`);
+}
+
 /** A `PullReply` as JSON, which the database joins from the stored texts. No row is parsed. */
 export async function pullJson(scope: Scope, query: unknown): Promise<string> {
   const { head, limit, ...request } = parseInput(pullRequest, query);
@@ -64,6 +69,6 @@ export async function pullJson(scope: Scope, query: unknown): Promise<string> {
     head: page.head,
     remaining: isFirst ? later : undefined,
   };
-  const tables = TABLE_NAMES.map((table) => `"${table}":[${page[table] ?? ''}]`).join();
+  const tables = TABLE_NAMES.map((table) => `"${table}":[${escapedToAscii(page[table] ?? '')}]`).join();
   return `{"tables":{${tables}},${JSON.stringify(rest).slice(1)}`;
 }
