@@ -71,6 +71,8 @@ export interface ChangeResult {
 export interface PushReply {
   results: ChangeResult[];
   head: string;
+  /** If the push wrote rows: they are all that a pull from `since` would bring up to `cursor`. */
+  covers?: { since: string; cursor: string };
 }
 
 export interface WaitReply {

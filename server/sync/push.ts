@@ -1,4 +1,4 @@
-import { applyPush } from '@/domain/protocol/apply-push';
+import { applyPush, type PushContext } from '@/domain/protocol/apply-push';
 import { loadLedger, type LedgerSource } from '@/domain/protocol/load-ledger';
 import { pushRequest } from '@/domain/protocol/requests';
 import { MAX_CHANGES_PER_PUSH, type PushReply, type PushRequest } from '@/domain/protocol/wire';
@@ -35,18 +35,25 @@ export async function checkPush(scope: Scope, actor: Actor, body: unknown): Prom
   return { ...request, actor };
 }
 
+function answer(context: PushContext, one: CheckedPush): Omit<PushReply, 'head'> {
+  const since = new Date(context.clock.last).toISOString();
+  const results = applyPush(context, one);
+  const cursor = new Date(context.clock.last).toISOString();
+  return cursor === since ? { results } : { results, covers: { since, cursor } };
+}
+
 /** Applies pushes to one workspace, in order and in one commit. */
 export async function commitPushes(scope: Scope, pushes: CheckedPush[]): Promise<PushReply[]> {
   const { value, head } = await withLockedClock(scope, async (locked) => {
     const ledger = await loadLedger(pushes, sourceOf(locked));
-    const results = pushes.map((one) => applyPush({ ...locked, ledger }, one));
+    const replies = pushes.map((one) => answer({ ...locked, ledger }, one));
     const written = ledger.writtenRows();
     await saveRows(locked, written);
     await saveReceipts(locked, ledger.newReceipts);
-    return { results, written };
+    return { replies, written };
   });
   await removeFilesOf(scope, value.written);
-  return value.results.map((results) => ({ results, head }));
+  return value.replies.map((reply) => ({ ...reply, head }));
 }
 
 export async function push(scope: Scope, actor: Actor, body: unknown): Promise<PushReply> {

@@ -12,8 +12,9 @@ function isPullReply({ tables, cursor, hasMore, head }: Record<string, unknown>)
   return hasTables && typeof cursor === 'string' && typeof hasMore === 'boolean' && typeof head === 'string';
 }
 
-function answersEach(changes: Change[], { results, head }: Record<string, unknown>): boolean {
+function answersEach(changes: Change[], { results, head, covers }: Record<string, unknown>): boolean {
   if (!Array.isArray(results) || typeof head !== 'string') return false;
+  if (covers !== undefined && !(isRecord(covers) && typeof covers.cursor === 'string')) return false;
   return changes.every(({ id = null }, index) => {
     const result: unknown = results[index];
     return isRecord(result) && result.id === id && (result.status === 'ok' || result.status === 'conflict');

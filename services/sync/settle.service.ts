@@ -72,7 +72,10 @@ export function settlePush(store: LocalStore, pushed: QueuedAction[], reply: Pus
   }
   return store.connection.transaction('sync', async (tx) => {
     await settle(tx, store, accepted, refused, results);
-    await store.journal.advance(tx, { head: reply.head });
+    const { head, covers } = reply;
+    const { cursor } = store.journal.checkpoint;
+    // If nobody else has written since the last pull, the next one would only bring these rows back.
+    await store.journal.advance(tx, { head, cursor: covers?.since === cursor ? covers.cursor : cursor });
   });
 }
 

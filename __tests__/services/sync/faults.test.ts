@@ -3,10 +3,12 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
 import { removed } from '@/domain/editing/change-set';
+import type { SyncApi } from '@/domain/protocol/wire';
 import { gtinKey, type Attachment } from '@/domain/rows';
 import { backUp, restore } from '@/server/backup/backup';
 import { closeStorage, openStorage } from '@/server/storage/storage';
 import { selectProductsByUpc } from '@/services/database/products.queries';
+import { selectServerRows } from '@/services/database/stored-rows.queries';
 import { CallError } from '@/services/http/call-error';
 import { HttpClient } from '@/services/http/http-client.service';
 import { createSyncApi } from '@/services/http/sync-api.service';
@@ -16,7 +18,7 @@ import { SyncScheduler } from '@/services/sync/sync-scheduler.service';
 import { openDevice, twoDevices } from '../../support/device';
 import { MemorySyncApi } from '../../support/memory-sync-api';
 import { aFixture, aPosition, aProduct, aStockedShelf } from '../../support/rows';
-import { eventually, startTestServer } from '../../support/server';
+import { eventually, openDirectServer, startTestServer } from '../../support/server';
 
 it('gives 3 facings and no conflict for two taps during a slow push', async () => {
   const { me, server, position } = await twoDevices();
@@ -189,4 +191,43 @@ it('turns work that a restored server lost into a conflict entry that can be app
     await server.close();
     rmSync(folder, { recursive: true });
   }
+});
+
+it("does not download its own edits again, and skips no colleague's", async () => {
+  const server = await openDirectServer();
+  const { tables, position, fixture } = aStockedShelf();
+  const user = await server.addUser();
+  await server.seed(tables);
+  const pulled: string[] = [];
+  const api: Pick<SyncApi, 'push' | 'pull'> = {
+    push: (request) => server.push(user, request),
+    async pull(request) {
+      const page = await server.pull(request);
+      pulled.push(...Object.values(page.tables).flatMap((rows) => rows.map(({ id }) => id)));
+      return page;
+    },
+  };
+  const me = await openDevice(api as SyncApi, user.id);
+  await me.sync();
+
+  pulled.length = 0;
+  await me.edit('positions', position.id, { facingsWide: 2 });
+  await me.sync();
+  expect(pulled).toEqual([]);
+  expect(await me.row('positions', position.id)).toEqual(await server.row('positions', position.id));
+
+  await server.seed({ fixtures: [{ ...fixture, yCm: 77 }] });
+  await me.edit('positions', position.id, { facingsWide: 3 });
+  await me.sync();
+  expect((await me.row('fixtures', fixture.id)).yCm).toBe(77);
+  await server.close();
+});
+
+it("keeps the server's version of a row beneath pending changes, empty fields included", async () => {
+  const { me, server, fixture } = await twoDevices();
+  await me.edit('fixtures', fixture.id, { text: 'Offers', yCm: 77 });
+  await me.remove('fixtures', fixture.id);
+  expect(await me.store.read((sql) => selectServerRows(sql, 'fixtures', '', []))).toEqual([
+    { ...server.row('fixtures', fixture.id), text: null },
+  ]);
 });
