@@ -29,7 +29,7 @@ async function openReleasedDevice(name: string) {
   return { server, device, dataDir: data.dataDir, close };
 }
 
-test.each([1, 2])('a device database of format %i opens with its queue and its conflict', async (format) => {
+test.each([1, 2, 3])('a device database of format %i opens with its queue and its conflict', async (format) => {
   const { device, close } = await openReleasedDevice(`device-${format}.db`);
 
   expect((await device.pending()).map(({ fields }) => fields)).toEqual([
@@ -43,9 +43,9 @@ test.each([1, 2])('a device database of format %i opens with its queue and its c
   await close();
 });
 
-test('a device of format 2 keeps its unsent photo, and uploads it', async () => {
-  const { server, device, dataDir, close } = await openReleasedDevice('device-2.db');
-  cpSync(released('device-2-media'), join(dataDir, 'documents/user'), { recursive: true });
+test.each([2, 3])('a device of format %i keeps its unsent photo, and uploads it', async (format) => {
+  const { server, device, dataDir, close } = await openReleasedDevice(`device-${format}.db`);
+  cpSync(released(`device-${format}-media`), join(dataDir, 'documents/user'), { recursive: true });
   const folder = await openDiskFolder(dataDir);
   const api = new MemoryMediaApi(server, device.api, folder);
   const media = await MediaService.open({ ...device, folder, api });
