@@ -108,7 +108,10 @@ describe.each(ENGINES)('server processes on %s', (engine) => {
     const action = anAction();
     const [here, there] = await Promise.all([client.push(action), client.push(action)]);
     expect((await news).body).toEqual({ changed: true });
-    expect([there, await other.push(action, here.head)]).toEqual([here, here]);
+    const replies = [here, there, await other.push(action, here.head)];
+    for (const { results, head } of replies) expect([results, head]).toEqual([here.results, here.head]);
+    // Only the push that wrote the rows may move a cursor past them.
+    expect(replies.filter(({ covers }) => covers)).toHaveLength(1);
     await client.call('POST', '/auth/logout');
     expect((await other.call('GET', '/sync/pull')).status).toBe(401);
   });
