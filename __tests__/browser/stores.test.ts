@@ -53,6 +53,19 @@ test('a store edited offline survives a reload and a sign-out, then syncs', asyn
   expect((await app.server.row('stores', store.id)).code).toBe('N2');
 });
 
+test('Enter submits a form once, and leads to a field that is wrong', async () => {
+  const { page } = await app.openDevice();
+  await button(page, 'Add store').first().tap();
+  await page.getByLabel('Name', { exact: true }).fill('Harbour');
+  await page.keyboard.press('Enter');
+  await page.locator('[aria-label="Code"][aria-invalid="true"]:focus').waitFor();
+  await page.keyboard.type('H1');
+  await Promise.all([page.keyboard.press('Enter'), page.keyboard.press('Enter')]);
+  await page.getByText('Harbour').waitFor();
+  await eventually(async () => expect(await app.server.liveRows('stores')).toMatchObject([{ code: 'H1' }]));
+  await badgeSays(page, 'Synced');
+});
+
 test.each([PHONE, TABLET])('a planogram is created, mirrored, copied and deleted at %j', async (viewport) => {
   const { tables, store, position } = aStockedShelf();
   await app.server.seed(tables);

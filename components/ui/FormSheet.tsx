@@ -3,10 +3,11 @@ import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-f
 import { useTranslation } from 'react-i18next';
 
 import { Button } from './Button';
+import { SubmitContext } from './enter-key';
 import { Notice } from './Notice';
 import { Sheet, type SheetProps } from './Sheet';
 
-interface SubmitProps<Values extends FieldValues> {
+interface FormSheetProps<Values extends FieldValues> extends Omit<SheetProps, 'tall'> {
   form: UseFormReturn<Values>;
   submitLabel?: string;
   /**
@@ -14,10 +15,24 @@ interface SubmitProps<Values extends FieldValues> {
    * What it throws is shown above the button, and the typed text stays.
    */
   onSubmit: (values: Values, touched: Partial<Values>) => Promise<unknown> | void;
+  /** Further actions under the button, such as Delete. */
+  footer?: ReactNode;
+  /** Puts the form and its buttons inside something, such as a tab. */
+  frame?: (form: ReactElement) => ReactElement;
 }
 
-/** A form's button, with the reason why the last save failed. */
-function SubmitButton<Values extends FieldValues>({ form, submitLabel, onSubmit }: SubmitProps<Values>): ReactElement {
+type FormBodyProps<Values extends FieldValues> = Pick<
+  FormSheetProps<Values>,
+  'form' | 'submitLabel' | 'onSubmit' | 'children'
+>;
+
+/** A form's fields and button, with the reason why the last save failed. */
+function FormBody<Values extends FieldValues>({
+  form,
+  submitLabel,
+  onSubmit,
+  children,
+}: FormBodyProps<Values>): ReactElement {
   const { t } = useTranslation();
   const { dirtyFields, errors, isSubmitting } = useFormState({ control: form.control });
 
@@ -30,19 +45,17 @@ function SubmitButton<Values extends FieldValues>({ form, submitLabel, onSubmit 
     }
   }
 
-  return (
-    <>
-      {errors.root?.message ? <Notice text={errors.root.message} /> : null}
-      <Button label={submitLabel ?? t('common.save')} busy={isSubmitting} onPress={() => form.handleSubmit(save)()} />
-    </>
-  );
-}
+  function submit(): void {
+    if (!isSubmitting) void form.handleSubmit(save)();
+  }
 
-interface FormSheetProps<Values extends FieldValues> extends SubmitProps<Values>, Omit<SheetProps, 'tall'> {
-  /** Further actions under the button, such as Delete. */
-  footer?: ReactNode;
-  /** Puts the form and its buttons inside something, such as a tab. */
-  frame?: (form: ReactElement) => ReactElement;
+  return (
+    <SubmitContext value={submit}>
+      {children}
+      {errors.root?.message ? <Notice text={errors.root.message} /> : null}
+      <Button label={submitLabel ?? t('common.save')} busy={isSubmitting} onPress={submit} />
+    </SubmitContext>
+  );
 }
 
 export function FormSheet<Values extends FieldValues>({
@@ -60,8 +73,9 @@ export function FormSheet<Values extends FieldValues>({
     <Sheet {...sheet} unsaved={isDirty || unsaved}>
       {frame(
         <>
-          {children}
-          <SubmitButton form={form} submitLabel={submitLabel} onSubmit={onSubmit} />
+          <FormBody form={form} submitLabel={submitLabel} onSubmit={onSubmit}>
+            {children}
+          </FormBody>
           {footer}
         </>,
       )}

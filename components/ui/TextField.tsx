@@ -6,6 +6,7 @@ import { colours, typeScale } from '@/constants/theme';
 
 import { IconButton } from './Button';
 import { Copy } from './Copy';
+import { useEnterKey } from './enter-key';
 import { Icon } from './Icon';
 import { Input } from './Input';
 
@@ -59,6 +60,7 @@ export type TextFieldProps = LabelledProps & Omit<ComponentProps<typeof Input>, 
 
 export function TextField({ label, error, hint, inRow, ...rest }: TextFieldProps): ReactElement {
   const [focused, setFocused] = useState(false);
+  const enterKey = useEnterKey(rest);
   const border = error ? 'border-alert-solid' : focused ? 'border-brand' : 'border-line-firm';
   return (
     <Labelled label={label} error={error} hint={hint} inRow={inRow}>
@@ -70,6 +72,7 @@ export function TextField({ label, error, hint, inRow, ...rest }: TextFieldProps
           style={[INPUT, { paddingHorizontal: 14 }]}
           onFocus={() => setFocused(true)}
           onBlur={() => setFocused(false)}
+          {...enterKey}
           {...rest}
         />
       </View>

@@ -24,12 +24,6 @@ export function CountSheet(): ReactElement | null {
     closeSheet();
   }
 
-  function saveFromKeyboard(): void {
-    form
-      .handleSubmit(save)()
-      .catch(({ message }: Error) => form.setError('root', { message }));
-  }
-
   return (
     <FormSheet title={item.product.name} form={form} onSubmit={save} onClose={closeSheet}>
       <FormNumber
@@ -40,7 +34,6 @@ export function CountSheet(): ReactElement | null {
         autoFocus
         selectTextOnFocus
         enterKeyHint="done"
-        onSubmitEditing={saveFromKeyboard}
       />
     </FormSheet>
   );
