@@ -11,7 +11,7 @@ import { selectServerRows } from '@/services/database/stored-rows.queries';
 import { toRefusedAction } from './fold-refusals';
 import { RowCache } from './row-cache.service';
 
-const EDITABLE_TABLES = TABLE_NAMES.filter((table) => table !== 'users' && table !== 'attachments');
+const EDITABLE_TABLES = TABLE_NAMES.filter((table) => table !== 'users');
 
 /** What the server had accepted from this user and has now lost: adds and edits top down, then deletes bottom up. */
 async function lostChanges(sql: Sql, store: LocalStore, upTo: string): Promise<RefusedChange[]> {
@@ -22,6 +22,8 @@ async function lostChanges(sql: Sql, store: LocalStore, upTo: string): Promise<R
       store.userId,
     ]);
     for (const row of rows) {
+      // A lost file is uploaded again, so only its delete can be an entry.
+      if (table === 'attachments' && !row.deleted) continue;
       const payload = row.deleted ? null : changedFields(table, null, row);
       const op = payload ? 'upsert' : 'delete';
       changes.push({ id: store.newId(), table, rowId: row.id, op, payload, baseUpdatedAt: null, row });
@@ -30,9 +32,9 @@ async function lostChanges(sql: Sql, store: LocalStore, upTo: string): Promise<R
   return [...changes.filter(({ op }) => op === 'upsert'), ...changes.filter(({ op }) => op === 'delete').reverse()];
 }
 
-/** The user decides once per planogram, store and rule, and once for the whole catalogue. */
+/** The user decides once per planogram, store and rule, and once for the whole catalogue with its files. */
 function scopeOf(ref: RowRef, planogramId: string | null): string {
-  return planogramId ?? (ref.table === 'products' ? ref.table : rowKey(ref));
+  return planogramId ?? (ref.table === 'products' || ref.table === 'attachments' ? 'catalogue' : rowKey(ref));
 }
 
 function toActions(store: LocalStore, changes: RefusedChange[], planogramId: string | null): RefusedAction[] {
@@ -42,7 +44,7 @@ function toActions(store: LocalStore, changes: RefusedChange[], planogramId: str
     const { table, rowId, op } = part[0] as RefusedChange;
     const action: Action = planogramId
       ? { verb: 'edit', table: 'planograms', rowId: planogramId }
-      : { verb: part.length > 1 ? 'import' : op === 'delete' ? 'delete' : 'edit', table, rowId };
+      : { verb: op === 'delete' ? 'delete' : 'edit', table, rowId };
     actions.push({ id: store.newId(), action, planogramId, createdAt: store.now().toISOString(), changes: part });
   }
   return actions;

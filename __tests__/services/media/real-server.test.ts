@@ -117,6 +117,22 @@ it('uploads again what a restored server lost, once its parent is back', async (
   expect([await storedBytes(onNew.id), me.counts()]).toEqual([aJpeg(3000), [0, 0]]);
 });
 
+it('offers again the delete of a file that a restored server brought back', async () => {
+  const { me, attach, allSent } = await setUp();
+  const { id } = await attach();
+  await allSent();
+  await backUp(await server.scope(), join(root, 'backup'));
+  await media.remove(id);
+  await me.sync();
+
+  await goBackToBackup();
+  await eventually(async () => expect(await me.sync().then(me.counts)).toEqual([0, 1]));
+  expect(await server.liveRows('attachments')).toHaveLength(1);
+  await applyMine(me.store, (await me.conflicts())[0]);
+  await me.sync();
+  expect([await server.liveRows('attachments'), me.counts()]).toEqual([[], [0, 0]]);
+});
+
 it('uploads again what the server lost between its reply and the next pull', async () => {
   const { me, product, send, upload, attach, allSent } = await setUp();
   await backUp(await server.scope(), join(root, 'backup'));
