@@ -120,12 +120,16 @@ test('a file past a limit is refused by name, and the rest of the pick is attach
   expect(mediaFiles(app.server.dataDir)).toHaveLength(1);
 });
 
-test('a refused recording can be saved as a download', async () => {
+test('a refused recording outlasts Escape, and can be saved as a download', async () => {
   const { page } = await onAShelf();
   const video = aVideo(185);
   await choose(page, 'Take video', video);
+  await button(page, 'Discard').waitFor();
+  await page.keyboard.press('Escape');
   const [saved] = await Promise.all([page.waitForEvent('download'), button(page, 'Save a copy').tap()]);
   expect([saved.suggestedFilename(), readFileSync(await saved.path())]).toEqual([video.name, video.buffer]);
+  await button(page, 'Done').tap();
+  await page.getByRole('alertdialog').waitFor({ state: 'detached' });
 });
 
 test('a download that the browser has no room for does not count as being offline', async () => {

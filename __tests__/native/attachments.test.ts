@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { getDocumentAsync } from 'expo-document-picker';
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { Image } from 'expo-image';
 import { ImageManipulator } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
@@ -54,10 +54,16 @@ beforeEach(() => {
   });
 });
 
-function inCache(bytes: Buffer) {
-  const file = new File(Paths.cache, randomUUID());
+function inCache(bytes: Buffer, folder = Paths.cache) {
+  const file = new File(folder, randomUUID());
   file.write(new Uint8Array(bytes));
   return file.uri;
+}
+
+function inCacheFolder(name: string, bytes: Buffer) {
+  const folder = new Directory(Paths.cache, name);
+  folder.create({ idempotent: true });
+  return new File(inCache(bytes, folder));
 }
 
 function picked(bytes: Buffer, asset: Partial<ImagePicker.ImagePickerAsset> = {}) {
@@ -94,7 +100,9 @@ test('a photo moves out of the cache, streams up in a foreground session and is 
 
   const { id, fileName, sizeBytes } = await stored(/^IMG_\d{8}_\d{6}\.jpg$/);
   expect([sizeBytes, new File(photo.assets[0].uri).exists]).toEqual([2000, false]);
-  expect(picker.launchCameraAsync).toHaveBeenCalledWith(expect.objectContaining({ mediaTypes: 'images' }));
+  expect(picker.launchCameraAsync).toHaveBeenCalledWith(
+    expect.objectContaining({ mediaTypes: 'images', quality: Platform.OS === 'ios' ? 0.85 : 1 }),
+  );
   expect(upload).toHaveBeenCalledWith(`${phone.server.url}/attachments`, expect.anything(), {
     httpMethod: 'POST',
     uploadType: 1,
@@ -134,7 +142,9 @@ test('a recording past the limit can be saved elsewhere, and one within it plays
   picker.launchCameraAsync.mockResolvedValueOnce(picked(anMp4(), { type: 'video', duration: 180_000 }));
   await openTab();
   await press('Take video');
+  fireEvent(await screen.findByLabelText('Keep this file?', STACKED), 'accessibilityEscape');
   fireEvent.press(await screen.findByText('Save a copy', STACKED));
+  fireEvent.press(await screen.findByText('Done', STACKED));
   expect(await screen.findByText(/The limit for videos is 3 minutes\.$/)).toBeOnTheScreen();
   const { uri } = tooLong.assets[0];
   expect([jest.mocked(shareAsync).mock.lastCall?.[0], new File(uri).exists]).toEqual([uri, true]);
@@ -148,6 +158,7 @@ test('a recording past the limit can be saved elsewhere, and one within it plays
 });
 
 test("a document opens in the system's viewer, as a copy under its own name", async () => {
+  const viewedEarlier = inCacheFolder('viewed', aPdf());
   const asset = { uri: inCache(aPdf()), name: 'Guide [2].pdf', lastModified: 0 };
   jest.mocked(getDocumentAsync).mockResolvedValue({ canceled: false, assets: [asset] });
   jest.spyOn(fileSystem.FileSystemFile.prototype, 'contentUri', 'get').mockReturnValue('content://copy');
@@ -166,6 +177,7 @@ test("a document opens in the system's viewer, as a copy under its own name", as
   await waitFor(() => expect(shareAsync).toHaveBeenCalledTimes(1));
   const [uri] = jest.mocked(shareAsync).mock.lastCall!;
   expect([decodeURI(uri), new File(uri).size]).toEqual([expect.stringMatching(/cache\/viewed\/Guide _2_\.pdf$/), 2000]);
+  expect(viewedEarlier.exists).toBe(false);
 });
 
 test("a colleague's photo is kept only when there is room and it arrives whole", async () => {
@@ -196,15 +208,51 @@ test("a colleague's photo is kept only when there is room and it arrives whole",
   expect([uri, new File(uri).size]).toEqual([expect.stringMatching(KEPT), 2000]);
 });
 
-test('a photo that the camera returns after the system ended the app is attached at the next start', async () => {
-  picker.launchCameraAsync.mockReturnValue(new Promise(() => {}));
+test('the camera stays shut while a recording and its copy might not fit', async () => {
   await openTab();
-  await press('Take photo');
-  await waitFor(() => expect(picker.launchCameraAsync).toHaveBeenCalled());
-  screen.unmount();
+  const room = jest.spyOn(Paths, 'availableDiskSpace', 'get').mockReturnValue(250 * 1024 * 1024);
+  await press('Take video');
+  expect(await screen.findByText(/Free 170 MB and try again/)).toBeOnTheScreen();
+  expect(picker.launchCameraAsync).not.toHaveBeenCalled();
+  room.mockRestore();
+});
 
-  picker.getPendingResultAsync.mockResolvedValueOnce(picked(aJpeg(), { fileName: 'Late.jpg' }));
-  await phone.open();
-  expect(await stored(/^Late/)).toMatchObject({ parentId: planogram.id });
-  expect((await AsyncStorage.getAllKeys()).filter((key) => key.startsWith('picking'))).toEqual([]);
+describe('when the system ends the app behind the camera', () => {
+  const pickIsOver = () =>
+    waitFor(async () => expect((await AsyncStorage.getAllKeys()).join()).not.toContain('picking'));
+
+  beforeEach(async () => {
+    inCacheFolder('ImagePicker', aJpeg(9000));
+    picker.launchCameraAsync.mockReturnValue(new Promise(() => {}));
+    await openTab();
+    await press('Take photo');
+    await waitFor(() => expect(picker.launchCameraAsync).toHaveBeenCalled());
+    screen.unmount();
+  });
+
+  test('the next start attaches the photo that the picker hands over', async () => {
+    picker.getPendingResultAsync.mockResolvedValueOnce(picked(aJpeg(), { fileName: 'Late.jpg' }));
+    await phone.open();
+    expect(await stored(/^Late/)).toMatchObject({ parentId: planogram.id });
+    await pickIsOver();
+  });
+
+  test('the next start finds a photo that the picker forgot, and takes no part of a copy and no older file', async () => {
+    const [part, whole] = [1234, 4321].map((size) => inCacheFolder('ImagePicker', aJpeg(size)).uri);
+    await phone.open();
+    await pickIsOver();
+    expect([new File(part).exists, new File(whole).exists]).toEqual([true, false]);
+    await waitFor(async () =>
+      expect(await phone.server.liveRows('attachments')).toContainEqual(
+        expect.objectContaining({ sizeBytes: 4321, parentId: planogram.id }),
+      ),
+    );
+  });
+
+  test('the empty file of a cancelled capture is passed over', async () => {
+    const empty = inCacheFolder('ImagePicker', Buffer.alloc(0));
+    await phone.open();
+    await pickIsOver();
+    expect([empty.exists, upload.mock.calls.length]).toEqual([true, 0]);
+  });
 });

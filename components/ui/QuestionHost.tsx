@@ -20,7 +20,7 @@ export function QuestionHost(): ReactElement | null {
 
   const { title, message, confirmLabel, cancelLabel = t('common.cancel'), destructive, answer } = question;
   return (
-    <Dialog role="alertdialog" label={title} onDismiss={() => answer(false)}>
+    <Dialog role="alertdialog" label={title} onDismiss={() => answer('dismiss')}>
       <View className="max-h-[85%] w-full max-w-lg px-3" style={{ paddingBottom: bottom + 16 }}>
         <View className="shrink items-center gap-3 rounded-sheet bg-card p-6" style={RAISED}>
           <IconSquare
@@ -37,12 +37,12 @@ export function QuestionHost(): ReactElement | null {
             </Copy>
           </ScrollView>
           <View className="mt-2 w-full flex-row gap-3">
-            <Button label={cancelLabel} kind="outline" className="flex-1" onPress={() => answer(false)} />
+            <Button label={cancelLabel} kind="outline" className="flex-1" onPress={() => answer('cancel')} />
             <Button
               label={confirmLabel}
               kind={destructive ? 'danger' : 'primary'}
               className="flex-1"
-              onPress={() => answer(true)}
+              onPress={() => answer('confirm')}
             />
           </View>
         </View>

@@ -2,13 +2,13 @@ import { t } from 'i18next';
 import { useEffect, useRef, useState } from 'react';
 
 import { useWorkspace } from '@/hooks/session/use-workspace';
-import { ask } from '@/hooks/ui/use-question';
+import { askForAnswer } from '@/hooks/ui/use-question';
 import { showFailure, showToast } from '@/hooks/ui/use-shown-toast';
-import { pickFilesFor, resumeInterruptedPick } from '@/services/media/interrupted-pick.service';
+import { pickAndStore, resumeInterruptedPick, type FilePick } from '@/services/media/interrupted-pick.service';
 import { NotQueuedError } from '@/services/media/media-errors';
 import type { MediaService } from '@/services/media/media.service';
 import type { Parent, PickedFile } from '@/services/media/media.types';
-import { CameraDeniedError, type FileSource } from '@/services/media/pickers.adapter';
+import { CameraDeniedError, isCamera, type FileSource } from '@/services/media/pickers.adapter';
 import { saveElsewhere } from '@/services/media/system-viewer.adapter';
 
 import { refusalText } from './file-texts';
@@ -29,25 +29,28 @@ interface Attaching extends Outcome {
 
 const FINE: Outcome = { cameraDenied: false, problems: [] };
 
-/** Resolves with whether another app was given the file, and so may still be reading it. */
+/**
+ * Asks until the user lets the file go, since a share sheet does not tell whether it was cancelled.
+ * Resolves with whether another app may have been given the file, and so may still be reading it.
+ */
 async function offerCopy(file: PickedFile, problem: string): Promise<boolean> {
-  const agreed = await ask({
-    title: t('attachments.onlyCopy.title'),
-    message: t('attachments.onlyCopy.message', { problem }),
-    confirmLabel: t('attachments.onlyCopy.save'),
-    cancelLabel: t('attachments.onlyCopy.discard'),
-  });
-  if (agreed) await saveElsewhere(file).catch(showFailure);
-  return agreed;
+  for (let wasShared = false; ;) {
+    const answer = await askForAnswer({
+      title: t('attachments.onlyCopy.title'),
+      message: wasShared ? t('attachments.onlyCopy.check') : t('attachments.onlyCopy.message', { problem }),
+      confirmLabel: t('attachments.onlyCopy.save'),
+      cancelLabel: t(wasShared ? 'attachments.onlyCopy.done' : 'attachments.onlyCopy.discard'),
+    });
+    if (answer === 'cancel') return wasShared;
+    if (answer === 'confirm') {
+      wasShared = true;
+      await saveElsewhere(file).catch(showFailure);
+    }
+  }
 }
 
 /** A refused file does not stop the others. The camera keeps no copy of what it hands over. */
-async function attachAll(
-  media: MediaService,
-  parent: Parent,
-  files: PickedFile[],
-  mayBeFromCamera: boolean,
-): Promise<string[]> {
+async function attachAll(media: MediaService, { parent, source, files }: FilePick): Promise<string[]> {
   const problems: string[] = [];
   for (const file of files) {
     try {
@@ -55,7 +58,7 @@ async function attachAll(
     } catch (error) {
       const problem = refusalText(file.name, error as Error);
       problems.push(problem);
-      const isOnlyCopy = mayBeFromCamera && !(error instanceof NotQueuedError);
+      const isOnlyCopy = isCamera(source) && !(error instanceof NotQueuedError);
       if (isOnlyCopy && (await offerCopy(file, problem))) continue;
     }
     media.folder.release(file);
@@ -79,9 +82,11 @@ export function useAttach(parent: Parent): Attaching {
   }, []);
 
   async function pickAndAttach(source: FileSource): Promise<Outcome> {
-    const files = await pickFilesFor(storageName, parent, source);
-    setSavingFrom(source);
-    return { ...FINE, problems: await attachAll(media, parent, files, source === 'photo' || source === 'video') };
+    const problems = await pickAndStore(storageName, { parent, source }, (pick) => {
+      setSavingFrom(source);
+      return attachAll(media, pick);
+    });
+    return { ...FINE, problems };
   }
 
   function show(next: Outcome): void {
@@ -99,12 +104,12 @@ export function useAttach(parent: Parent): Attaching {
   return { ...outcome, savingFrom, attachFrom };
 }
 
-async function attachInterruptedPick(media: MediaService, storageName: string): Promise<void> {
-  const pick = await resumeInterruptedPick(storageName);
-  if (!pick?.files.length) return;
-  const problems = await attachAll(media, pick.parent, pick.files, true);
-  if (problems.length > 0) showToast({ kind: 'error', text: problems.join('\n') });
-  else showToast({ text: t('attachments.recovered', { count: pick.files.length }) });
+function attachInterruptedPick(media: MediaService, storageName: string): Promise<void> {
+  return resumeInterruptedPick(storageName, async (pick) => {
+    const problems = await attachAll(media, pick);
+    if (problems.length > 0) showToast({ kind: 'error', text: problems.join('\n') });
+    else showToast({ text: t('attachments.recovered', { count: pick.files.length }) });
+  });
 }
 
 /** Attaches the photo that was being taken when the system ended the app. */

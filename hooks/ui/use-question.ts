@@ -8,20 +8,28 @@ export interface Question {
   destructive?: boolean;
 }
 
+/** `dismiss`: Back, a tap outside or another question closed it, and neither button. */
+type Answer = 'confirm' | 'cancel' | 'dismiss';
+
 interface OpenQuestion extends Question {
-  answer: (confirmed: boolean) => void;
+  answer: (given: Answer) => void;
 }
 
 export const useQuestion = create<{ question: OpenQuestion | null }>(() => ({ question: null }));
 
-/** Shows a confirmation card and resolves to whether the user agreed. */
-export function ask(question: Question): Promise<boolean> {
-  useQuestion.getState().question?.answer(false);
+/** Shows a confirmation card. */
+export function askForAnswer(question: Question): Promise<Answer> {
+  useQuestion.getState().question?.answer('dismiss');
   return new Promise((resolve) => {
-    function answer(confirmed: boolean): void {
+    function answer(given: Answer): void {
       useQuestion.setState({ question: null });
-      resolve(confirmed);
+      resolve(given);
     }
     useQuestion.setState({ question: { ...question, answer } });
   });
+}
+
+/** Resolves to whether the user agreed. For questions where saying no loses nothing. */
+export async function ask(question: Question): Promise<boolean> {
+  return (await askForAnswer(question)) === 'confirm';
 }

@@ -30,6 +30,8 @@ export const attachments = {
     message: '{{problem}} Save a copy outside the app, or it is gone.',
     save: 'Save a copy',
     discard: 'Discard',
+    check: 'Tap Done once your copy is saved. The app then no longer has the file.',
+    done: 'Done',
   },
   recovered_one: 'The file that you were adding is attached.',
   recovered_other: 'The {{count}} files that you were adding are attached.',

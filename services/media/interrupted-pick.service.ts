@@ -1,30 +1,60 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
+import { cameraFiles } from './camera.adapter';
 import type { Parent, PickedFile } from './media.types';
-import { pickFiles, takeUndeliveredFiles, type FileSource } from './pickers.adapter';
+import { isCamera, nameForCapture, pickFiles, takeUndeliveredFiles, type FileSource } from './pickers.adapter';
 
-/* Android may end the app while the camera is in front, and then hands the photo over at the next start. */
+/* Android may end the app while the camera is in front. A note lets the next start finish the pick. */
+
+interface PickNote {
+  parent: Parent;
+  source: FileSource;
+  /** What the camera's folder held before. */
+  olderUris: string[];
+}
+
+export interface FilePick extends Omit<PickNote, 'olderUris'> {
+  files: PickedFile[];
+}
+
+type Store<Result> = (pick: FilePick) => Promise<Result>;
 
 function keyOf(storageName: string): string {
   return `picking-for-${storageName}`;
 }
 
-/** As `pickFiles`, and notes meanwhile what the files are for. */
-export function pickFilesFor(storageName: string, parent: Parent, source: FileSource): Promise<PickedFile[]> {
+/** Lets the user pick files, and keeps a note of it until `store` is done with them. */
+export function pickAndStore<Result>(
+  storageName: string,
+  purpose: Omit<FilePick, 'files'>,
+  store: Store<Result>,
+): Promise<Result> {
+  const note: PickNote = { ...purpose, olderUris: cameraFiles().map(({ uri }) => uri) };
   // Not awaited: a browser opens its picker only during the tap.
-  const noted = AsyncStorage.setItem(keyOf(storageName), JSON.stringify(parent));
+  const noted = AsyncStorage.setItem(keyOf(storageName), JSON.stringify(note));
   const forget = (): Promise<void> => AsyncStorage.removeItem(keyOf(storageName));
   noted.catch(() => undefined);
-  return pickFiles(source).finally(() => noted.then(forget).catch(() => undefined));
+  return pickFiles(purpose.source)
+    .then((files) => store({ ...purpose, files }))
+    .finally(() => noted.then(forget).catch(() => undefined));
 }
 
-/** The files of a pick that the app did not live to receive, or null. */
-export async function resumeInterruptedPick(
-  storageName: string,
-): Promise<{ parent: Parent; files: PickedFile[] } | null> {
-  const noted = await AsyncStorage.getItem(keyOf(storageName));
-  if (noted === null) return null;
-  const files = await takeUndeliveredFiles();
+/** The picker forgets a request when its process is killed, but the camera has still written the file. */
+function leftByCamera({ source, olderUris }: PickNote): PickedFile[] {
+  if (!isCamera(source)) return [];
+  // The largest, since the picker's unfinished copy may lie beside it. A cancelled capture is empty.
+  const [whole] = cameraFiles()
+    .filter(({ uri, size }) => size > 0 && !olderUris.includes(uri))
+    .sort((one, other) => other.size - one.size);
+  return whole ? [{ uri: whole.uri, name: nameForCapture(source) }] : [];
+}
+
+/** Gives `store` the files of a pick that the app did not live to finish, if there are any. */
+export async function resumeInterruptedPick(storageName: string, store: Store<void>): Promise<void> {
+  const note = JSON.parse((await AsyncStorage.getItem(keyOf(storageName))) ?? 'null') as PickNote | null;
+  if (!note) return;
+  const delivered = await takeUndeliveredFiles();
+  const files = delivered.length > 0 ? delivered : leftByCamera(note);
+  if (files.length > 0) await store({ ...note, files });
   await AsyncStorage.removeItem(keyOf(storageName));
-  return { parent: JSON.parse(noted) as Parent, files };
 }

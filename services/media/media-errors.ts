@@ -1,7 +1,10 @@
+import { MEGABYTE } from '@/domain/rows';
+
 /** Nothing was kept, and the connection is not at fault. */
 export class NoRoomError extends Error {
-  constructor() {
-    super('This device has no room for this file.');
+  constructor(lackingBytes?: number) {
+    const advice = lackingBytes ? ` Free ${Math.ceil(lackingBytes / MEGABYTE)} MB and try again.` : '';
+    super(`This device has no room for this file.${advice}`);
   }
 }
 

@@ -1,17 +1,13 @@
 import { Directory, File, FileMode, Paths, UploadType } from 'expo-file-system';
 
 import { HEAD_BYTES } from '@/domain/media/content-type';
-import { MEGABYTE } from '@/domain/rows';
 
-import { NoRoomError } from './media-errors';
+import { checkRoomFor } from './disk-space.adapter';
 import type { MediaFolder } from './media.types';
 import { toJpeg } from './to-jpeg.adapter';
 
 /** Both platforms reject a download that is not a 2xx, and give the status only in these words. */
 const REFUSED_DOWNLOAD = /response has status:? (\d{3})/;
-
-/** A copy can be fetched again, so it never takes the room that edits need. */
-const SPARE_BYTES = 20 * MEGABYTE;
 
 /** Android's gallery hands out the user's original, as a `content:` URI, when it cannot tell a file's type. */
 function isAppCopy(uri: string): boolean {
@@ -24,11 +20,6 @@ function deleteIfThere(file: File): void {
 
 function partialFile(name: string): File {
   return new File(Paths.cache, `partial-${name}`);
-}
-
-function checkRoomFor(bytes: number): void {
-  // iOS gives null when it cannot tell.
-  if ((Paths.availableDiskSpace ?? Infinity) < bytes + SPARE_BYTES) throw new NoRoomError();
 }
 
 function headOf(file: File): Uint8Array {
@@ -47,7 +38,7 @@ export async function openMediaFolder(storageName: string): Promise<MediaFolder>
   const fileAt = (name: string): File => new File(folder, name);
 
   return {
-    list: async () => folder.listAsRecords().map(({ uri }) => Paths.basename(uri)),
+    list: async () => folder.list().map(({ name }) => name),
     async measure({ uri }) {
       const file = new File(uri);
       return { sizeBytes: file.size, head: headOf(file) };

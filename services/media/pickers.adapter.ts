@@ -12,25 +12,31 @@ import {
 
 import { ATTACHMENT_TYPES, MAX_VIDEO_SECONDS } from '@/domain/rows';
 
+import { checkRoomToCapture, DURATION_UNITS_PER_SECOND, PHOTO_QUALITY } from './camera.adapter';
 import type { PickedFile } from './media.types';
-import { DURATION_UNITS_PER_SECOND } from './video-duration.adapter';
+
+type CameraSource = 'photo' | 'video';
 
 /** `gallery` takes several images and videos, `image` a single image. */
-export type FileSource = 'photo' | 'video' | 'gallery' | 'image' | 'document';
+export type FileSource = CameraSource | 'gallery' | 'image' | 'document';
 
 export class CameraDeniedError extends Error {}
-
-/** At full quality iOS writes a camera photo several times larger, with no gain that shows. */
-const PHOTO_QUALITY = 0.85;
 
 const DOCUMENT_TYPES = Object.keys(ATTACHMENT_TYPES).filter((mime) => ATTACHMENT_TYPES[mime]?.kind === 'document');
 
 /** A phone's camera gives no name, or a random one. */
-const NO_REAL_NAME = /^$|^[0-9a-f-]{36}\./i;
+const RANDOM_NAME = /^[0-9a-f-]{36}\./i;
+
+export function isCamera(source: FileSource): source is CameraSource {
+  return source === 'photo' || source === 'video';
+}
+
+export function nameForCapture(source: CameraSource): string {
+  return `${source === 'video' ? 'VID' : 'IMG'}_${format(new Date(), 'yyyyMMdd_HHmmss')}`;
+}
 
 function nameOf({ fileName, type }: ImagePickerAsset): string {
-  if (!NO_REAL_NAME.test(fileName ?? '')) return fileName ?? '';
-  return `${type === 'video' ? 'VID' : 'IMG'}_${format(new Date(), 'yyyyMMdd_HHmmss')}`;
+  return fileName && !RANDOM_NAME.test(fileName) ? fileName : nameForCapture(type === 'video' ? 'video' : 'photo');
 }
 
 function filesOf({ assets }: ImagePickerResult): PickedFile[] {
@@ -42,8 +48,9 @@ function filesOf({ assets }: ImagePickerResult): PickedFile[] {
   }));
 }
 
-async function openCamera(source: 'photo' | 'video'): Promise<PickedFile[]> {
+async function openCamera(source: CameraSource): Promise<PickedFile[]> {
   if (!(await requestCameraPermissionsAsync()).granted) throw new CameraDeniedError();
+  checkRoomToCapture(source === 'photo' ? 'image' : 'video');
   const result = await launchCameraAsync({
     mediaTypes: source === 'photo' ? 'images' : 'videos',
     quality: PHOTO_QUALITY,
@@ -65,7 +72,7 @@ async function pickDocuments(): Promise<PickedFile[]> {
 /** Empty if the user cancels. It rejects with a `CameraDeniedError` if the camera may not be used. */
 export async function pickFiles(source: FileSource): Promise<PickedFile[]> {
   if (source === 'document') return pickDocuments();
-  if (source === 'photo' || source === 'video') return openCamera(source);
+  if (isCamera(source)) return openCamera(source);
   // The system's picker needs no permission.
   const result = await launchImageLibraryAsync(
     source === 'image' ? { mediaTypes: 'images' } : { mediaTypes: ['images', 'videos'], allowsMultipleSelection: true },

@@ -16,7 +16,9 @@ const UNSAFE_IN_URI = /[[\]^|]/g;
 /** The viewer gets a copy, so that it shows the file's own name and cannot change an unsent original. */
 async function namedCopy(uri: string, { fileName, mime }: Attachment): Promise<File> {
   const folder = new Directory(Paths.cache, 'viewed');
-  folder.create({ idempotent: true });
+  // No viewer says when it is done with a copy, so each one stays until the next.
+  if (folder.exists) folder.delete();
+  folder.create();
   const name = nameWithExtension(fileName.replace(UNSAFE_IN_URI, '_'), ATTACHMENT_TYPES[mime]?.extension ?? '');
   const copy = new File(folder, name);
   await new File(uri).copy(copy, { overwrite: true });
