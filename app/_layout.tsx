@@ -4,6 +4,7 @@ import '@/locales';
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { StartGate } from '@/components/auth/StartGate';
 import { AppFrame } from '@/components/navigation/AppFrame';
 import { colours } from '@/constants/theme';
 import { useCrashReports } from '@/hooks/crash/use-crash-reports';
@@ -16,7 +17,9 @@ export default function AppRoot(): ReactElement {
   useOfflineStart();
   return (
     <AppFrame>
-      <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colours.page } }} />
+      <StartGate>
+        <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colours.page } }} />
+      </StartGate>
     </AppFrame>
   );
 }

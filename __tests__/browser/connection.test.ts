@@ -208,6 +208,7 @@ test('the first download shows its progress and keeps planograms read-only, and 
   const second = await context.newPage();
   await second.goto(page.url());
   await second.getByText('Already open in another tab').waitFor();
+  expect(second.url()).toBe(page.url());
   await page.close();
   await button(second, 'Try again').tap();
   await button(second, /, 2 facings$/).waitFor();

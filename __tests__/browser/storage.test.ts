@@ -39,3 +39,48 @@ test('one profile takes more accounts than it first has files for, and keeps uns
     new Set(['cannot create file', 'Disassociating file with bad digest.']),
   );
 });
+
+/** Leaves the app, and holds its files as the worker of a page that has just closed can. Resolves to the release. */
+async function holdFiles(page: Page) {
+  await page.goto('about:blank');
+  const holder = await page.context().newPage();
+  const script = `(async () => {
+    const pool = await (await navigator.storage.getDirectory()).getDirectoryHandle('expo-sqlite');
+    const hold = (file) => file.createSyncAccessHandle().catch(() => hold(file));
+    self.held = await Promise.all((await Array.fromAsync(pool.values())).map(hold));
+    postMessage('held');
+  })()`;
+  await holder
+    .context()
+    .route('**/holder.js', (route) => route.fulfill({ contentType: 'text/javascript', body: script }));
+  await holder.goto('/health');
+  await holder.evaluate(`new Promise((held) => ((window.holder = new Worker('/holder.js')).onmessage = () => held()))`);
+  return () => holder.close();
+}
+
+test('a start waits for the files that the last page still holds, and keeps its address', async () => {
+  const { page } = await app.openDevice();
+  const release = await holdFiles(page);
+  const addresses = new Set();
+  page.on('framenavigated', (frame) => addresses.add(new URL(frame.url()).pathname));
+
+  await page.goto('/products');
+  await page.waitForEvent('load');
+  await release();
+
+  await page.getByLabel('Search by name, UPC or brand').waitFor();
+  expect([...addresses]).toEqual(['/products']);
+});
+
+test('files that stay held end in a message, and Try again opens them once they are free', async () => {
+  const { page } = await app.openDevice();
+  const release = await holdFiles(page);
+
+  await page.goto('/products');
+  await page.getByText('Your data could not be opened').waitFor();
+  await release();
+  await button(page, 'Try again').tap();
+
+  await page.getByLabel('Search by name, UPC or brand').waitFor();
+  expect(new URL(page.url()).pathname).toBe('/products');
+});

@@ -6,7 +6,7 @@ import { Button, Loading, Placeholder } from '@/components/ui';
 import { useSession } from '@/hooks/session/use-session';
 
 /** Shows its children only while a session is open. */
-export function SessionGate({ children }: { children: ReactNode }): ReactElement {
+export function SessionGate({ children }: { children?: ReactNode }): ReactElement {
   const { t } = useTranslation();
   const session = useSession();
   if (session.status === 'restoring') return <Loading />;

@@ -16,6 +16,10 @@ const LOCK_WAIT_MS = 2_000;
 /** expo-sqlite keeps each database and log in one of this folder's files. An unused one holds only its header. */
 const POOL = { folder: 'expo-sqlite', headerBytes: 4096, fewestSpare: 3, growth: 10 };
 
+/** A worker that is busy when its page closes holds the files on, in Chromium for up to two seconds. */
+const HELD_FILES = { error: /NoModificationAllowedError|Invalid VFS state/, waitMs: 2_000, mostReloads: 3 };
+const RELOADS_KEY = 'planogram-reloads';
+
 let claimed = false;
 
 /** expo-sqlite makes six files and never more, but takes in whatever files it finds when it starts. */
@@ -45,6 +49,14 @@ async function claimStorage(): Promise<void> {
   await keepSpareFiles();
 }
 
+/** expo-sqlite asks for its files once per page, so only a new page can ask again. Resolves if it gives up. */
+async function reloadForHeldFiles(): Promise<void> {
+  const reloads = Number(sessionStorage.getItem(RELOADS_KEY));
+  if (reloads >= HELD_FILES.mostReloads) return;
+  sessionStorage.setItem(RELOADS_KEY, String(reloads + 1));
+  await new Promise<never>(() => setTimeout(() => location.reload(), HELD_FILES.waitMs));
+}
+
 export async function openDatabaseFile(name: string): Promise<SQLiteDatabase> {
   await claimStorage();
   try {
@@ -52,6 +64,9 @@ export async function openDatabaseFile(name: string): Promise<SQLiteDatabase> {
     await database.execAsync(FILE_SETTINGS);
     return database;
   } catch (error) {
+    if (HELD_FILES.error.test(String(error))) await reloadForHeldFiles();
     throw /unable to open database file|sqlite3_open/.test(String(error)) ? new NoSpareFileError() : error;
+  } finally {
+    sessionStorage.removeItem(RELOADS_KEY);
   }
 }
