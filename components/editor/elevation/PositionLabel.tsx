@@ -59,6 +59,6 @@ export function PositionLabel({ text, width, height, scale, plated, atFoot }: Po
 const styles = StyleSheet.create({
   text: { color: colours.ink.DEFAULT, fontWeight: '500', textAlign: 'center', pointerEvents: 'none' },
   plate: { backgroundColor: elevation.labelPlate, borderRadius: 2, paddingHorizontal: 1 },
-  foot: { marginTop: 'auto' },
+  foot: { position: 'absolute', bottom: 0 },
   upward: { transform: [{ rotate: '-90deg' }] },
 });
