@@ -66,8 +66,10 @@ export interface DeviceOptions extends TestUser {
   path?: string;
 }
 
+type Windows = Pick<Browser, 'newContext'>;
+
 /** A browser profile of its own, with touch, on the sign-in screen. */
-export async function openProfile(browser: Browser, server: TestServer, viewport = PHONE) {
+export async function openProfile(browser: Windows, server: TestServer, viewport = PHONE) {
   const context = await browser.newContext({ baseURL: server.url, viewport, hasTouch: true });
   context.setDefaultTimeout(PATIENCE_MS);
   const consoleProblems: string[] = [];
@@ -82,7 +84,7 @@ export async function openProfile(browser: Browser, server: TestServer, viewport
 }
 
 /** Adds a user, signs them in on a new profile and waits for the first download. */
-export async function openDevice(browser: Browser, server: TestServer, options: DeviceOptions = {}) {
+export async function openDevice(browser: Windows, server: TestServer, options: DeviceOptions = {}) {
   const { viewport, path, ...given } = options;
   const user = await server.addUser(given);
   const profile = await openProfile(browser, server, viewport);
