@@ -29,7 +29,7 @@ export async function openDiskFolder(root: string, storageName = 'user'): Promis
     keep: async (name, { uri }) => renameSync(uri, at(name)),
     release: ({ uri }) => rmSync(uri, { force: true }),
     uriOf: async (name) => at(name),
-    remove: async (name) => rmSync(at(name)),
+    remove: async (name) => rmSync(at(name), { force: true }),
     async upload(name, { url, headers, fields, mime, signal }) {
       const body = uploadForm(fields, readFileSync(at(name)), name, mime);
       const reply = await fetch(url, { method: 'POST', headers, body, signal });

@@ -10,7 +10,7 @@ interface FileActions {
   /** Asks first. Absent unless the user uploaded the file or is a manager. */
   remove?: () => Promise<void>;
   retry: () => Promise<void>;
-  moveTo: (parent: Parent) => Promise<void>;
+  moveTo: (parent: Parent) => void;
 }
 
 /** Each action shows its own failure. */
@@ -33,6 +33,6 @@ export function useFileActions(attachment: Attachment): FileActions {
   return {
     remove: mayDeleteAttachment(user, attachment) ? remove : undefined,
     retry: () => media.retry(id).then(() => engine.sync(), showFailure),
-    moveTo: (parent) => media.move(id, parent).catch(showFailure),
+    moveTo: (parent) => void media.move(attachment, parent).catch(showFailure),
   };
 }

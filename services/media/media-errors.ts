@@ -8,5 +8,11 @@ export class NoRoomError extends Error {
   }
 }
 
+export class MissingFileError extends Error {
+  constructor() {
+    super('The file is not on this device.');
+  }
+}
+
 /** The file is in lasting storage, but its entry could not be written. The next start queues it. */
 export class NotQueuedError extends Error {}

@@ -4,7 +4,7 @@ import { openDB } from 'idb';
 import { HEAD_BYTES } from '@/domain/media/content-type';
 import { ATTACHMENT_TYPES } from '@/domain/rows';
 
-import { NoRoomError } from './media-errors';
+import { MissingFileError, NoRoomError } from './media-errors';
 import type { MediaFolder, PickedFile } from './media.types';
 import { toJpeg } from './to-jpeg.adapter';
 
@@ -34,7 +34,7 @@ export async function openMediaFolder(storageName: string): Promise<MediaFolder>
 
   async function read(name: string): Promise<Blob> {
     const blob = await database.get(FILES, name);
-    if (!blob) throw new Error('The file is not on this device.');
+    if (!blob) throw new MissingFileError();
     return blob;
   }
 

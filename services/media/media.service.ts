@@ -7,6 +7,7 @@ import type { SyncEngine } from '@/services/sync/sync-engine.service';
 
 import { DeviceFiles } from './device-files.service';
 import { Intake } from './intake.service';
+import { MissingFileError } from './media-errors';
 import type { MediaApi, MediaFolder, OutboxItem, Parent, PickedFile } from './media.types';
 import { Outbox } from './outbox.service';
 import { Sender } from './sender.service';
@@ -106,13 +107,13 @@ export class MediaService {
     this.sender.resume(id);
   }
 
-  /** Gives an unsent file another parent. */
-  async move(id: string, { parentType, parentId }: Parent): Promise<void> {
-    await this.store.write(['uploads'], async (tx) => {
-      const item = this.outbox.get(id);
-      if (item) await this.outbox.queue(tx, [{ ...item.attachment, parentType, parentId }], item.tried);
-    });
-    this.sender.resume(id);
+  /** Gives an unsent file another parent. It takes a new id, since the server may hold it under the old parent. */
+  async move({ id, fileName }: Attachment, parent: Parent): Promise<Attachment> {
+    const uri = await this.files.uriOf(id);
+    if (!uri) throw new MissingFileError();
+    const moved = await this.intake.attach(parent, { uri, name: fileName });
+    await this.remove(id);
+    return moved;
   }
 
   /** If the server may have the file, a delete is queued, whose tombstone also stops an upload that arrives late. */
