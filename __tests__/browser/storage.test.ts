@@ -1,6 +1,6 @@
 import type { Page } from 'playwright-core';
 
-import { badgeSays, button, goOffline, setUpBrowser, signIn } from '@/__tests__/support/browser';
+import { appIsCached, badgeSays, button, goOffline, setUpBrowser, signIn } from '@/__tests__/support/browser';
 
 const app = setUpBrowser();
 
@@ -9,14 +9,18 @@ async function signOut(page: Page) {
   await button(page, 'Sign out').tap();
 }
 
-test('one profile takes more accounts than it first has files for, and keeps unsent work', async () => {
-  const { page, user, consoleProblems } = await app.openDevice();
+async function addStoreOffline(page: Page) {
   await goOffline(page);
   await button(page, 'Add store').tap();
   await page.getByLabel('Name', { exact: true }).fill('North 12');
   await page.getByLabel('Code', { exact: true }).fill('N12');
   await button(page, 'Save').tap();
   await badgeSays(page, '1 pending');
+}
+
+test('one profile takes more accounts than it first has files for, and keeps unsent work', async () => {
+  const { page, user, consoleProblems } = await app.openDevice();
+  await addStoreOffline(page);
   await signOut(page);
   await button(page.getByRole('alertdialog'), 'Sign out').tap();
   await page.getByLabel('E-mail').waitFor();
@@ -38,6 +42,22 @@ test('one profile takes more accounts than it first has files for, and keeps uns
   expect(new Set(consoleProblems.splice(0))).toEqual(
     new Set(['cannot create file', 'Disassociating file with bad digest.']),
   );
+});
+
+test('a saved session that cannot be read offers a new sign-in, which sends the unsent work', async () => {
+  const { page, user } = await app.openDevice();
+  await appIsCached(page);
+  await addStoreOffline(page);
+  await page.evaluate("localStorage.setItem('planogram-session', 'undecipherable')");
+  await page.reload();
+  await page.getByText('Your data could not be opened').waitFor();
+  await button(page, 'Sign in again').tap();
+  await page.getByText('Connect to sign in').waitFor();
+
+  await page.context().setOffline(false);
+  await signIn(page, user.email);
+  await badgeSays(page, 'Synced');
+  expect(await app.server.liveRows('stores')).toMatchObject([{ code: 'N12' }]);
 });
 
 /** Leaves the app, and holds its files as the worker of a page that has just closed can. Resolves to the release. */

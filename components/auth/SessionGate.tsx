@@ -12,10 +12,12 @@ export function SessionGate({ children }: { children?: ReactNode }): ReactElemen
   if (session.status === 'restoring') return <Loading />;
   if (session.status === 'signedOut') return <Redirect href="/sign-in" />;
   if (session.status === 'open') return <Fragment key={session.user.id}>{children}</Fragment>;
-  const message = session.reason === 'secondTab' ? t('account.secondTabHint') : session.message;
+  const isSecondTab = session.reason === 'secondTab';
+  const message = isSecondTab ? t('account.secondTabHint') : session.message;
   return (
     <Placeholder icon="alert-triangle" tone="caution" title={t(`account.${session.reason}`)} message={message}>
       <Button label={t('common.tryAgain')} onPress={session.retry} />
+      {!isSecondTab && <Button kind="tinted" label={t('account.signInAgain')} onPress={session.skipSavedSession} />}
     </Placeholder>
   );
 }

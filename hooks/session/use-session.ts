@@ -16,6 +16,8 @@ interface SessionActions {
   adopt: (reply: LoginReply) => Promise<void>;
   /** Tries again after `failed`. */
   retry: () => Promise<void>;
+  /** Goes from `failed` to the sign-in, and keeps all that is stored. */
+  skipSavedSession: () => void;
 }
 
 export type Session = SignInState & SessionActions;
@@ -25,6 +27,7 @@ const ACTIONS: SessionActions = {
   signOut: () => appSession.signOut(),
   adopt: (reply) => appSession.adopt(reply),
   retry: () => appSession.restore(),
+  skipSavedSession: () => appSession.skipSavedSession(),
 };
 
 let hasStarted = false;

@@ -9,6 +9,7 @@ export const account = {
   secondTab: 'Already open in another tab',
   secondTabHint: 'Only one tab can hold your data. Close the other one, then try again.',
   signIn: 'Sign in',
+  signInAgain: 'Sign in again',
   signOut: 'Sign out',
   storage: 'Your data could not be opened',
   tagline: 'Shelf plans that work without a signal',

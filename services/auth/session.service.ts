@@ -41,6 +41,14 @@ export class SessionService {
     });
   }
 
+  /**
+   * The way past a saved session that never opens, as when Android's keystore can no longer decrypt it.
+   * That session stays until a new one replaces it, since the failure may pass and a sign-in needs a connection.
+   */
+  skipSavedSession(): void {
+    if (this.state.getState().status === 'failed') this.state.setState({ status: 'signedOut' }, true);
+  }
+
   /** Rejects with a `CallError` if the server is out of reach or refuses. */
   async signIn(credentials: Credentials): Promise<void> {
     const api = createSyncApi(new HttpClient({ baseUrl: this.ports.serverUrl() }));

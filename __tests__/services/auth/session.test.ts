@@ -104,6 +104,24 @@ it('follows a change of role', async () => {
   await eventually(() => expect(app.open().user.role).toBe('manager'));
 });
 
+it('reaches unsent work by a new sign-in when the saved session cannot be read', async () => {
+  const user = await server.addUser();
+  const before = await startApp();
+  await before.signIn(user);
+  await server.stop();
+  await before.addRule();
+  await before.session.signOut();
+  await server.start();
+
+  saved = 'undecipherable';
+  const app = await startApp();
+  expect(app.session.state.getState()).toMatchObject({ status: 'failed', reason: 'storage' });
+  app.session.skipSavedSession();
+  expect([app.session.state.getState().status, saved]).toEqual(['signedOut', 'undecipherable']);
+  await app.signIn(user);
+  expect(await server.liveRows('highlightRules')).toHaveLength(1);
+});
+
 it('reports a second tab without signing out', async () => {
   await (await startApp()).signIn(await server.addUser());
   const { session } = await startApp({ openDatabase: () => Promise.reject(new SecondTabError()) });
