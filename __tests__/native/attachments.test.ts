@@ -81,7 +81,9 @@ async function openTab() {
 
 async function shownImage() {
   const preview = await screen.findByTestId('attachment-preview', STACKED);
-  return preview.findByType(Image).props.source;
+  const { accessible, source } = preview.findByType(Image).props;
+  expect(accessible).toBe(true);
+  return source;
 }
 
 function stored(name: RegExp) {
@@ -155,6 +157,18 @@ test('a recording past the limit can be saved elsewhere, and one within it plays
   expect([picker.launchCameraAsync.mock.lastCall, upload.mock.calls.length]).toEqual([[options], 1]);
   await press(new RegExp(`^${fileName}`));
   await waitFor(() => expect(useVideoPlayer).toHaveBeenCalledWith(expect.stringMatching(KEPT)));
+});
+
+test('a video that fails before its preview listens is offered to another app', async () => {
+  jest.mocked(useVideoPlayer).mockReturnValue({ status: 'error', addListener: () => ({ remove() {} }) });
+  picker.launchImageLibraryAsync.mockResolvedValueOnce(
+    picked(anMp4(), { type: 'video', duration: 1000, fileName: 'Broken.mp4' }),
+  );
+  await openTab();
+  await press('Gallery');
+  await stored(/^Broken\.mp4$/);
+  await press(/^Broken\.mp4/);
+  expect(await screen.findByText('Open in another app', STACKED)).toBeOnTheScreen();
 });
 
 test("a document opens in the system's viewer, as a copy under its own name", async () => {

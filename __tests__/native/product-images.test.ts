@@ -5,6 +5,7 @@ import * as ImagePicker from 'expo-image-picker';
 import { printToFileAsync } from 'expo-print';
 import { screen, waitFor } from 'expo-router/testing-library';
 import { randomUUID } from 'node:crypto';
+import { Platform } from 'react-native';
 
 import { aJpeg } from '@/__tests__/support/files';
 import { goTo, layOut, press, setUpPhone } from '@/__tests__/support/native';
@@ -53,6 +54,7 @@ test('a photo from the form is scaled down, drawn on every facing and inlined in
   allowCamera(true);
   await press('Take photo');
   await screen.findByRole('button', { name: 'Remove image' });
+  expect(screen.getByTestId('product-image').props.accessible).toBe(true);
   expect(context.resize).toHaveBeenCalledWith({ width: 384, height: 512 });
   expect(saveAsync).toHaveBeenCalledWith(expect.objectContaining({ format: 'jpeg' }));
   expect(new File(photo.uri).exists).toBe(false);
@@ -64,6 +66,7 @@ test('a photo from the form is scaled down, drawn on every facing and inlined in
   layOut();
   const facings = (await screen.findByTestId('facing-images')).findAllByType(Image);
   expect(facings.map(({ props }) => new File(props.source).exists)).toEqual(Array(6).fill(true));
+  expect(facings[0].props.contentFit).toBe({ ios: 'fill', android: 'cover' }[Platform.OS]);
 
   jest.mocked(printToFileAsync).mockResolvedValue({ uri: inCache(), numberOfPages: 2 });
   await press('PDF');

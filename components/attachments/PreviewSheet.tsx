@@ -1,7 +1,7 @@
 import { useEventListener } from 'expo';
 import { Image } from 'expo-image';
 import { useVideoPlayer, VideoView } from 'expo-video';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -20,6 +20,10 @@ interface PlayerProps {
 function Video({ uri, label, onError }: PlayerProps): ReactElement {
   const player = useVideoPlayer(uri);
   useEventListener(player, 'statusChange', ({ status }) => status === 'error' && onError());
+  // The player starts to load as it is made, so it can fail before the listener is there.
+  useEffect(() => {
+    if (player.status === 'error') onError();
+  }, [player, onError]);
   return <VideoView player={player} aria-label={label} nativeControls playsInline contentFit="contain" style={FILL} />;
 }
 
@@ -27,6 +31,7 @@ function Picture({ uri, label, onError }: PlayerProps): ReactElement {
   return (
     <Image
       source={uri}
+      accessible
       accessibilityLabel={label}
       contentFit="contain"
       cachePolicy="none"

@@ -18,6 +18,7 @@ export function ImageSquare({ uri, size, label = '' }: ImageSquareProps): ReactE
     <Image
       testID="product-image"
       source={{ uri }}
+      accessible={label !== ''}
       accessibilityLabel={label}
       contentFit="contain"
       cachePolicy="memory"

@@ -1,7 +1,10 @@
 /** @jsxImportSource react */
 import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
+
+/** Android decodes a stretched picture at its full size, up to 1 MB a product, and a cropped one at the size shown. */
+const FIT = Platform.OS === 'android' ? 'cover' : 'fill';
 
 export interface PictureGridProps {
   uri: string;
@@ -13,7 +16,7 @@ export interface PictureGridProps {
   opacity: number;
 }
 
-/** Fills its parent with one picture for each facing, stretched to the product's size. */
+/** Fills its parent with one picture for each facing, at the product's size. */
 export function PictureGrid({ uri, columns, rows, width, height, opacity }: PictureGridProps): ReactElement {
   return (
     <View testID="facing-images" style={[styles.grid, { opacity }]}>
@@ -21,7 +24,7 @@ export function PictureGrid({ uri, columns, rows, width, height, opacity }: Pict
         <Image
           key={at}
           source={uri}
-          contentFit="fill"
+          contentFit={FIT}
           cachePolicy="memory"
           style={{
             position: 'absolute',
