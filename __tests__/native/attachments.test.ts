@@ -160,7 +160,7 @@ test('a recording past the limit can be saved elsewhere, and one within it plays
 });
 
 test('a video that fails before its preview listens is offered to another app', async () => {
-  jest.mocked(useVideoPlayer).mockReturnValue({ status: 'error', addListener: () => ({ remove() {} }) });
+  jest.mocked(useVideoPlayer).mockReturnValueOnce({ status: 'error', addListener: () => ({ remove() {} }) });
   picker.launchImageLibraryAsync.mockResolvedValueOnce(
     picked(anMp4(), { type: 'video', duration: 1000, fileName: 'Broken.mp4' }),
   );

@@ -47,6 +47,16 @@ async function startApp(ports: Partial<SessionPorts> = {}) {
   return { session, open, signIn, addRule };
 }
 
+async function signOutWithUnsentRule(user: { email: string }) {
+  const app = await startApp();
+  await app.signIn(user);
+  await server.stop();
+  await app.addRule();
+  await app.session.signOut();
+  await server.start();
+  return app;
+}
+
 beforeEach(async () => {
   server = await startTestServer();
   folder = mkdtempSync(join(tmpdir(), 'planogram-device-'));
@@ -70,12 +80,7 @@ it('opens a saved session offline, and only for the server that issued it', asyn
 
 it('keeps unsent work at sign-out, and never shows or sends it as another user', async () => {
   const [first, second] = [await server.addUser(), await server.addUser()];
-  const app = await startApp();
-  await app.signIn(first);
-  await server.stop();
-  await app.addRule();
-  await app.session.signOut();
-  await server.start();
+  const app = await signOutWithUnsentRule(first);
   await app.signIn(second);
   expect(app.open().workspace.engine.state.getState().pending.total).toBe(0);
   expect(await server.liveRows('highlightRules')).toEqual([]);
@@ -106,12 +111,7 @@ it('follows a change of role', async () => {
 
 it('reaches unsent work by a new sign-in when the saved session cannot be read', async () => {
   const user = await server.addUser();
-  const before = await startApp();
-  await before.signIn(user);
-  await server.stop();
-  await before.addRule();
-  await before.session.signOut();
-  await server.start();
+  await signOutWithUnsentRule(user);
 
   saved = 'undecipherable';
   const app = await startApp();
