@@ -30,5 +30,5 @@ test('9. Attachment offline', async () => {
   await badgeSays(page, 'Synced');
   const stored = await app.server.liveRows('attachments');
   expect(stored).toMatchObject([{ parentType: 'fixture', parentId: fixture.id, kind: 'image', createdBy: user.id }]);
-  expect(readFileSync(attachmentPath(await app.server.scope(), stored[0].id))).toEqual(photo.buffer);
+  expect(readFileSync(attachmentPath(await app.server.storageOf(), stored[0].id))).toEqual(photo.buffer);
 });

@@ -6,7 +6,8 @@ import { join } from 'node:path';
 import { pathToFileURL } from 'node:url';
 
 import { httpClient } from '@/__tests__/support/server';
-import { planOf, planWarnings } from '@/domain/layout';
+import { planWarnings } from '@/domain/analysis';
+import { planOf } from '@/domain/layout';
 import type { PulledTables } from '@/domain/protocol/wire';
 import { FIXTURE_TYPES, TABLE_FIELDS, TABLE_NAMES } from '@/domain/rows';
 

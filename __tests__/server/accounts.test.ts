@@ -59,7 +59,7 @@ describe.each(ENGINES)('accounts on %s', (engine) => {
     });
 
     test('neither tokens nor passwords are stored as they are', async () => {
-      const { db } = await server.scope(workspace);
+      const { db } = await server.storageOf(workspace);
       const stored = [
         await db.selectFrom('sessions').selectAll().execute(),
         await db.selectFrom('accounts').selectAll().execute(),
@@ -95,8 +95,8 @@ describe.each(ENGINES)('accounts on %s', (engine) => {
 
   describe('the sign-in limit', () => {
     const failFrom = async (attempts: { email: string; address: string }[]) => {
-      const scope = await server.scope(workspace);
-      for (const attempt of attempts) await limitGuesses(scope, attempt, async () => null);
+      const stored = await server.storageOf(workspace);
+      for (const attempt of attempts) await limitGuesses(stored, attempt, async () => null);
     };
 
     test('stops guesses at one account for a while, but not a colleague there or its owner elsewhere', async () => {

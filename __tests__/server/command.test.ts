@@ -74,7 +74,7 @@ describe.each(ENGINES)('the planogram command on %s', (engine) => {
       for (const [line, words] of mistakes) {
         expect(await run(line)).toEqual({ code: 1, stdout: '', stderr: expect.stringContaining(words) });
       }
-      const { db } = await server.scope();
+      const { db } = await server.storageOf();
       expect(await db.selectFrom('workspaces').select('id').execute()).toHaveLength(2);
     });
 

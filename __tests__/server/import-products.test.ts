@@ -12,7 +12,7 @@ describe.each(ENGINES)('planogram import products, beside a running server on %s
   let server: TestServer;
   beforeEach(async () => {
     server = await startTestServer({ engine });
-    await server.scope();
+    await server.storageOf();
   });
   afterEach(() => server.close());
 
@@ -47,7 +47,7 @@ ${same.upc};100;200;80
   });
 
   test('takes columns, a unit and a workspace, and a dry run saves nothing', async () => {
-    await server.scope('South');
+    await server.storageOf('South');
     const file = 'Art. no,Label,brand,Across,height,depth\n04252614,Cola,Fizz,2,4,2';
     const args = [
       '--unit',

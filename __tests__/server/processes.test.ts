@@ -75,7 +75,7 @@ describe.each(ENGINES)('server processes on %s', (engine) => {
 
   test('eight concurrent writers, in three processes, hide no row from a puller', async () => {
     const others = await Promise.all([serve(), serve()]);
-    const scope = await server.scope();
+    const workspace = await server.storageOf();
     const written: string[] = [];
     let writing = true;
     const writers = Promise.all(
@@ -84,7 +84,7 @@ describe.each(ENGINES)('server processes on %s', (engine) => {
           const rule = aRule();
           // A server takes its pushes in turn, so most writers go straight to the database, on connections of their own.
           await (others[writer]?.push([creation('highlightRules', rule)]) ??
-            writeRows(scope, { highlightRules: [rule] }));
+            writeRows(workspace, { highlightRules: [rule] }));
           written.push(rule.id);
         }
       }),

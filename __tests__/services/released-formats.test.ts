@@ -23,7 +23,7 @@ async function openReleasedDevice(name: string) {
   const user = server.addUser();
   const device = await openDevice(new MemorySyncApi(server, user), user.id, { driver: openNodeSqlite(file) });
   const close = async () => {
-    await device.store.close();
+    await device.database.close();
     await data.remove();
   };
   return { server, device, dataDir: data.dataDir, close };
@@ -39,7 +39,9 @@ test.each([1, 2, 3])('a device database of format %i opens with its queue and it
   expect(await device.conflicts()).toMatchObject([
     { changedBy: 'colleague@example.com', differences: [{ fields: [{ field: 'facingsWide', mine: 2, theirs: 5 }] }] },
   ]);
-  expect(await device.store.read((sql) => selectRows(sql, 'fixtures', ''))).toMatchObject([{ yCm: 55, depthCm: 50 }]);
+  expect(await device.database.read((sql) => selectRows(sql, 'fixtures', ''))).toMatchObject([
+    { yCm: 55, depthCm: 50 },
+  ]);
   await close();
 });
 
@@ -50,7 +52,7 @@ test.each([2, 3])('a device of format %i keeps its unsent photo, and uploads it'
   const api = new MemoryMediaApi(server, device.api, folder);
   const media = await MediaService.open({ ...device, folder, api });
 
-  const [shelf] = await device.store.read((sql) => selectRows(sql, 'fixtures', ''));
+  const [shelf] = await device.database.read((sql) => selectRows(sql, 'fixtures', ''));
   const attachment = { fileName: 'Étagère 1.jpg', parentType: 'fixture', parentId: shelf.id };
   expect(media.outbox.items).toMatchObject([{ attachment, failure: null }]);
   expect(device.counts()).toEqual([3, 1]);

@@ -3,12 +3,12 @@ import { randomUUID } from 'node:crypto';
 import { added, removed, singleChange, updated, type ActionVerb, type RowChange } from '@/domain/editing/change-set';
 import type { SyncApi } from '@/domain/protocol/wire';
 import type { Role, Row, TableName } from '@/domain/rows';
-import type { StoreChange } from '@/services/database/change-feed.service';
-import { LocalStore } from '@/services/database/local-store.service';
+import { selectConflictViews } from '@/services/conflicts/describe-conflict.service';
+import { selectPendingActions } from '@/services/conflicts/summarise.service';
+import type { DataChange } from '@/services/database/change-feed.service';
+import { LocalDatabase } from '@/services/database/local-database.service';
 import { findRow } from '@/services/database/rows.queries';
 import type { SqlDriver } from '@/services/database/sql.types';
-import { selectConflictViews } from '@/services/sync/describe-conflict.service';
-import { selectPendingActions } from '@/services/sync/summarise.service';
 import { SyncEngine } from '@/services/sync/sync-engine.service';
 
 import { MemoryServer, MemorySyncApi } from './memory-sync-api';
@@ -24,32 +24,32 @@ export interface DeviceOptions {
 /** The real store and engine on real SQLite. Nothing syncs until the test says so. */
 export async function openDevice<Api extends SyncApi>(api: Api, userId: string, options: DeviceOptions = {}) {
   const { driver = openNodeSqlite(), now, rowsPerPage } = options;
-  const store = await LocalStore.open({ driver, userId, newId: randomUUID, now });
-  const engine = new SyncEngine({ store, api, rowsPerPage });
-  const announced: StoreChange[] = [];
-  store.subscribe((change) => announced.push(change));
+  const database = await LocalDatabase.open({ driver, userId, newId: randomUUID, now });
+  const engine = new SyncEngine({ database, api, rowsPerPage });
+  const announced: DataChange[] = [];
+  database.subscribe((change) => announced.push(change));
   const row = async <T extends TableName>(table: T, id: string) =>
-    (await store.read((sql) => findRow(sql, table, id))) as Row<T>;
+    (await database.read((sql) => findRow(sql, table, id))) as Row<T>;
   return {
     api,
     driver,
-    store,
+    database,
     engine,
     announced,
     row,
     sync: () => engine.sync(),
     state: () => engine.state.getState(),
     counts: () => [engine.state.getState().pending.total, engine.state.getState().conflicts.total],
-    pending: () => store.read((sql) => selectPendingActions(sql, store.journal)),
-    conflicts: () => store.read((sql) => selectConflictViews(sql, store)),
-    add: <T extends TableName>(table: T, fresh: Row<T>) => store.commit(singleChange(added(table, fresh))),
+    pending: () => database.read((sql) => selectPendingActions(sql, database.journal)),
+    conflicts: () => database.read((sql) => selectConflictViews(sql, database)),
+    add: <T extends TableName>(table: T, fresh: Row<T>) => database.commit(singleChange(added(table, fresh))),
     edit: async <T extends TableName>(table: T, id: string, patch: Partial<Row<T>>) =>
-      store.commit(singleChange(updated(table, await row(table, id), patch))),
-    remove: async (table: TableName, id: string) => store.commit(singleChange(removed(table, await row(table, id)))),
+      database.commit(singleChange(updated(table, await row(table, id), patch))),
+    remove: async (table: TableName, id: string) => database.commit(singleChange(removed(table, await row(table, id)))),
     /** One action of several rows, named after the last. */
     act(verb: ActionVerb, changes: RowChange[]) {
       const { table, id } = changes.at(-1) as RowChange;
-      return store.commit({ action: { verb, table, rowId: id }, changes });
+      return database.commit({ action: { verb, table, rowId: id }, changes });
     },
     /** The app starts again on the same database, with nothing left in memory. */
     reopen: () => openDevice(api, userId, { ...options, driver }),

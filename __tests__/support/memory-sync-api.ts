@@ -1,11 +1,20 @@
 import { randomUUID } from 'node:crypto';
 
 import { applyPush } from '@/domain/protocol/apply-push';
-import { rowKey, type Receipt } from '@/domain/protocol/ledger';
+import type { Receipt } from '@/domain/protocol/ledger';
 import { loadLedger, type LedgerSource } from '@/domain/protocol/load-ledger';
 import { StampClock, stampRow, type RowTables, type TableRow } from '@/domain/protocol/stamps';
 import type { PulledTables, PullRequest, PushRequest, SyncApi } from '@/domain/protocol/wire';
-import { fieldValue, newRow, TABLE_NAMES, type Role, type Row, type StampedRow, type TableName } from '@/domain/rows';
+import {
+  fieldValue,
+  newRow,
+  rowKey,
+  TABLE_NAMES,
+  type Role,
+  type Row,
+  type StampedRow,
+  type TableName,
+} from '@/domain/rows';
 import { CallError } from '@/services/http/call-error';
 
 type Call = keyof SyncApi;
@@ -27,7 +36,7 @@ export class MemoryServer {
   /** Writes rows, new or changed. Changing one that a device has edited makes that edit conflict. */
   seed(tables: RowTables, userId: string | null = null) {
     const writer = { workspaceId: this.workspaceId, userId, clock: this.clock };
-    this.store(
+    this.save(
       TABLE_NAMES.flatMap((table) =>
         ((tables[table] ?? []) as Row[]).map((row) => ({ table, row: stampRow(table, row, writer) })),
       ),
@@ -35,7 +44,7 @@ export class MemoryServer {
   }
 
   row<T extends TableName>(table: T, id: string) {
-    return this.rows.get(rowKey(table, id))?.row as StampedRow<T>;
+    return this.rows.get(rowKey({ table, rowId: id }))?.row as StampedRow<T>;
   }
 
   all<T extends TableName>(table: T) {
@@ -56,7 +65,7 @@ export class MemoryServer {
     const ledger = await loadLedger([push], source);
     const results = applyPush({ ledger, workspaceId: this.workspaceId, clock: this.clock }, push);
     for (const receipt of ledger.newReceipts) this.receipts.set(receipt.key, receipt);
-    this.store(ledger.writtenRows());
+    this.save(ledger.writtenRows());
     return { results, head: 'head' };
   }
 
@@ -83,8 +92,8 @@ export class MemoryServer {
     return news.sort((one, other) => one.row.updatedAt.localeCompare(other.row.updatedAt));
   }
 
-  private store(entries: TableRow[]) {
-    for (const entry of entries) this.rows.set(rowKey(entry.table, entry.row.id), entry);
+  private save(entries: TableRow[]) {
+    for (const entry of entries) this.rows.set(rowKey({ table: entry.table, rowId: entry.row.id }), entry);
     if (entries.length === 0) return;
     this.waiters.forEach((wake) => wake());
     this.waiters.clear();

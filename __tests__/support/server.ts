@@ -126,14 +126,14 @@ export async function startTestServer({ engine, web, now, ...options }: TestServ
   let storage = await openStorage({ ...data, now });
   let running: RunningServer | null = await startHttpServer(storage, settings);
   const { url } = running;
-  const scope = (workspace = WORKSPACE) => findOrCreateWorkspace(storage, workspace);
+  const storageOf = (workspace = WORKSPACE) => findOrCreateWorkspace(storage, workspace);
   let usersMade = 0;
 
   const server = {
     url,
     dataDir: data.dataDir,
     databaseUrl: data.databaseUrl,
-    scope,
+    storageOf,
     anonymous: httpClient(url),
 
     /** A manager unless told otherwise. Everyone's password is PASSWORD. */
@@ -143,7 +143,7 @@ export async function startTestServer({ engine, web, now, ...options }: TestServ
       email = `${role}${++usersMade}@example.com`,
       ...rest
     }: TestUser = {}) {
-      return addUser(await scope(workspace), { email, role, password: PASSWORD, ...rest });
+      return addUser(await storageOf(workspace), { email, role, password: PASSWORD, ...rest });
     },
 
     /** Adds a user and returns a client that is signed in as them. */
@@ -154,15 +154,15 @@ export async function startTestServer({ engine, web, now, ...options }: TestServ
 
     /** Writes rows, new or changed, as an import would. */
     async seed(tables: RowTables, workspace?: string) {
-      await writeRows(await scope(workspace), tables);
+      await writeRows(await storageOf(workspace), tables);
     },
 
     async row<T extends TableName>(table: T, id: string, workspace?: string) {
-      return (await rowById(await scope(workspace), table, id)) as StampedRow<T>;
+      return (await rowById(await storageOf(workspace), table, id)) as StampedRow<T>;
     },
 
     async liveRows<T extends TableName>(table: T, workspace?: string) {
-      return liveRows(await scope(workspace), table);
+      return liveRows(await storageOf(workspace), table);
     },
 
     /** Keeps the data, for `start`. */
@@ -192,19 +192,26 @@ export type TestClient = Awaited<ReturnType<TestServer['signIn']>>;
 
 /** The real push and pull on SQLite in memory, with no HTTP, timers or password hashing. It throws RequestRefusal. */
 export async function openDirectServer(now?: () => number) {
-  const scope = await findOrCreateWorkspace(await openStorage({ now }), WORKSPACE);
+  const workspace = await findOrCreateWorkspace(await openStorage({ now }), WORKSPACE);
   let usersMade = 0;
   return {
-    scope,
+    workspace,
     async addUser(role: Role = 'manager', id: string = randomUUID()) {
       const fields = { email: `${role}${++usersMade}@example.com`, role, singleStoreId: null, disabled: false };
-      const user = { ...fields, id, workspaceId: scope.workspaceId, updatedAt: null, updatedBy: null, deleted: false };
-      return (await withLockedClock(scope, (locked) => writeRow(locked, 'users', user, null))).value;
+      const user = {
+        ...fields,
+        id,
+        workspaceId: workspace.workspaceId,
+        updatedAt: null,
+        updatedBy: null,
+        deleted: false,
+      };
+      return (await withLockedClock(workspace, (locked) => writeRow(locked, 'users', user, null))).value;
     },
-    seed: (tables: RowTables) => writeRows(scope, tables),
-    row: async <T extends TableName>(table: T, id: string) => (await rowById(scope, table, id)) as StampedRow<T>,
-    push: (user: StampedRow<'users'>, request: PushRequest) => push(scope, user, request),
-    pull: async (request: PullRequest = {}) => JSON.parse(await pullJson(scope, request)) as PullReply,
-    close: () => closeStorage(scope),
+    seed: (tables: RowTables) => writeRows(workspace, tables),
+    row: async <T extends TableName>(table: T, id: string) => (await rowById(workspace, table, id)) as StampedRow<T>,
+    push: (user: StampedRow<'users'>, request: PushRequest) => push(workspace, user, request),
+    pull: async (request: PullRequest = {}) => JSON.parse(await pullJson(workspace, request)) as PullReply,
+    close: () => closeStorage(workspace),
   };
 }

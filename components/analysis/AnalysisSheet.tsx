@@ -10,7 +10,7 @@ import {
   type PlacedWarning,
   type Share,
   type ShareGrouping,
-} from '@/domain/layout';
+} from '@/domain/analysis';
 import { closeSheet, useEditor } from '@/hooks/editor/use-editor';
 
 import { ShareBar } from './ShareBar';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Copy, Meter } from '@/components/ui';
-import type { Share, ShareGrouping } from '@/domain/layout';
+import type { Share, ShareGrouping } from '@/domain/analysis';
 import { toCm } from '@/domain/rows';
 
 export function ShareBar({ group, by }: { group: Share; by: ShareGrouping }): ReactElement {

@@ -2,8 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Panel, Copy, FactRow, Meter } from '@/components/ui';
-import { analyse, type Plan } from '@/domain/layout';
+import { Copy, FactRow, Meter, Panel } from '@/components/ui';
+import { analyse } from '@/domain/analysis';
+import type { Plan } from '@/domain/layout';
 import { toCm } from '@/domain/rows';
 
 export function SpaceSummary({ plan }: { plan: Plan }): ReactElement {

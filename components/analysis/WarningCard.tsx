@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 
 import { IconSquare, ListCard, Tag } from '@/components/ui';
-import type { PlacedWarning, Plan } from '@/domain/layout';
+import type { PlacedWarning } from '@/domain/analysis';
+import type { Plan } from '@/domain/layout';
 import { fixtureName, goTo, placeText } from '@/hooks/analysis/places';
 import { warningText } from '@/hooks/editor/edit-texts';
 

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, Panel, Copy, IconButton, ListCard, Meter, Notice, ScreenBody } from '@/components/ui';
-import type { ImportOptions } from '@/domain/catalogue';
+import type { ImportOptions } from '@/domain/importing';
 import type { CatalogueFile } from '@/hooks/catalogue/use-catalogue-file';
 import { useImportRun } from '@/hooks/catalogue/use-import-run';
 

@@ -10,7 +10,7 @@ import {
   type CatalogueTable,
   type ImportOptions,
   type Unit,
-} from '@/domain/catalogue';
+} from '@/domain/importing';
 
 const FIELD_ROWS: CatalogueField[][] = [
   ['upc', 'name'],

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Panel, Copy } from '@/components/ui';
-import type { ImportReport } from '@/domain/catalogue';
+import type { ImportReport } from '@/domain/importing';
 
 const INKS = { added: 'good', updated: 'brand', unchanged: 'neutral', refused: 'alert' } as const;
 

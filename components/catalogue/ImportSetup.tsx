@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, Loading, Notice, ScreenBody, SectionTitle } from '@/components/ui';
-import type { CatalogueTable, ImportOptions } from '@/domain/catalogue';
+import type { CatalogueTable, ImportOptions } from '@/domain/importing';
 import { useFaultText } from '@/hooks/catalogue/use-fault-text';
 import { useImportPreview } from '@/hooks/catalogue/use-import-preview';
 

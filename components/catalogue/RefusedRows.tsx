@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button, Panel, Copy, SectionTitle } from '@/components/ui';
-import type { RefusedRow } from '@/domain/catalogue';
+import type { RefusedRow } from '@/domain/importing';
 import { useFaultText } from '@/hooks/catalogue/use-fault-text';
 
 const FIRST_SHOWN = 10;

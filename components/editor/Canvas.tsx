@@ -6,7 +6,8 @@ import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanima
 
 import { Copy } from '@/components/ui';
 import { elevation } from '@/constants/elevation';
-import { MIN_ZOOM, scaleAt, type Plan, type Viewport } from '@/domain/layout';
+import { MIN_ZOOM, scaleAt, type Viewport } from '@/domain/camera/view';
+import type { Plan } from '@/domain/layout';
 import { toHundredths } from '@/domain/rows';
 import { useCamera } from '@/hooks/editor/use-camera';
 import { useCanvasGestures } from '@/hooks/editor/use-canvas-gestures';

@@ -4,7 +4,8 @@ import { Pressable, View } from 'react-native';
 
 import { Copy, Icon, IconButton } from '@/components/ui';
 import { RAISED } from '@/constants/theme';
-import { MIN_ZOOM, nextZoom, overfullFixtures } from '@/domain/layout';
+import { MIN_ZOOM, nextZoom } from '@/domain/camera/view';
+import { overfullFixtures } from '@/domain/layout';
 import { editorState, selectAndReveal, selectedPlace, useEditor } from '@/hooks/editor/use-editor';
 import { useEdits } from '@/hooks/editor/use-edits';
 import { useShortcuts } from '@/hooks/editor/use-shortcuts';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Copy, IconButton } from '@/components/ui';
-import { matchCount } from '@/domain/layout';
+import { matchCount } from '@/domain/analysis';
 import type { HighlightRule } from '@/domain/rows';
 import { useActiveRule } from '@/hooks/editor/use-active-rule';
 import { useEditor } from '@/hooks/editor/use-editor';

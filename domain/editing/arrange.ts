@@ -24,7 +24,7 @@ export function othersOn(layout: FixtureLayout, positionId: string): PositionLay
 }
 
 /** Settles the slots in this order and stores where each ends up, so that nothing jumps at the next edit. */
-export function storeRow(layout: FixtureLayout, slots: readonly Slot[]): RowChange[] {
+export function settleRow(layout: FixtureLayout, slots: readonly Slot[]): RowChange[] {
   return settle(slots, layout.width).map(({ position, x }) => updated('positions', position, { xCm: toCm(x) }));
 }
 
@@ -35,7 +35,7 @@ export function drawnFields(layout: FixtureLayout, item: Box): Pick<Position, 'x
 
 /** What taking a position away changes for the rest: in a row they keep their drawn places, on pegs nothing. */
 export function leaveGap(layout: FixtureLayout, positionId: string): RowChange[] {
-  return isPegboard(layout.fixture.type) ? [] : storeRow(layout, othersOn(layout, positionId));
+  return isPegboard(layout.fixture.type) ? [] : settleRow(layout, othersOn(layout, positionId));
 }
 
 /** Puts a slot among the others of a row, before the first one that `goesBefore`. */
@@ -50,7 +50,7 @@ export function insertInRow(
   slots.splice(at, 0, slot);
   const settled = settle(slots, layout.width);
   const [own = slot] = settled.splice(at, 1);
-  return { xCm: toCm(own.x), neighbours: storeRow(layout, settled) };
+  return { xCm: toCm(own.x), neighbours: settleRow(layout, settled) };
 }
 
 export function refuseIfBlocked(board: FixtureLayout, positionId: string, box: Box): Refused | null {

@@ -20,7 +20,7 @@ import {
 } from '@/domain/layout';
 import { holdsPositions, newRow, toCm, toHundredths, type Fixture, type Position, type Product } from '@/domain/rows';
 
-import { drawnFields, insertInRow, leaveGap, refuseIfBlocked, storeRow } from './arrange';
+import { drawnFields, insertInRow, leaveGap, refuseIfBlocked, settleRow } from './arrange';
 import { added, removed, updated, type Action, type ActionVerb, type NewId } from './change-set';
 import { refuseIfDeeper, setFacings, type Facings } from './facings';
 import { accept, checked, GONE, refuse, refuseIfFull, type EditResult } from './result';
@@ -156,5 +156,5 @@ export function closeGaps(plan: Plan, fixtureId: string): EditResult {
   const layout = findFixture(plan, fixtureId)?.fixture;
   if (!layout) return GONE;
   const packed = isPegboard(layout.fixture.type) ? [] : layout.positions.map((item) => ({ ...item, x: 0 }));
-  return accept({ verb: 'closeGaps', table: 'fixtures', rowId: fixtureId }, storeRow(layout, packed));
+  return accept({ verb: 'closeGaps', table: 'fixtures', rowId: fixtureId }, settleRow(layout, packed));
 }

@@ -12,7 +12,7 @@ import {
 } from '@/domain/layout';
 import { MAX_DIMENSION_CM, newRow, toCm, toHundredths, type Planogram, type Segment } from '@/domain/rows';
 
-import { storeRow } from './arrange';
+import { settleRow } from './arrange';
 import { added, removed, updated, type Action, type ActionVerb, type NewId, type RowChange } from './change-set';
 import { copyContents, copyOf } from './copy';
 import { removalOf, reshape } from './fixtures';
@@ -132,7 +132,7 @@ export function deleteSegment(plan: Plan, segmentId: string): EditResult {
 
 function mirrorStock(layout: FixtureLayout): RowChange[] {
   const reflected = layout.positions.map((item) => ({ ...item, x: reflectedX(layout, item) }));
-  if (!isPegboard(layout.fixture.type)) return storeRow(layout, reflected.reverse());
+  if (!isPegboard(layout.fixture.type)) return settleRow(layout, reflected.reverse());
   return reflected.map(({ position, x }) => updated('positions', position, { xCm: toCm(x) }));
 }
 

@@ -1,4 +1,4 @@
-import { positionWarnings } from '@/domain/layout';
+import { positionWarnings } from '@/domain/analysis';
 
 import { element } from './markup';
 import { code, paragraph, rectangle, tag, tagSize, type Area } from './shapes';

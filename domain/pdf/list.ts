@@ -1,4 +1,5 @@
-import { isPegboard, positionWarnings, rightOf, topOf, type Warning } from '@/domain/layout';
+import { positionWarnings, type Warning } from '@/domain/analysis';
+import { isPegboard, rightOf, topOf } from '@/domain/layout';
 import { formatCm, toCm, type Hundredths } from '@/domain/rows';
 
 import { embeddedImage } from './draw-position';

@@ -1,4 +1,5 @@
-import type { Plan, PositionPlace, Warning } from '@/domain/layout';
+import type { Warning } from '@/domain/analysis';
+import type { Plan, PositionPlace } from '@/domain/layout';
 import type { FixtureType } from '@/domain/rows';
 
 export interface PdfOptions {

@@ -1,8 +1,10 @@
+import { rowKey } from '@/domain/rows';
+
 import { checkReferences } from './check-references';
-import { receiptKey, rowKey, type Ledger } from './ledger';
+import { receiptKey, type Ledger } from './ledger';
 import type { Push } from './load-ledger';
 import { proposeRow } from './propose-row';
-import { Refusal } from './refusal';
+import { Rejection } from './rejection';
 import { stampRow, type StampClock } from './stamps';
 import type { Change, ChangeResult } from './wire';
 
@@ -12,10 +14,10 @@ export interface PushContext {
   clock: StampClock;
 }
 
-/** A repeated change's first result, a refusal, or whether an accepted change wrote its row. */
-type Verdict = ChangeResult | Refusal | boolean;
+/** A repeated change's first result, a rejection, or whether an accepted change wrote its row. */
+type Verdict = ChangeResult | Rejection | boolean;
 
-const WAITS_WITH_GROUP = new Refusal('group', 'Another part of the same action was not applied.');
+const WAITS_WITH_GROUP = new Rejection('group', 'Another part of the same action was not applied.');
 
 function groupsOf(changes: Change[]): Change[][] {
   const groups: Change[][] = [];
@@ -27,36 +29,36 @@ function groupsOf(changes: Change[]): Change[][] {
   return groups;
 }
 
-function checkNoRepeats(group: Change[]): Refusal | null {
+function checkNoRepeats(group: Change[]): Rejection | null {
   if (group.length === 1) return null;
   const ids = group.flatMap((change) => change.id ?? []);
-  if (new Set(ids).size < ids.length) return new Refusal('invalid', 'Each change of a group needs an id of its own.');
-  const rows = new Set(group.map((change) => rowKey(change.table, change.rowId)));
-  return rows.size < group.length ? new Refusal('invalid', 'A group changes each row at most once.') : null;
+  if (new Set(ids).size < ids.length) return new Rejection('invalid', 'Each change of a group needs an id of its own.');
+  const rows = new Set(group.map((change) => rowKey(change)));
+  return rows.size < group.length ? new Rejection('invalid', 'A group changes each row at most once.') : null;
 }
 
-function replay({ ledger }: PushContext, actor: Push['actor'], change: Change): ChangeResult | Refusal | null {
+function replay({ ledger }: PushContext, actor: Push['actor'], change: Change): ChangeResult | Rejection | null {
   const receipt = change.id ? ledger.receipts.get(receiptKey(actor.id, change.id)) : undefined;
   if (!receipt) return null;
-  if (receipt.rowKey === rowKey(change.table, change.rowId)) return receipt.result;
-  return new Refusal('invalid', 'This id was already used for a change to another row.');
+  if (receipt.rowKey === rowKey(change)) return receipt.result;
+  return new Rejection('invalid', 'This id was already used for a change to another row.');
 }
 
 function attempt(context: PushContext, actor: Push['actor'], change: Change, groupFailed: boolean): Verdict {
   const { ledger, workspaceId, clock } = context;
   const { table, rowId } = change;
   const proposed = proposeRow(ledger, actor, change, clock.now);
-  if (proposed instanceof Refusal) return proposed;
+  if (proposed instanceof Rejection) return proposed;
   // After a failure, reference checks would only report its echoes, such as the child of a refused parent.
   if (proposed === null || groupFailed) return false;
-  const refusal = checkReferences(ledger, table, ledger.get(table, rowId), proposed);
-  if (refusal) return refusal;
+  const rejection = checkReferences(ledger, table, ledger.get(table, rowId), proposed);
+  if (rejection) return rejection;
   ledger.write({ table, row: stampRow(table, proposed, { workspaceId, userId: actor.id, clock }) });
   return true;
 }
 
 function isFailure(verdict: Verdict): boolean {
-  return verdict instanceof Refusal || (typeof verdict === 'object' && verdict.status === 'conflict');
+  return verdict instanceof Rejection || (typeof verdict === 'object' && verdict.status === 'conflict');
 }
 
 function applyGroup(context: PushContext, actor: Push['actor'], group: Change[]): ChangeResult[] {
@@ -77,12 +79,12 @@ function applyGroup(context: PushContext, actor: Push['actor'], group: Change[])
   }
 
   return judged.map(({ change: { id = null, table, rowId }, verdict }) => {
-    if (typeof verdict === 'object' && !(verdict instanceof Refusal)) return verdict;
+    if (typeof verdict === 'object' && !(verdict instanceof Rejection)) return verdict;
     const row = ledger.get(table, rowId);
-    const { reason, message } = verdict instanceof Refusal ? verdict : WAITS_WITH_GROUP;
+    const { reason, message } = verdict instanceof Rejection ? verdict : WAITS_WITH_GROUP;
     const result: ChangeResult = failed ? { id, status: 'conflict', row, reason, message } : { id, status: 'ok', row };
     const wrote = !failed && verdict === true;
-    if (id) ledger.addReceipt({ key: receiptKey(actor.id, id), rowKey: rowKey(table, rowId), wrote, result });
+    if (id) ledger.addReceipt({ key: receiptKey(actor.id, id), rowKey: rowKey({ table, rowId }), wrote, result });
     return result;
   });
 }

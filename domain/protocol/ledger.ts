@@ -3,6 +3,7 @@ import {
   foldCase,
   PARENT_OF,
   referencesOf,
+  rowKey,
   TABLE_NAMES,
   type Row,
   type StampedRow,
@@ -27,10 +28,6 @@ export interface WrittenRow extends TableRow {
   stored?: StampedRow;
 }
 
-export function rowKey(table: TableName, id: string): string {
-  return `${table}/${id}`;
-}
-
 export function receiptKey(userId: string, changeId: string): string {
   return `${userId}/${changeId}`;
 }
@@ -46,7 +43,9 @@ function codeKey(code: string): string {
 /** What a row can be found by: the rows that it refers to, or a store's code. */
 function handlesOf(table: TableName, row: Row): string[] {
   if (table === 'stores') return [codeKey((row as Row<'stores'>).code)];
-  return referencesOf(table).map((reference) => rowKey(reference.table, fieldValue(row, reference.field) as string));
+  return referencesOf(table).map((reference) =>
+    rowKey({ table: reference.table, rowId: fieldValue(row, reference.field) as string }),
+  );
 }
 
 /** The part of a workspace that some pushes touch, in memory, with what they have written to it so far. */
@@ -96,7 +95,7 @@ export class Ledger {
     const written = new Map<string, WrittenRow>();
     for (const { before, after } of this.journal) {
       const { table, row } = after;
-      const key = rowKey(table, row.id);
+      const key = rowKey({ table, rowId: row.id });
       written.set(key, { table, row, stored: written.has(key) ? written.get(key)?.stored : before?.row });
     }
     return [...written.values()];
@@ -110,7 +109,7 @@ export class Ledger {
 
   /** A row's live children, or a product's live positions. */
   liveReferrers(table: TableName, id: string): TableRow[] {
-    return this.liveRowsBy(rowKey(table, id));
+    return this.liveRowsBy(rowKey({ table, rowId: id }));
   }
 
   liveStoresWithCode(code: string): TableRow[] {

@@ -8,4 +8,5 @@ export * from './permissions';
 export * from './problems';
 export * from './product-image';
 export * from './references';
+export * from './row-ref';
 export * from './tables';

@@ -1,5 +1,5 @@
 import { useLocalQuery, type LocalQuery } from '@/hooks/data/use-local-query';
-import { selectRecentEdits, type RecentEdit } from '@/services/database/recent-edits.queries';
+import { selectRecentEdits, type RecentEdit } from '@/services/planograms/recent-edits.queries';
 
 export type { RecentEdit };
 

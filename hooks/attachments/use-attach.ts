@@ -4,12 +4,12 @@ import { useEffect, useRef, useState } from 'react';
 import { useWorkspace } from '@/hooks/session/use-workspace';
 import { askForAnswer } from '@/hooks/ui/use-question';
 import { showFailure, showToast } from '@/hooks/ui/use-shown-toast';
-import { pickAndStore, resumeInterruptedPick, type FilePick } from '@/services/media/interrupted-pick.service';
+import { saveElsewhere } from '@/services/media/downloads/system-viewer.adapter';
 import { NotQueuedError } from '@/services/media/media-errors';
 import type { MediaService } from '@/services/media/media.service';
 import type { Parent, PickedFile } from '@/services/media/media.types';
-import { CameraDeniedError, isCamera, type FileSource } from '@/services/media/pickers.adapter';
-import { saveElsewhere } from '@/services/media/system-viewer.adapter';
+import { pickAndStore, resumeInterruptedPick, type FilePick } from '@/services/media/picking/interrupted-pick.service';
+import { CameraDeniedError, isCamera, type FileSource } from '@/services/media/picking/pickers.adapter';
 
 import { refusalText } from './file-texts';
 

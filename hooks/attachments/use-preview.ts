@@ -5,7 +5,7 @@ import type { Attachment } from '@/domain/rows';
 import { useWorkspace } from '@/hooks/session/use-workspace';
 import { showFailure } from '@/hooks/ui/use-shown-toast';
 import { CallError } from '@/services/http/call-error';
-import { openInSystemViewer } from '@/services/media/system-viewer.adapter';
+import { openInSystemViewer } from '@/services/media/downloads/system-viewer.adapter';
 import type { MediaService } from '@/services/media/media.service';
 
 /** Rejects with words for the user. */

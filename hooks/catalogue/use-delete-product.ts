@@ -6,7 +6,7 @@ import type { Product } from '@/domain/rows';
 import { useWorkspace } from '@/hooks/session/use-workspace';
 import { ask } from '@/hooks/ui/use-question';
 import { showToast } from '@/hooks/ui/use-shown-toast';
-import { selectProductUses, type ProductUse } from '@/services/database/product-uses.queries';
+import { selectProductUses, type ProductUse } from '@/services/catalogue/product-uses.queries';
 import { findRow } from '@/services/database/rows.queries';
 
 export type { ProductUse };
@@ -21,11 +21,11 @@ interface ProductDeletion {
 
 export function useDeleteProduct({ id, name }: Product, onDeleted: () => void): ProductDeletion {
   const { t } = useTranslation();
-  const { store } = useWorkspace();
+  const { database } = useWorkspace();
   const [blockedBy, setBlockedBy] = useState<ProductUse[]>([]);
 
   async function isUnused(): Promise<boolean> {
-    const uses = await store.read((sql) => selectProductUses(sql, id));
+    const uses = await database.read((sql) => selectProductUses(sql, id));
     setBlockedBy(uses);
     return uses.length === 0;
   }
@@ -39,8 +39,8 @@ export function useDeleteProduct({ id, name }: Product, onDeleted: () => void): 
     };
     // Checked twice, since a sync may place the product while the question is open.
     if (!(await isUnused()) || !(await ask(question)) || !(await isUnused())) return;
-    const product = await store.read((sql) => findRow(sql, 'products', id));
-    if (product) await store.commit(singleChange(removed('products', product)));
+    const product = await database.read((sql) => findRow(sql, 'products', id));
+    if (product) await database.commit(singleChange(removed('products', product)));
     showToast({ text: t('catalogue.delete.done', { name }) });
     onDeleted();
   }

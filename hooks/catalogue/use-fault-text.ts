@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { CATALOGUE_FIELDS, CatalogueError, type Fault } from '@/domain/catalogue';
+import { CATALOGUE_FIELDS, CatalogueError, type Fault } from '@/domain/importing';
 import { isProblemKey } from '@/domain/rows';
 
 /** Words for what is wrong with a row, or for whatever stopped an import. */

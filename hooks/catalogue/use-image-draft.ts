@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import type { Product } from '@/domain/rows';
 import { useWorkspace } from '@/hooks/session/use-workspace';
 import type { PickedFile } from '@/services/media/media.types';
-import { CameraDeniedError, pickFiles } from '@/services/media/pickers.adapter';
-import { setProductImage, toProductImage } from '@/services/media/product-photo.service';
+import { CameraDeniedError, pickFiles } from '@/services/media/picking/pickers.adapter';
+import { setProductImage, toProductImage } from '@/services/media/product-images/product-photo.service';
 
 import { useProductImage } from './use-product-image';
 

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-import type { CatalogueTable, ImportOptions } from '@/domain/catalogue';
+import type { CatalogueTable, ImportOptions } from '@/domain/importing';
 import { useWorkspace } from '@/hooks/session/use-workspace';
 import { previewImport, type ImportPreview } from '@/services/catalogue/import.service';
 
@@ -13,7 +13,7 @@ interface Outcome {
 
 /** What importing `table` would do. It has neither a preview nor an error while it works that out. */
 export function useImportPreview(table: CatalogueTable, options: ImportOptions): Outcome {
-  const { store } = useWorkspace();
+  const { database } = useWorkspace();
   const [last, setLast] = useState<{ table: CatalogueTable; options: ImportOptions; outcome: Outcome }>();
 
   useEffect(() => {
@@ -21,12 +21,12 @@ export function useImportPreview(table: CatalogueTable, options: ImportOptions):
     const settle = (outcome: Outcome): void => {
       if (!controller.signal.aborted) setLast({ table, options, outcome });
     };
-    previewImport({ store, table, options }, controller.signal).then(
+    previewImport({ database, table, options }, controller.signal).then(
       (preview) => settle({ preview }),
       (error: Error) => settle({ error }),
     );
     return () => controller.abort();
-  }, [store, table, options]);
+  }, [database, table, options]);
 
   return last?.table === table && last.options === options ? last.outcome : {};
 }

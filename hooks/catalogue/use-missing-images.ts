@@ -2,7 +2,7 @@ import { useCallback, useEffect, useSyncExternalStore } from 'react';
 
 import { useScreenQuery } from '@/hooks/data/use-local-query';
 import { useWorkspace } from '@/hooks/session/use-workspace';
-import { selectImageIdsByPlanogram } from '@/services/media/product-images.queries';
+import { selectImageIdsByPlanogram } from '@/services/media/product-images/product-images.queries';
 
 const TOPICS = ['positions', 'products', 'attachments'] as const;
 

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import { useLocalQuery, type LocalQuery } from '@/hooks/data/use-local-query';
-import { searchProducts, type ProductMatches } from '@/services/database/products.queries';
+import { searchProducts, type ProductMatches } from '@/services/catalogue/products.queries';
 
 const FIRST_PAGE = 12;
 const LARGEST_STEP = 500;

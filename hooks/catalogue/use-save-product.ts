@@ -6,8 +6,8 @@ import { formatCm, gtinKey, newRow, type Fields, type Product } from '@/domain/r
 import { useWorkspace } from '@/hooks/session/use-workspace';
 import { useSyncState } from '@/hooks/sync/use-sync-state';
 import { ask } from '@/hooks/ui/use-question';
-import { selectOverfills, type Overfill } from '@/services/database/product-uses.queries';
-import { selectProductsByUpc } from '@/services/database/products.queries';
+import { selectOverfills, type Overfill } from '@/services/catalogue/product-uses.queries';
+import { selectProductsByUpc } from '@/services/catalogue/products.queries';
 import { findRow } from '@/services/database/rows.queries';
 
 export type ProductValues = Fields<'products'>;
@@ -36,23 +36,23 @@ export function useSaveProduct(
   id?: string,
 ): (all: ProductValues, touched: Partial<ProductValues>) => Promise<SaveOutcome> {
   const { t } = useTranslation();
-  const { store } = useWorkspace();
+  const { database } = useWorkspace();
   const hasWholeCatalogue = useSyncState((state) => state.download.finished);
 
   async function current(productId: string): Promise<Product> {
-    const product = await store.read((sql) => findRow(sql, 'products', productId));
+    const product = await database.read((sql) => findRow(sql, 'products', productId));
     if (!product) throw new Error(t('catalogue.deletedMeanwhile'));
     return product;
   }
 
   async function otherWithUpc(upc: string): Promise<Product | undefined> {
     if (!hasWholeCatalogue) throw new Error(t('catalogue.stillDownloading'));
-    const holders = await store.read((sql) => selectProductsByUpc(sql, [gtinKey(upc)]));
+    const holders = await database.read((sql) => selectProductsByUpc(sql, [gtinKey(upc)]));
     return holders.find((holder) => holder.id !== id);
   }
 
   async function sizeIsAgreed(resized: Product): Promise<boolean> {
-    const overfills = await store.read((sql) => selectOverfills(sql, resized));
+    const overfills = await database.read((sql) => selectOverfills(sql, resized));
     if (overfills.length === 0) return true;
     return ask({
       title: t('catalogue.overfill.title', { count: overfills.length }),
@@ -67,15 +67,15 @@ export function useSaveProduct(
     if (by) return { status: 'upcTaken', by };
 
     if (!id) {
-      const product = newRow<'products'>(store.newId(), all);
-      await store.commit(singleChange(added('products', product)));
+      const product = newRow<'products'>(database.newId(), all);
+      await database.commit(singleChange(added('products', product)));
       return { status: 'saved', product };
     }
     const isResized = 'widthCm' in touched || 'heightCm' in touched;
     if (isResized && !(await sizeIsAgreed({ ...(await current(id)), ...touched }))) return { status: 'kept' };
     // Read again, since a sync may have come while the question was open.
     const before = await current(id);
-    await store.commit(singleChange(updated('products', before, touched)));
+    await database.commit(singleChange(updated('products', before, touched)));
     return { status: 'saved', product: { ...before, ...touched } };
   };
 }

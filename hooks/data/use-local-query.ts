@@ -31,7 +31,7 @@ export function useLocalQuery<Args extends unknown[], Data>(
   topics: readonly Topic[],
   paused = false,
 ): LocalQuery<Data> {
-  const { store } = useWorkspace();
+  const { database } = useWorkspace();
   const [outcome, setOutcome] = useState<Outcome<Data>>({ error: null });
   const [attempt, setAttempt] = useState(0);
   // As text, arrays written inline at the call site compare equal from one render to the next.
@@ -40,11 +40,11 @@ export function useLocalQuery<Args extends unknown[], Data>(
   useEffect(() => {
     if (paused) return;
     const [givenArgs, givenTopics] = JSON.parse(request) as [Args, Topic[]];
-    return watchQuery(store, (sql) => query(sql, ...givenArgs), givenTopics, {
+    return watchQuery(database, (sql) => query(sql, ...givenArgs), givenTopics, {
       next: (data) => setOutcome({ request, data, error: null }),
       error: (error) => setOutcome(({ data }) => ({ request, data, error })),
     });
-  }, [store, query, request, paused]);
+  }, [database, query, request, paused]);
 
   const loading = outcome.request !== request;
   return { data: outcome.data, loading, error: loading ? null : outcome.error, reload: () => setAttempt(attempt + 1) };

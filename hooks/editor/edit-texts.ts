@@ -1,7 +1,8 @@
 import { t } from 'i18next';
 
+import type { Warning } from '@/domain/analysis';
 import type { Notice, Refusal } from '@/domain/editing';
-import type { Fit, Warning } from '@/domain/layout';
+import type { Fit } from '@/domain/layout';
 import { toCm } from '@/domain/rows';
 
 /** i18next's types want the parameters of every text that a key could name. */

@@ -4,9 +4,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import { durations } from '@/constants/theme';
 import {
-  clamp,
   extentOf,
-  findItem,
   fitted,
   keptInReach,
   MAX_ZOOM,
@@ -16,14 +14,12 @@ import {
   openingView,
   revealing,
   zoomedAbout,
-  type Box,
-  type ItemRef,
-  type Plan,
   type View,
   type Viewport,
-} from '@/domain/layout';
-import { editorStore } from '@/services/editor/editor.store';
-import { viewSettingsStore } from '@/services/settings/view-settings.store';
+} from '@/domain/camera/view';
+import { clamp, findItem, type Box, type ItemRef, type Plan } from '@/domain/layout';
+import { currentEditor } from '@/services/editor/editor.state';
+import { viewSettingsState } from '@/services/settings/view-settings.state';
 
 import { editorState, selectedPlace } from './use-editor';
 import { changeViewSettings } from './use-view-settings';
@@ -72,7 +68,7 @@ function drawnAt(view: View, viewport: Viewport): Drawn {
 }
 
 export function useCamera(firstPlan: Plan, viewport: Viewport): Camera {
-  const [lastZoom] = useState(() => viewSettingsStore.getState().zoom);
+  const [lastZoom] = useState(() => viewSettingsState.getState().zoom);
   const [first] = useState(() => openingView(firstPlan, viewport, lastZoom));
   const [drawn, setDrawn] = useState(() => drawnAt(first, viewport));
   const [chosenZoom, setChosenZoom] = useState(first.zoom);
@@ -152,7 +148,7 @@ export function useCamera(firstPlan: Plan, viewport: Viewport): Camera {
   useEffect(() => {
     // A link may have asked before the canvas was measured.
     const frame = requestAnimationFrame(() => reveal(editorState().reveal));
-    const stop = editorStore.subscribe((state, before) => state.reveal !== before.reveal && reveal(state.reveal));
+    const stop = currentEditor.subscribe((state, before) => state.reveal !== before.reveal && reveal(state.reveal));
     return () => {
       cancelAnimationFrame(frame);
       stop();

@@ -9,11 +9,8 @@ import {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { gripAt, gripsOf, tabOf, type Edge, type Grip } from '@/domain/editing';
 import {
-  distanceTo,
   extentOf,
-  itemAt,
   keptInReach,
   MAX_ZOOM,
   MIN_ZOOM,
@@ -22,11 +19,11 @@ import {
   pointInPlan,
   scaleAt,
   zoomedAbout,
-  type Box,
-  type Point,
   type Stroke,
-} from '@/domain/layout';
-import { editorStore, type EditorState } from '@/services/editor/editor.store';
+} from '@/domain/camera/view';
+import { gripAt, gripsOf, tabOf, type Edge, type Grip } from '@/domain/editing';
+import { distanceTo, itemAt, type Box, type Point } from '@/domain/layout';
+import { currentEditor, type EditorState } from '@/services/editor/editor.state';
 
 import { jumpTo, viewOf, type Camera } from './use-camera';
 import type { Dragging } from './use-drag';
@@ -63,7 +60,7 @@ function useTargets(zoom: number): SharedValue<{ grips: Grip[]; extent: Box }> {
       });
     }
     update(editorState());
-    return editorStore.subscribe(update);
+    return currentEditor.subscribe(update);
   }, [targets, zoom]);
   return targets;
 }

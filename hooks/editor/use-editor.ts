@@ -2,18 +2,18 @@ import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
 import { findItem, type ItemRef, type Place } from '@/domain/layout';
-import { editorStore, type EditorState, type SheetName } from '@/services/editor/editor.store';
+import { currentEditor, type EditorState, type SheetName } from '@/services/editor/editor.state';
 
 export type { SheetName };
 
 /** Pick as little as will do: `plan` is a new object after every tap. */
 export function useEditor<T>(pick: (state: EditorState) => T): T {
-  return useStore(editorStore, pick);
+  return useStore(currentEditor, pick);
 }
 
 /** For event handlers, which need the state of now and no redraw. */
 export function editorState(): EditorState {
-  return editorStore.getState();
+  return currentEditor.getState();
 }
 
 export function selectedPlace({ plan, selection }: EditorState): Place | null {
@@ -26,17 +26,17 @@ export function useSelectedPlace(): Place | null {
 }
 
 export function select(selection: ItemRef | null): void {
-  editorStore.setState({ selection });
+  currentEditor.setState({ selection });
 }
 
 export function selectAndReveal(item: ItemRef): void {
-  editorStore.setState({ selection: item, reveal: { ...item } });
+  currentEditor.setState({ selection: item, reveal: { ...item } });
 }
 
 export function openSheet(sheet: SheetName): void {
-  editorStore.setState({ sheet });
+  currentEditor.setState({ sheet });
 }
 
 export function closeSheet(): void {
-  editorStore.setState({ sheet: null });
+  currentEditor.setState({ sheet: null });
 }

@@ -4,7 +4,7 @@ import type { Accepted, EditResult, NewId } from '@/domain/editing';
 import { itemWithId, type Plan } from '@/domain/layout';
 import { hideToast, showToast, useShownToast } from '@/hooks/ui/use-shown-toast';
 import { newId } from '@/services/database/new-id.adapter';
-import { editorStore } from '@/services/editor/editor.store';
+import { currentEditor } from '@/services/editor/editor.state';
 import { playHaptic } from '@/services/editor/haptics.adapter';
 import type { Edit, PlanSession } from '@/services/editor/plan-session.service';
 
@@ -70,7 +70,7 @@ function runWithUndo(edit: PlanEdit, done: string): void {
   const toast = { text: done, action: { label: t('common.undo'), onPress: undo } };
   showToast(toast);
   // After another edit, or in another planogram, its button would take back the wrong step.
-  const stop = editorStore.subscribe(({ history }) => {
+  const stop = currentEditor.subscribe(({ history }) => {
     if (history.done.at(-1) === step) return;
     stop();
     if (useShownToast.getState().toast === toast) hideToast();

@@ -3,7 +3,7 @@ import { useEffect, useRef } from 'react';
 import { setFacings, type FacingsField } from '@/domain/editing';
 import { findPosition, type PositionPlace } from '@/domain/layout';
 import { MAX_FACINGS } from '@/domain/rows';
-import type { EditorState } from '@/services/editor/editor.store';
+import type { EditorState } from '@/services/editor/editor.state';
 import { playHaptic } from '@/services/editor/haptics.adapter';
 import type { Edit } from '@/services/editor/plan-session.service';
 

@@ -6,7 +6,7 @@ import { itemWithId } from '@/domain/layout';
 import { useWorkspace } from '@/hooks/session/use-workspace';
 import { useSyncState } from '@/hooks/sync/use-sync-state';
 import { showToast } from '@/hooks/ui/use-shown-toast';
-import { editorStore, openEditor, type EditorState } from '@/services/editor/editor.store';
+import { currentEditor, openEditor, type EditorState } from '@/services/editor/editor.state';
 
 import { editorState, selectAndReveal, useEditor } from './use-editor';
 
@@ -16,7 +16,7 @@ function sayNotSaved({ message }: Error): void {
 
 /** Keeps the planogram in the editor store while its screen is mounted, and goes to `itemId` once it is drawn. */
 export function useOpenPlanogram(planogramId: string, itemId?: string): EditorState['status'] {
-  const { store } = useWorkspace();
+  const { database } = useWorkspace();
   const isFocused = useIsFocused();
   const close = useRef<() => void>(null);
 
@@ -24,8 +24,8 @@ export function useOpenPlanogram(planogramId: string, itemId?: string): EditorSt
   useEffect(() => {
     if (!isFocused || (close.current && editorState().planogramId === planogramId)) return;
     close.current?.();
-    close.current = openEditor(planogramId, store, sayNotSaved);
-  }, [isFocused, planogramId, store]);
+    close.current = openEditor(planogramId, database, sayNotSaved);
+  }, [isFocused, planogramId, database]);
   useEffect(
     () => () => {
       close.current?.();
@@ -35,7 +35,7 @@ export function useOpenPlanogram(planogramId: string, itemId?: string): EditorSt
   );
 
   const readOnly = useSyncState(({ download }) => !download.finished);
-  useEffect(() => editorStore.setState({ readOnly }), [readOnly]);
+  useEffect(() => currentEditor.setState({ readOnly }), [readOnly]);
 
   const status = useEditor((state) => (state.planogramId === planogramId ? state.status : 'loading'));
   useEffect(() => {

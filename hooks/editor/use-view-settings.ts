@@ -1,9 +1,9 @@
 import { useStore } from 'zustand';
 
-import { viewSettingsRead, viewSettingsStore, type ViewSettings } from '@/services/settings/view-settings.store';
+import { viewSettingsRead, viewSettingsState, type ViewSettings } from '@/services/settings/view-settings.state';
 
 export function useViewSettings<T>(pick: (settings: ViewSettings) => T): T {
-  return useStore(viewSettingsStore, pick);
+  return useStore(viewSettingsState, pick);
 }
 
 export function useViewSettingsRead(): boolean {
@@ -11,5 +11,5 @@ export function useViewSettingsRead(): boolean {
 }
 
 export function changeViewSettings(patch: Partial<ViewSettings>): void {
-  viewSettingsStore.setState(patch);
+  viewSettingsState.setState(patch);
 }

@@ -7,8 +7,8 @@ import { changeViewSettings } from '@/hooks/editor/use-view-settings';
 import { useWorkspace } from '@/hooks/session/use-workspace';
 import { ask } from '@/hooks/ui/use-question';
 import { showToast } from '@/hooks/ui/use-shown-toast';
-import { selectHighlightRules } from '@/services/database/highlight-rules.queries';
 import { findRow } from '@/services/database/rows.queries';
+import { selectHighlightRules } from '@/services/highlights/highlight-rules.queries';
 
 export type RuleFields = Fields<'highlightRules'>;
 
@@ -26,21 +26,21 @@ interface RuleActions {
 
 export function useRuleActions(): RuleActions {
   const { t } = useTranslation();
-  const { store } = useWorkspace();
+  const { database } = useWorkspace();
   // A sync may have changed the rule while its form was open.
   const current = (id: string): Promise<HighlightRule | null> =>
-    store.read((sql) => findRow(sql, 'highlightRules', id));
+    database.read((sql) => findRow(sql, 'highlightRules', id));
 
   async function create(fields: RuleFields): Promise<void> {
-    const rule = newRow<'highlightRules'>(store.newId(), fields);
-    await store.commit(singleChange(added('highlightRules', rule)));
+    const rule = newRow<'highlightRules'>(database.newId(), fields);
+    await database.commit(singleChange(added('highlightRules', rule)));
     changeViewSettings({ activeRuleId: rule.id });
   }
 
   async function change(id: string, patch: Partial<RuleFields>): Promise<void> {
     const rule = await current(id);
     if (!rule) throw new Error(t('highlights.gone'));
-    await store.commit(singleChange(updated('highlightRules', rule, patch)));
+    await database.commit(singleChange(updated('highlightRules', rule, patch)));
   }
 
   async function remove({ id, name }: HighlightRule): Promise<boolean> {
@@ -51,7 +51,7 @@ export function useRuleActions(): RuleActions {
       destructive: true,
     });
     const rule = agreed && (await current(id));
-    if (rule) await store.commit(singleChange(removed('highlightRules', rule)));
+    if (rule) await database.commit(singleChange(removed('highlightRules', rule)));
     return agreed;
   }
 

@@ -33,7 +33,7 @@ export function usePdfExport(plan: Plan, onDone: () => void): PdfExport {
 
   /** Resolves with a refusal, or with null once the PDF is handed over. */
   async function run(options: PdfOptions): Promise<string | null> {
-    const store = await workspace.store.read((sql) => findRow(sql, 'stores', plan.planogram.storeId));
+    const store = await workspace.database.read((sql) => findRow(sql, 'stores', plan.planogram.storeId));
     const images = options.images ? await inlineImages(plan) : new Map<string, string>();
     const html = pdfDocument({ plan, options, images, texts: pdfTexts(i18n, plan, store, new Date()) });
     if (html.length > LONGEST_DOCUMENT) return t('pdf.tooLarge');

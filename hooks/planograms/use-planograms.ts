@@ -7,9 +7,9 @@ import { useScreenQuery, type LocalQuery } from '@/hooks/data/use-local-query';
 import { refusalText } from '@/hooks/editor/edit-texts';
 import type { PlanEdit } from '@/hooks/editor/use-edits';
 import { useWorkspace } from '@/hooks/session/use-workspace';
-import { selectStoreContents, type StoreContents } from '@/services/database/stores.queries';
+import { selectStoreContents, type StoreContents } from '@/services/stores/stores.queries';
 
-export type { ListedPlanogram } from '@/services/database/stores.queries';
+export type { ListedPlanogram } from '@/services/stores/stores.queries';
 
 const TOPICS = ['stores', 'planograms', 'segments', 'fixtures', 'positions'] as const;
 
@@ -25,20 +25,20 @@ interface PlanogramActions {
 
 /** Edits of whole planograms, made outside the editor. */
 export function usePlanogramActions(): PlanogramActions {
-  const { store, engine } = useWorkspace();
+  const { database, engine } = useWorkspace();
 
   async function save(result: EditResult): Promise<void> {
     if (!result.ok) throw new Error(refusalText(result.refusal));
-    await store.commit(result.changeSet);
+    await database.commit(result.changeSet);
   }
 
   return {
-    create: (fields, segmentCount) => save(createPlanogram(fields, store.newId, segmentCount)),
+    create: (fields, segmentCount) => save(createPlanogram(fields, database.newId, segmentCount)),
     async change(id, edit) {
       if (!engine.state.getState().download.finished) throw new Error(refusalText({ code: 'readOnly' }));
-      const rows = await store.loadPlanogram(id);
+      const rows = await database.loadPlanogram(id);
       if (!rows) throw new Error(t('editor.missing'));
-      await save(edit(planOf(rows), store.newId));
+      await save(edit(planOf(rows), database.newId));
     },
   };
 }

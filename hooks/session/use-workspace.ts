@@ -3,7 +3,8 @@ import { useStore } from 'zustand';
 
 import type { User } from '@/domain/rows';
 import { appSession } from '@/services/auth/app-session.service';
-import type { SignInState, Workspace } from '@/services/auth/session.types';
+import type { SignInState } from '@/services/auth/session.types';
+import type { Workspace } from '@/services/workspace/workspace.service';
 
 type OpenSession = Extract<SignInState, { status: 'open' }>;
 

@@ -1,7 +1,7 @@
 import { useStore } from 'zustand';
 
 import { useCurrentUser } from '@/hooks/session/use-workspace';
-import { storePins } from '@/services/settings/store-pins.store';
+import { storePins } from '@/services/settings/store-pins.state';
 
 /** `pinnedId` is null outside single-store mode. */
 export function usePinnedStore(): { pinnedId: string | null; pin: (storeId: string) => void } {

@@ -3,13 +3,13 @@ import { useCallback } from 'react';
 import { TABLE_NAMES } from '@/domain/rows';
 import { useLocalQuery, type LocalQuery } from '@/hooks/data/use-local-query';
 import { useWorkspace } from '@/hooks/session/use-workspace';
+import { selectConflictViews } from '@/services/conflicts/describe-conflict.service';
+import { applyMine, keepTheirs } from '@/services/conflicts/resolve-conflict.service';
+import type { ActionSummary, Conflict } from '@/services/conflicts/summary.types';
 import type { Sql } from '@/services/database/sql.types';
-import { selectConflictViews } from '@/services/sync/describe-conflict.service';
-import { applyMine, keepTheirs } from '@/services/sync/resolve-conflict.service';
-import type { ActionSummary, Conflict } from '@/services/sync/summary.types';
 
-export { ConflictChangedError } from '@/services/sync/resolve-conflict.service';
-export type { ApplyMine, BlockReason, Conflict, FormRow, RowDifference } from '@/services/sync/summary.types';
+export { ConflictChangedError } from '@/services/conflicts/resolve-conflict.service';
+export type { ApplyMine, BlockReason, Conflict, FormRow, RowDifference } from '@/services/conflicts/summary.types';
 
 interface ConflictChoices {
   /** `corrected` are the fields from the form that a blocked entry names. */
@@ -19,11 +19,11 @@ interface ConflictChoices {
 }
 
 export function useConflicts(): LocalQuery<Conflict[]> & ConflictChoices {
-  const { store } = useWorkspace();
-  const query = useCallback((sql: Sql) => selectConflictViews(sql, store), [store]);
+  const { database } = useWorkspace();
+  const query = useCallback((sql: Sql) => selectConflictViews(sql, database), [database]);
   return {
     ...useLocalQuery(query, [], ['conflicts', ...TABLE_NAMES]),
-    applyMine: (conflict, corrected) => applyMine(store, conflict, corrected),
-    keepTheirs: (conflict) => keepTheirs(store, conflict),
+    applyMine: (conflict, corrected) => applyMine(database, conflict, corrected),
+    keepTheirs: (conflict) => keepTheirs(database, conflict),
   };
 }

@@ -1,4 +1,4 @@
-import { FAULT_TEXTS, type Fault } from '@/domain/catalogue';
+import { FAULT_TEXTS, type Fault } from '@/domain/importing';
 
 export const importing = {
   title: 'Import products',

@@ -9,7 +9,7 @@ import { randomPassword } from '@/server/accounts/passwords';
 import { addUser } from '@/server/accounts/team';
 import { findOrCreateWorkspace } from '@/server/accounts/workspaces';
 import { writeRows } from '@/server/storage/locked-clock';
-import type { Scope } from '@/server/storage/rows';
+import type { WorkspaceStorage } from '@/server/storage/rows';
 import type { Storage } from '@/server/storage/storage';
 
 import { BREAKFAST, DRINKS_AND_SNACKS, FRONT_OF_STORE, HOME_AND_CARE, LONG_AISLE, type Aisle } from './aisles';
@@ -50,7 +50,7 @@ function productOf({ brand, category, title, sizeCm }: Range, variant: string, s
   return newRow<'products'>(randomUUID(), { ...names, widthCm, heightCm, depthCm, imageUrl: null });
 }
 
-async function addProducts(scope: Scope, manager: Actor): Promise<Catalogue> {
+async function addProducts(workspace: WorkspaceStorage, manager: Actor): Promise<Catalogue> {
   const catalogue = new Map<Range, Product[]>();
   for (const [at, range] of Object.values(RANGES).entries()) {
     const variants = Object.entries(range.variants).map(([variant, colour], serial) => ({
@@ -58,10 +58,11 @@ async function addProducts(scope: Scope, manager: Actor): Promise<Catalogue> {
       picture: packShot(range, variant, colour),
     }));
     // A file needs its product on the server first.
-    await writeRows(scope, { products: variants.map(({ product }) => product) }, manager.id);
+    await writeRows(workspace, { products: variants.map(({ product }) => product) }, manager.id);
     const products: Product[] = [];
-    for (const { product, picture } of variants) products.push(await withImage(scope, manager, product, await picture));
-    await writeRows(scope, { products }, manager.id);
+    for (const { product, picture } of variants)
+      products.push(await withImage(workspace, manager, product, await picture));
+    await writeRows(workspace, { products }, manager.id);
     catalogue.set(range, products);
   }
   return catalogue;
@@ -76,9 +77,9 @@ function tablesOf({ planogram, rows }: Plan): RowTables {
   };
 }
 
-async function addContents(scope: Scope, manager: Actor): Promise<void> {
-  const write = (tables: RowTables): Promise<unknown> => writeRows(scope, tables, manager.id);
-  const catalogue = await addProducts(scope, manager);
+async function addContents(workspace: WorkspaceStorage, manager: Actor): Promise<void> {
+  const write = (tables: RowTables): Promise<unknown> => writeRows(workspace, tables, manager.id);
+  const catalogue = await addProducts(workspace, manager);
   await write({ highlightRules: RULES.map((rule) => newRow<'highlightRules'>(randomUUID(), rule)) });
   for (const { active, drafts = [], ...fields } of STORES) {
     const storeId = randomUUID();
@@ -92,11 +93,11 @@ async function addContents(scope: Scope, manager: Actor): Promise<void> {
 
 /** Fills an empty database. Resolves with one login for each role. */
 export async function seedDemo(storage: Storage): Promise<Login[]> {
-  const scope = await findOrCreateWorkspace(storage, 'Demo');
+  const workspace = await findOrCreateWorkspace(storage, 'Demo');
   const logins = ROLES.map((role) => ({ role, email: `${role}@example.com`, password: randomPassword() }));
   for (const login of logins) {
-    const user = await addUser(scope, login);
-    if (user.role === 'manager') await addContents(scope, user);
+    const user = await addUser(workspace, login);
+    if (user.role === 'manager') await addContents(workspace, user);
   }
   return logins;
 }

@@ -5,13 +5,13 @@ import type { LoginReply } from '@/domain/protocol/wire';
 import { newRow, sameFields, type StampedRow, type User } from '@/domain/rows';
 import { RequestRefusal, parseInput } from '@/server/request-refusal';
 import { withLockedClock, writeRow } from '@/server/storage/locked-clock';
-import { liveRows, rowById, type Scope } from '@/server/storage/rows';
+import { liveRows, rowById, type WorkspaceStorage } from '@/server/storage/rows';
 
 import { hashPassword } from './passwords';
 import { checkPassword, signIn } from './sessions';
 
-async function checkStore(scope: Scope, storeId: string | null | undefined): Promise<void> {
-  if (storeId && (await rowById(scope, 'stores', storeId))?.deleted !== false) {
+async function checkStore(workspace: WorkspaceStorage, storeId: string | null | undefined): Promise<void> {
+  if (storeId && (await rowById(workspace, 'stores', storeId))?.deleted !== false) {
     throw new RequestRefusal(400, 'invalid', 'singleStoreId: This store is not on the server.');
   }
 }
@@ -20,20 +20,24 @@ function manages(user: User): boolean {
   return user.role === 'manager' && !user.disabled;
 }
 
-async function checkManagerRemains(scope: Scope, before: User, after: User): Promise<void> {
+async function checkManagerRemains(workspace: WorkspaceStorage, before: User, after: User): Promise<void> {
   if (!manages(before) || manages(after)) return;
-  if ((await liveRows(scope, 'users')).some((other) => other.id !== before.id && manages(other))) return;
+  if ((await liveRows(workspace, 'users')).some((other) => other.id !== before.id && manages(other))) return;
   throw new RequestRefusal(409, 'last_manager', 'This is the last manager. Make someone else a manager first.');
 }
 
 /** `by` is the manager who asked, or null for the command line. */
-export async function addUser(scope: Scope, request: unknown, by: string | null = null): Promise<StampedRow<'users'>> {
+export async function addUser(
+  workspace: WorkspaceStorage,
+  request: unknown,
+  by: string | null = null,
+): Promise<StampedRow<'users'>> {
   const { email, password, role, singleStoreId = null } = parseInput(newUserRequest, request);
-  const { workspaceId } = scope;
+  const { workspaceId } = workspace;
   const user = { ...newRow<'users'>(randomUUID(), { email, role, singleStoreId, disabled: false }), workspaceId };
   const account = { user_id: user.id, workspace_id: workspaceId, email, password_hash: await hashPassword(password) };
 
-  const { value } = await withLockedClock(scope, async (locked) => {
+  const { value } = await withLockedClock(workspace, async (locked) => {
     await checkStore(locked, singleStoreId);
     const inserted = await locked.db
       .insertInto('accounts')
@@ -48,7 +52,7 @@ export async function addUser(scope: Scope, request: unknown, by: string | null 
 }
 
 export async function changeUser(
-  scope: Scope,
+  workspace: WorkspaceStorage,
   userId: string,
   request: unknown,
   by: string | null = null,
@@ -56,7 +60,7 @@ export async function changeUser(
   const { password, ...fields } = parseInput(userChangeRequest, request);
   const passwordHash = password && (await hashPassword(password));
 
-  const { value } = await withLockedClock(scope, async (locked) => {
+  const { value } = await withLockedClock(workspace, async (locked) => {
     const { db } = locked;
     const before = await rowById(locked, 'users', userId);
     if (!before) throw new RequestRefusal(404, 'not_found', 'There is no such user.');
@@ -75,16 +79,16 @@ export async function changeUser(
 }
 
 export async function changeOwnPassword(
-  scope: Scope,
+  workspace: WorkspaceStorage,
   user: User,
   request: unknown,
   address: string,
 ): Promise<LoginReply> {
   const { currentPassword, newPassword } = parseInput(passwordChangeRequest, request);
-  if (!(await checkPassword(scope, { email: user.email, password: currentPassword, address }))) {
+  if (!(await checkPassword(workspace, { email: user.email, password: currentPassword, address }))) {
     // Not a 401, which tells a client that its token is dead.
     throw new RequestRefusal(403, 'wrong_password', 'The current password is wrong.');
   }
-  await changeUser(scope, user.id, { password: newPassword }, user.id);
-  return signIn(scope, { email: user.email, password: newPassword }, address);
+  await changeUser(workspace, user.id, { password: newPassword }, user.id);
+  return signIn(workspace, { email: user.email, password: newPassword }, address);
 }

@@ -5,7 +5,7 @@ import { z } from 'zod';
 import { foldCase } from '@/domain/rows';
 import { requiredText } from '@/domain/rows/values';
 import { RequestRefusal, parseInput } from '@/server/request-refusal';
-import type { Scope } from '@/server/storage/rows';
+import type { WorkspaceStorage } from '@/server/storage/rows';
 import type { Storage } from '@/server/storage/storage';
 
 const FIRST_WORKSPACE = 'Main';
@@ -16,7 +16,7 @@ export function listWorkspaces({ db }: Storage): Promise<{ id: string; name: str
   return db.selectFrom('workspaces').select(['id', 'name']).orderBy('name').execute();
 }
 
-async function lookUp(storage: Storage, name: string | undefined): Promise<Scope | null> {
+async function lookUp(storage: Storage, name: string | undefined): Promise<WorkspaceStorage | null> {
   const all = await listWorkspaces(storage);
   if (name === undefined && all.length > 1) {
     throw new RequestRefusal(
@@ -30,16 +30,16 @@ async function lookUp(storage: Storage, name: string | undefined): Promise<Scope
 }
 
 /** The workspace with this name. The name may be left out while there is only one. */
-export async function findWorkspace(storage: Storage, name?: string): Promise<Scope> {
-  const scope = await lookUp(storage, name);
-  if (scope) return scope;
+export async function findWorkspace(storage: Storage, name?: string): Promise<WorkspaceStorage> {
+  const found = await lookUp(storage, name);
+  if (found) return found;
   const missing = name === undefined ? 'There is no workspace yet' : `There is no workspace named ${name}`;
   throw new RequestRefusal(404, 'not_found', `${missing}. "planogram user add" creates one.`);
 }
 
-export async function findOrCreateWorkspace(storage: Storage, name?: string): Promise<Scope> {
-  const scope = await lookUp(storage, name);
-  if (scope) return scope;
+export async function findOrCreateWorkspace(storage: Storage, name?: string): Promise<WorkspaceStorage> {
+  const found = await lookUp(storage, name);
+  if (found) return found;
   const { workspace } = parseInput(workspaceName, { workspace: name ?? FIRST_WORKSPACE });
   await storage.db
     .insertInto('workspaces')

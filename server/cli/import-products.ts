@@ -20,12 +20,12 @@ import {
   type ImportOptions,
   type ImportReport,
   type Unit,
-} from '@/domain/catalogue';
+} from '@/domain/importing';
 import { gtinKey, orderedId, type Product } from '@/domain/rows';
 import { findWorkspace } from '@/server/accounts/workspaces';
 import { readSettings } from '@/server/settings';
 import { writeRows } from '@/server/storage/locked-clock';
-import { rowsStampedAfter, type Scope } from '@/server/storage/rows';
+import { rowsStampedAfter, type WorkspaceStorage } from '@/server/storage/rows';
 import { withStorage } from '@/server/storage/storage';
 
 /** Each batch is one commit, short enough for a running server to wait for. */
@@ -68,12 +68,12 @@ function columnHeaded(header: string, headers: string[]): number | null {
 }
 
 /** Finds products by code. Each call first reads what has been written since the last, by anyone. */
-function productFinder(): (scope: Scope, upcKeys: string[]) => Promise<Product[]> {
+function productFinder(): (workspace: WorkspaceStorage, upcKeys: string[]) => Promise<Product[]> {
   const byId = new Map<string, Product>();
   const idsByKey = new Map<string, string[]>();
   let seen = 0;
-  return async (scope, upcKeys) => {
-    for (const product of await rowsStampedAfter(scope, 'products', seen)) {
+  return async (workspace, upcKeys) => {
+    for (const product of await rowsStampedAfter(workspace, 'products', seen)) {
       const key = gtinKey(product.upc);
       idsByKey.set(key, [...(idsByKey.get(key) ?? []), product.id]);
       byId.set(product.id, product);
@@ -85,13 +85,13 @@ function productFinder(): (scope: Scope, upcKeys: string[]) => Promise<Product[]
   };
 }
 
-function batchTaker(scope: Scope, dryRun: boolean): (batch: ImportBatch) => Promise<void> {
+function batchTaker(workspace: WorkspaceStorage, dryRun: boolean): (batch: ImportBatch) => Promise<void> {
   const find = productFinder();
   return async ({ upcKeys, changesFor }) => {
-    const rowsToWrite = async (from: Scope): Promise<{ products: Product[] }> => ({
+    const rowsToWrite = async (from: WorkspaceStorage): Promise<{ products: Product[] }> => ({
       products: changesFor(await find(from, upcKeys)).flatMap(({ after }) => after ?? []),
     });
-    await (dryRun ? rowsToWrite(scope) : writeRows(scope, rowsToWrite));
+    await (dryRun ? rowsToWrite(workspace) : writeRows(workspace, rowsToWrite));
   };
 }
 

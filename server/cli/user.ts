@@ -11,7 +11,7 @@ import { addUser, changeUser } from '@/server/accounts/team';
 import { findOrCreateWorkspace, findWorkspace, listWorkspaces } from '@/server/accounts/workspaces';
 import { parseInput } from '@/server/request-refusal';
 import { readSettings } from '@/server/settings';
-import { liveRows, type Scope } from '@/server/storage/rows';
+import { liveRows, type WorkspaceStorage } from '@/server/storage/rows';
 import { withStorage, type Storage } from '@/server/storage/storage';
 
 interface PasswordOptions {
@@ -34,30 +34,32 @@ async function withPassword(
   if (!passwordStdin) console.log(`Password: ${password}`);
 }
 
-async function storeIdOf(scope: Scope, code: string): Promise<string> {
-  const store = (await liveRows(scope, 'stores')).find((one) => foldCase(one.code) === foldCase(code));
+async function storeIdOf(workspace: WorkspaceStorage, code: string): Promise<string> {
+  const store = (await liveRows(workspace, 'stores')).find((one) => foldCase(one.code) === foldCase(code));
   if (!store) throw new Error(`No store has the code ${code}.`);
   return store.id;
 }
 
 async function add(storage: Storage, email: string, password: string, options: AddOptions): Promise<void> {
-  const { role, workspace, store } = options;
+  const { role, workspace: name, store } = options;
   // Checked first, so that a refused user leaves no empty workspace behind.
   const request = parseInput(newUserRequest, { email, password, role });
   if (await accountByEmail(storage, request.email)) throw new Error(`${request.email} already has an account.`);
-  const scope = await (store ? findWorkspace : findOrCreateWorkspace)(storage, workspace);
-  await addUser(scope, { ...request, singleStoreId: store ? await storeIdOf(scope, store) : null });
+  const workspace = await (store ? findWorkspace : findOrCreateWorkspace)(storage, name);
+  await addUser(workspace, { ...request, singleStoreId: store ? await storeIdOf(workspace, store) : null });
   console.log(`Added ${request.email} as ${role}.`);
 }
 
 async function list(storage: Storage): Promise<void> {
   const lines = [['E-MAIL', 'ROLE', 'WORKSPACE', 'STORE', 'STATE']];
-  for (const workspace of await listWorkspaces(storage)) {
-    const scope = { ...storage, workspaceId: workspace.id };
-    const codes = new Map<string | null, string>((await liveRows(scope, 'stores')).map(({ id, code }) => [id, code]));
-    const users = (await liveRows(scope, 'users')).sort((one, other) => one.email.localeCompare(other.email));
+  for (const { id: workspaceId, name } of await listWorkspaces(storage)) {
+    const workspace = { ...storage, workspaceId };
+    const codes = new Map<string | null, string>(
+      (await liveRows(workspace, 'stores')).map(({ id, code }) => [id, code]),
+    );
+    const users = (await liveRows(workspace, 'users')).sort((one, other) => one.email.localeCompare(other.email));
     for (const { email, role, singleStoreId, disabled } of users) {
-      lines.push([email, role, workspace.name, codes.get(singleStoreId) ?? '-', disabled ? 'disabled' : 'active']);
+      lines.push([email, role, name, codes.get(singleStoreId) ?? '-', disabled ? 'disabled' : 'active']);
     }
   }
   const widths = lines.reduce<number[]>(

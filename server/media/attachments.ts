@@ -13,7 +13,7 @@ import {
 } from '@/domain/rows';
 import { RequestRefusal, parseInput } from '@/server/request-refusal';
 import { withLockedClock, writeRow } from '@/server/storage/locked-clock';
-import { rowById, type Scope } from '@/server/storage/rows';
+import { rowById, type WorkspaceStorage } from '@/server/storage/rows';
 import { push } from '@/server/sync/push';
 
 import { attachmentPath, moveDurably } from './files';
@@ -22,32 +22,37 @@ import type { ReceivedFile } from './receive-file';
 type StoredAttachment = StampedRow<'attachments'>;
 
 /** Whether a row and all that it lies in, up to its store, are live. */
-async function isReachable(scope: Scope, table: TableName, id: string): Promise<boolean> {
-  const row = await rowById(scope, table, id);
+async function isReachable(workspace: WorkspaceStorage, table: TableName, id: string): Promise<boolean> {
+  const row = await rowById(workspace, table, id);
   if (!row || row.deleted) return false;
   const parent = PARENT_OF[table];
-  return !parent || isReachable(scope, parent.table, fieldValue(row, parent.field) as string);
+  return !parent || isReachable(workspace, parent.table, fieldValue(row, parent.field) as string);
 }
 
 /** A repeated upload changes nothing and revives nothing, but it mends a file that the disk has lost. */
-async function repeatUpload(scope: Scope, actor: Actor, known: StoredAttachment, file: ReceivedFile): Promise<void> {
+async function repeatUpload(
+  workspace: WorkspaceStorage,
+  actor: Actor,
+  known: StoredAttachment,
+  file: ReceivedFile,
+): Promise<void> {
   if (known.deleted) return;
   if (known.createdBy !== actor.id || known.sizeBytes !== file.sizeBytes || known.mime !== file.mime) {
     throw new RequestRefusal(409, 'id_taken', 'Another file has this id.');
   }
-  const path = attachmentPath(scope, known.id);
+  const path = attachmentPath(workspace, known.id);
   if (!existsSync(path)) await moveDurably(file.path, path);
 }
 
 /** The file is in its place and flushed before its row commits, so no device learns of a file that is not there. */
 export async function addAttachment(
-  scope: Scope,
+  workspace: WorkspaceStorage,
   actor: Actor,
   form: unknown,
   file: ReceivedFile,
 ): Promise<StoredAttachment> {
   const { id = randomUUID(), ...fields } = parseInput(uploadRequest, form);
-  const { value } = await withLockedClock(scope, async (locked) => {
+  const { value } = await withLockedClock(workspace, async (locked) => {
     const known = await rowById(locked, 'attachments', id);
     if (known) {
       await repeatUpload(locked, actor, known, file);
@@ -65,14 +70,18 @@ export async function addAttachment(
   return value;
 }
 
-export async function liveAttachment(scope: Scope, id: string): Promise<StoredAttachment> {
-  const row = await rowById(scope, 'attachments', id);
+export async function liveAttachment(workspace: WorkspaceStorage, id: string): Promise<StoredAttachment> {
+  const row = await rowById(workspace, 'attachments', id);
   if (!row || row.deleted) throw new RequestRefusal(404, 'not_found', 'There is no such attachment.');
   return row;
 }
 
-export async function deleteAttachment(scope: Scope, actor: Actor, id: string): Promise<StampedRow | null> {
-  const { results } = await push(scope, actor, { changes: [{ table: 'attachments', rowId: id, op: 'delete' }] });
+export async function deleteAttachment(
+  workspace: WorkspaceStorage,
+  actor: Actor,
+  id: string,
+): Promise<StampedRow | null> {
+  const { results } = await push(workspace, actor, { changes: [{ table: 'attachments', rowId: id, op: 'delete' }] });
   const [{ row = null, reason, message = '' } = {}] = results;
   if (reason) throw new RequestRefusal(403, reason, message);
   return row;

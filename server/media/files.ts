@@ -2,7 +2,7 @@ import { mkdir, open, rename, rm } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 
 import type { TableRow } from '@/domain/protocol/stamps';
-import type { Scope } from '@/server/storage/rows';
+import type { WorkspaceStorage } from '@/server/storage/rows';
 import type { Storage } from '@/server/storage/storage';
 
 export function mediaFolder({ dataDir }: Pick<Storage, 'dataDir'>): string {
@@ -10,9 +10,9 @@ export function mediaFolder({ dataDir }: Pick<Storage, 'dataDir'>): string {
   return join(dataDir, 'media');
 }
 
-export function attachmentPath(scope: Pick<Scope, 'dataDir' | 'workspaceId'>, id: string): string {
+export function attachmentPath(workspace: Pick<WorkspaceStorage, 'dataDir' | 'workspaceId'>, id: string): string {
   // Ids that differ in case are different rows, also on a disk that ignores case.
-  return join(mediaFolder(scope), scope.workspaceId, id.replace(/[A-F]/g, '_$&'));
+  return join(mediaFolder(workspace), workspace.workspaceId, id.replace(/[A-F]/g, '_$&'));
 }
 
 /** Returns once a file, or a folder's list of names, is on the disk. */
@@ -31,9 +31,9 @@ export async function moveDurably(from: string, to: string): Promise<void> {
 }
 
 /** Call after the commit: a crash in between then leaves a spare file, never a row without one. */
-export async function removeFilesOf(scope: Scope, written: TableRow[]): Promise<void> {
-  if (!scope.dataDir) return;
+export async function removeFilesOf(workspace: WorkspaceStorage, written: TableRow[]): Promise<void> {
+  if (!workspace.dataDir) return;
   for (const { table, row } of written) {
-    if (table === 'attachments' && row.deleted) await rm(attachmentPath(scope, row.id), { force: true });
+    if (table === 'attachments' && row.deleted) await rm(attachmentPath(workspace, row.id), { force: true });
   }
 }

@@ -23,13 +23,13 @@ export function signInRoutes(app: FastifyInstance, storage: Storage): void {
 }
 
 export function teamRoutes(app: FastifyInstance): void {
-  app.post('/auth/password', ({ scope, user, body, ip }) => changeOwnPassword(scope, user, body, ip));
+  app.post('/auth/password', ({ workspace, user, body, ip }) => changeOwnPassword(workspace, user, body, ip));
 
-  app.post('/users', { onRequest: requireManager }, async ({ scope, user, body }): Promise<UserReply> => ({
-    user: await addUser(scope, body, user.id),
+  app.post('/users', { onRequest: requireManager }, async ({ workspace, user, body }): Promise<UserReply> => ({
+    user: await addUser(workspace, body, user.id),
   }));
 
   app.patch('/users/:id', { onRequest: requireManager }, async (request): Promise<UserReply> => ({
-    user: await changeUser(request.scope, idInPath(request), request.body, request.user.id),
+    user: await changeUser(request.workspace, idInPath(request), request.body, request.user.id),
   }));
 }

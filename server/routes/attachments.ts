@@ -6,7 +6,6 @@ import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 
 import type { UploadReply } from '@/domain/protocol/wire';
 import { ATTACHMENT_TYPES, MAX_ATTACHMENT_BYTES, type Attachment } from '@/domain/rows';
-import { RequestRefusal } from '@/server/request-refusal';
 import { addAttachment, deleteAttachment, liveAttachment } from '@/server/media/attachments';
 import { attachmentPath } from '@/server/media/files';
 import {
@@ -16,6 +15,7 @@ import {
   withIncomingPath,
   type ReceivedFile,
 } from '@/server/media/receive-file';
+import { RequestRefusal } from '@/server/request-refusal';
 import type { Storage } from '@/server/storage/storage';
 
 import { idInPath } from './request';
@@ -53,9 +53,9 @@ async function readForm(request: FastifyRequest, path: string): Promise<{ form: 
 
 async function upload(request: FastifyRequest): Promise<UploadReply> {
   checkSize('video', Number(request.headers['content-length'] ?? 0) - FORM_BYTES);
-  return withIncomingPath(request.scope, async (path) => {
+  return withIncomingPath(request.workspace, async (path) => {
     const { form, file } = await readForm(request, path);
-    const row = await addAttachment(request.scope, request.user, form, file);
+    const row = await addAttachment(request.workspace, request.user, form, file);
     return { remoteId: row.id, row };
   });
 }
@@ -68,8 +68,8 @@ function downloadName({ fileName, mime }: Attachment): string {
 }
 
 async function download(request: FastifyRequest, reply: FastifyReply): Promise<FastifyReply> {
-  const attachment = await liveAttachment(request.scope, idInPath(request));
-  const path = attachmentPath(request.scope, attachment.id);
+  const attachment = await liveAttachment(request.workspace, idInPath(request));
+  const path = attachmentPath(request.workspace, attachment.id);
   return reply
     .type(attachment.mime)
     .header('content-disposition', `attachment; filename*=UTF-8''${downloadName(attachment)}`)
@@ -85,6 +85,6 @@ export async function attachmentRoutes(app: FastifyInstance, storage: Storage): 
   app.post('/attachments', upload);
   app.get('/attachments/:id', download);
   app.delete('/attachments/:id', async (request) => ({
-    row: await deleteAttachment(request.scope, request.user, idInPath(request)),
+    row: await deleteAttachment(request.workspace, request.user, idInPath(request)),
   }));
 }

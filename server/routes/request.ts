@@ -4,14 +4,14 @@ import type { StampedRow } from '@/domain/rows';
 import { id } from '@/domain/rows/values';
 import { authenticate } from '@/server/accounts/sessions';
 import { RequestRefusal } from '@/server/request-refusal';
-import type { Scope } from '@/server/storage/rows';
+import type { WorkspaceStorage } from '@/server/storage/rows';
 import type { Storage } from '@/server/storage/storage';
 
 declare module 'fastify' {
   interface FastifyRequest {
     user: StampedRow<'users'>;
     /** The caller's workspace. Signed-in routes reach rows and files only through it. */
-    scope: Scope;
+    workspace: WorkspaceStorage;
   }
 }
 
@@ -28,9 +28,9 @@ export function idInPath(request: FastifyRequest): string {
 /** Refuses every route of `app` without a live token, before any body is read. */
 export function requireSignIn(app: FastifyInstance, storage: Storage): void {
   app.decorateRequest('user');
-  app.decorateRequest('scope');
+  app.decorateRequest('workspace');
   app.addHook('onRequest', async (request) => {
     request.user = await authenticate(storage, tokenOf(request));
-    request.scope = { ...storage, workspaceId: request.user.workspaceId };
+    request.workspace = { ...storage, workspaceId: request.user.workspaceId };
   });
 }

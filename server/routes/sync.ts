@@ -8,10 +8,10 @@ import { MAX_PUSH_BYTES, type WaitReply } from '@/domain/protocol/wire';
 import { isLoopback } from '@/server/addresses';
 import { parseInput } from '@/server/request-refusal';
 import type { Storage } from '@/server/storage/storage';
-import { News } from '@/server/sync/news';
 import { pullJson } from '@/server/sync/pull';
 import { checkPush } from '@/server/sync/push';
 import { PushQueue } from '@/server/sync/push-queue';
+import { WaitingRoom } from '@/server/sync/waiting-room';
 
 /** Below this, compressing saves a packet or two at most. */
 const COMPRESS_FROM_BYTES = 4096;
@@ -33,19 +33,19 @@ export async function syncRoutes(app: FastifyInstance, storage: Storage): Promis
     zlibOptions: { level: 1 },
   });
   const pushes = new PushQueue();
-  const news = new News(storage);
-  app.addHook('preClose', async () => news.close());
+  const waiting = new WaitingRoom(storage);
+  app.addHook('preClose', async () => waiting.close());
 
-  app.get('/sync/pull', async ({ scope, query }, reply) => sendJson(reply, await pullJson(scope, query)));
+  app.get('/sync/pull', async ({ workspace, query }, reply) => sendJson(reply, await pullJson(workspace, query)));
 
-  app.post('/sync/push', { bodyLimit: MAX_PUSH_BYTES }, async ({ scope, user, body }, reply) => {
-    const pushed = await pushes.add(scope, await checkPush(scope, user, body));
+  app.post('/sync/push', { bodyLimit: MAX_PUSH_BYTES }, async ({ workspace, user, body }, reply) => {
+    const pushed = await pushes.add(workspace, await checkPush(workspace, user, body));
     return sendJson(reply, JSON.stringify(pushed));
   });
 
-  app.get('/sync/wait', async ({ scope, query }, reply): Promise<WaitReply> => {
+  app.get('/sync/wait', async ({ workspace, query }, reply): Promise<WaitReply> => {
     const { since } = parseInput(waitRequest, query);
     const onHangUp = (stop: () => void): void => void reply.raw.once('close', stop);
-    return { changed: await news.wait(scope.workspaceId, since ? Date.parse(since) : 0, onHangUp) };
+    return { changed: await waiting.wait(workspace.workspaceId, since ? Date.parse(since) : 0, onHangUp) };
   });
 }

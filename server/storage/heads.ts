@@ -2,7 +2,7 @@ import { randomBytes } from 'node:crypto';
 
 import { RequestRefusal } from '@/server/request-refusal';
 
-import type { Scope } from './rows';
+import type { WorkspaceStorage } from './rows';
 
 const DIGITS = 15;
 const HEAD_PATTERN = /^(\d{15})\.(\d{15})\./;
@@ -12,7 +12,7 @@ function padded(milliseconds: number): string {
 }
 
 /** Logs a commit and returns its head. The stamp leads, so a newer head sorts after an older one. */
-export async function logHead({ db, workspaceId, now }: Scope, stamp: number): Promise<string> {
+export async function logHead({ db, workspaceId, now }: WorkspaceStorage, stamp: number): Promise<string> {
   const committedAt = Math.floor(now());
   const head = `${padded(stamp)}.${padded(committedAt)}.${randomBytes(9).toString('base64url')}`;
   await db.insertInto('heads').values({ workspace_id: workspaceId, stamp, committed_at: committedAt, head }).execute();
@@ -26,7 +26,7 @@ export function timesOf(head = ''): { stamp: number; committedAt: number } {
 }
 
 /** Refuses a caller who saw a commit that this database does not have. */
-export async function checkHead({ db, workspaceId }: Scope, head: string | undefined): Promise<void> {
+export async function checkHead({ db, workspaceId }: WorkspaceStorage, head: string | undefined): Promise<void> {
   if (!head) return;
   const { stamp, committedAt } = timesOf(head);
   const shared = await db

@@ -4,11 +4,11 @@ import { StampClock, stampRow, type RowTables, type TableRow } from '@/domain/pr
 import { TABLE_NAMES, type Row, type StampedRow, type TableName } from '@/domain/rows';
 
 import { logHead } from './heads';
-import { saveRows, type Scope } from './rows';
+import { saveRows, type WorkspaceStorage } from './rows';
 import { inTransaction } from './storage';
 
 /** A transaction that holds its workspace's clock. */
-export interface LockedScope extends Scope {
+export interface LockedWorkspace extends WorkspaceStorage {
   clock: StampClock;
 }
 
@@ -17,31 +17,31 @@ export interface LockedScope extends Scope {
  * and a puller's cursor can never pass a row that is still to come.
  */
 export async function withLockedClock<T>(
-  scope: Scope,
-  work: (locked: LockedScope) => Promise<T>,
+  workspace: WorkspaceStorage,
+  work: (locked: LockedWorkspace) => Promise<T>,
 ): Promise<{ value: T; head: string }> {
-  const { workspaceId } = scope;
-  const { value, head, stamp } = await inTransaction(scope, async ({ db }) => {
-    const workspace = db.updateTable('workspaces').where('id', '=', workspaceId);
+  const { workspaceId } = workspace;
+  const { value, head, stamp } = await inTransaction(workspace, async ({ db }) => {
+    const clockRow = db.updateTable('workspaces').where('id', '=', workspaceId);
     // An update, unlike a select, takes the write lock on both databases.
-    const before = await workspace
+    const before = await clockRow
       .set({ stamp: sql`stamp` })
       .returning(['stamp', 'head'])
       .executeTakeFirstOrThrow();
-    const locked = { ...scope, db, clock: new StampClock(before.stamp, Math.floor(scope.now())) };
+    const locked = { ...workspace, db, clock: new StampClock(before.stamp, Math.floor(workspace.now())) };
     const value = await work(locked);
     if (locked.clock.last === before.stamp) return { value, head: before.head, stamp: null };
 
     const after = { stamp: locked.clock.last, head: await logHead(locked, locked.clock.last) };
-    await workspace.set(after).execute();
+    await clockRow.set(after).execute();
     return { value, ...after };
   });
-  if (stamp !== null) for (const listener of scope.commitListeners) listener(workspaceId, stamp);
+  if (stamp !== null) for (const listener of workspace.commitListeners) listener(workspaceId, stamp);
   return { value, head };
 }
 
 export async function writeRow<T extends TableName>(
-  locked: LockedScope,
+  locked: LockedWorkspace,
   table: T,
   row: Row<T>,
   userId: string | null,
@@ -56,11 +56,11 @@ export async function writeRow<T extends TableName>(
  * and seeding. Pass a function to choose the rows from what is stored, with no writer in between.
  */
 export async function writeRows(
-  scope: Scope,
-  tables: RowTables | ((locked: Scope) => Promise<RowTables>),
+  workspace: WorkspaceStorage,
+  tables: RowTables | ((locked: WorkspaceStorage) => Promise<RowTables>),
   userId: string | null = null,
 ): Promise<TableRow[]> {
-  const { value } = await withLockedClock(scope, async (locked) => {
+  const { value } = await withLockedClock(workspace, async (locked) => {
     const given = typeof tables === 'function' ? await tables(locked) : tables;
     const writer = { ...locked, userId };
     const rows = TABLE_NAMES.flatMap((table) =>

@@ -15,7 +15,7 @@ import { insertMany, isAnyOf } from './bulk';
 import type { Storage } from './storage';
 
 /** The storage, or a transaction on it, narrowed to one workspace. Every query on rows goes through one. */
-export interface Scope extends Storage {
+export interface WorkspaceStorage extends Storage {
   workspaceId: string;
 }
 
@@ -23,51 +23,74 @@ export interface Scope extends Storage {
  * Narrows a lookup by id or reference. The concatenation leaves the planner that one index to use: it would
  * otherwise scan all of a workspace that its statistics have not seen yet.
  */
-function isIn({ workspaceId }: Scope, table: TableName, alias = 'synced_rows'): RawBuilder<SqlBool> {
+function isIn({ workspaceId }: WorkspaceStorage, table: TableName, alias = 'synced_rows'): RawBuilder<SqlBool> {
   return sql`${sql.raw(`${alias}.workspace_id || ${alias}.table_name`)} = ${workspaceId + table}`;
 }
 
-async function rowsWhere<T extends TableName>({ db }: Scope, condition: RawBuilder<unknown>): Promise<StampedRow<T>[]> {
+async function rowsWhere<T extends TableName>(
+  { db }: WorkspaceStorage,
+  condition: RawBuilder<unknown>,
+): Promise<StampedRow<T>[]> {
   const { rows } = await sql<{ body: string }>`select body from synced_rows where ${condition}`.execute(db);
   return rows.map(({ body }) => JSON.parse(body) as StampedRow<T>);
 }
 
-export function rowsById<T extends TableName>(scope: Scope, table: T, ids: string[]): Promise<StampedRow<T>[]> {
-  return rowsWhere(scope, sql`${isAnyOf(scope, 'id', ids)} and ${isIn(scope, table)}`);
+export function rowsById<T extends TableName>(
+  workspace: WorkspaceStorage,
+  table: T,
+  ids: string[],
+): Promise<StampedRow<T>[]> {
+  return rowsWhere(workspace, sql`${isAnyOf(workspace, 'id', ids)} and ${isIn(workspace, table)}`);
 }
 
-export async function rowById<T extends TableName>(scope: Scope, table: T, id: string): Promise<StampedRow<T> | null> {
-  return (await rowsById(scope, table, [id]))[0] ?? null;
+export async function rowById<T extends TableName>(
+  workspace: WorkspaceStorage,
+  table: T,
+  id: string,
+): Promise<StampedRow<T> | null> {
+  return (await rowsById(workspace, table, [id]))[0] ?? null;
 }
 
 /** Indexed for tables that have no parent. For the others it reads through the workspace. */
-export function liveRows<T extends TableName>(scope: Scope, table: T): Promise<StampedRow<T>[]> {
+export function liveRows<T extends TableName>(workspace: WorkspaceStorage, table: T): Promise<StampedRow<T>[]> {
   const isTop = sql.raw(PARENT_OF[table] ? '' : 'and parent_id is null');
-  return rowsWhere(scope, sql`workspace_id = ${scope.workspaceId} and table_name = ${table} and deleted = 0 ${isTop}`);
-}
-
-/** Tombstones too, oldest first. */
-export function rowsStampedAfter<T extends TableName>(scope: Scope, table: T, stamp: number): Promise<StampedRow<T>[]> {
   return rowsWhere(
-    scope,
-    sql`workspace_id = ${scope.workspaceId} and stamp > ${stamp} and table_name = ${table} order by stamp`,
+    workspace,
+    sql`workspace_id = ${workspace.workspaceId} and table_name = ${table} and deleted = 0 ${isTop}`,
   );
 }
 
-export function liveReferrers(scope: Scope, table: TableName, to: Reference, ids: string[]): Promise<StampedRow[]> {
-  const column = to.field === PRODUCT_OF_POSITION.field ? 'product_id' : 'parent_id';
-  return rowsWhere(scope, sql`${isAnyOf(scope, column, ids)} and ${isIn(scope, table)}`);
+/** Tombstones too, oldest first. */
+export function rowsStampedAfter<T extends TableName>(
+  workspace: WorkspaceStorage,
+  table: T,
+  stamp: number,
+): Promise<StampedRow<T>[]> {
+  return rowsWhere(
+    workspace,
+    sql`workspace_id = ${workspace.workspaceId} and stamp > ${stamp} and table_name = ${table} order by stamp`,
+  );
 }
 
-export async function planogramSizes(scope: Scope, ids: string[]): Promise<Map<string, number>> {
+export function liveReferrers(
+  workspace: WorkspaceStorage,
+  table: TableName,
+  to: Reference,
+  ids: string[],
+): Promise<StampedRow[]> {
+  const column = to.field === PRODUCT_OF_POSITION.field ? 'product_id' : 'parent_id';
+  return rowsWhere(workspace, sql`${isAnyOf(workspace, column, ids)} and ${isIn(workspace, table)}`);
+}
+
+export async function planogramSizes(workspace: WorkspaceStorage, ids: string[]): Promise<Map<string, number>> {
   const { rows } = await sql<{ id: string; size: number }>`
     select s.parent_id as id, cast(sum(1 + (
       select coalesce(sum(1 + (
-        select count(*) from synced_rows p where p.parent_id = f.id and ${isIn(scope, 'positions', 'p')}
-      )), 0) from synced_rows f where f.parent_id = s.id and ${isIn(scope, 'fixtures', 'f')}
+        select count(*) from synced_rows p where p.parent_id = f.id and ${isIn(workspace, 'positions', 'p')}
+      )), 0) from synced_rows f where f.parent_id = s.id and ${isIn(workspace, 'fixtures', 'f')}
     )) as integer) as size
-    from synced_rows s where ${isAnyOf(scope, 's.parent_id', ids)} and ${isIn(scope, 'segments', 's')}
-    group by s.parent_id`.execute(scope.db);
+    from synced_rows s where ${isAnyOf(workspace, 's.parent_id', ids)} and ${isIn(workspace, 'segments', 's')}
+    group by s.parent_id`.execute(workspace.db);
   return new Map(rows.map(({ id, size }) => [id, size]));
 }
 
@@ -81,17 +104,17 @@ function linksOf(table: TableName, row: StampedRow): unknown[] {
   return [Number(row.deleted), liveReference(row, PARENT_OF[table]), liveReference(row, PRODUCT_OF_POSITION)];
 }
 
-function upsert(scope: Scope, rows: TableRow[], changing: string[]): Promise<void> {
+function upsert(workspace: WorkspaceStorage, rows: TableRow[], changing: string[]): Promise<void> {
   const updates = changing.map((column) => `${column} = excluded.${column}`).join();
   return insertMany(
-    scope,
+    workspace,
     {
       table: 'synced_rows',
       columns: COLUMNS,
       onConflict: `on conflict (id, table_name, workspace_id) do update set ${updates}`,
     },
     rows.map(({ table, row }) => [
-      scope.workspaceId,
+      workspace.workspaceId,
       table,
       row.id,
       Date.parse(row.updatedAt),
@@ -108,11 +131,11 @@ function keepsLinks({ table, row, stored }: WrittenRow): boolean {
 }
 
 /** The rows must have been stamped by the clock that this transaction has locked. */
-export async function saveRows(scope: Scope, rows: WrittenRow[]): Promise<void> {
+export async function saveRows(workspace: WorkspaceStorage, rows: WrittenRow[]): Promise<void> {
   // SQLite rewrites the index pages of every column that is set, changed or not, and most edits move nothing.
-  await upsert(scope, rows.filter(keepsLinks), ['stamp', 'body']);
+  await upsert(workspace, rows.filter(keepsLinks), ['stamp', 'body']);
   await upsert(
-    scope,
+    workspace,
     rows.filter((row) => !keepsLinks(row)),
     ['stamp', 'deleted', 'parent_id', 'product_id', 'body'],
   );

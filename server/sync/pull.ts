@@ -5,9 +5,13 @@ import { MAX_ROWS_IN_UNPAGED_PULL, type PullReply } from '@/domain/protocol/wire
 import { TABLE_NAMES, type TableName } from '@/domain/rows';
 import { RequestRefusal, parseInput } from '@/server/request-refusal';
 import { checkHead, timesOf } from '@/server/storage/heads';
-import type { Scope } from '@/server/storage/rows';
+import type { WorkspaceStorage } from '@/server/storage/rows';
 
-async function countAfter({ db, workspaceId }: Scope, stamp: number, most = Number.MAX_SAFE_INTEGER): Promise<number> {
+async function countAfter(
+  { db, workspaceId }: WorkspaceStorage,
+  stamp: number,
+  most = Number.MAX_SAFE_INTEGER,
+): Promise<number> {
   const { rows } = await sql<{ count: number }>`
     select count(*) as count from (
       select 1 from synced_rows where workspace_id = ${workspaceId} and stamp > ${stamp} limit ${most}
@@ -15,8 +19,8 @@ async function countAfter({ db, workspaceId }: Scope, stamp: number, most = Numb
   return rows[0]?.count ?? 0;
 }
 
-async function checkFitsOneReply(scope: Scope, since: number): Promise<void> {
-  if ((await countAfter(scope, since, MAX_ROWS_IN_UNPAGED_PULL + 1)) <= MAX_ROWS_IN_UNPAGED_PULL) return;
+async function checkFitsOneReply(workspace: WorkspaceStorage, since: number): Promise<void> {
+  if ((await countAfter(workspace, since, MAX_ROWS_IN_UNPAGED_PULL + 1)) <= MAX_ROWS_IN_UNPAGED_PULL) return;
   const message = `More than ${MAX_ROWS_IN_UNPAGED_PULL} rows have changed. Pull them in pages, with "limit".`;
   throw new RequestRefusal(400, 'limit_needed', message);
 }
@@ -33,7 +37,12 @@ const JOINED_BODIES = sql.raw(
 );
 
 /** One statement, so the rows and the head that vouches for them come from one snapshot. */
-async function readPage({ db, workspaceId }: Scope, since: number, limit: number, seenStamp: number): Promise<Page> {
+async function readPage(
+  { db, workspaceId }: WorkspaceStorage,
+  since: number,
+  limit: number,
+  seenStamp: number,
+): Promise<Page> {
   const { rows } = await sql<Page>`
     select ${JOINED_BODIES}, count(*) as count, max(stamp) as last,
       (select head from workspaces where id = ${workspaceId}) as head,
@@ -51,18 +60,18 @@ function escapedToAscii(json: string): string {
 }
 
 /** A `PullReply` as JSON, which the database joins from the stored texts. No row is parsed. */
-export async function pullJson(scope: Scope, query: unknown): Promise<string> {
+export async function pullJson(workspace: WorkspaceStorage, query: unknown): Promise<string> {
   const { head, limit, ...request } = parseInput(pullRequest, query);
   const since = request.since ? Date.parse(request.since) : 0;
-  if (!limit) await checkFitsOneReply(scope, since);
+  if (!limit) await checkFitsOneReply(workspace, since);
 
   const pageSize = limit ?? MAX_ROWS_IN_UNPAGED_PULL;
-  const page = await readPage(scope, since, pageSize, timesOf(head).stamp);
-  if (page.seen !== head) await checkHead(scope, head);
+  const page = await readPage(workspace, since, pageSize, timesOf(head).stamp);
+  if (page.seen !== head) await checkHead(workspace, head);
 
   const cursor = page.last ?? since;
   const isFirst = since === 0;
-  const later = page.count < pageSize ? 0 : await countAfter(scope, cursor, isFirst ? undefined : 1);
+  const later = page.count < pageSize ? 0 : await countAfter(workspace, cursor, isFirst ? undefined : 1);
   const rest: Omit<PullReply, 'tables'> = {
     cursor: new Date(cursor).toISOString(),
     hasMore: later > 0,

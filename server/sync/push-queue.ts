@@ -1,7 +1,7 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 
 import { MAX_CHANGES_PER_PUSH, type PushReply } from '@/domain/protocol/wire';
-import type { Scope } from '@/server/storage/rows';
+import type { WorkspaceStorage } from '@/server/storage/rows';
 
 import { commitPushes, type CheckedPush } from './push';
 
@@ -21,24 +21,24 @@ function takeBatch(line: Waiting[]): Waiting[] {
 export class PushQueue {
   private readonly lines = new Map<string, Waiting[]>();
 
-  add(scope: Scope, push: CheckedPush): Promise<PushReply> {
+  add(workspace: WorkspaceStorage, push: CheckedPush): Promise<PushReply> {
     return new Promise((resolve, reject) => {
       const waiting = { push, resolve, reject };
-      const line = this.lines.get(scope.workspaceId);
+      const line = this.lines.get(workspace.workspaceId);
       if (line) line.push(waiting);
-      else void this.drain(scope, [waiting]);
+      else void this.drain(workspace, [waiting]);
     });
   }
 
-  private async drain(scope: Scope, line: Waiting[]): Promise<void> {
-    this.lines.set(scope.workspaceId, line);
+  private async drain(workspace: WorkspaceStorage, line: Waiting[]): Promise<void> {
+    this.lines.set(workspace.workspaceId, line);
     while (line.length > 0) {
       // SQLite never yields, so let the requests that have already arrived join in.
       await nextTurn();
       const batch = takeBatch(line);
       try {
         const replies = await commitPushes(
-          scope,
+          workspace,
           batch.map(({ push }) => push),
         );
         replies.forEach((reply, at) => batch[at]?.resolve(reply));
@@ -46,6 +46,6 @@ export class PushQueue {
         for (const { reject } of batch) reject(error);
       }
     }
-    this.lines.delete(scope.workspaceId);
+    this.lines.delete(workspace.workspaceId);
   }
 }

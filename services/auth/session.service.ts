@@ -6,9 +6,9 @@ import { findRow } from '@/services/database/rows.queries';
 import { SecondTabError } from '@/services/database/storage-errors';
 import { HttpClient } from '@/services/http/http-client.service';
 import { createSyncApi } from '@/services/http/sync-api.service';
+import { openWorkspace, type DevicePorts, type RunningWorkspace } from '@/services/workspace/workspace.service';
 
 import type { SavedSession, SignInState, SessionVault } from './session.types';
-import { openWorkspace, type DevicePorts, type RunningWorkspace } from './workspace.service';
 
 export interface SessionPorts extends DevicePorts {
   /** Throws if the app was built without a usable address. */
@@ -60,7 +60,7 @@ export class SessionService {
     return this.inOrder(async () => {
       const saved = { token, user, baseUrl: this.ports.serverUrl() };
       await this.ports.vault.write(JSON.stringify(saved));
-      if (this.workspace?.store.userId === user.id) {
+      if (this.workspace?.database.userId === user.id) {
         this.workspace.http.token = token;
         this.update({ user, needsSignIn: false });
         void this.workspace.engine.sync();
@@ -86,9 +86,9 @@ export class SessionService {
       if (this.workspace === workspace) this.update({ needsSignIn: true });
     });
     this.workspace = workspace;
-    const { store, engine } = workspace;
+    const { database, engine } = workspace;
     const freshest = async (user: User): Promise<User> => {
-      const synced = await store.read((sql) => findRow(sql, 'users', user.id)).catch(() => null);
+      const synced = await database.read((sql) => findRow(sql, 'users', user.id)).catch(() => null);
       return synced && (synced.updatedAt ?? '') >= (user.updatedAt ?? '') ? synced : user;
     };
     const user = await freshest(saved.user);
@@ -101,7 +101,7 @@ export class SessionService {
         state.status === 'open' && state.workspace === workspace && state.user.updatedAt !== latest.updatedAt;
       if (isNews) this.update({ user: latest });
     };
-    workspace.onClose(store.subscribe(({ topics }) => topics.has('users') && void refreshUser()));
+    workspace.onClose(database.subscribe(({ topics }) => topics.has('users') && void refreshUser()));
     workspace.onClose(
       engine.state.subscribe(({ waiting }, previous) => {
         if (previous.waiting && !waiting) this.update({ needsSignIn: false });

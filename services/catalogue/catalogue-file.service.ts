@@ -1,6 +1,6 @@
 import { getDocumentAsync } from 'expo-document-picker';
 
-import { checkCatalogueSize, readCatalogueTable, type CatalogueTable } from '@/domain/catalogue';
+import { checkCatalogueSize, readCatalogueTable, type CatalogueTable } from '@/domain/importing';
 
 import { withPickedFile } from './picked-file.adapter';
 

@@ -1,14 +1,15 @@
+import type { ChangeSet, RowChange } from '@/domain/editing/change-set';
 import {
   importCatalogue,
   type CatalogueTable,
   type ImportBatch,
   type ImportOptions,
   type ImportReport,
-} from '@/domain/catalogue';
-import type { ChangeSet, RowChange } from '@/domain/editing/change-set';
+} from '@/domain/importing';
 import type { Product } from '@/domain/rows';
-import type { LocalStore } from '@/services/database/local-store.service';
-import { selectProductsByUpc } from '@/services/database/products.queries';
+import type { LocalDatabase } from '@/services/database/local-database.service';
+
+import { selectProductsByUpc } from './products.queries';
 
 /** Every commit rewrites pages all over the indexes, so few large ones are many times quicker. */
 const ROWS_PER_COMMIT = 5000;
@@ -17,7 +18,7 @@ const ROWS_PER_ACTION = 500;
 const SAMPLE_COUNT = 3;
 
 export interface ImportJob {
-  store: LocalStore;
+  database: LocalDatabase;
   table: CatalogueTable;
   options: ImportOptions;
 }
@@ -28,13 +29,13 @@ export interface ImportPreview extends ImportReport {
 }
 
 function inBatches(
-  { store, table, options }: ImportJob,
+  { database, table, options }: ImportJob,
   handle: (changes: RowChange<'products'>[], progress: number) => Promise<void> | void,
 ): Promise<ImportReport> {
   async function take({ upcKeys, changesFor, progress }: ImportBatch): Promise<void> {
-    await handle(changesFor(await store.read((sql) => selectProductsByUpc(sql, upcKeys))), progress);
+    await handle(changesFor(await database.read((sql) => selectProductsByUpc(sql, upcKeys))), progress);
   }
-  return importCatalogue(table, options, { rowsPerBatch: ROWS_PER_COMMIT, newId: store.newId, take });
+  return importCatalogue(table, options, { rowsPerBatch: ROWS_PER_COMMIT, newId: database.newId, take });
 }
 
 /** Writes nothing. Rejects once `signal` is aborted. */
@@ -58,7 +59,7 @@ export function runImport(job: ImportJob, onProgress: (share: number) => void): 
         const action = { verb: 'import', table: 'products', rowId: pending[0].id } as const;
         actions.push({ action, changes: pending.splice(0, ROWS_PER_ACTION) });
       }
-      await job.store.commit(...actions);
+      await job.database.commit(...actions);
       onProgress(progress);
     }),
   );

@@ -1,9 +1,7 @@
 import type { ChangeSet, RowChange } from '@/domain/editing/change-set';
 import { groupBy } from '@/domain/group-by';
-import { changedFields, type Row, type TableName } from '@/domain/rows';
-
-import { withChange } from './overlay';
-import { rowKey } from './row-key';
+import { changedFields, rowKey, type Row, type TableName } from '@/domain/rows';
+import { withPatch } from '@/services/queue/overlay';
 
 /** What a query can depend on. */
 export type Topic = TableName | 'queue' | 'conflicts' | 'uploads';
@@ -22,7 +20,7 @@ export type ChangedRow<T extends TableName = TableName> = {
   [K in T]: { table: K; id: string; row: Row<K> | null };
 }[T];
 
-export interface StoreChange {
+export interface DataChange {
   origin: ChangeOrigin;
   topics: ReadonlySet<Topic>;
   /** Edits whose commit is still under way are already on top, so a listener can take these rows as they are. */
@@ -37,14 +35,14 @@ export interface VisibleRow {
 
 function withEdit(row: Row | null, { table, id, before, after }: RowChange): Row | null {
   if (!after) return null;
-  return withChange(row ?? after, { rowId: id, op: 'upsert', payload: changedFields(table, before, after) });
+  return withPatch(row ?? after, { rowId: id, op: 'upsert', payload: changedFields(table, before, after) });
 }
 
 export class ChangeFeed {
-  private readonly listeners = new Set<(change: StoreChange) => void>();
+  private readonly listeners = new Set<(change: DataChange) => void>();
   private readonly committing = new Set<{ changeSet: ChangeSet }>();
 
-  subscribe(listener: (change: StoreChange) => void): () => void {
+  subscribe(listener: (change: DataChange) => void): () => void {
     this.listeners.add(listener);
     return () => this.listeners.delete(listener);
   }

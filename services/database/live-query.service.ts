@@ -1,5 +1,5 @@
 import type { Topic } from './change-feed.service';
-import type { LocalStore } from './local-store.service';
+import type { LocalDatabase } from './local-database.service';
 import type { Sql } from './sql.types';
 
 const SHORTEST_REST_MS = 100;
@@ -13,7 +13,7 @@ export interface QueryObserver<Data> {
 
 /** Runs `query` now and after every change to `topics`, until the returned function is called. */
 export function watchQuery<Data>(
-  store: LocalStore,
+  database: LocalDatabase,
   query: (sql: Sql) => Promise<Data>,
   topics: readonly Topic[],
   observer: QueryObserver<Data>,
@@ -26,7 +26,7 @@ export function watchQuery<Data>(
     busy = true;
     let spentMs = 0;
     try {
-      await store.read(async (sql) => {
+      await database.read(async (sql) => {
         if (stopped) return;
         outdated = false;
         const startedAt = performance.now();
@@ -47,7 +47,7 @@ export function watchQuery<Data>(
   }
 
   let rest: ReturnType<typeof setTimeout> | undefined;
-  const unsubscribe = store.subscribe((change) => {
+  const unsubscribe = database.subscribe((change) => {
     if (!topics.some((topic) => change.topics.has(topic))) return;
     outdated = true;
     if (!busy) void run();

@@ -1,8 +1,7 @@
 import { groupBy } from '@/domain/group-by';
-import type { Row, StampedRow, TableName } from '@/domain/rows';
+import { rowKey, type Row, type RowRef, type StampedRow, type TableName } from '@/domain/rows';
 
 import type { SqlRecord } from './record-insert';
-import { rowKey, type RowRef } from './row-key';
 import { UPSERTS } from './row-upsert';
 import { selectDocs } from './rows.queries';
 import type { Sql, SqlValue } from './sql.types';

@@ -1,14 +1,14 @@
 import { NO_HISTORY, redo, undo, withStep, type Accepted, type EditResult, type History } from '@/domain/editing';
 import { planOf, withChanges, type Plan } from '@/domain/layout';
 import type { PlanogramRows } from '@/domain/rows';
-import type { StoreChange } from '@/services/database/change-feed.service';
-import type { LocalStore } from '@/services/database/local-store.service';
+import type { DataChange } from '@/services/database/change-feed.service';
+import type { LocalDatabase } from '@/services/database/local-database.service';
 
-import { newsFor } from './news';
+import { updateFor } from './plan-update';
 
 export type Edit = (plan: Plan) => EditResult;
 
-export type PlanStorage = Pick<LocalStore, 'loadPlanogram' | 'commit' | 'subscribe'>;
+export type PlanStorage = Pick<LocalDatabase, 'loadPlanogram' | 'commit' | 'subscribe'>;
 
 export interface OpenPlanState {
   status: 'loading' | 'ready' | 'missing' | 'failed';
@@ -36,7 +36,7 @@ export class PlanSession {
     private readonly onSaveFailed: (error: Error) => void,
   ) {}
 
-  /** Reads the planogram and follows the store, until the returned function is called. */
+  /** Reads the planogram and follows the database, until the returned function is called. */
   start(): () => void {
     const unsubscribe = this.storage.subscribe((change) => this.receive(change));
     this.refresh();
@@ -99,19 +99,19 @@ export class PlanSession {
       const { done, undone } = this.history;
       this.history =
         this.history === history ? historyBefore : { done: done.filter((step) => step !== changeSet), undone };
-      // The store knows which of the edits made since were saved.
+      // The database knows which of the edits made since were saved.
       this.refresh();
       this.onSaveFailed(error);
     });
   }
 
-  private receive({ origin, topics, rows }: StoreChange): void {
+  private receive({ origin, topics, rows }: DataChange): void {
     if (!this.plan) {
       // It may yet arrive with a download, or be restored.
       if (!this.loading && (origin === 'reset' || topics.has('planograms') || topics.has('stores'))) this.refresh();
       return;
     }
-    const { changes, products, needsReload } = newsFor(this.plan, rows);
+    const { changes, products, needsReload } = updateFor(this.plan, rows);
     // Taking only some of the rows would show half of a colleague's action.
     if (needsReload || origin === 'reset') return this.refresh();
     if (changes.length === 0 && products.length === 0) return;

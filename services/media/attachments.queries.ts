@@ -1,12 +1,12 @@
 import type { Attachment } from '@/domain/rows';
+import { itemOf } from '@/services/conflicts/summarise.service';
+import type { Item } from '@/services/conflicts/summary.types';
+import { RowCache } from '@/services/database/row-cache.service';
 import { selectDocs } from '@/services/database/rows.queries';
 import type { Sql } from '@/services/database/sql.types';
-import { RowCache } from '@/services/sync/row-cache.service';
-import { itemOf } from '@/services/sync/summarise.service';
-import type { Item } from '@/services/sync/summary.types';
+import { parentRef, selectUploads } from '@/services/media/uploads/uploads.queries';
 
 import type { Parent, Upload } from './media.types';
-import { parentRef, selectUploads } from './uploads.queries';
 
 export interface ListedFile {
   attachment: Attachment;

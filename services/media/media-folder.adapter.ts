@@ -1,10 +1,10 @@
 import { Directory, File, FileMode, Paths, UploadType } from 'expo-file-system';
 
 import { HEAD_BYTES } from '@/domain/media/content-type';
+import { checkRoomFor } from '@/services/media/picking/disk-space.adapter';
+import { toJpeg } from '@/services/media/picking/to-jpeg.adapter';
 
-import { checkRoomFor } from './disk-space.adapter';
 import type { MediaFolder } from './media.types';
-import { toJpeg } from './to-jpeg.adapter';
 
 /** Both platforms reject a download that is not a 2xx, and give the status only in these words. */
 const REFUSED_DOWNLOAD = /response has status:? (\d{3})/;

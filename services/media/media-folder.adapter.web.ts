@@ -3,10 +3,10 @@ import { openDB } from 'idb';
 
 import { HEAD_BYTES } from '@/domain/media/content-type';
 import { ATTACHMENT_TYPES } from '@/domain/rows';
+import { toJpeg } from '@/services/media/picking/to-jpeg.adapter';
 
 import { MissingFileError, NoRoomError } from './media-errors';
 import type { MediaFolder, PickedFile } from './media.types';
-import { toJpeg } from './to-jpeg.adapter';
 
 const FILES = 'files';
 

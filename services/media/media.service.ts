@@ -1,21 +1,21 @@
 import { removed, singleChange } from '@/domain/editing/change-set';
 import type { Attachment } from '@/domain/rows';
-import type { LocalStore } from '@/services/database/local-store.service';
+import type { LocalDatabase } from '@/services/database/local-database.service';
 import { findRow } from '@/services/database/rows.queries';
 import type { Transaction } from '@/services/database/sql.types';
+import { DeviceFiles } from '@/services/media/downloads/device-files.service';
+import { Sweeper } from '@/services/media/downloads/sweeper.service';
+import { Intake } from '@/services/media/picking/intake.service';
+import { Outbox } from '@/services/media/uploads/outbox.service';
+import { Sender } from '@/services/media/uploads/sender.service';
+import { selectSentAfter, selectUploads } from '@/services/media/uploads/uploads.queries';
 import type { SyncEngine } from '@/services/sync/sync-engine.service';
 
-import { DeviceFiles } from './device-files.service';
-import { Intake } from './intake.service';
 import { MissingFileError } from './media-errors';
 import type { MediaApi, MediaFolder, OutboxItem, Parent, PickedFile } from './media.types';
-import { Outbox } from './outbox.service';
-import { Sender } from './sender.service';
-import { Sweeper } from './sweeper.service';
-import { selectSentAfter, selectUploads } from './uploads.queries';
 
 export interface MediaOptions {
-  store: LocalStore;
+  database: LocalDatabase;
   engine: SyncEngine;
   folder: MediaFolder;
   api: MediaApi;
@@ -33,7 +33,7 @@ export function isPending(item: OutboxItem): boolean {
 
 /** One user's attachments on this device. */
 export class MediaService {
-  private readonly store: LocalStore;
+  private readonly database: LocalDatabase;
   readonly folder: MediaFolder;
   private readonly intake: Intake;
   private readonly sender: Sender;
@@ -41,23 +41,23 @@ export class MediaService {
   private readonly cleanUps: (() => void)[];
 
   private constructor(
-    { store, engine, folder, api, firstRetryMs }: MediaOptions,
+    { database, engine, folder, api, firstRetryMs }: MediaOptions,
     readonly files: DeviceFiles,
     readonly outbox: Outbox,
     closing: AbortController,
   ) {
-    this.store = store;
+    this.database = database;
     this.folder = folder;
-    this.intake = new Intake(store, folder, files, outbox);
+    this.intake = new Intake(database, folder, files, outbox);
     this.sender = new Sender({ outbox, files, api, engine, firstRetryMs });
-    this.sweeper = new Sweeper(store, files);
+    this.sweeper = new Sweeper(database, files);
     const planogramsOf = (counts: (item: OutboxItem) => boolean): (string | null)[] =>
       outbox.items.filter(counts).map(({ planogramId }) => planogramId);
     this.cleanUps = [
       () => this.sender.stop(),
       () => closing.abort(),
       () => folder.close?.(),
-      store.subscribe((change) => {
+      database.subscribe((change) => {
         if (change.topics.has('attachments')) this.sweeper.markDue();
         if (outbox.notice(change)) this.inBackground(this.review());
       }),
@@ -72,9 +72,9 @@ export class MediaService {
 
   /** Open it before the first sync, which may find that the server was restored. */
   static async open(options: MediaOptions): Promise<MediaService> {
-    const { store, folder, api } = options;
-    const [names, uploads] = await Promise.all([folder.list(), store.read(selectUploads)]);
-    const outbox = new Outbox(store, uploads);
+    const { database, folder, api } = options;
+    const [names, uploads] = await Promise.all([folder.list(), database.read(selectUploads)]);
+    const outbox = new Outbox(database, uploads);
     await outbox.review();
     const closing = new AbortController();
     const media = new MediaService(options, new DeviceFiles(folder, api, closing.signal, names), outbox, closing);
@@ -96,7 +96,7 @@ export class MediaService {
    */
   async resolve(id: string): Promise<string | null> {
     if (!this.files.has(id)) {
-      const attachment = await this.store.read((sql) => findRow(sql, 'attachments', id));
+      const attachment = await this.database.read((sql) => findRow(sql, 'attachments', id));
       if (attachment) await this.files.download(attachment);
     }
     return this.files.uriOf(id);
@@ -118,13 +118,13 @@ export class MediaService {
 
   /** If the server may have the file, a delete is queued, whose tombstone also stops an upload that arrives late. */
   async remove(id: string): Promise<void> {
-    const { store, outbox, sender } = this;
+    const { database, outbox, sender } = this;
     sender.hold(id);
     try {
-      const sent = await store.read((sql) => findRow(sql, 'attachments', id));
+      const sent = await database.read((sql) => findRow(sql, 'attachments', id));
       const unsent = outbox.get(id);
       const reachedServer = sent ?? (unsent?.tried ? unsent.attachment : null);
-      if (reachedServer) await store.commit(singleChange(removed('attachments', reachedServer)));
+      if (reachedServer) await database.commit(singleChange(removed('attachments', reachedServer)));
       // The file goes first, since one without an entry would be queued again.
       await this.files.remove(id);
       if (unsent) await outbox.drop([id]);
@@ -143,7 +143,7 @@ export class MediaService {
   }
 
   private async afterSync(): Promise<void> {
-    const pulledUpTo = this.store.journal.checkpoint.cursor ?? '';
+    const pulledUpTo = this.database.journal.checkpoint.cursor ?? '';
     await this.outbox.review();
     this.sendAgain(({ stamp }) => stamp !== undefined && stamp <= pulledUpTo);
     this.sender.afterSync();
@@ -158,7 +158,7 @@ export class MediaService {
   }
 
   private async queueLostFiles(tx: Transaction, upTo: string): Promise<void> {
-    const unsent = (await selectSentAfter(tx, this.store.userId, upTo))
+    const unsent = (await selectSentAfter(tx, this.database.userId, upTo))
       .filter(({ id }) => this.files.has(id))
       .map((attachment) => ({ ...attachment, updatedAt: null, updatedBy: null, remoteId: null }));
     await this.outbox.queue(tx, unsent, true);

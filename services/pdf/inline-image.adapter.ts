@@ -1,7 +1,7 @@
 import { File } from 'expo-file-system';
 
 import type { MediaFolder } from '@/services/media/media.types';
-import { scaleImage, type Size } from '@/services/media/scale-image.adapter';
+import { scaleImage, type Size } from '@/services/media/picking/scale-image.adapter';
 
 /** The image at this size in pixels, as a data URI: iOS leaves a `file://` image out of a PDF. */
 export async function inlineImage(folder: MediaFolder, name: string, size: Size): Promise<string> {

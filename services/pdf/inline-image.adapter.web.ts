@@ -1,5 +1,5 @@
 import type { MediaFolder } from '@/services/media/media.types';
-import type { Size } from '@/services/media/scale-image.adapter';
+import type { Size } from '@/services/media/picking/scale-image.adapter';
 
 const JPEG_QUALITY = 0.85;
 

@@ -1,10 +1,10 @@
 import type { PullReply, SyncApi } from '@/domain/protocol/wire';
-import type { LocalStore } from '@/services/database/local-store.service';
-import type { Checkpoint } from '@/services/database/queue.types';
+import type { LocalDatabase } from '@/services/database/local-database.service';
 import { CallError } from '@/services/http/call-error';
+import type { Checkpoint } from '@/services/queue/queue.types';
 
 import { RequestSize } from './request-size';
-import { storePage } from './store-page.service';
+import { savePage } from './save-page.service';
 
 const ROWS_PER_PAGE = 5_000;
 
@@ -18,7 +18,7 @@ export class Puller {
   private readonly size: RequestSize;
 
   constructor(
-    private readonly store: LocalStore,
+    private readonly database: LocalDatabase,
     private readonly api: SyncApi,
     rowsPerPage = ROWS_PER_PAGE,
   ) {
@@ -26,15 +26,15 @@ export class Puller {
   }
 
   async pull(): Promise<void> {
-    let page: PullReply | null = await this.fetchAfter(this.store.journal.checkpoint);
-    while (page) page = await this.storeAndFetchNext(page);
+    let page: PullReply | null = await this.fetchAfter(this.database.journal.checkpoint);
+    while (page) page = await this.saveAndFetchNext(page);
   }
 
-  private async storeAndFetchNext(page: PullReply): Promise<PullReply | null> {
+  private async saveAndFetchNext(page: PullReply): Promise<PullReply | null> {
     // Both must end before a failure is reported, or the next sync would run beside them.
     const [next, stored] = await Promise.allSettled([
       page.hasMore ? this.fetchAfter(page) : null,
-      page.hasMore ? pause().then(() => storePage(this.store, page)) : storePage(this.store, page),
+      page.hasMore ? pause().then(() => savePage(this.database, page)) : savePage(this.database, page),
     ]);
     if (stored.status === 'rejected') throw stored.reason;
     if (next.status === 'rejected') throw next.reason;

@@ -1,7 +1,7 @@
 import type { Change, SyncApi } from '@/domain/protocol/wire';
-import type { LocalStore } from '@/services/database/local-store.service';
-import type { QueuedAction } from '@/services/database/queue.types';
+import type { LocalDatabase } from '@/services/database/local-database.service';
 import { CallError } from '@/services/http/call-error';
+import type { QueuedAction } from '@/services/queue/queue.types';
 
 import { RequestSize } from './request-size';
 import { setAside, settlePush } from './settle.service';
@@ -18,13 +18,13 @@ export class Pusher {
   private readonly size = new RequestSize(CHANGES_PER_PUSH);
 
   constructor(
-    private readonly store: LocalStore,
+    private readonly database: LocalDatabase,
     private readonly api: SyncApi,
   ) {}
 
   /** Stops at what was queued when it began, so that steady tapping cannot hold off the pull. */
   async push(): Promise<void> {
-    const lastSeq = [...this.store.journal.actions].at(-1)?.seq ?? 0;
+    const lastSeq = [...this.database.journal.actions].at(-1)?.seq ?? 0;
     for (let batch = this.nextBatch(lastSeq); batch.length > 0; batch = this.nextBatch(lastSeq)) {
       await this.send(batch);
     }
@@ -33,7 +33,7 @@ export class Pusher {
   private nextBatch(lastSeq: number): QueuedAction[] {
     const batch: QueuedAction[] = [];
     let changes = 0;
-    for (const action of this.store.journal.actions) {
+    for (const action of this.database.journal.actions) {
       changes += action.changes.length;
       if (action.seq > lastSeq || (batch.length > 0 && changes > this.size.current)) break;
       batch.push(action);
@@ -44,8 +44,8 @@ export class Pusher {
   private async send(batch: QueuedAction[]): Promise<void> {
     const changes = batch.flatMap(toWire);
     try {
-      const reply = await this.api.push({ changes, head: this.store.journal.checkpoint.head ?? undefined });
-      await settlePush(this.store, batch, reply);
+      const reply = await this.api.push({ changes, head: this.database.journal.checkpoint.head ?? undefined });
+      await settlePush(this.database, batch, reply);
       this.size.succeeded();
     } catch (error) {
       if (!(error instanceof CallError)) throw error;
@@ -55,20 +55,20 @@ export class Pusher {
 
   /** Returns if pushing can go on at once, and throws if it has to wait. */
   private async recover(error: CallError, batch: QueuedAction[], sent: number): Promise<void> {
-    const { store, size } = this;
+    const { database, size } = this;
     const { kind, message } = error;
     if (kind === 'too_large' || kind === 'invalid') {
       const lone = batch.length === 1 ? batch[0] : undefined;
-      if (lone) await setAside(store, lone, { reason: kind, message });
+      if (lone) await setAside(database, lone, { reason: kind, message });
       else if (kind === 'too_large') size.tooLarge(sent);
       else size.halve(sent);
       return;
     }
     if (kind === 'timeout' || kind === 'offline') size.lost(sent);
     if (kind === 'timeout' || kind === 'busy') {
-      await store.connection.transaction('sync', async (tx) => {
-        await store.journal.countAttempt(tx, batch);
-        tx.afterCommit(() => store.feed.announce('local', [], ['queue']));
+      await database.connection.transaction('sync', async (tx) => {
+        await database.journal.countAttempt(tx, batch);
+        tx.afterCommit(() => database.feed.announce('local', [], ['queue']));
       });
     }
     throw error;

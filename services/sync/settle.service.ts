@@ -1,12 +1,11 @@
 import type { ChangeResult, PushReply } from '@/domain/protocol/wire';
-import type { LocalStore } from '@/services/database/local-store.service';
-import { newerOf, withChanges } from '@/services/database/overlay';
-import type { Cause, PendingChange, QueuedAction } from '@/services/database/queue.types';
-import { rowKey } from '@/services/database/row-key';
+import { rowKey } from '@/domain/rows';
+import { dependentsOf, foldRefusals, type FailedAction } from '@/services/conflicts/fold-refusals';
+import type { LocalDatabase } from '@/services/database/local-database.service';
 import type { Transaction } from '@/services/database/sql.types';
 import { readStoredRows, writeStoredRows, type StoredRow } from '@/services/database/stored-rows.queries';
-
-import { dependentsOf, foldRefusals, type Refusal } from './fold-refusals';
+import { newerOf, withPatches } from '@/services/queue/overlay';
+import type { Cause, PendingChange, QueuedAction } from '@/services/queue/queue.types';
 
 function causesOf(action: QueuedAction, results: Map<string, ChangeResult>): Cause[] {
   return action.changes.flatMap(({ id, table, rowId }) => {
@@ -18,12 +17,12 @@ function causesOf(action: QueuedAction, results: Map<string, ChangeResult>): Cau
 /** Takes actions out of the queue: the accepted ones for good, the refused ones into conflict entries. */
 async function settle(
   tx: Transaction,
-  store: LocalStore,
+  database: LocalDatabase,
   accepted: QueuedAction[],
-  refused: Refusal[],
+  refused: FailedAction[],
   results: Map<string, ChangeResult>,
 ): Promise<void> {
-  const { journal, lineage, feed } = store;
+  const { journal, lineage, feed } = database;
   const changesOf = (actions: QueuedAction[]): PendingChange[] => actions.flatMap(({ changes }) => changes);
   const answered = [...accepted, ...refused.map(({ action }) => action)];
   const rows = await readStoredRows(tx, changesOf(answered));
@@ -44,7 +43,7 @@ async function settle(
   }
   for (const row of rows.values()) {
     const remaining = journal.pendingChangesOf(row).filter((change) => !settled.has(change));
-    row.visible = withChanges(row.server, remaining);
+    row.visible = withPatches(row.server, remaining);
   }
   await writeStoredRows(tx, rows.values());
   await journal.remove(tx, leaving);
@@ -62,30 +61,30 @@ async function settle(
 }
 
 /** Removes the pushed actions and stores the rows of the reply, in one transaction. */
-export function settlePush(store: LocalStore, pushed: QueuedAction[], reply: PushReply): Promise<void> {
+export function settlePush(database: LocalDatabase, pushed: QueuedAction[], reply: PushReply): Promise<void> {
   const results = new Map(reply.results.map((result) => [result.id ?? '', result]));
   const accepted: QueuedAction[] = [];
-  const refused: Refusal[] = [];
+  const refused: FailedAction[] = [];
   for (const action of pushed) {
     if (action.changes.every(({ id }) => results.get(id)?.status === 'ok')) accepted.push(action);
     else refused.push({ action, causes: causesOf(action, results) });
   }
-  return store.connection.transaction('sync', async (tx) => {
-    await settle(tx, store, accepted, refused, results);
+  return database.connection.transaction('sync', async (tx) => {
+    await settle(tx, database, accepted, refused, results);
     const { head, covers } = reply;
-    const { cursor } = store.journal.checkpoint;
+    const { cursor } = database.journal.checkpoint;
     // If nobody else has written since the last pull, the next one would only bring these rows back.
-    await store.journal.advance(tx, { head, cursor: covers?.since === cursor ? covers.cursor : cursor });
+    await database.journal.advance(tx, { head, cursor: covers?.since === cursor ? covers.cursor : cursor });
   });
 }
 
 /** For an action whose whole request was refused, so that the rest of the queue can go on. */
 export function setAside(
-  store: LocalStore,
+  database: LocalDatabase,
   action: QueuedAction,
   why: Pick<Cause, 'reason' | 'message'>,
 ): Promise<void> {
   const { table, rowId } = action.action;
   const refusal = { action, causes: [{ table, rowId, ...why }] };
-  return store.connection.transaction('sync', (tx) => settle(tx, store, [], [refusal], new Map()));
+  return database.connection.transaction('sync', (tx) => settle(tx, database, [], [refusal], new Map()));
 }

@@ -1,12 +1,12 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { SyncApi } from '@/domain/protocol/wire';
-import type { LocalStore } from '@/services/database/local-store.service';
+import { startOver } from '@/services/conflicts/restore.service';
+import type { LocalDatabase } from '@/services/database/local-database.service';
 import { CallError, type CallErrorKind } from '@/services/http/call-error';
 
 import { Puller } from './pull.service';
 import { Pusher } from './push.service';
-import { startOver } from './restore.service';
 import type { SyncCompanion, SyncState, Tally, Waiting } from './sync.types';
 
 const WAITING_REASONS: Partial<Record<CallErrorKind, Waiting['reason']>> = {
@@ -29,7 +29,7 @@ function tallyOf(planogramIds: (string | null)[], total = 0, counted: ReadonlyMa
 }
 
 export interface SyncEngineOptions {
-  store: LocalStore;
+  database: LocalDatabase;
   api: SyncApi;
   rowsPerPage?: number;
 }
@@ -37,19 +37,19 @@ export interface SyncEngineOptions {
 /** Runs one sync at a time: push, then pull. `SyncScheduler` decides when. */
 export class SyncEngine {
   readonly state: StoreApi<SyncState>;
-  private readonly store: LocalStore;
+  private readonly database: LocalDatabase;
   private readonly pusher: Pusher;
   private readonly puller: Puller;
   private readonly companions = new Set<SyncCompanion>();
   private running: Promise<void> | null = null;
   private next: Promise<void> | null = null;
 
-  constructor({ store, api, rowsPerPage }: SyncEngineOptions) {
-    this.store = store;
-    this.pusher = new Pusher(store, api);
-    this.puller = new Puller(store, api, rowsPerPage);
+  constructor({ database, api, rowsPerPage }: SyncEngineOptions) {
+    this.database = database;
+    this.pusher = new Pusher(database, api);
+    this.puller = new Puller(database, api, rowsPerPage);
     this.state = createStore<SyncState>(() => ({ online: true, syncing: false, waiting: null, ...this.figures() }));
-    store.subscribe(() => this.recount());
+    database.subscribe(() => this.recount());
   }
 
   /** Resolves after a sync that began no earlier than this call. It never rejects: `state.waiting` tells of failure. */
@@ -81,7 +81,7 @@ export class SyncEngine {
   }
 
   private figures(): Omit<SyncState, 'online' | 'syncing' | 'waiting'> {
-    const { actions, actionsPerPlanogram, conflicts, checkpoint } = this.store.journal;
+    const { actions, actionsPerPlanogram, conflicts, checkpoint } = this.database.journal;
     const beside = [...this.companions].flatMap((companion) => companion.outstanding?.() ?? []);
     const contested = [...conflicts.values()].map((entry) => entry.actions[0]?.planogramId ?? null);
     return {
@@ -113,7 +113,7 @@ export class SyncEngine {
     } catch (error) {
       if (!(error instanceof CallError) || error.kind !== 'restored') throw error;
       const upTo = error.details.reply?.upTo ?? '';
-      await startOver(this.store, upTo, async (tx) => {
+      await startOver(this.database, upTo, async (tx) => {
         for (const companion of this.companions) await companion.beforeRestore?.(tx, upTo);
       });
       await this.puller.pull();

@@ -1,6 +1,6 @@
 import type { SyncApi } from '@/domain/protocol/wire';
-import type { StoreChange } from '@/services/database/change-feed.service';
-import type { LocalStore } from '@/services/database/local-store.service';
+import type { DataChange } from '@/services/database/change-feed.service';
+import type { LocalDatabase } from '@/services/database/local-database.service';
 
 import type { SyncEngine } from './sync-engine.service';
 import type { SyncState } from './sync.types';
@@ -31,13 +31,13 @@ export class SyncScheduler {
 
   constructor(
     private readonly engine: SyncEngine,
-    private readonly store: LocalStore,
+    private readonly database: LocalDatabase,
     private readonly api: SyncApi,
   ) {}
 
   start(): void {
     this.unsubscribes = [
-      this.store.subscribe((change) => this.notice(change)),
+      this.database.subscribe((change) => this.notice(change)),
       this.engine.state.subscribe((state, previous) => previous.syncing && !state.syncing && this.planNext(state)),
     ];
     void this.engine.sync();
@@ -57,7 +57,7 @@ export class SyncScheduler {
     void this.engine.sync();
   }
 
-  private notice({ origin, topics, rows: [row] }: StoreChange): void {
+  private notice({ origin, topics, rows: [row] }: DataChange): void {
     if (origin === 'local' && row) {
       const { rowId, at } = this.lastEdit;
       const now = performance.now();
@@ -68,7 +68,7 @@ export class SyncScheduler {
 
   private pushSoon(): void {
     const { syncing, waiting } = this.engine.state.getState();
-    const isDue = !syncing && !waiting && this.store.journal.actions.size > 0;
+    const isDue = !syncing && !waiting && this.database.journal.actions.size > 0;
     const isInRun = this.lastEdit.isRepeat && performance.now() - this.lastEdit.at < RUN_MS;
     if (isDue) this.syncIn(isInRun ? RUN_MS : WRITE_DELAY_MS);
   }
@@ -102,7 +102,7 @@ export class SyncScheduler {
   }
 
   private async awaitNews(signal: AbortSignal): Promise<void> {
-    const { journal } = this.store;
+    const { journal } = this.database;
     const since = journal.checkpoint.cursor ?? '';
     const pause = new Promise((resolve) => setTimeout(resolve, SHORTEST_WAIT_MS));
     const { changed } = await this.api.wait(since, signal);

@@ -1,5 +1,5 @@
-import type { Checkpoint } from '@/services/database/queue.types';
 import type { Transaction } from '@/services/database/sql.types';
+import type { Checkpoint } from '@/services/queue/queue.types';
 
 /** Why the last sync did not finish. */
 export interface Waiting {

@@ -5,16 +5,16 @@ import type {
   UserChangeRequest,
   UserReply,
 } from '@/domain/protocol/wire';
-import type { Workspace } from '@/services/auth/session.types';
 import { writeServerRows } from '@/services/database/stored-rows.queries';
 import { isRecord } from '@/services/http/call-error';
 import type { HttpRequest } from '@/services/http/http-client.service';
 import { isLoginReply } from '@/services/http/sync-api.service';
+import type { Workspace } from '@/services/workspace/workspace.service';
 
 /** Stores the reply, so that the list shows the change without waiting for a pull. */
-async function saveUser({ http, store }: Workspace, request: HttpRequest): Promise<void> {
+async function saveUser({ http, database }: Workspace, request: HttpRequest): Promise<void> {
   const { user } = await http.request<UserReply>({ ...request, expects: (reply) => isRecord(reply.user) });
-  await store.write(['users'], (tx) => writeServerRows(tx, 'users', [user]));
+  await database.write(['users'], (tx) => writeServerRows(tx, 'users', [user]));
 }
 
 export function addUser(workspace: Workspace, body: NewUserRequest): Promise<void> {

@@ -1,5 +1,6 @@
+import { scaleAt } from '@/domain/camera/view';
 import { addSegment, dragEdit, gripAt, gripsOf } from '@/domain/editing';
-import { boxInPlan, findItem, itemAt, planOf, scaleAt } from '@/domain/layout';
+import { boxInPlan, findItem, itemAt, planOf } from '@/domain/layout';
 
 import { after, changesOf, drawnXs, newId, PEGBOARD, refusalOf, stocked } from '../../support/plans';
 import { aFixture } from '../../support/rows';

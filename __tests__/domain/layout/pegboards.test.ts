@@ -1,5 +1,6 @@
+import { planWarnings } from '@/domain/analysis';
 import { addPosition, dropPosition, editFixture, mirrorPosition, mirrorSegment, setFacings } from '@/domain/editing';
-import { facingsThatFit, findFixture, planWarnings } from '@/domain/layout';
+import { facingsThatFit, findFixture } from '@/domain/layout';
 
 import { after, changesOf, drawn, drawnXs, newId, PEGBOARD, refusalOf, stocked } from '../../support/plans';
 import { aProduct } from '../../support/rows';

@@ -1,3 +1,4 @@
+import { matchCount, matchesRule, planWarnings } from '@/domain/analysis';
 import {
   addPosition,
   closeGaps,
@@ -9,17 +10,7 @@ import {
   mirrorSegment,
   setFacings,
 } from '@/domain/editing';
-import {
-  facingsThatFit,
-  findFixture,
-  matchCount,
-  matchesRule,
-  neighbourOf,
-  overfilledBy,
-  planOf,
-  planWarnings,
-  withChanges,
-} from '@/domain/layout';
+import { facingsThatFit, findFixture, neighbourOf, overfilledBy, planOf, withChanges } from '@/domain/layout';
 
 import { after, changesOf, drawn, drawnXs, newId, refusalOf, rowsOf, spareCm, stocked } from '../../support/plans';
 import { aFixture, aPosition, aProduct, aRule } from '../../support/rows';

@@ -59,7 +59,7 @@ async function play(pushes: Change[][]) {
   const { tables } = await server.pull();
   await server.close();
   // Each run has a workspace id of its own.
-  return JSON.parse(JSON.stringify({ results, tables }).replaceAll(server.scope.workspaceId, '')) as {
+  return JSON.parse(JSON.stringify({ results, tables }).replaceAll(server.workspace.workspaceId, '')) as {
     results: ChangeResult[];
     tables: typeof tables;
   };

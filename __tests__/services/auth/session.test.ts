@@ -43,7 +43,7 @@ async function startApp(ports: Partial<SessionPorts> = {}) {
     await eventually(() => session.signIn({ email, password: PASSWORD }));
     await open().workspace.engine.sync();
   };
-  const addRule = () => open().workspace.store.commit(singleChange(added('highlightRules', aRule())));
+  const addRule = () => open().workspace.database.commit(singleChange(added('highlightRules', aRule())));
   return { session, open, signIn, addRule };
 }
 

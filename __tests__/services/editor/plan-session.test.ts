@@ -9,8 +9,8 @@ import {
   updated,
 } from '@/domain/editing';
 import { findFixture } from '@/domain/layout';
-import { LocalStore } from '@/services/database/local-store.service';
-import { editorStore, openEditor } from '@/services/editor/editor.store';
+import { LocalDatabase } from '@/services/database/local-database.service';
+import { currentEditor, openEditor } from '@/services/editor/editor.state';
 
 import { twoDevices } from '../../support/device';
 import { drawn, newId, stocked } from '../../support/plans';
@@ -18,41 +18,41 @@ import { aFixture, aProduct } from '../../support/rows';
 import { eventually } from '../../support/server';
 import { openNodeSqlite } from '../../support/sqlite';
 
-const state = () => editorStore.getState();
+const state = () => currentEditor.getState();
 const facings = (id) => drawn(state().plan, id).position.facingsWide;
 const setWide = (id, facingsWide) => (plan) => setFacings(plan, id, { facingsWide });
 
 async function opened() {
   const driver = openNodeSqlite();
-  const store = await LocalStore.open({ driver, userId: newId(), newId });
+  const database = await LocalDatabase.open({ driver, userId: newId(), newId });
   const shelf = stocked('10x1@0 10x1@50');
   const { planogram, ...lists } = shelf.rows;
   const changes = [
     added('planograms', planogram),
     ...Object.entries(lists).flatMap(([table, rows]) => rows.map((row) => added(table, row))),
   ];
-  await store.commit(changeSet({ verb: 'add', table: 'planograms', rowId: planogram.id }, changes));
+  await database.commit(changeSet({ verb: 'add', table: 'planograms', rowId: planogram.id }, changes));
   const failures = [];
-  const close = openEditor(planogram.id, store, (error) => failures.push(error.message));
+  const close = openEditor(planogram.id, database, (error) => failures.push(error.message));
   await eventually(() => expect(state().status).toBe('ready'));
   const stored = async (id) =>
-    (await store.loadPlanogram(planogram.id)).positions.find((row) => row.id === id).facingsWide;
+    (await database.loadPlanogram(planogram.id)).positions.find((row) => row.id === id).facingsWide;
   return {
     ...shelf,
     driver,
-    store,
+    database,
     failures,
     close,
     stored,
     session: state().session,
-    pending: () => store.journal.actions.size - 1,
+    pending: () => database.journal.actions.size - 1,
   };
 }
 
 test('taps are drawn before they are saved, and no earlier save or reload takes one back', async () => {
   const { session, a, stored, pending } = await opened();
   const seen = [];
-  const stop = editorStore.subscribe(() => seen.push(facings(a)));
+  const stop = currentEditor.subscribe(() => seen.push(facings(a)));
   for (let count = 2; count <= 21; count++) {
     if (count % 3 === 0) session.refresh();
     session.run(setWide(a, count));
@@ -87,16 +87,16 @@ test('a preview is saved once, when it ends, even if that is because the editor 
 });
 
 test("others' edits arrive under a preview, keep the selection and stay out of the history", async () => {
-  const { session, store, rows, segment, fixture, a, b } = await opened();
-  editorStore.setState({ selection: { kind: 'position', id: a } });
+  const { session, database, rows, segment, fixture, a, b } = await opened();
+  currentEditor.setState({ selection: { kind: 'position', id: a } });
   session.preview(setWide(a, 4));
 
-  await store.commit(singleChange(updated('positions', rows.positions[1], { facingsWide: 2 })));
-  await store.commit(singleChange(updated('products', rows.products[1], { widthCm: 15 })));
+  await database.commit(singleChange(updated('positions', rows.positions[1], { facingsWide: 2 })));
+  await database.commit(singleChange(updated('products', rows.products[1], { widthCm: 15 })));
   const product = aProduct();
-  await store.commit(singleChange(added('products', product)));
-  await store.commit(addPosition(state().plan, fixture.id, product, newId).changeSet);
-  await store.commit(singleChange(added('fixtures', aFixture({ segmentId: segment.id, yCm: 100 }))));
+  await database.commit(singleChange(added('products', product)));
+  await database.commit(addPosition(state().plan, fixture.id, product, newId).changeSet);
+  await database.commit(singleChange(added('fixtures', aFixture({ segmentId: segment.id, yCm: 100 }))));
 
   await eventually(() => expect(state().plan.rows.fixtures.size).toBe(2));
   expect([facings(a), facings(b), findFixture(state().plan, fixture.id).fixture.used]).toEqual([4, 2, 8000]);
@@ -104,15 +104,15 @@ test("others' edits arrive under a preview, keep the selection and stay out of t
 });
 
 test('a planogram that is deleted while it is open is reported as missing', async () => {
-  const { store } = await opened();
-  await store.commit(deletePlanogram(state().plan).changeSet);
+  const { database } = await opened();
+  await database.commit(deletePlanogram(state().plan).changeSet);
   await eventually(() => expect(state()).toMatchObject({ status: 'missing', plan: null }));
 });
 
 test.each(['me', 'colleague'])('an undo onto a product deleted by %s is dropped, not queued', async (who) => {
   const world = await twoDevices();
   const { me, planogram, position, product } = world;
-  const close = openEditor(planogram.id, me.store, () => undefined);
+  const close = openEditor(planogram.id, me.database, () => undefined);
   await eventually(() => expect(state().status).toBe('ready'));
   state().session.run((plan) => deletePosition(plan, position.id));
   await eventually(() => expect(me.counts()).toEqual([1, 0]));
@@ -122,7 +122,7 @@ test.each(['me', 'colleague'])('an undo onto a product deleted by %s is dropped,
   await world.colleague.sync();
   if (who === 'colleague') await me.sync();
   // Waits behind the editor's own reload.
-  await me.store.loadPlanogram(planogram.id);
+  await me.database.loadPlanogram(planogram.id);
 
   expect(state().session.travel('undo')).toEqual({ ok: false, refusal: { code: 'changedSince' } });
   await me.sync();

@@ -74,14 +74,14 @@ it.each<[string, Meddler, object, number]>([
   ],
 ])('keeps the queue and the cursor after %s', async (name, meddler, waiting, attempts) => {
   const { me, options, position } = await withPendingEdit();
-  const { cursor } = me.store.journal.checkpoint;
+  const { cursor } = me.database.journal.checkpoint;
   meddle = meddler;
   if (name === 'no reply in time') options.timeoutMs = 50;
   await me.sync();
   expect(me.state().waiting).toMatchObject(waiting);
   const restarted = await me.reopen();
   expect(await restarted.pending()).toMatchObject([{ attempts }]);
-  expect(restarted.store.journal.checkpoint.cursor).toBe(cursor);
+  expect(restarted.database.journal.checkpoint.cursor).toBe(cursor);
 
   meddle = () => false;
   options.timeoutMs = 60_000;

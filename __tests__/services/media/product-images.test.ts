@@ -4,10 +4,10 @@ import { twoDevices } from '@/__tests__/support/device';
 import { aPosition, aProduct } from '@/__tests__/support/rows';
 import { imageIdOf, imageUrlOf, newRow, type Product } from '@/domain/rows';
 import { errorForReply } from '@/services/http/call-error';
-import { DeviceFiles } from '@/services/media/device-files.service';
+import { DeviceFiles } from '@/services/media/downloads/device-files.service';
 import type { MediaApi, MediaFolder } from '@/services/media/media.types';
-import { selectImageIdsByPlanogram } from '@/services/media/product-images.queries';
-import { ProductImages } from '@/services/media/product-images.service';
+import { selectImageIdsByPlanogram } from '@/services/media/product-images/product-images.queries';
+import { ProductImages } from '@/services/media/product-images/product-images.service';
 
 const MINUTE = 60_000;
 
@@ -25,7 +25,7 @@ async function setUp(count: number) {
   const download = jest.fn<Promise<void>, Parameters<MediaApi['download']>>(async () => {});
   const folder = { uriOf: async (name: string) => `file://${name}` } as MediaFolder;
   const files = new DeviceFiles(folder, { download, upload: jest.fn() }, new AbortController().signal, []);
-  const images = new ProductImages({ store: me.store, engine: me.engine, files });
+  const images = new ProductImages({ database: me.database, engine: me.engine, files });
   const products = Array.from({ length: count }, aPicturedProduct);
   const positions = products.map(({ id }) => aPosition({ fixtureId: fixture.id, productId: id }));
   server.seed({ products, positions });
@@ -46,7 +46,7 @@ test('the images of placed products are fetched ahead, and another once its prod
   await syncAndWait();
   const ids = products.map(imageIdOf).sort();
   expect(files.ids().sort()).toEqual(ids);
-  const listed = await me.store.read((sql) => selectImageIdsByPlanogram(sql, store.id));
+  const listed = await me.database.read((sql) => selectImageIdsByPlanogram(sql, store.id));
   expect(listed.get(planogram.id)?.sort()).toEqual(ids);
 
   await me.add('positions', aPosition({ fixtureId: fixture.id, productId: unplaced.id }));

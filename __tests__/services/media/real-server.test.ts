@@ -5,12 +5,12 @@ import { join } from 'node:path';
 import { backUp, restore } from '@/server/backup/backup';
 import { attachmentPath } from '@/server/media/files';
 import { closeStorage, openStorage } from '@/server/storage/storage';
+import { applyMine } from '@/services/conflicts/resolve-conflict.service';
 import { HttpClient } from '@/services/http/http-client.service';
 import { createSyncApi } from '@/services/http/sync-api.service';
 import { createMediaApi, STALL_MS } from '@/services/media/media-api.service';
 import { MediaService } from '@/services/media/media.service';
 import type { MediaFolder } from '@/services/media/media.types';
-import { applyMine } from '@/services/sync/resolve-conflict.service';
 
 import { openDevice } from '../../support/device';
 import { aJpeg, mediaFiles } from '../../support/files';
@@ -65,7 +65,7 @@ async function goBackToBackup() {
   await server.start();
 }
 
-const storedBytes = async (id: string) => readFileSync(attachmentPath(await server.scope(), id));
+const storedBytes = async (id: string) => readFileSync(attachmentPath(await server.storageOf(), id));
 
 it('stores one file when the reply to an upload is dropped', async () => {
   const { me, send, upload, attach, allSent } = await setUp();
@@ -102,7 +102,7 @@ it('fails at once, in the words of the server, for content that only the server 
 
 it('uploads again what a restored server lost, once its parent is back', async () => {
   const { me, segment, attach, allSent } = await setUp();
-  await backUp(await server.scope(), join(root, 'backup'));
+  await backUp(await server.storageOf(), join(root, 'backup'));
   const shelf = aFixture({ segmentId: segment.id });
   await me.add('fixtures', shelf);
   const [onOld, onNew] = [await attach(), await attach(shelf.id, aJpeg(3000))];
@@ -111,7 +111,7 @@ it('uploads again what a restored server lost, once its parent is back', async (
   await goBackToBackup();
   await eventually(async () => expect(await me.sync().then(me.counts)).toEqual([0, 2]));
   expect(await storedBytes(onOld.id)).toEqual(aJpeg());
-  await applyMine(me.store, (await me.conflicts())[0]);
+  await applyMine(me.database, (await me.conflicts())[0]);
   await me.sync();
   await allSent();
   expect([await storedBytes(onNew.id), me.counts()]).toEqual([aJpeg(3000), [0, 0]]);
@@ -121,21 +121,21 @@ it('offers again the delete of a file that a restored server brought back', asyn
   const { me, attach, allSent } = await setUp();
   const { id } = await attach();
   await allSent();
-  await backUp(await server.scope(), join(root, 'backup'));
+  await backUp(await server.storageOf(), join(root, 'backup'));
   await media.remove(id);
   await me.sync();
 
   await goBackToBackup();
   await eventually(async () => expect(await me.sync().then(me.counts)).toEqual([0, 1]));
   expect(await server.liveRows('attachments')).toHaveLength(1);
-  await applyMine(me.store, (await me.conflicts())[0]);
+  await applyMine(me.database, (await me.conflicts())[0]);
   await me.sync();
   expect([await server.liveRows('attachments'), me.counts()]).toEqual([[], [0, 0]]);
 });
 
 it('uploads again what the server lost between its reply and the next pull', async () => {
   const { me, product, send, upload, attach, allSent } = await setUp();
-  await backUp(await server.scope(), join(root, 'backup'));
+  await backUp(await server.storageOf(), join(root, 'backup'));
   upload.mockImplementationOnce((...request) => send(...request).finally(goBackToBackup));
   const { id } = await attach();
   await eventually(() => expect(media.outbox.get(id)?.state).toBe('uploaded'));

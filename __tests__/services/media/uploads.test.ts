@@ -129,7 +129,7 @@ it.each([
 ])('uses no retry in an hour %s', async (_name, failure) => {
   const { me, bytes } = await setUp();
   jest.useFakeTimers();
-  const scheduler = new SyncScheduler(me.engine, me.store, me.api);
+  const scheduler = new SyncScheduler(me.engine, me.database, me.api);
   scheduler.start();
   await jest.advanceTimersByTimeAsync(0);
   // The device finds out only when the upload fails.
@@ -212,13 +212,13 @@ describe('an unsent file without a parent', () => {
     const again = await me.restart();
     expect([again.counts(), again.state().conflicts.byPlanogram.get(planogram.id)]).toEqual([[0, 2], 2]);
     const onPlanogram: Parent = { parentType: 'planogram', parentId: planogram.id };
-    expect(await again.store.read((sql) => selectAttachments(sql, onPlanogram))).toMatchObject([
+    expect(await again.database.read((sql) => selectAttachments(sql, onPlanogram))).toMatchObject([
       { attachment: { id }, parentIsDeleted: true },
     ]);
     const moved = await again.move(id, onPlanogram);
     await again.sendAll();
     expect(server.row('attachments', moved)).toMatchObject(onPlanogram);
-    expect(await again.store.read((sql) => selectAttachments(sql, onPlanogram))).toMatchObject([
+    expect(await again.database.read((sql) => selectAttachments(sql, onPlanogram))).toMatchObject([
       { attachment: { fileName: 'shelf.jpg' }, author: 'me@example.com', place: [store.name, planogram.name] },
     ]);
   });
@@ -238,7 +238,7 @@ describe('an unsent file without a parent', () => {
     const moved = await me.move(id, onPlanogram);
     await me.sendAll();
     expect([server.row('attachments', moved), bytes.get(moved)]).toMatchObject([onPlanogram, aJpeg()]);
-    expect(await me.store.read((sql) => selectAttachments(sql, onPlanogram))).toHaveLength(1);
+    expect(await me.database.read((sql) => selectAttachments(sql, onPlanogram))).toHaveLength(1);
     expect([me.counts(), me.kept().length]).toEqual([[0, 0], 1]);
   });
 
@@ -247,7 +247,7 @@ describe('an unsent file without a parent', () => {
     await me.goOffline();
     const id = await me.attach({ parentType: 'position', parentId: position.id });
     await me.remove('positions', position.id);
-    const write = jest.spyOn(me.store, 'write').mockReturnValueOnce(new Promise(() => {}));
+    const write = jest.spyOn(me.database, 'write').mockReturnValueOnce(new Promise(() => {}));
     void me.move(id, { parentType: 'planogram', parentId: planogram.id });
     await eventually(() => expect(write).toHaveBeenCalled());
 
@@ -285,7 +285,7 @@ it('lists a sent file on its planogram after its parent is deleted, but not the 
   const photo = await me.attach({ parentType: 'position', parentId: position.id });
   await me.sendAll();
   const listed = async () => {
-    const files = await me.store.read((sql) =>
+    const files = await me.database.read((sql) =>
       selectAttachments(sql, { parentType: 'planogram', parentId: planogram.id }),
     );
     return Object.fromEntries(files.map(({ attachment, parentIsDeleted }) => [attachment.id, parentIsDeleted]));
@@ -350,7 +350,7 @@ it('frees a shelf photo that the server has held for 30 days, but no document, p
 
   async function keptAfter(days: number) {
     const cursor = new Date(Date.parse(server.row('attachments', photo).updatedAt) + days * 86_400_000).toISOString();
-    await me.store.write([], (tx) => me.store.journal.advance(tx, { cursor }));
+    await me.database.write([], (tx) => me.database.journal.advance(tx, { cursor }));
     const { media } = await me.restart();
     await new Promise((resolve) => setImmediate(resolve));
     return media;
@@ -370,7 +370,7 @@ it('leaves a refused file where it was', async () => {
 it('queues at the next start a photo that was saved just before a kill, or on a full disk', async () => {
   const { me, server, onShelf, bytes } = await setUp();
   await me.goOffline();
-  jest.spyOn(me.store, 'write').mockReturnValueOnce(new Promise(() => {}));
+  jest.spyOn(me.database, 'write').mockReturnValueOnce(new Promise(() => {}));
   void me.attach();
   await me.driver.exec('PRAGMA query_only = ON');
   await expect(me.attach(onShelf, aJpeg(3000))).rejects.toThrow('readonly');

@@ -7,12 +7,12 @@ import type { SyncApi } from '@/domain/protocol/wire';
 import { gtinKey, type Attachment } from '@/domain/rows';
 import { backUp, restore } from '@/server/backup/backup';
 import { closeStorage, openStorage } from '@/server/storage/storage';
-import { selectProductsByUpc } from '@/services/database/products.queries';
+import { selectProductsByUpc } from '@/services/catalogue/products.queries';
+import { applyMine } from '@/services/conflicts/resolve-conflict.service';
 import { selectServerRows } from '@/services/database/stored-rows.queries';
 import { CallError } from '@/services/http/call-error';
 import { HttpClient } from '@/services/http/http-client.service';
 import { createSyncApi } from '@/services/http/sync-api.service';
-import { applyMine } from '@/services/sync/resolve-conflict.service';
 import { SyncScheduler } from '@/services/sync/sync-scheduler.service';
 
 import { openDevice, twoDevices } from '../../support/device';
@@ -90,7 +90,7 @@ it('resumes a first download that was killed between pages', async () => {
   expect(restarted.state().download).toEqual({ finished: false, rows: 6, total: 8 });
   await restarted.sync();
   expect(restarted.state().download).toEqual({ finished: true, rows: 8, total: 8 });
-  expect((await restarted.store.loadPlanogram(planogram.id))?.positions).toHaveLength(1);
+  expect((await restarted.database.loadPlanogram(planogram.id))?.positions).toHaveLength(1);
 });
 
 it('finds products during a first download, and has every index after it', async () => {
@@ -114,10 +114,10 @@ it('shows nothing of a later pull until its last page, across a restart', async 
   });
   cutAfter(me.api, 2);
   await me.sync();
-  expect((await me.store.loadPlanogram(planogram.id))?.positions).toHaveLength(1);
+  expect((await me.database.loadPlanogram(planogram.id))?.positions).toHaveLength(1);
   const restarted = await me.reopen();
   await restarted.sync();
-  expect((await restarted.store.loadPlanogram(planogram.id))?.positions).toHaveLength(8);
+  expect((await restarted.database.loadPlanogram(planogram.id))?.positions).toHaveLength(8);
 });
 
 it('keeps the order of edits made with the clock a year ahead, then behind', async () => {
@@ -141,7 +141,7 @@ it('queues the delete of an attachment that the server has not seen', async () =
 
 it('syncs by itself after a write, on news and after a lost reply', async () => {
   const { me, colleague, position } = await twoDevices();
-  const schedulers = [me, colleague].map(({ engine, store, api }) => new SyncScheduler(engine, store, api));
+  const schedulers = [me, colleague].map(({ engine, database, api }) => new SyncScheduler(engine, database, api));
   schedulers.forEach((scheduler) => scheduler.start());
   try {
     me.api.loseNextReply('push');
@@ -162,7 +162,7 @@ it('turns work that a restored server lost into a conflict entry that can be app
     await server.seed(tables);
     const me = await openDevice(createSyncApi(new HttpClient({ baseUrl: server.url, token })), user.id);
     await me.sync();
-    await backUp(await server.scope(), join(folder, 'copy'));
+    await backUp(await server.storageOf(), join(folder, 'copy'));
     const shelf = aFixture({ segmentId: segment.id });
     await me.add('fixtures', shelf);
     await me.edit('positions', position.id, { facingsWide: 4 });
@@ -182,7 +182,7 @@ it('turns work that a restored server lost into a conflict entry that can be app
     expect((await me.row('positions', position.id)).facingsWide).toBe(1);
     const conflicts = await me.conflicts();
     expect(conflicts).toMatchObject([{ reason: 'restored', planogram: { id: planogram.id }, differenceCount: 2 }]);
-    await applyMine(me.store, conflicts[0]);
+    await applyMine(me.database, conflicts[0]);
     await me.sync();
     expect(me.counts()).toEqual([0, 0]);
     expect((await server.row('positions', position.id)).facingsWide).toBe(4);
@@ -227,7 +227,7 @@ it("keeps the server's version of a row beneath pending changes, empty fields in
   const { me, server, fixture } = await twoDevices();
   await me.edit('fixtures', fixture.id, { text: 'Offers', yCm: 77 });
   await me.remove('fixtures', fixture.id);
-  expect(await me.store.read((sql) => selectServerRows(sql, 'fixtures', '', []))).toEqual([
+  expect(await me.database.read((sql) => selectServerRows(sql, 'fixtures', '', []))).toEqual([
     { ...server.row('fixtures', fixture.id), text: null },
   ]);
 });

@@ -7,10 +7,10 @@ const MINUTE = 60_000;
 
 async function startScheduled(prepare: (world: Awaited<ReturnType<typeof twoDevices>>) => void) {
   const world = await twoDevices();
-  const { engine, store, api } = world.me;
+  const { engine, database, api } = world.me;
   prepare(world);
   api.calls.length = 0;
-  const scheduler = new SyncScheduler(engine, store, api);
+  const scheduler = new SyncScheduler(engine, database, api);
   scheduler.start();
   await jest.advanceTimersByTimeAsync(0);
   return { ...world, scheduler };

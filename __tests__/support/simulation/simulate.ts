@@ -3,15 +3,15 @@ import assert from 'node:assert/strict';
 import { reversed, type RowChange } from '@/domain/editing/change-set';
 import type { Change } from '@/domain/protocol/wire';
 import { TABLE_NAMES, type PlanogramRows, type StampedRow } from '@/domain/rows';
-import type { QueuedAction } from '@/services/database/queue.types';
+import { applyMine, ConflictChangedError, keepTheirs } from '@/services/conflicts/resolve-conflict.service';
 import { selectRows } from '@/services/database/rows.queries';
-import { applyMine, ConflictChangedError, keepTheirs } from '@/services/sync/resolve-conflict.service';
+import type { QueuedAction } from '@/services/queue/queue.types';
 
+import { Dice, Life, Network, randomAction } from './world';
 import { openDevice } from '../device';
 import { aStockedShelf } from '../rows';
 import { openDirectServer } from '../server';
 import { openNodeSqlite } from '../sqlite';
-import { Dice, Life, Network, randomAction } from './world';
 
 const STEPS_PER_RUN = 60;
 const YEAR_MS = 365 * 86_400_000;
@@ -42,8 +42,8 @@ class Phone {
     this.app = await openDevice(api, this.user.id, { driver: this.life.driver, now, rowsPerPage: 3 });
     this.screen = null;
     this.lastEdit = [];
-    const { journal } = this.app.store;
-    this.app.store.subscribe(() => {
+    const { journal } = this.app.database;
+    this.app.database.subscribe(() => {
       for (const action of journal.actions) this.counted.set(action.id, action);
       for (const { actions } of journal.conflicts.values()) actions.forEach(({ id }) => this.contested.add(id));
     });
@@ -80,7 +80,7 @@ class Phone {
       this.lastEdit = reversed(this.lastEdit);
       return this.inBackground(app.act('undo', this.lastEdit));
     }
-    if (!this.screen || dice.chance(0.7)) this.screen = await app.store.loadPlanogram(planogramId);
+    if (!this.screen || dice.chance(0.7)) this.screen = await app.database.loadPlanogram(planogramId);
     if (!this.screen || !app.state().download.finished) return;
     const [verb, changes] = randomAction(dice, this.screen, productId);
     this.lastEdit = changes;
@@ -96,7 +96,7 @@ class Phone {
     const [conflict] = await this.app.conflicts();
     if (!conflict) return;
     const mine = conflict.applyMine.possible && this.dice.chance(0.6);
-    this.inBackground((mine ? applyMine : keepTheirs)(this.app.store, conflict));
+    this.inBackground((mine ? applyMine : keepTheirs)(this.app.database, conflict));
   }
 }
 
@@ -163,7 +163,7 @@ export async function simulate(seed: number, tamper: (change: Change, isRepeat: 
       assert.equal(restarted.state().pending.total, 0, 'a queue did not drain');
       assert.equal(restarted.state().conflicts.total, phone.app.state().conflicts.total, 'a conflict entry was lost');
       for (const table of TABLE_NAMES) {
-        const held = await restarted.store.read((sql) => selectRows(sql, table, 'ORDER BY updatedAt'));
+        const held = await restarted.database.read((sql) => selectRows(sql, table, 'ORDER BY updatedAt'));
         assert.deepEqual(held, truth[table], `${table} did not converge`);
       }
     }

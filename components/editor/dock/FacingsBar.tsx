@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
 import { Copy, IconButton } from '@/components/ui';
-import { facingsThatFit, fitOf, positionWarnings } from '@/domain/layout';
+import { positionWarnings } from '@/domain/analysis';
+import { facingsThatFit, fitOf } from '@/domain/layout';
 import { toCm } from '@/domain/rows';
 import { fitText, warningText } from '@/hooks/editor/edit-texts';
 import { openSheet, select, useEditor, useSelectedPlace } from '@/hooks/editor/use-editor';

@@ -2,12 +2,11 @@
 import { useDeferredValue, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-
-import { MIN_ZOOM, overfullFixtures, scaleAt, type Box } from '@/domain/layout';
+import { MIN_ZOOM, scaleAt } from '@/domain/camera/view';
+import { overfullFixtures, type Box } from '@/domain/layout';
 import { useActiveRule } from '@/hooks/editor/use-active-rule';
 import { useEditor } from '@/hooks/editor/use-editor';
 import { useViewSettings } from '@/hooks/editor/use-view-settings';
-
 import type { Look } from './drawing';
 import { namesIn } from './names';
 import { OverflowMark } from './OverflowMark';

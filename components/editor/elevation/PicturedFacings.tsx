@@ -1,11 +1,10 @@
 /** @jsxImportSource react */
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-
-import { matchesRule, type PositionLayout } from '@/domain/layout';
+import { matchesRule } from '@/domain/analysis';
+import type { PositionLayout } from '@/domain/layout';
 import { toHundredths } from '@/domain/rows';
 import { useProductImage } from '@/hooks/catalogue/use-product-image';
-
 import type { Look } from './drawing';
 import { PictureGrid } from './PictureGrid';
 import { PositionLabel } from './PositionLabel';

@@ -1,7 +1,8 @@
 import type { ViewStyle } from 'react-native';
 
 import { mutedPack, packColours, type PackColours } from '@/constants/elevation';
-import { matchesRule, type Box, type Stock } from '@/domain/layout';
+import { matchesRule } from '@/domain/analysis';
+import type { Box, Stock } from '@/domain/layout';
 import type { HighlightRule } from '@/domain/rows';
 
 import type { Names } from './names';

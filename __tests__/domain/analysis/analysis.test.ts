@@ -1,0 +1,53 @@
+import { stocked } from '@/__tests__/support/plans';
+import { aFixture } from '@/__tests__/support/rows';
+import { analyse, sharesOfShelf } from '@/domain/analysis';
+import { planOf } from '@/domain/layout';
+
+test('adds up space, facings and capacity, and counts no room on signs', () => {
+  const { rows, segment } = stocked('10x3@0 7.62x2@60');
+  Object.assign(rows.positions[0], { facingsHigh: 2, facingsDeep: 4 });
+  rows.fixtures.push(aFixture({ segmentId: segment.id, type: 'sign', yCm: 160 }));
+
+  expect(analyse(planOf(rows))).toEqual({
+    room: 12000,
+    used: 4524,
+    free: 7476,
+    overflow: 0,
+    positions: 2,
+    facings: 5,
+    capacity: 26,
+  });
+});
+
+test('an overfull shelf takes nothing from the free space of another', () => {
+  const { rows, segment } = stocked('10x13@0');
+  rows.fixtures.push(aFixture({ segmentId: segment.id, yCm: 100 }));
+
+  expect(analyse(planOf(rows))).toMatchObject({ room: 24000, used: 12000, free: 12000, overflow: 1000 });
+});
+
+test('shares are by width, widest first, and brands group ignoring case', () => {
+  const { rows } = stocked('10x1@0 20x1@10 5x4@30');
+  rows.products[1].brand = 'ACME';
+  rows.products[2].brand = '';
+  const shares = (by: 'brand' | 'category' | 'product') =>
+    sharesOfShelf(planOf(rows), by).map(({ name, share, facings }) => [name, share, facings]);
+
+  expect(shares('brand')).toEqual([
+    ['Acme', 0.6, 2],
+    ['', 0.4, 4],
+  ]);
+  expect(shares('category')).toEqual([['Cereal', 1, 6]]);
+  expect(shares('product')).toEqual([
+    ['B', 0.4, 1],
+    ['C', 0.4, 4],
+    ['A', 0.2, 1],
+  ]);
+});
+
+test('an empty shelf is all free and has no shares', () => {
+  const { plan } = stocked('');
+
+  expect(analyse(plan)).toMatchObject({ used: 0, free: 12000, capacity: 0 });
+  expect(sharesOfShelf(plan, 'brand')).toEqual([]);
+});

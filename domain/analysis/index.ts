@@ -1,0 +1,3 @@
+export * from './highlight';
+export * from './space';
+export * from './warnings';

@@ -1,0 +1,93 @@
+import {
+  compareText,
+  fitOf,
+  sum,
+  walkFixtures,
+  type FixtureLayout,
+  type Plan,
+  type PositionLayout,
+} from '@/domain/layout';
+import { foldCase, holdsPositions, type Hundredths, type Position, type Product } from '@/domain/rows';
+
+export const SHARE_GROUPINGS = ['brand', 'category', 'product'] as const;
+
+export type ShareGrouping = (typeof SHARE_GROUPINGS)[number];
+
+interface StockCounts {
+  /** Side by side; stacking adds to the capacity only. */
+  facings: number;
+  /** Units held when full: wide × high × deep. */
+  capacity: number;
+}
+
+/** Widths of the fixtures that hold products. A pegboard counts once, by its fullest row. */
+export interface Analysis extends StockCounts {
+  room: Hundredths;
+  /** Without what overflows, so that `used` and `free` add up to `room`. */
+  used: Hundredths;
+  free: Hundredths;
+  overflow: Hundredths;
+  positions: number;
+}
+
+export interface Share extends StockCounts {
+  key: string;
+  /** Empty for products without a brand or category. */
+  name: string;
+  width: Hundredths;
+  /** Of the width of all positions, from 0 to 1. */
+  share: number;
+}
+
+function stockedFixtures(plan: Plan): FixtureLayout[] {
+  return walkFixtures(plan)
+    .map(({ fixture }) => fixture)
+    .filter(({ fixture }) => holdsPositions(fixture.type));
+}
+
+function positionsOf(plan: Plan): PositionLayout[] {
+  return stockedFixtures(plan).flatMap((fixture) => fixture.positions);
+}
+
+function capacityOf({ facingsWide, facingsHigh, facingsDeep }: Position): number {
+  return facingsWide * facingsHigh * facingsDeep;
+}
+
+export function analyse(plan: Plan): Analysis {
+  const fits = stockedFixtures(plan).map((fixture) => fitOf(fixture));
+  const positions = positionsOf(plan);
+  const room = sum(fits, (fit) => fit.room);
+  const free = sum(fits, (fit) => fit.free);
+  return {
+    room,
+    used: room - free,
+    free,
+    overflow: sum(fits, (fit) => fit.overflow),
+    positions: positions.length,
+    facings: sum(positions, ({ position }) => position.facingsWide),
+    capacity: sum(positions, ({ position }) => capacityOf(position)),
+  };
+}
+
+/** Brands and categories group ignoring case, as highlight rules compare them. */
+function groupOf(product: Product, by: ShareGrouping): Pick<Share, 'key' | 'name'> {
+  return by === 'product' ? { key: product.id, name: product.name } : { key: foldCase(product[by]), name: product[by] };
+}
+
+/** Widest first. */
+export function sharesOfShelf(plan: Plan, by: ShareGrouping): Share[] {
+  const positions = positionsOf(plan);
+  const groups = new Map<string, Omit<Share, 'share'>>();
+  for (const { position, product, width } of positions) {
+    const { key, name } = groupOf(product, by);
+    const group = groups.get(key) ?? { key, name, width: 0, facings: 0, capacity: 0 };
+    group.width += width;
+    group.facings += position.facingsWide;
+    group.capacity += capacityOf(position);
+    groups.set(key, group);
+  }
+  const whole = sum(positions, ({ width }) => width);
+  return [...groups.values()]
+    .map((group) => ({ ...group, share: group.width / whole }))
+    .sort((one, other) => other.width - one.width || compareText(one.name, other.name));
+}

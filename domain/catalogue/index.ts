@@ -1,6 +1,0 @@
-export { planColumns, type ColumnPlan, type ImportOptions } from './columns';
-export { CatalogueError, describeFault, FAULT_TEXTS, type Fault } from './faults';
-export { CATALOGUE_FIELDS, sameHeader, SIZE_FIELDS, type CatalogueField, type SizeField } from './headers';
-export * from './import';
-export { checkCatalogueSize, readCatalogueTable, type CatalogueTable } from './table';
-export { FILE_UNITS, type Unit } from './units';

@@ -1,0 +1,10 @@
+import type { TableName } from './tables';
+
+export interface RowRef {
+  table: TableName;
+  rowId: string;
+}
+
+export function rowKey({ table, rowId }: RowRef): string {
+  return `${table}/${rowId}`;
+}

@@ -1,0 +1,111 @@
+import { fieldValue, referencesOf, rowKey, type Row, type RowRef, type TableName } from '@/domain/rows';
+import type { Cause, ConflictEntry, PendingChange, QueuedAction, RefusedAction } from '@/services/queue/queue.types';
+
+export interface FailedAction {
+  action: QueuedAction;
+  causes: Cause[];
+}
+
+/** The rows that `fields`, a row or a part of one, points to. */
+export function referencesIn(table: TableName, fields: object | null): RowRef[] {
+  return referencesOf(table).flatMap((reference) => {
+    const rowId = fields && fieldValue(fields, reference.field);
+    return typeof rowId === 'string' ? [{ table: reference.table, rowId }] : [];
+  });
+}
+
+/**
+ * The queued actions that the server is now certain to refuse: those chained to a refused change, and those inside
+ * a row that it never got. They leave with the refusal, so the user never decides on half of a conflict.
+ */
+export function dependentsOf(
+  refused: FailedAction[],
+  queue: Iterable<QueuedAction>,
+  answered: ReadonlySet<QueuedAction>,
+  isUnknownToServer: (change: PendingChange) => boolean,
+): FailedAction[] {
+  if (refused.length === 0) return [];
+  const changes = refused.flatMap(({ action }) => action.changes);
+  const failedIds = new Set(changes.map(({ id }) => id));
+  const neverAdded = new Set(changes.filter(isUnknownToServer).map(rowKey));
+
+  const causeOf = ({ table, rowId, after, payload }: PendingChange): Cause[] => {
+    if (after && failedIds.has(after)) return [{ table, rowId, reason: 'chain', message: null }];
+    const isOrphan = referencesIn(table, payload).some((parent) => neverAdded.has(rowKey(parent)));
+    return isOrphan ? [{ table, rowId, reason: 'parent_deleted', message: null }] : [];
+  };
+  const dependents: FailedAction[] = [];
+  for (const action of queue) {
+    const causes = answered.has(action) ? [] : action.changes.flatMap(causeOf);
+    if (causes.length === 0) continue;
+    dependents.push({ action, causes });
+    for (const change of action.changes) {
+      failedIds.add(change.id);
+      if (change.op === 'upsert' && !change.baseUpdatedAt && !change.after) neverAdded.add(rowKey(change));
+    }
+  }
+  return dependents;
+}
+
+export function toRefusedAction(queued: QueuedAction, localRow: (ref: RowRef) => Row | null): RefusedAction {
+  const { id, action, planogramId, createdAt, changes } = queued;
+  return {
+    id,
+    action,
+    planogramId,
+    createdAt,
+    changes: changes.map((change) => ({ ...change, row: localRow(change) })),
+  };
+}
+
+/** Finds the entry that explains a refusal. Where several do, the one that took a change last wins. */
+class EntryIndex {
+  private readonly byRow = new Map<string, ConflictEntry>();
+  /** Rows that exist only if the entry is applied. */
+  private readonly byAdded = new Map<string, ConflictEntry>();
+  /** Rows that are empty only if the entry is applied. */
+  private readonly byVacated = new Map<string, ConflictEntry>();
+
+  add(entry: ConflictEntry, { changes }: RefusedAction): void {
+    for (const change of changes) {
+      this.byRow.set(rowKey(change), entry);
+      if (change.op === 'upsert' && !change.was) this.byAdded.set(rowKey(change), entry);
+      const left = referencesIn(change.table, change.op === 'delete' ? change.row : (change.was ?? null));
+      for (const parent of left) this.byVacated.set(rowKey(parent), entry);
+    }
+  }
+
+  explaining(cause: Cause, row: Row | null): ConflictEntry | undefined {
+    const sharesRow = this.byRow.get(rowKey(cause));
+    if (sharesRow) return sharesRow;
+    if (cause.reason === 'in_use') return this.byVacated.get(rowKey(cause));
+    if (cause.reason !== 'parent_deleted') return undefined;
+    return referencesIn(cause.table, row)
+      .map((parent) => this.byAdded.get(rowKey(parent)))
+      .find(Boolean);
+  }
+}
+
+/** Returns the entries that are new or have grown. A refusal that an entry explains joins it. */
+export function foldRefusals(
+  existing: Iterable<ConflictEntry>,
+  refusals: FailedAction[],
+  localRow: (ref: RowRef) => Row | null,
+): ConflictEntry[] {
+  if (refusals.length === 0) return [];
+  const index = new EntryIndex();
+  for (const stored of existing) {
+    const entry = { ...stored, actions: [...stored.actions] };
+    entry.actions.forEach((action) => index.add(entry, action));
+  }
+  const changed = new Set<ConflictEntry>();
+  for (const { action, causes } of refusals) {
+    const explained = causes.map((cause) => index.explaining(cause, localRow(cause))).find(Boolean);
+    const entry = explained ?? { id: action.id, causes, actions: [] };
+    const refused = toRefusedAction(action, localRow);
+    entry.actions.push(refused);
+    index.add(entry, refused);
+    changed.add(entry);
+  }
+  return [...changed];
+}

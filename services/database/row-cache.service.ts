@@ -1,0 +1,74 @@
+import { groupBy } from '@/domain/group-by';
+import {
+  ATTACHMENT_PARENT_TABLES,
+  fieldValue,
+  PARENT_OF,
+  rowKey,
+  type Attachment,
+  type Row,
+  type RowRef,
+  type TableName,
+} from '@/domain/rows';
+import { referencesIn } from '@/services/conflicts/fold-refusals';
+
+import { selectByIds } from './rows.queries';
+import type { Sql } from './sql.types';
+
+function parentOf(table: TableName, row: Row): RowRef | null {
+  if (table === 'attachments') {
+    const { parentType, parentId } = row as Attachment;
+    return { table: ATTACHMENT_PARENT_TABLES[parentType], rowId: parentId };
+  }
+  const parent = PARENT_OF[table];
+  return parent ? { table: parent.table, rowId: String(fieldValue(row, parent.field)) } : null;
+}
+
+/** Reads rows and all that they point to in a few statements, so that they can then be looked up at once. */
+export class RowCache {
+  private readonly rows = new Map<string, Row | null>();
+  private readonly remembered = new Map<string, Row>();
+
+  constructor(private readonly sql: Sql) {}
+
+  /** Offers a row that the device may no longer hold, such as one whose add was refused. */
+  remember(ref: RowRef, row: Row | null): void {
+    if (row) this.remembered.set(rowKey(ref), row);
+  }
+
+  async load(refs: RowRef[]): Promise<void> {
+    const unread = refs.filter((ref) => !this.rows.has(rowKey(ref)));
+    if (unread.length === 0) return;
+    for (const ref of unread) this.rows.set(rowKey(ref), null);
+    for (const [table, wanted] of groupBy(unread, (ref) => ref.table)) {
+      const found = await selectByIds(this.sql, table, new Set(wanted.map(({ rowId }) => rowId)));
+      for (const row of found) this.rows.set(rowKey({ table, rowId: row.id }), row);
+    }
+    await this.load(unread.flatMap((ref) => this.pointedToBy(ref)));
+  }
+
+  /** The row on the device, deleted or not. */
+  held(ref: RowRef): Row | null {
+    return this.rows.get(rowKey(ref)) ?? null;
+  }
+
+  /** The row on the device, or else as it was remembered. */
+  known<T extends TableName>(ref: { table: T; rowId: string }): Row<T> | null {
+    return (this.held(ref) ?? this.remembered.get(rowKey(ref)) ?? null) as Row<T> | null;
+  }
+
+  /** The row of `table` that `ref` is, or lies in. */
+  enclosing<T extends TableName>(table: T, ref: RowRef): Row<T> | null {
+    const row = this.known(ref);
+    if (!row || ref.table === table) return row as Row<T> | null;
+    const parent = parentOf(ref.table, row);
+    return parent && this.enclosing(table, parent);
+  }
+
+  private pointedToBy(ref: RowRef): RowRef[] {
+    const row = this.known(ref);
+    if (!row) return [];
+    const parent = parentOf(ref.table, row);
+    const author: RowRef[] = row.updatedBy ? [{ table: 'users', rowId: row.updatedBy }] : [];
+    return [...(parent ? [parent] : []), ...referencesIn(ref.table, row), ...author];
+  }
+}

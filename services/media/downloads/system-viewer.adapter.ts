@@ -1,0 +1,40 @@
+import { Directory, File, Paths } from 'expo-file-system';
+import { startActivityAsync } from 'expo-intent-launcher';
+import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
+
+import { nameWithExtension } from '@/domain/media/admit-file';
+import { ATTACHMENT_TYPES, type Attachment } from '@/domain/rows';
+import type { PickedFile } from '@/services/media/media.types';
+
+const GRANT_READ_URI_PERMISSION = 1;
+
+/** A file URL leaves these as they are, and Android's URI parser then rejects it. */
+const UNSAFE_IN_URI = /[[\]^|]/g;
+
+/** The viewer gets a copy, so that it shows the file's own name and cannot change an unsent original. */
+async function namedCopy(uri: string, { fileName, mime }: Attachment): Promise<File> {
+  const folder = new Directory(Paths.cache, 'viewed');
+  // No viewer says when it is done with a copy, so each one stays until the next.
+  if (folder.exists) folder.delete();
+  folder.create();
+  const name = nameWithExtension(fileName.replace(UNSAFE_IN_URI, '_'), ATTACHMENT_TYPES[mime]?.extension ?? '');
+  const copy = new File(folder, name);
+  await new File(uri).copy(copy, { overwrite: true });
+  return copy;
+}
+
+/** On Android it opens the app for the type. On iOS, or with no such app, it opens the share sheet. */
+export async function openInSystemViewer(uri: string, attachment: Attachment): Promise<void> {
+  const { mime, fileName } = attachment;
+  const copy = await namedCopy(uri, attachment);
+  const share = (): Promise<void> => shareAsync(copy.uri, { mimeType: mime, dialogTitle: fileName });
+  if (Platform.OS !== 'android') return share();
+  const intent = { data: copy.contentUri, type: mime, flags: GRANT_READ_URI_PERMISSION };
+  await startActivityAsync('android.intent.action.VIEW', intent).catch(share);
+}
+
+/** Opens the share sheet, where the user can keep a file outside the app. */
+export function saveElsewhere({ uri, name }: PickedFile): Promise<void> {
+  return shareAsync(uri, { dialogTitle: name });
+}

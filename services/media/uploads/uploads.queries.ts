@@ -1,0 +1,76 @@
+import { ATTACHMENT_PARENT_TABLES, fieldValue, PARENT_OF, rowKey, type Attachment, type RowRef } from '@/domain/rows';
+import { selectDocs, selectRows } from '@/services/database/rows.queries';
+import type { Sql } from '@/services/database/sql.types';
+import { readStoredRows } from '@/services/database/stored-rows.queries';
+import type { Parent, ParentState, Upload } from '@/services/media/media.types';
+import { isLive } from '@/services/queue/overlay';
+
+/** Oldest first. */
+export function selectUploads(sql: Sql): Promise<Upload[]> {
+  return selectDocs(sql, 'SELECT doc FROM uploads ORDER BY rowid LIMIT -1');
+}
+
+export function upsertUpload(sql: Sql, { attachment, planogramId, tried, failures, failure }: Upload): Promise<void> {
+  return sql.run('INSERT INTO uploads (id, doc) VALUES (?, ?) ON CONFLICT (id) DO UPDATE SET doc = excluded.doc', [
+    attachment.id,
+    JSON.stringify({ attachment, planogramId, tried, failures, failure }),
+  ]);
+}
+
+export function deleteUploads(sql: Sql, ids: string[]): Promise<void> {
+  return sql.run('DELETE FROM uploads WHERE id IN (SELECT value FROM json_each(?))', [JSON.stringify(ids)]);
+}
+
+/** The live files that the server took from this user after `stamp`. */
+export function selectSentAfter(sql: Sql, userId: string, stamp: string): Promise<Attachment[]> {
+  return selectRows(sql, 'attachments', `WHERE deleted = 0 AND updatedAt > ? AND doc ->> 'createdBy' = ?`, [
+    stamp,
+    userId,
+  ]);
+}
+
+/** Those of `ids` that the server has deleted. One whose delete is still queued may yet be refused. */
+export async function selectDeletedIds(sql: Sql, ids: string[]): Promise<string[]> {
+  const found = await sql.all<{ id: string }>(
+    'SELECT id FROM attachments WHERE deleted = 1 AND server IS NULL AND id IN (SELECT value FROM json_each(?))',
+    [JSON.stringify(ids)],
+  );
+  return found.map(({ id }) => id);
+}
+
+/** Those of `ids` that are shelf photos or videos, and that the server has held since before `stamp`. */
+export async function selectOldFootageIds(sql: Sql, ids: string[], stamp: string): Promise<string[]> {
+  const found = await sql.all<{ id: string }>(
+    `SELECT id FROM attachments WHERE id IN (SELECT value FROM json_each(?))
+      AND updatedAt < ? AND doc ->> 'kind' <> 'document' AND doc ->> 'parentType' <> 'product'`,
+    [JSON.stringify(ids), stamp],
+  );
+  return found.map(({ id }) => id);
+}
+
+export function parentRef({ parentType, parentId }: Parent): RowRef {
+  return { table: ATTACHMENT_PARENT_TABLES[parentType], rowId: parentId };
+}
+
+/** Judges each parent with all that it lies in, up to its store. `consulted` has the keys of the rows that decided. */
+export async function selectParentStates(
+  sql: Sql,
+  parents: Parent[],
+): Promise<{ states: ParentState[]; consulted: Set<string> }> {
+  const states = parents.map((): ParentState => 'ready');
+  const consulted = new Set<string>();
+  let level = parents.map((parent, index) => ({ ...parentRef(parent), index }));
+  while (level.length > 0) {
+    const rows = await readStoredRows(sql, level);
+    level = level.flatMap(({ index, ...ref }) => {
+      consulted.add(rowKey(ref));
+      const { visible, server } = rows.get(rowKey(ref)) ?? {};
+      if (!isLive(visible)) states[index] = 'gone';
+      else if (!isLive(server)) states[index] = 'waiting';
+      const above = PARENT_OF[ref.table];
+      if (!above || !isLive(visible)) return [];
+      return [{ table: above.table, rowId: fieldValue(visible, above.field) as string, index }];
+    });
+  }
+  return { states, consulted };
+}

@@ -1,0 +1,74 @@
+import { RecordInsert } from '@/services/database/record-insert';
+import { selectDocs } from '@/services/database/rows.queries';
+import type { Sql } from '@/services/database/sql.types';
+
+import type { ActionHeader, Checkpoint, ConflictEntry, PendingChange, QueuedAction } from './queue.types';
+
+export const NO_CHECKPOINT: Checkpoint = {
+  cursor: null,
+  head: null,
+  lastSyncAt: null,
+  download: { finished: false, rows: 0, total: null },
+};
+
+export async function selectQueue(sql: Sql): Promise<QueuedAction[]> {
+  const records = await selectDocs<[number, number, ActionHeader | null, PendingChange]>(
+    sql,
+    `SELECT json_array(seq, attempts, json(action), json(change)) AS doc FROM pendingChanges ORDER BY seq`,
+  );
+  const actions: QueuedAction[] = [];
+  for (const [seq, attempts, header, change] of records) {
+    if (header) actions.push({ ...header, seq, attempts, changes: [change] });
+    else actions[actions.length - 1]?.changes.push(change);
+  }
+  return actions;
+}
+
+const QUEUE_INSERT = new RecordInsert('pendingChanges', ['seq', 'action', 'change']);
+
+/** One record per change. The first of an action also holds the action's header. */
+export function insertActions(sql: Sql, actions: QueuedAction[]): Promise<void> {
+  const records = actions.flatMap(({ seq, id, action, planogramId, createdAt, changes }) =>
+    changes.map((change, index) => [seq + index, index === 0 ? { id, action, planogramId, createdAt } : null, change]),
+  );
+  return QUEUE_INSERT.run(sql, records);
+}
+
+function seqsOf(actions: readonly QueuedAction[]): string {
+  return JSON.stringify(actions.flatMap(({ seq, changes }) => changes.map((_, index) => seq + index)));
+}
+
+export function deleteActions(sql: Sql, actions: readonly QueuedAction[]): Promise<void> {
+  return sql.run('DELETE FROM pendingChanges WHERE seq IN (SELECT value FROM json_each(?))', [seqsOf(actions)]);
+}
+
+export function raiseAttempts(sql: Sql, actions: readonly QueuedAction[]): Promise<void> {
+  return sql.run('UPDATE pendingChanges SET attempts = attempts + 1 WHERE seq IN (SELECT value FROM json_each(?))', [
+    seqsOf(actions),
+  ]);
+}
+
+export function selectConflicts(sql: Sql): Promise<ConflictEntry[]> {
+  return selectDocs(sql, 'SELECT entry AS doc FROM conflicts ORDER BY rowid');
+}
+
+export function upsertConflicts(sql: Sql, entries: ConflictEntry[]): Promise<void> {
+  return sql.run(
+    `INSERT INTO conflicts (id, entry) SELECT value ->> 'id', value FROM json_each(?) WHERE true
+     ON CONFLICT (id) DO UPDATE SET entry = excluded.entry`,
+    [JSON.stringify(entries)],
+  );
+}
+
+export function deleteConflict(sql: Sql, id: string): Promise<void> {
+  return sql.run('DELETE FROM conflicts WHERE id = ?', [id]);
+}
+
+export async function selectCheckpoint(sql: Sql): Promise<Checkpoint> {
+  const [checkpoint] = await selectDocs<Checkpoint>(sql, 'SELECT doc FROM checkpoint');
+  return checkpoint ?? NO_CHECKPOINT;
+}
+
+export function upsertCheckpoint(sql: Sql, checkpoint: Checkpoint): Promise<void> {
+  return sql.run('INSERT OR REPLACE INTO checkpoint (id, doc) VALUES (1, ?)', [JSON.stringify(checkpoint)]);
+}
