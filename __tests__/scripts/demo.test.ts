@@ -9,7 +9,7 @@ import { httpClient } from '@/__tests__/support/server';
 import { planWarnings } from '@/domain/analysis';
 import { planOf } from '@/domain/layout';
 import type { PulledTables } from '@/domain/protocol/wire';
-import { FIXTURE_TYPES, TABLE_FIELDS, TABLE_NAMES } from '@/domain/rows';
+import { FIXTURE_TYPES, descriptorOf, TABLE_NAMES } from '@/domain/rows';
 
 const ROOT = join(__dirname, '../..');
 const folder = mkdtempSync(join(tmpdir(), 'planogram-demo-'));
@@ -75,9 +75,9 @@ test('the demo fills a folder of its own once, and keeps it', async () => {
     return { logins, tables };
   });
 
-  for (const table of TABLE_NAMES) {
+  for (const table of TABLE_NAMES.filter((name) => name !== 'settings')) {
     expect(tables[table].length).toBeGreaterThan(1);
-    for (const row of tables[table]) expect(row).toMatchObject(TABLE_FIELDS[table].parse(row));
+    for (const row of tables[table]) expect(row).toMatchObject(descriptorOf(table).fields.parse(row));
   }
   expect(new Set(tables.fixtures.map(({ type }) => type))).toEqual(new Set(FIXTURE_TYPES));
   const warnings = plansIn(tables).flatMap(planWarnings);

@@ -27,7 +27,12 @@ describe.each(ENGINES)('a client that sends only the basic fields, on %s', (engi
 
     const pulled = (await call('GET', '/sync/pull?since=1970-01-01T00:00:00Z')).body.tables;
     const [seen] = pulled.positions;
-    expect(seen).toEqual({ ...position, updatedAt: expect.any(String), updatedBy: login.body.user.id });
+    expect(seen).toEqual({
+      ...position,
+      updatedAt: expect.any(String),
+      editedAt: expect.any(String),
+      updatedBy: login.body.user.id,
+    });
     expect(pulled.planograms[0].version).toBe(1);
 
     await push(upsert('positions', { ...seen, facingsWide: 2 }, seen.updatedAt));

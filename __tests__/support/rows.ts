@@ -18,6 +18,7 @@ export const aStore = builder('stores', () => ({ name: 'North 12', code: `N${++c
 
 export const aProduct = builder('products', () => ({
   upc: nextUpc(),
+  sku: '',
   name: 'Oat flakes',
   brand: 'Acme',
   category: 'Cereal',
@@ -64,6 +65,7 @@ export const aPosition = builder('positions', () => ({
   facingsWide: 1,
   facingsHigh: 1,
   facingsDeep: 1,
+  orientation: 'front',
 }));
 
 export const aRule = builder('highlightRules', () => ({

@@ -204,6 +204,7 @@ export async function openDirectServer(now?: () => number) {
         workspaceId: workspace.workspaceId,
         updatedAt: null,
         updatedBy: null,
+        editedAt: null,
         deleted: false,
       };
       return (await withLockedClock(workspace, (locked) => writeRow(locked, 'users', user, null))).value;

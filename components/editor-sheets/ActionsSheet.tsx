@@ -96,7 +96,7 @@ export function ActionsSheet(): ReactElement | null {
         <MenuRow
           icon="trash-2"
           label={t(fixture ? 'editorSheets.deleteFixture' : 'editorSheets.deleteSegment')}
-          hint={isOnlySegment ? t('editor.refusals.lastSegment') : undefined}
+          hint={isOnlySegment ? t('layout.refusals.lastSegment') : undefined}
           destructive
           disabled={readOnly || isOnlySegment}
           onPress={remove}

@@ -8,7 +8,7 @@ import { Copy } from '@/components/ui';
 import { elevation } from '@/constants/elevation';
 import { MIN_ZOOM, scaleAt, type Viewport } from '@/domain/camera/view';
 import type { Plan } from '@/domain/layout';
-import { toHundredths } from '@/domain/rows';
+import { toLength } from '@/domain/rows';
 import { useCamera } from '@/hooks/editor/use-camera';
 import { useCanvasGestures } from '@/hooks/editor/use-canvas-gestures';
 import { useDrag } from '@/hooks/editor/use-drag';
@@ -36,7 +36,7 @@ function Stage({ viewport }: { viewport: Viewport }): ReactElement {
   useWheel(surface, camera.wheel);
 
   const { drawn } = camera;
-  const roomBelow = (viewport.height - toHundredths(firstPlan.planogram.heightCm) * scaleAt(camera.zoom)) / 2;
+  const roomBelow = (viewport.height - toLength(firstPlan.planogram.heightCm) * scaleAt(camera.zoom)) / 2;
   const { x, y, zoom } = camera.live;
   const panned = useAnimatedStyle(() => ({ transform: [{ translateX: x.get() }, { translateY: y.get() }] }));
   const zoomed = useAnimatedStyle(() => ({ transform: [{ scale: zoom.get() }] }));

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { FormNumber, FormSheet, FormText } from '@/components/ui';
-import { fieldValue, TABLE_FIELDS } from '@/domain/rows';
+import { fieldValue, descriptorOf } from '@/domain/rows';
 import type { FormRow } from '@/hooks/sync/use-conflicts';
 import { useCheckedForm } from '@/hooks/ui/use-checked-form';
 
@@ -15,7 +15,7 @@ const NUMBER_FIELD = /Cm$|^facings/;
 /** The rules of the fields that are typed, and that this row has a use for. */
 function typedFields({ table, row }: FormRow): Record<string, z.ZodType> {
   const isTyped = (field: string): boolean => TEXT_FIELDS.includes(field) || NUMBER_FIELD.test(field);
-  const rules = Object.entries<z.ZodType>(TABLE_FIELDS[table].shape);
+  const rules = Object.entries<z.ZodType>(descriptorOf(table).fields.shape);
   return Object.fromEntries(rules.filter(([field]) => isTyped(field) && fieldValue(row, field) !== null));
 }
 

@@ -7,7 +7,7 @@ import {
   type Plan,
   type PositionLayout,
 } from '@/domain/layout';
-import { foldCase, holdsPositions, type Hundredths, type Position, type Product } from '@/domain/rows';
+import { foldCase, holdsPositions, type Length, type Position, type Product } from '@/domain/rows';
 
 export const SHARE_GROUPINGS = ['brand', 'category', 'product'] as const;
 
@@ -22,11 +22,11 @@ interface StockCounts {
 
 /** Widths of the fixtures that hold products. A pegboard counts once, by its fullest row. */
 export interface Analysis extends StockCounts {
-  room: Hundredths;
+  room: Length;
   /** Without what overflows, so that `used` and `free` add up to `room`. */
-  used: Hundredths;
-  free: Hundredths;
-  overflow: Hundredths;
+  used: Length;
+  free: Length;
+  overflow: Length;
   positions: number;
 }
 
@@ -34,7 +34,7 @@ export interface Share extends StockCounts {
   key: string;
   /** Empty for products without a brand or category. */
   name: string;
-  width: Hundredths;
+  width: Length;
   /** Of the width of all positions, from 0 to 1. */
   share: number;
 }

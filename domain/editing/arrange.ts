@@ -12,7 +12,7 @@ import {
 } from '@/domain/layout';
 import { toCm, type Position } from '@/domain/rows';
 
-import { updated, type RowChange } from './change-set';
+import { gaveWay, type RowChange } from './change-set';
 import { refuse, type Refused } from './result';
 
 export interface Slot extends Span {
@@ -24,8 +24,8 @@ export function othersOn(layout: FixtureLayout, positionId: string): PositionLay
 }
 
 /** Settles the slots in this order and stores where each ends up, so that nothing jumps at the next edit. */
-export function settleRow(layout: FixtureLayout, slots: readonly Slot[]): RowChange[] {
-  return settle(slots, layout.width).map(({ position, x }) => updated('positions', position, { xCm: toCm(x) }));
+export function settleRow(layout: FixtureLayout, slots: readonly Slot[], change = gaveWay): RowChange[] {
+  return settle(slots, layout.width).map(({ position, x }) => change('positions', position, { xCm: toCm(x) }));
 }
 
 /** Where a position is drawn, as the fields that would store it. On pegs y is the top edge. */

@@ -2,7 +2,7 @@ import { sameFields, type Row, type TableName } from '@/domain/rows';
 
 /** One row before and after an edit. No `before` means that it is added; no `after`, that it is deleted. */
 export type RowChange<T extends TableName = TableName> = {
-  [K in T]: { table: K; id: string; before: Row<K> | null; after: Row<K> | null };
+  [K in T]: { table: K; id: string; before: Row<K> | null; after: Row<K> | null; incidental?: true };
 }[T];
 
 /** Stored in the queue, so a released verb is never renamed. */
@@ -44,6 +44,14 @@ export function added<T extends TableName>(table: T, row: Row<T>): RowChange {
 
 export function updated<T extends TableName>(table: T, row: Row<T>, patch: Partial<Row<T>>): RowChange {
   return { table, id: row.id, before: row, after: { ...row, ...patch } } as RowChange;
+}
+
+/**
+ * The row only makes room for another's edit, in the fields that its descriptor lists under `givesWay`.
+ * That is nobody's edit of it: it conflicts with nothing, and no card, count or "edited by" tells of it.
+ */
+export function gaveWay<T extends TableName>(table: T, row: Row<T>, patch: Partial<Row<T>>): RowChange {
+  return { ...updated(table, row, patch), incidental: true };
 }
 
 export function removed<T extends TableName>(table: T, row: Row<T>): RowChange {

@@ -1,5 +1,5 @@
 import type { SegmentLayout } from '@/domain/layout';
-import { changedFields, newRow, type Fields, type Row } from '@/domain/rows';
+import { contentOf, newRow, type Fields, type Row } from '@/domain/rows';
 
 import { drawnFields } from './arrange';
 import { added, type NewId, type RowChange } from './change-set';
@@ -8,7 +8,7 @@ type PlanTable = 'planograms' | 'segments' | 'fixtures' | 'positions';
 
 /** A new row with the user's fields of `row`, and none of the server's. */
 export function copyOf<T extends PlanTable>(table: T, row: Row<T>, id: string, patch: Partial<Fields<T>>): Row<T> {
-  return newRow(id, { ...changedFields(table, null, row as Row), ...patch } as Fields<T>) as Row<T>;
+  return newRow(id, { ...contentOf(row), ...patch } as Fields<T>) as Row<T>;
 }
 
 /** Adds to the segment `segmentId` all that `source` holds, as it is drawn. */

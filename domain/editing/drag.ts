@@ -17,7 +17,7 @@ import {
   type Plan,
   type Point,
 } from '@/domain/layout';
-import { holdsPositions, MIN_DIMENSION_CM, toCm, toHundredths, type Hundredths } from '@/domain/rows';
+import { holdsPositions, MIN_DIMENSION_CM, toCm, toLength, type Length } from '@/domain/rows';
 
 import { othersOn } from './arrange';
 import { moveFixture, resizeFixture } from './fixtures';
@@ -35,24 +35,24 @@ export interface Drag {
   by: Point;
 }
 
-const GRID: Hundredths = 100;
-const MAGNET: Hundredths = 150;
-const SMALLEST = toHundredths(MIN_DIMENSION_CM);
+const GRID: Length = 100;
+const MAGNET: Length = 150;
+const SMALLEST = toLength(MIN_DIMENSION_CM);
 /** Lets a shelf win over the pegboard that it is mounted on. */
-const PEGBOARD_HANDICAP: Hundredths = 300;
+const PEGBOARD_HANDICAP: Length = 300;
 
 /** To a magnet within reach, and otherwise to whole centimetres. */
-function snapped(length: Hundredths, magnets: readonly Hundredths[]): Hundredths {
+function snapped(length: Length, magnets: readonly Length[]): Length {
   const magnet = nearest(magnets, (candidate) => Math.abs(candidate - length));
   return magnet !== undefined && Math.abs(magnet - length) <= MAGNET ? magnet : Math.round(length / GRID) * GRID;
 }
 
 /** An axis that the finger hardly moved along keeps its exact value. */
-function nudged(from: Hundredths, by: Hundredths): Hundredths {
+function nudged(from: Length, by: Length): Length {
   return Math.abs(by) < GRID / 2 ? from : snapped(from + by, []);
 }
 
-function distanceToLanding(place: FixturePlace, moved: Box): Hundredths {
+function distanceToLanding(place: FixturePlace, moved: Box): Length {
   const { fixture } = place.fixture;
   const box = boxInPlan(place);
   const centre = { x: moved.x + moved.width / 2, y: moved.y + moved.height / 2 };

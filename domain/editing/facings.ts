@@ -1,5 +1,5 @@
 import { findPosition, hungFrom, isPegboard, positionSize, tooDeepBy, topOf, type Plan } from '@/domain/layout';
-import { toCm, type Fixture, type Hundredths, type MAX_FACINGS, type Position, type Product } from '@/domain/rows';
+import { toCm, type Fixture, type Length, type MAX_FACINGS, type Position, type Product } from '@/domain/rows';
 
 import { refuseIfBlocked } from './arrange';
 import { updated } from './change-set';
@@ -14,7 +14,7 @@ export function refuseIfDeeper(
   position: Position,
   product: Product,
   fixture: Fixture,
-  tolerated: Hundredths,
+  tolerated: Length,
 ): Refused | null {
   const excess = tooDeepBy(position, product, fixture);
   return excess > tolerated ? refuse({ code: 'tooDeep', params: { cm: toCm(excess) } }) : null;

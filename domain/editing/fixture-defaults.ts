@@ -7,7 +7,7 @@ import {
   type FixtureLayout,
   type SegmentLayout,
 } from '@/domain/layout';
-import { toCm, toHundredths, type Fields, type FixtureType, type Hundredths } from '@/domain/rows';
+import { toCm, toLength, type Fields, type FixtureType, type Length } from '@/domain/rows';
 
 interface Usual {
   /** Without one, it spans its segment. */
@@ -31,11 +31,11 @@ const USUAL: Record<FixtureType, Usual> = {
   obstruction: { widthCm: 15, heightCm: 60, depthCm: 15, fillsFrom: 'floor' },
 };
 
-const PLINTH: Hundredths = 1000;
+const PLINTH: Length = 1000;
 
 interface Band {
-  bottom: Hundredths;
-  top: Hundredths;
+  bottom: Length;
+  top: Length;
 }
 
 function bandOf(layout: FixtureLayout, withHeadroom: boolean): Band {
@@ -43,8 +43,8 @@ function bandOf(layout: FixtureLayout, withHeadroom: boolean): Band {
   const below = greatest(layout.positions, (item) => -item.y);
   const above = greatest(layout.positions, topOf);
   return {
-    bottom: layout.y - Math.max(toHundredths(belowCm), below),
-    top: layout.y + Math.max(layout.height + toHundredths(aboveCm), above),
+    bottom: layout.y - Math.max(toLength(belowCm), below),
+    top: layout.y + Math.max(layout.height + toLength(aboveCm), above),
   };
 }
 
@@ -64,9 +64,9 @@ function freeBands(segment: SegmentLayout, withHeadroom: boolean): Band[] {
 }
 
 /** The first free band with room for its products too; failing that, the middle of the tallest free band. */
-function freeY(segment: SegmentLayout, usual: Usual, height: Hundredths): Hundredths {
-  const above = toHundredths(usual.aboveCm ?? 0);
-  const below = toHundredths(usual.belowCm ?? 0);
+function freeY(segment: SegmentLayout, usual: Usual, height: Length): Length {
+  const above = toLength(usual.aboveCm ?? 0);
+  const below = toLength(usual.belowCm ?? 0);
   const roomy = freeBands(segment, true).filter((band) => band.top - band.bottom >= below + height + above);
   const band = usual.fillsFrom === 'floor' ? roomy[0] : roomy[roomy.length - 1];
   if (band) return usual.fillsFrom === 'floor' ? band.bottom + below : band.top - above - height;
@@ -79,8 +79,8 @@ function freeY(segment: SegmentLayout, usual: Usual, height: Hundredths): Hundre
 /** A fixture of usable size, placed in free height. */
 export function usualFixture(segment: SegmentLayout, type: FixtureType): Fields<'fixtures'> {
   const usual = USUAL[type];
-  const width = Math.min(segment.width, toHundredths(usual.widthCm ?? Infinity));
-  const height = Math.min(segment.height, toHundredths(usual.heightCm));
+  const width = Math.min(segment.width, toLength(usual.widthCm ?? Infinity));
+  const height = Math.min(segment.height, toLength(usual.heightCm));
   const y = type === 'obstruction' ? 0 : clamp(freeY(segment, usual, height), 0, segment.height - height);
   const sibling = segment.fixtures.find(({ fixture }) => fixture.type === type)?.fixture;
   return {

@@ -14,10 +14,19 @@ import {
   type Plan,
   type SegmentLayout,
 } from '@/domain/layout';
-import { newRow, toCm, toHundredths, type Fields, type Fixture, type FixtureType } from '@/domain/rows';
+import { newRow, toCm, toLength, type Fields, type Fixture, type FixtureType } from '@/domain/rows';
 
 import { drawnFields } from './arrange';
-import { added, removed, updated, type Action, type ActionVerb, type NewId, type RowChange } from './change-set';
+import {
+  added,
+  gaveWay,
+  removed,
+  updated,
+  type Action,
+  type ActionVerb,
+  type NewId,
+  type RowChange,
+} from './change-set';
 import { usualFixture } from './fixture-defaults';
 import { accept, checked, GONE, refuse, refuseIfFull, type EditResult, type Refused } from './result';
 
@@ -43,9 +52,10 @@ function refuseIfOutside(fixture: Fixture, segment: SegmentLayout, tolerated = 0
 export function reshape(
   layout: FixtureLayout,
   patch: Partial<Fields<'fixtures'>>,
+  changed = updated,
 ): { ok: true; changes: RowChange[] } | Refused {
   const { fixture } = layout;
-  const own = updated('fixtures', fixture, patch);
+  const own = changed('fixtures', fixture, patch);
   const next = { ...fixture, ...patch };
   const pegged = isPegboard(fixture.type);
   const drawn = layout.positions.map((item) => ({
@@ -61,7 +71,7 @@ export function reshape(
   const pegsMove = pegged && (next.heightCm !== fixture.heightCm || next.pegPitchCm !== fixture.pegPitchCm);
   if (next.widthCm === fixture.widthCm && !pegsMove) return { ok: true, changes: [own] };
   const places = new Map(after.positions.map((item) => [item.position.id, drawnFields(after, item)]));
-  const moves = layout.positions.map(({ position }) => updated('positions', position, places.get(position.id) ?? {}));
+  const moves = layout.positions.map(({ position }) => gaveWay('positions', position, places.get(position.id) ?? {}));
   return { ok: true, changes: [own, ...moves] };
 }
 
@@ -113,8 +123,8 @@ export function moveFixture(plan: Plan, fixtureId: string, to: Pick<Fixture, 'se
   const width = Math.min(layout.width, segment.width);
   const reshaped = reshape(layout, {
     segmentId: to.segmentId,
-    xCm: toCm(clamp(toHundredths(to.xCm), 0, segment.width - width)),
-    yCm: toCm(clamp(toHundredths(to.yCm), 0, segment.height - layout.height)),
+    xCm: toCm(clamp(toLength(to.xCm), 0, segment.width - width)),
+    yCm: toCm(clamp(toLength(to.yCm), 0, segment.height - layout.height)),
     widthCm: toCm(width),
   });
   if (!reshaped.ok) return reshaped;

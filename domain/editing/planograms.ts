@@ -4,7 +4,7 @@ import {
   MIN_DIMENSION_CM,
   newRow,
   toCm,
-  toHundredths,
+  toLength,
   type Fields,
   type Segment,
 } from '@/domain/rows';
@@ -19,7 +19,7 @@ type PlanogramFields = Fields<'planograms'>;
 
 export type PlanogramPatch = Partial<Omit<PlanogramFields, 'storeId'>>;
 
-const NARROWEST = toHundredths(MIN_DIMENSION_CM);
+const NARROWEST = toLength(MIN_DIMENSION_CM);
 
 function action(verb: ActionVerb, rowId: string): Action {
   return { verb, table: 'planograms', rowId };
@@ -37,7 +37,7 @@ export function createPlanogram(fields: PlanogramFields, newId: NewId, segmentCo
     return refuse({ code: 'invalid', params: { field: 'segmentCount', problem: 'choice' } });
   }
   const planogram = newRow<'planograms'>(newId(), valid.patch);
-  const total = toHundredths(planogram.widthCm);
+  const total = toLength(planogram.widthCm);
   const each = Math.floor(total / segmentCount);
   if (each < NARROWEST) return refuseWidth(NARROWEST * segmentCount);
 
@@ -72,7 +72,7 @@ export function editPlanogram(plan: Plan, patch: PlanogramPatch): EditResult {
     const next = { ...layout.segment };
     if (heightCm !== undefined && (layout.height === plan.height || next.heightCm > heightCm)) next.heightCm = heightCm;
     if (widthCm !== undefined && lineUp.length === plan.segments.length - 1) {
-      const width = toHundredths(widthCm) - layout.x;
+      const width = toLength(widthCm) - layout.x;
       if (width < NARROWEST) return refuseWidth(layout.x + NARROWEST);
       next.widthCm = toCm(width);
     }

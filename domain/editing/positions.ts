@@ -18,7 +18,7 @@ import {
   type PositionPlace,
   type Span,
 } from '@/domain/layout';
-import { holdsPositions, newRow, toCm, toHundredths, type Fixture, type Position, type Product } from '@/domain/rows';
+import { holdsPositions, newRow, toCm, toLength, type Fixture, type Position, type Product } from '@/domain/rows';
 
 import { drawnFields, insertInRow, leaveGap, refuseIfBlocked, settleRow } from './arrange';
 import { added, removed, updated, type Action, type ActionVerb, type NewId } from './change-set';
@@ -37,7 +37,14 @@ export function addPosition(plan: Plan, fixtureId: string, product: Product, new
   if (!layout) return GONE;
   if (!holdsPositions(layout.fixture.type)) return HOLDS_NOTHING;
   const facings = { facingsWide: 1, facingsHigh: 1, facingsDeep: 1 };
-  const position = newRow<'positions'>(newId(), { fixtureId, productId: product.id, xCm: 0, yCm: 0, ...facings });
+  const position = newRow<'positions'>(newId(), {
+    fixtureId,
+    productId: product.id,
+    xCm: 0,
+    yCm: 0,
+    orientation: 'front',
+    ...facings,
+  });
   const refused = refuseIfFull(plan, 1) ?? refuseIfDeeper(position, product, layout.fixture, 0);
   if (refused) return refused;
 
@@ -89,7 +96,7 @@ function move(
 
 /** The facings deep that a position keeps on `target`: fewer if that is shallower and fewer are enough. */
 function depthOn(target: Fixture, source: Fixture, { position, product }: PositionLayout): number {
-  const most = Math.floor(toHundredths(target.depthCm) / toHundredths(product.depthCm));
+  const most = Math.floor(toLength(target.depthCm) / toLength(product.depthCm));
   return target.depthCm < source.depthCm && most >= 1 ? Math.min(most, position.facingsDeep) : position.facingsDeep;
 }
 
@@ -105,7 +112,7 @@ export function dropPosition(
   if (!holdsPositions(target.fixture.type)) return HOLDS_NOTHING;
 
   const facingsDeep = depthOn(target.fixture, place.fixture.fixture, place.position);
-  const point = { x: toHundredths(to.xCm), y: toHundredths(to.yCm) };
+  const point = { x: toLength(to.xCm), y: toLength(to.yCm) };
   const result = move(place, { verb: 'move', target, to: point, orderedBy: 'centre', facings: { facingsDeep } });
   if (!result.ok || facingsDeep === place.position.position.facingsDeep) return result;
   return { ...result, notice: { code: 'depthLowered', params: { count: facingsDeep } } };
@@ -125,7 +132,7 @@ export function editPosition(
   const { xCm, yCm, ...facings } = valid.patch;
   if (xCm === undefined && yCm === undefined) return setFacings(plan, positionId, facings);
   const drawn = drawnFields(place.fixture, place.position);
-  const to = { x: toHundredths(xCm ?? drawn.xCm), y: toHundredths(yCm ?? drawn.yCm) };
+  const to = { x: toLength(xCm ?? drawn.xCm), y: toLength(yCm ?? drawn.yCm) };
   return move(place, { verb: 'edit', target: place.fixture, to, orderedBy: 'leftEdge', facings });
 }
 
@@ -156,5 +163,5 @@ export function closeGaps(plan: Plan, fixtureId: string): EditResult {
   const layout = findFixture(plan, fixtureId)?.fixture;
   if (!layout) return GONE;
   const packed = isPegboard(layout.fixture.type) ? [] : layout.positions.map((item) => ({ ...item, x: 0 }));
-  return accept({ verb: 'closeGaps', table: 'fixtures', rowId: fixtureId }, settleRow(layout, packed));
+  return accept({ verb: 'closeGaps', table: 'fixtures', rowId: fixtureId }, settleRow(layout, packed, updated));
 }

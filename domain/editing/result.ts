@@ -1,14 +1,15 @@
+import type { ZodType } from 'zod';
+
 import { rowCount, type Plan } from '@/domain/layout';
 import {
   isProblemKey,
   MAX_ROWS_PER_PLANOGRAM,
-  TABLE_FIELDS,
+  descriptorOf,
   type Fields,
   type ProblemKey,
   type Product,
   type TableName,
 } from '@/domain/rows';
-import type { ZodType } from 'zod';
 
 import { changeSet, type Action, type ChangeSet, type RowChange } from './change-set';
 
@@ -64,7 +65,7 @@ export function checked<T extends TableName, P extends Partial<Fields<T>>>(
   patch: P,
 ): { ok: true; patch: P } | Refused {
   const clean: Record<string, unknown> = {};
-  for (const [field, schema] of Object.entries<ZodType>(TABLE_FIELDS[table].shape)) {
+  for (const [field, schema] of Object.entries<ZodType>(descriptorOf(table).fields.shape)) {
     const given = (patch as Record<string, unknown>)[field];
     if (given === undefined) continue;
     const parsed = schema.safeParse(given);

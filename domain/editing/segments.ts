@@ -10,10 +10,19 @@ import {
   type Plan,
   type SegmentLayout,
 } from '@/domain/layout';
-import { MAX_DIMENSION_CM, newRow, toCm, toHundredths, type Planogram, type Segment } from '@/domain/rows';
+import { MAX_DIMENSION_CM, newRow, sameFields, toCm, toLength, type Planogram, type Segment } from '@/domain/rows';
 
 import { settleRow } from './arrange';
-import { added, removed, updated, type Action, type ActionVerb, type NewId, type RowChange } from './change-set';
+import {
+  added,
+  gaveWay,
+  removed,
+  updated,
+  type Action,
+  type ActionVerb,
+  type NewId,
+  type RowChange,
+} from './change-set';
 import { copyContents, copyOf } from './copy';
 import { removalOf, reshape } from './fixtures';
 import { reflectedX } from './positions';
@@ -40,20 +49,23 @@ export function restack(
   contents: RowChange[] = [],
   planogramPatch: Partial<Planogram> = {},
 ): EditResult {
-  const width = sum(lineUp, (segment) => toHundredths(segment.widthCm));
-  const excess = width - toHundredths(MAX_DIMENSION_CM);
+  const width = sum(lineUp, (segment) => toLength(segment.widthCm));
+  const excess = width - toLength(MAX_DIMENSION_CM);
   if (excess > 0 && width > plan.width) return refuse({ code: 'tooWide', params: { cm: toCm(excess) } });
 
   let x = 0;
   const segments = lineUp.map((segment, index) => {
     const after = { ...segment, index, xCm: toCm(x) };
-    x += toHundredths(segment.widthCm);
+    x += toLength(segment.widthCm);
     const before = plan.rows.segments.get(segment.id);
-    return before ? updated('segments', before, after) : added('segments', after);
+    if (!before) return added('segments', after);
+    const isEdited = what.rowId === segment.id || what.verb === 'mirror' || !sameFields('segments', before, segment);
+    return (isEdited ? updated : gaveWay)('segments', before, after);
   });
   // Two people who each add a segment offline can pass the limit together; the row must still be valid.
   const size = { widthCm: Math.min(toCm(width), MAX_DIMENSION_CM), heightCm: greatest(lineUp, (one) => one.heightCm) };
-  const planogram = updated('planograms', plan.planogram, { ...planogramPatch, ...(lineUp.length > 0 && size) });
+  const resized = Object.keys(planogramPatch).length > 0 ? updated : gaveWay;
+  const planogram = resized('planograms', plan.planogram, { ...planogramPatch, ...(lineUp.length > 0 && size) });
   const changes = [planogram, ...segments, ...contents];
   return (
     refuseIfFull(
@@ -76,14 +88,14 @@ export function addSegment(plan: Plan, newId: NewId, size: SegmentSize = {}): Ed
 /** Fixtures that span the segment follow its width, and the others are kept inside it. */
 export function refitContents(layout: SegmentLayout, next: Segment): { ok: true; changes: RowChange[] } | Refused {
   const highest = greatest(layout.fixtures, topOf);
-  if (toHundredths(next.heightCm) < Math.min(highest, layout.height)) {
+  if (toLength(next.heightCm) < Math.min(highest, layout.height)) {
     return refuse({ code: 'heightTooSmall', params: { cm: toCm(highest) } });
   }
-  const room = toHundredths(next.widthCm);
+  const room = toLength(next.widthCm);
   const changes: RowChange[] = [];
   for (const fixture of room === layout.width ? [] : layout.fixtures) {
     const width = fixture.width === layout.width ? room : Math.min(fixture.width, room);
-    const reshaped = reshape(fixture, { xCm: toCm(clamp(fixture.x, 0, room - width)), widthCm: toCm(width) });
+    const reshaped = reshape(fixture, { xCm: toCm(clamp(fixture.x, 0, room - width)), widthCm: toCm(width) }, gaveWay);
     if (!reshaped.ok) return reshaped;
     changes.push(...reshaped.changes);
   }
@@ -132,7 +144,7 @@ export function deleteSegment(plan: Plan, segmentId: string): EditResult {
 
 function mirrorStock(layout: FixtureLayout): RowChange[] {
   const reflected = layout.positions.map((item) => ({ ...item, x: reflectedX(layout, item) }));
-  if (!isPegboard(layout.fixture.type)) return settleRow(layout, reflected.reverse());
+  if (!isPegboard(layout.fixture.type)) return settleRow(layout, reflected.reverse(), updated);
   return reflected.map(({ position, x }) => updated('positions', position, { xCm: toCm(x) }));
 }
 

@@ -9,9 +9,12 @@ import {
   type SizeField,
 } from '@/domain/sheets/headers';
 import type { CatalogueTable, SheetRow } from '@/domain/sheets/table';
-import { unitNamed, type Unit } from '@/domain/sheets/units';
+import { unitNamed, type Unit } from '@/domain/units';
 
 import { CatalogueError } from './faults';
+
+/** The units that a whole file can be said to be in. */
+export const FILE_UNITS = ['mm', 'cm', 'm', 'in'] as const satisfies Unit[];
 
 export interface ImportOptions {
   /** For sizes whose unit the file does not give. Centimetres if left out. */

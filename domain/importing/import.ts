@@ -44,7 +44,17 @@ function newProduct(entry: Entry, newId: NewId): Product | Fault {
   if (widthCm === undefined || heightCm === undefined || depthCm === undefined) {
     return { key: 'noSize', values: { field: SIZE_FIELDS.find((field) => !entry[`${field}Cm`]) ?? '' } };
   }
-  return newRow<'products'>(newId(), { upc, name, brand, category, widthCm, heightCm, depthCm, imageUrl: null });
+  return newRow<'products'>(newId(), {
+    upc,
+    name,
+    brand,
+    category,
+    widthCm,
+    heightCm,
+    depthCm,
+    imageUrl: null,
+    sku: '',
+  });
 }
 
 function merge(entries: Entries, known: readonly Product[], newId: NewId, report: ImportReport): RowChange[] {

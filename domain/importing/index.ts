@@ -1,4 +1,4 @@
-export { planColumns, type ColumnPlan, type ImportOptions } from './columns';
+export { FILE_UNITS, planColumns, type ColumnPlan, type ImportOptions } from './columns';
 export { CatalogueError, describeFault, FAULT_TEXTS, type Fault } from './faults';
 export {
   CATALOGUE_FIELDS,
@@ -9,4 +9,4 @@ export {
 } from '@/domain/sheets/headers';
 export * from './import';
 export { checkCatalogueSize, readCatalogueTable, type CatalogueTable } from '@/domain/sheets/table';
-export { FILE_UNITS, type Unit } from '@/domain/sheets/units';
+export type { Unit } from '@/domain/units';

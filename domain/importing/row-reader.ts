@@ -2,7 +2,7 @@ import { productFields, type Fields } from '@/domain/rows';
 import { SIZE_FIELDS, TEXT_FIELDS, type CatalogueField, type SizeField } from '@/domain/sheets/headers';
 import { markProvenBy, readingsOf, readLength, type DecimalMark } from '@/domain/sheets/lengths';
 import { tidy, type SheetRow } from '@/domain/sheets/table';
-import { unitNamed, type Unit } from '@/domain/sheets/units';
+import { unitNamed, type Unit } from '@/domain/units';
 
 import type { ColumnPlan } from './columns';
 import { isFault, quoted, type Fault } from './faults';

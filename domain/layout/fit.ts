@@ -1,4 +1,4 @@
-import { MAX_FACINGS, toHundredths, type Hundredths, type Product } from '@/domain/rows';
+import { MAX_FACINGS, toLength, type Length, type Product } from '@/domain/rows';
 
 import { findFixture, walkFixtures, type FixturePlace } from './find';
 import { isPegboard, rightOf, shareRows, topOf } from './geometry';
@@ -7,10 +7,10 @@ import { withChanges } from './plan';
 import type { FixtureLayout, Plan, PositionLayout } from './types';
 
 export interface Fit {
-  room: Hundredths;
-  used: Hundredths;
-  free: Hundredths;
-  overflow: Hundredths;
+  room: Length;
+  used: Length;
+  free: Length;
+  overflow: Length;
 }
 
 /** On a pegboard the figures are those of the row that `around` hangs from, or else of the fullest row. */
@@ -20,7 +20,7 @@ export function fitOf(layout: FixtureLayout, around?: PositionLayout): Fit {
   return { room, used, overflow, free: overflow > 0 ? 0 : Math.max(0, room - used) };
 }
 
-function roomToGrow(layout: FixtureLayout, item: PositionLayout): Hundredths {
+function roomToGrow(layout: FixtureLayout, item: PositionLayout): Length {
   if (!isPegboard(layout.fixture.type)) return layout.width - layout.used;
   if (item.clashes) return 0;
   const limit = layout.positions.reduce(
@@ -32,7 +32,7 @@ function roomToGrow(layout: FixtureLayout, item: PositionLayout): Hundredths {
 
 /** How many facings can be added to `item` before its fixture overflows or, on pegs, something is in the way. */
 export function facingsThatFit(layout: FixtureLayout, item: PositionLayout): number {
-  const byRoom = Math.floor(roomToGrow(layout, item) / toHundredths(item.product.widthCm));
+  const byRoom = Math.floor(roomToGrow(layout, item) / toLength(item.product.widthCm));
   return Math.max(0, Math.min(byRoom, MAX_FACINGS.facingsWide - item.position.facingsWide));
 }
 

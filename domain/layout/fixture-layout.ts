@@ -1,11 +1,4 @@
-import {
-  holdsPositions,
-  toHundredths,
-  type Fixture,
-  type Hundredths,
-  type Position,
-  type Product,
-} from '@/domain/rows';
+import { holdsPositions, toLength, type Fixture, type Length, type Position, type Product } from '@/domain/rows';
 
 import {
   compareText,
@@ -32,7 +25,7 @@ export interface Stock {
 
 /** What a fixture's products must stay clear of, relative to the segment. */
 export interface Surroundings {
-  segmentHeight: Hundredths;
+  segmentHeight: Length;
   fixtures: readonly Box[];
   obstructions: readonly Box[];
 }
@@ -42,8 +35,8 @@ export const OPEN_SPACE: Surroundings = { segmentHeight: Infinity, fixtures: [],
 type Placed = Stock & Box;
 
 /** Products stand on a shelf, hang below a bar and sit inside a bin or chest. */
-export function restingY(fixture: Fixture, height: Hundredths): Hundredths {
-  if (fixture.type === 'shelf') return toHundredths(fixture.heightCm);
+export function restingY(fixture: Fixture, height: Length): Length {
+  if (fixture.type === 'shelf') return toLength(fixture.heightCm);
   return fixture.type === 'bar' ? -height : 0;
 }
 
@@ -54,23 +47,23 @@ function byPlace(one: Placed, other: Placed): number {
 function placeInRow(fixture: Fixture, stock: readonly Stock[]): Placed[] {
   const stored = stock.map(({ position, product }) => {
     const { width, height } = positionSize(position, product);
-    return { position, product, x: toHundredths(position.xCm), y: restingY(fixture, height), width, height };
+    return { position, product, x: toLength(position.xCm), y: restingY(fixture, height), width, height };
   });
-  return settle(stored.sort(byPlace), toHundredths(fixture.widthCm));
+  return settle(stored.sort(byPlace), toLength(fixture.widthCm));
 }
 
 function placeOnPegs(fixture: Fixture, stock: readonly Stock[]): Placed[] {
   const grid = pegGridOf(fixture);
   return stock
     .map(({ position, product }) => {
-      const peg = nearestPeg(grid, { x: toHundredths(position.xCm), y: toHundredths(position.yCm) });
+      const peg = nearestPeg(grid, { x: toLength(position.xCm), y: toLength(position.yCm) });
       return { position, product, ...hungFrom(peg, positionSize(position, product)) };
     })
     .sort((one, other) => topOf(other) - topOf(one) || byPlace(one, other));
 }
 
 /** How far `item`, which is relative to the segment, reaches past the next fixture or the segment's edge. */
-function tooTallBy(fixture: Fixture, own: Box, item: Box, around: Surroundings): Hundredths {
+function tooTallBy(fixture: Fixture, own: Box, item: Box, around: Surroundings): Length {
   const hangs = fixture.type === 'bar';
   let excess = hangs ? -item.y : topOf(item) - around.segmentHeight;
   for (const other of around.fixtures) {

@@ -1,11 +1,4 @@
-import {
-  toHundredths,
-  type Fixture,
-  type FixtureType,
-  type Hundredths,
-  type Position,
-  type Product,
-} from '@/domain/rows';
+import { toLength, type Fixture, type FixtureType, type Length, type Position, type Product } from '@/domain/rows';
 
 import type { Box, Point } from './types';
 
@@ -27,11 +20,11 @@ export function compareText(one: string, other: string): number {
   return one < other ? -1 : one > other ? 1 : 0;
 }
 
-export function rightOf(box: Box): Hundredths {
+export function rightOf(box: Box): Length {
   return box.x + box.width;
 }
 
-export function topOf(box: Box): Hundredths {
+export function topOf(box: Box): Length {
   return box.y + box.height;
 }
 
@@ -52,7 +45,7 @@ export function shifted(box: Box, by: Point): Box {
   return { x: box.x + by.x, y: box.y + by.y, width: box.width, height: box.height };
 }
 
-export function mirroredX(item: Box, containerWidth: Hundredths): Hundredths {
+export function mirroredX(item: Box, containerWidth: Length): Length {
   return containerWidth - item.x - item.width;
 }
 
@@ -62,27 +55,27 @@ export function isPegboard(type: FixtureType): boolean {
 
 export function fixtureBox(fixture: Fixture): Box {
   return {
-    x: toHundredths(fixture.xCm),
-    y: toHundredths(fixture.yCm),
-    width: toHundredths(fixture.widthCm),
-    height: toHundredths(fixture.heightCm),
+    x: toLength(fixture.xCm),
+    y: toLength(fixture.yCm),
+    width: toLength(fixture.widthCm),
+    height: toLength(fixture.heightCm),
   };
 }
 
 export interface Size {
-  width: Hundredths;
-  height: Hundredths;
-  depth: Hundredths;
+  width: Length;
+  height: Length;
+  depth: Length;
 }
 
 export function positionSize(position: Position, product: Product): Size {
   return {
-    width: toHundredths(product.widthCm) * position.facingsWide,
-    height: toHundredths(product.heightCm) * position.facingsHigh,
-    depth: toHundredths(product.depthCm) * position.facingsDeep,
+    width: toLength(product.widthCm) * position.facingsWide,
+    height: toLength(product.heightCm) * position.facingsHigh,
+    depth: toLength(product.depthCm) * position.facingsDeep,
   };
 }
 
-export function tooDeepBy(position: Position, product: Product, fixture: Fixture): Hundredths {
-  return Math.max(0, positionSize(position, product).depth - toHundredths(fixture.depthCm));
+export function tooDeepBy(position: Position, product: Product, fixture: Fixture): Length {
+  return Math.max(0, positionSize(position, product).depth - toLength(fixture.depthCm));
 }

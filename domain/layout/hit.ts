@@ -1,10 +1,10 @@
-import type { Hundredths } from '@/domain/rows';
+import type { Length } from '@/domain/rows';
 
 import { shifted, isPegboard, rightOf, topOf } from './geometry';
 import type { Box, FixtureLayout, ItemRef, Plan, Point, SegmentLayout } from './types';
 
 /** 0 inside the box. */
-export function distanceTo(box: Box, { x, y }: Point): Hundredths {
+export function distanceTo(box: Box, { x, y }: Point): Length {
   return Math.hypot(Math.max(box.x - x, 0, x - rightOf(box)), Math.max(box.y - y, 0, y - topOf(box)));
 }
 
@@ -19,7 +19,7 @@ export function nearest<T>(items: readonly T[], distanceOf: (item: T) => number)
   return best;
 }
 
-export function segmentAt(plan: Plan, x: Hundredths): SegmentLayout | undefined {
+export function segmentAt(plan: Plan, x: Length): SegmentLayout | undefined {
   return nearest(plan.segments, (segment) => distanceTo(segment, { x, y: 0 }));
 }
 
@@ -31,14 +31,14 @@ export function depthOrder({ fixture: { type } }: FixtureLayout): number {
 
 interface Target {
   item: ItemRef;
-  distance: Hundredths;
+  distance: Length;
 }
 
 /** Front to back. A segment lies over the one to its right, as its overflow does. */
-function targetsNear(plan: Plan, point: Point, reach: Hundredths): { solid: Target[]; boards: Target[] } {
+function targetsNear(plan: Plan, point: Point, reach: Length): { solid: Target[]; boards: Target[] } {
   const solid: Target[] = [];
   const boards: Target[] = [];
-  const offer = (list: Target[], item: ItemRef, distance: Hundredths): unknown =>
+  const offer = (list: Target[], item: ItemRef, distance: Length): unknown =>
     distance <= reach && list.push({ item, distance });
   for (const segment of plan.segments) {
     const fixtures = [...segment.fixtures].sort((one, other) => depthOrder(other) - depthOrder(one));
@@ -55,7 +55,7 @@ function targetsNear(plan: Plan, point: Point, reach: Hundredths): { solid: Targ
 }
 
 /** What a finger means, given that it may miss by `reach`: a shelf's edge is far thinner than a thumb. */
-export function itemAt(plan: Plan, point: Point, reach: Hundredths): ItemRef | null {
+export function itemAt(plan: Plan, point: Point, reach: Length): ItemRef | null {
   const { solid, boards } = targetsNear(plan, point, reach);
   const closest = nearest(solid, ({ distance }) => distance);
   const board = boards.find(({ distance }) => distance === 0);

@@ -1,4 +1,4 @@
-import { toHundredths, type Fixture, type Hundredths } from '@/domain/rows';
+import { toLength, type Fixture, type Length } from '@/domain/rows';
 
 import { clamp, greatest, overlap, rightOf, shareRows, sum, topOf } from './geometry';
 import { firstGap } from './settle';
@@ -7,16 +7,16 @@ import type { Box, Point } from './types';
 export const DEFAULT_PEG_PITCH_CM = 2.54;
 
 export interface PegGrid {
-  pitch: Hundredths;
+  pitch: Length;
   /** The board's size in whole cells, as a length. */
-  width: Hundredths;
-  top: Hundredths;
+  width: Length;
+  top: Length;
   singleRow: boolean;
 }
 
 export function pegGridOf(fixture: Fixture): PegGrid {
-  const pitch = toHundredths(fixture.pegPitchCm ?? DEFAULT_PEG_PITCH_CM);
-  const wholeCells = (cm: number): Hundredths => Math.floor(toHundredths(cm) / pitch) * pitch;
+  const pitch = toLength(fixture.pegPitchCm ?? DEFAULT_PEG_PITCH_CM);
+  const wholeCells = (cm: number): Length => Math.floor(toLength(cm) / pitch) * pitch;
   return {
     pitch,
     width: wholeCells(fixture.widthCm),
@@ -27,7 +27,7 @@ export function pegGridOf(fixture: Fixture): PegGrid {
 
 /** The peg nearest to `point`; a tie snaps up. It is always in one of the board's rows, but may be past its side. */
 export function nearestPeg(grid: PegGrid, point: Point): Point {
-  const snap = (length: Hundredths): Hundredths => Math.floor(length / grid.pitch + 0.5) * grid.pitch;
+  const snap = (length: Length): Length => Math.floor(length / grid.pitch + 0.5) * grid.pitch;
   return { x: snap(point.x), y: grid.singleRow ? grid.top : clamp(snap(point.y), 0, grid.top) };
 }
 
@@ -38,7 +38,7 @@ export function hungFrom(peg: Point, size: Pick<Box, 'width' | 'height'>): Box {
 
 /** The whole cells that a hanging box covers. */
 function cellsUnder(grid: PegGrid, box: Box): Box {
-  const cover = (length: Hundredths): Hundredths => Math.ceil(length / grid.pitch) * grid.pitch;
+  const cover = (length: Length): Length => Math.ceil(length / grid.pitch) * grid.pitch;
   return hungFrom({ x: box.x, y: topOf(box) }, { width: cover(box.width), height: cover(box.height) });
 }
 
@@ -47,7 +47,7 @@ export function passesSide(grid: PegGrid, box: Box): boolean {
 }
 
 /** Mirrors whole cells, since mirroring centimetres and then snapping makes overlaps. */
-export function mirroredPegX(grid: PegGrid, box: Box): Hundredths {
+export function mirroredPegX(grid: PegGrid, box: Box): Length {
   return grid.width - rightOf(cellsUnder(grid, box));
 }
 
@@ -66,11 +66,11 @@ export function clashing<T extends Box>(grid: PegGrid, boxes: readonly T[]): Set
 }
 
 /** The summed width of the boxes that hang across the row just below `y`. */
-export function usedInRow(boxes: readonly Box[], y: Hundredths): Hundredths {
+export function usedInRow(boxes: readonly Box[], y: Length): Length {
   return sum(boxes, (box) => (box.y < y && y <= topOf(box) ? box.width : 0));
 }
 
-export function usedInFullestRow(boxes: readonly Box[]): Hundredths {
+export function usedInFullestRow(boxes: readonly Box[]): Length {
   return greatest([...new Set(boxes.map(topOf))], (y) => usedInRow(boxes, y));
 }
 

@@ -2,7 +2,7 @@ import type { RowChange } from '@/domain/editing/change-set';
 import { groupBy } from '@/domain/group-by';
 import {
   sameVersion,
-  toHundredths,
+  toLength,
   type Fixture,
   type Planogram,
   type PlanogramRows,
@@ -39,8 +39,8 @@ function layOut(planogram: Planogram, rows: PlanRows, earlier?: Plan): Plan {
     planogram,
     rows,
     segments,
-    width: width || toHundredths(planogram.widthCm),
-    height: greatest(segments, (segment) => segment.height) || toHundredths(planogram.heightCm),
+    width: width || toLength(planogram.widthCm),
+    height: greatest(segments, (segment) => segment.height) || toLength(planogram.heightCm),
   };
 }
 

@@ -1,4 +1,4 @@
-import { toHundredths, type Fixture, type Hundredths, type Position, type Segment } from '@/domain/rows';
+import { toLength, type Fixture, type Length, type Position, type Segment } from '@/domain/rows';
 
 import { layOutFixture, type Stock, type Surroundings } from './fixture-layout';
 import { compareText, fixtureBox, topOf } from './geometry';
@@ -50,7 +50,7 @@ function sharedWith(earlier: FixtureLayout | undefined, fresh: FixtureLayout): F
   return keptIfEqual(earlier, { ...fresh, positions: keptIfSameItems(earlier.positions, positions) });
 }
 
-function surroundingsOf(fixtures: readonly Fixture[], segmentHeight: Hundredths): Surroundings {
+function surroundingsOf(fixtures: readonly Fixture[], segmentHeight: Length): Surroundings {
   return {
     segmentHeight,
     fixtures: fixtures.filter(({ type }) => type !== 'obstruction').map(fixtureBox),
@@ -63,8 +63,8 @@ function fromTheTop(one: FixtureLayout, other: FixtureLayout): number {
 }
 
 /** Lays out only the fixtures whose rows or surroundings differ from those of `earlier`. */
-export function layOutSegment(segment: Segment, x: Hundredths, family: Family, earlier?: SegmentLayout): SegmentLayout {
-  const height = toHundredths(segment.heightCm);
+export function layOutSegment(segment: Segment, x: Length, family: Family, earlier?: SegmentLayout): SegmentLayout {
+  const height = toLength(segment.heightCm);
   const fixtures = family.fixturesOf.get(segment.id) ?? [];
   const known = new Map(earlier?.fixtures.map((layout) => [layout.fixture.id, layout]));
   const sameSurroundings =
@@ -83,7 +83,7 @@ export function layOutSegment(segment: Segment, x: Hundredths, family: Family, e
     segment,
     x,
     y: 0,
-    width: toHundredths(segment.widthCm),
+    width: toLength(segment.widthCm),
     height,
     fixtures: keptIfSameItems(earlier?.fixtures, layouts.sort(fromTheTop)),
   });

@@ -1,17 +1,17 @@
-import type { Hundredths } from '@/domain/rows';
+import type { Length } from '@/domain/rows';
 
 import { sum } from './geometry';
 
 export interface Span {
-  x: Hundredths;
-  width: Hundredths;
+  x: Length;
+  width: Length;
 }
 
 /**
  * Puts spans side by side in the given order, each as near its own x as the others and the edges allow.
  * When they do not fit they are packed from 0, so what sticks out is exactly the overflow.
  */
-export function settle<T extends Span>(spans: readonly T[], room: Hundredths): T[] {
+export function settle<T extends Span>(spans: readonly T[], room: Length): T[] {
   let remaining = sum(spans, (span) => span.width);
   let cursor = 0;
   return spans.map((span) => {
@@ -24,7 +24,7 @@ export function settle<T extends Span>(spans: readonly T[], room: Hundredths): T
 }
 
 /** The left of the first gap of at least `width` between spans sorted by x, or null if there is none. */
-export function firstGap(spans: readonly Span[], width: Hundredths, room: Hundredths): Hundredths | null {
+export function firstGap(spans: readonly Span[], width: Length, room: Length): Length | null {
   let cursor = 0;
   for (const span of spans) {
     if (span.x - cursor >= width) break;

@@ -1,22 +1,22 @@
-import type { Fixture, Hundredths, Planogram, Position, Product, Segment } from '@/domain/rows';
+import type { Fixture, Length, Planogram, Position, Product, Segment } from '@/domain/rows';
 
 /** The origin is bottom left, and y runs up. */
 export interface Point {
-  x: Hundredths;
-  y: Hundredths;
+  x: Length;
+  y: Length;
 }
 
 export interface Box extends Point {
-  width: Hundredths;
-  height: Hundredths;
+  width: Length;
+  height: Length;
 }
 
 /** A position as it is drawn, relative to its fixture. */
 export interface PositionLayout extends Box {
   position: Position;
   product: Product;
-  tooDeepBy: Hundredths;
-  tooTallBy: Hundredths;
+  tooDeepBy: Length;
+  tooTallBy: Length;
   obstructed: boolean;
   /** On a pegboard: it shares a cell with another position, or passes the board's side. */
   clashes: boolean;
@@ -28,8 +28,8 @@ export interface FixtureLayout extends Box {
   /** In walking order: left to right, and on a pegboard from the top row down. */
   positions: readonly PositionLayout[];
   /** The summed width of its positions; on a pegboard, of the fullest row. */
-  used: Hundredths;
-  overflow: Hundredths;
+  used: Length;
+  overflow: Length;
 }
 
 /** A segment as it is drawn, relative to the planogram. */
@@ -52,8 +52,8 @@ export interface Plan {
   rows: PlanRows;
   /** From left to right. */
   segments: readonly SegmentLayout[];
-  width: Hundredths;
-  height: Hundredths;
+  width: Length;
+  height: Length;
 }
 
 export interface ItemRef {

@@ -1,5 +1,5 @@
 import { walkPositions, type Plan } from '@/domain/layout';
-import { imageIdOf, toHundredths, type Product } from '@/domain/rows';
+import { imageIdOf, toLength, type Product } from '@/domain/rows';
 
 import { LIST } from './paper';
 import { arrange } from './strips';
@@ -27,7 +27,7 @@ export function printedImages(plan: Plan): PrintedImage[] {
     const imageId = imageIdOf(product);
     if (!imageId) return [];
     const longerCm = Math.max(product.widthCm, product.heightCm);
-    const pixels = Math.max(toHundredths(longerCm) * scale, LIST.imageSize);
+    const pixels = Math.max(toLength(longerCm) * scale, LIST.imageSize);
     const dots = (cm: number): number => Math.ceil((cm / longerCm) * Math.min(MOST_DOTS, pixels * DOTS_PER_PIXEL));
     return { productId: product.id, imageId, size: { width: dots(product.widthCm), height: dots(product.heightCm) } };
   });

@@ -1,6 +1,6 @@
 import { positionWarnings, type Warning } from '@/domain/analysis';
 import { isPegboard, rightOf, topOf } from '@/domain/layout';
-import { formatCm, toCm, type Hundredths } from '@/domain/rows';
+import { formatCm, toCm, type Length } from '@/domain/rows';
 
 import { embeddedImage } from './draw-position';
 import { element, escaped } from './markup';
@@ -26,7 +26,7 @@ function words(text: string, letters = Infinity): string {
   return element('div', text.length > letters ? { class: 'long' } : {}, escaped(text));
 }
 
-function length(amount: Hundredths): string {
+function length(amount: Length): string {
   return formatCm(toCm(amount));
 }
 

@@ -1,4 +1,5 @@
 import {
+  descriptorOf,
   fieldValue,
   holdsPositions,
   MAX_ROWS_PER_PLANOGRAM,
@@ -8,7 +9,7 @@ import {
 } from '@/domain/rows';
 
 import { isInsidePlanogram, type Ledger } from './ledger';
-import { NOUNS, Rejection } from './rejection';
+import { Rejection } from './rejection';
 
 const MOST_PLANOGRAMS_NAMED = 10;
 
@@ -33,7 +34,9 @@ function checkProductUnused(ledger: Ledger, productId: string): Rejection | null
 
 function checkEmpty(ledger: Ledger, table: TableName, id: string): Rejection | null {
   const [child] = ledger.liveReferrers(table, id);
-  return child ? new Rejection('in_use', `This ${NOUNS[table]} still holds a ${NOUNS[child.table]}.`) : null;
+  return child
+    ? new Rejection('in_use', `This ${descriptorOf(table).noun} still holds a ${descriptorOf(child.table).noun}.`)
+    : null;
 }
 
 function checkDelete(ledger: Ledger, table: TableName, row: Row): Rejection | null {
@@ -44,8 +47,8 @@ function checkDelete(ledger: Ledger, table: TableName, row: Row): Rejection | nu
 function checkParentsLive(ledger: Ledger, table: TableName, row: Row): Rejection | null {
   for (const to of referencesOf(table)) {
     const parent = ledger.get(to.table, fieldValue(row, to.field) as string);
-    if (!parent) return new Rejection('parent_deleted', `Its ${NOUNS[to.table]} is not on the server.`);
-    if (parent.deleted) return new Rejection('parent_deleted', `Its ${NOUNS[to.table]} was deleted.`);
+    if (!parent) return new Rejection('parent_deleted', `Its ${descriptorOf(to.table).noun} is not on the server.`);
+    if (parent.deleted) return new Rejection('parent_deleted', `Its ${descriptorOf(to.table).noun} was deleted.`);
   }
   return isInDeletedStore(ledger, table, row) ? STORE_DELETED : null;
 }
@@ -56,7 +59,8 @@ function checkRoom(ledger: Ledger, table: TableName, before: Row | null, after: 
   if (before && !before.deleted) {
     if (ledger.planogramOf(table, before)?.id === planogram.id) return null;
     // It would carry its contents past the size limit uncounted.
-    if (table !== 'positions') return new Rejection('invalid', `A ${NOUNS[table]} cannot move to another planogram.`);
+    if (table !== 'positions')
+      return new Rejection('invalid', `A ${descriptorOf(table).noun} cannot move to another planogram.`);
   }
   if ((ledger.planogramSizes.get(planogram.id) ?? 0) < MAX_ROWS_PER_PLANOGRAM) return null;
   return new Rejection(

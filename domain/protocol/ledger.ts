@@ -1,7 +1,10 @@
 import {
+  byTable,
+  enclosingId,
   fieldValue,
   foldCase,
-  PARENT_OF,
+  ownerOf,
+  pathUp,
   referencesOf,
   rowKey,
   TABLE_NAMES,
@@ -32,8 +35,10 @@ export function receiptKey(userId: string, changeId: string): string {
   return `${userId}/${changeId}`;
 }
 
+const INSIDE_PLANOGRAM = byTable((table) => !!pathUp(table, 'planograms')?.length);
+
 export function isInsidePlanogram(table: TableName): boolean {
-  return table === 'segments' || table === 'fixtures' || table === 'positions';
+  return INSIDE_PLANOGRAM[table];
 }
 
 function codeKey(code: string): string {
@@ -119,9 +124,9 @@ export class Ledger {
   /** The planogram that a row is, or lies in. */
   planogramOf(table: TableName, row: Row): Row<'planograms'> | null {
     if (table === 'planograms') return row as Row<'planograms'>;
-    const reference = PARENT_OF[table];
-    const parent = reference && this.get(reference.table, fieldValue(row, reference.field) as string);
-    return reference && parent ? this.planogramOf(reference.table, parent) : null;
+    const owner = ownerOf(table, row);
+    const id = owner && enclosingId('planograms', owner, (ref) => this.get(ref.table, ref.rowId));
+    return id ? this.get('planograms', id) : null;
   }
 
   private entry(table: TableName, id: string): TableRow | undefined {

@@ -1,7 +1,7 @@
 import {
   fieldValue,
   holdsPositions,
-  PARENT_OF,
+  descriptorOf,
   referencesOf,
   TABLE_NAMES,
   type Actor,
@@ -91,7 +91,7 @@ async function loadRows(ledger: Ledger, changes: Change[], source: LedgerSource)
 function planogramsThatMayGrow(ledger: Ledger, changes: Change[]): string[] {
   const ids = new Set<string>();
   for (const { table, rowId, op, payload } of changes) {
-    const to = PARENT_OF[table];
+    const to = descriptorOf(table).parent;
     if (op === 'delete' || !to || !isInsidePlanogram(table)) continue;
     const row = ledger.get(table, rowId);
     const oldParentId = row ? (fieldValue(row, to.field) as string) : undefined;

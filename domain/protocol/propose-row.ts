@@ -1,17 +1,17 @@
 import {
   describeProblems,
+  descriptorOf,
   mayDeleteAttachment,
   mayEdit,
   newRow,
   rowKey,
-  TABLE_FIELDS,
   type Actor,
   type Attachment,
   type Row,
 } from '@/domain/rows';
 
 import { receiptKey, type Ledger } from './ledger';
-import { NOUNS, Rejection } from './rejection';
+import { Rejection } from './rejection';
 import type { Change } from './wire';
 
 const NIL_ID = '00000000-0000-0000-0000-000000000000';
@@ -33,7 +33,7 @@ function proposeAttachmentDelete(ledger: Ledger, actor: Actor, id: string, now: 
 function forbidden({ table }: Change): Rejection {
   if (table === 'users') return new Rejection('forbidden', 'Users change through /users.');
   if (table === 'attachments') return new Rejection('forbidden', 'Attachments are uploaded to /attachments.');
-  return new Rejection('forbidden', `Only a manager can change a ${NOUNS[table]}.`);
+  return new Rejection('forbidden', `Only a manager can change a ${descriptorOf(table).noun}.`);
 }
 
 /** The version of the row that the change was made on. */
@@ -41,7 +41,7 @@ function baseOf(ledger: Ledger, actor: Actor, change: Change): string | null | R
   if (!change.after) return change.baseUpdatedAt;
   const earlier = ledger.receipts.get(receiptKey(actor.id, change.after));
   if (earlier?.result.status !== 'ok' || earlier.rowKey !== rowKey(change)) {
-    return new Rejection('chain', `An earlier change to this ${NOUNS[change.table]} was not applied.`);
+    return new Rejection('chain', `An earlier change to this ${descriptorOf(change.table).noun} was not applied.`);
   }
   // A delete that found the row gone must not let its undo revive what a colleague deleted.
   return earlier.wrote && earlier.result.row ? earlier.result.row.updatedAt : change.baseUpdatedAt;
@@ -61,7 +61,7 @@ export function proposeRow(ledger: Ledger, actor: Actor, change: Change, now: nu
   if (current && base !== current.updatedAt && (base === null || Date.parse(current.updatedAt) > Date.parse(base))) {
     return new Rejection(
       'stale',
-      `This ${NOUNS[table]} was ${current.deleted ? 'deleted' : 'changed'} in the meantime.`,
+      `This ${descriptorOf(table).noun} was ${current.deleted ? 'deleted' : 'changed'} in the meantime.`,
     );
   }
   if (op === 'delete') return { ...current, deleted: true } as Row;
@@ -69,7 +69,7 @@ export function proposeRow(ledger: Ledger, actor: Actor, change: Change, now: nu
   if (!payload) return new Rejection('invalid', 'An upsert needs a payload.');
   if (payload.deleted === true && !current?.deleted)
     return new Rejection('invalid', 'To delete a row, send the op "delete".');
-  const fields = TABLE_FIELDS[table].safeParse({ ...current, ...payload });
+  const fields = descriptorOf(table).fields.safeParse({ ...current, ...payload });
   if (!fields.success) return new Rejection('invalid', describeProblems(fields.error));
   return { id: rowId, ...current, ...fields.data, deleted: false } as Row;
 }

@@ -44,7 +44,7 @@ export const waitRequest = z.object({ since: optional(time) });
 /** The form fields of an upload. */
 export const uploadRequest = attachmentFields
   .pick({ parentType: true, parentId: true, fileName: true })
-  .extend({ id: optional(id) });
+  .extend({ id: optional(id), editedAt: optional(time), sentAt: optional(time) });
 
 /** Any text may be tried as a password; only a new one must meet the rules. */
 const triedPassword = z.string().max(1000);

@@ -1,4 +1,4 @@
-import type { AttachmentKind } from './fields';
+import type { AttachmentKind } from '@/domain/rows/tables';
 
 export const MEGABYTE = 1024 * 1024;
 

@@ -1,6 +1,7 @@
 export * from './attachment-limits';
-export * from './fields';
+export * from './descriptor';
 export * from './fold';
+export * from './formats';
 export * from './gtin';
 export * from './length';
 export * from './ordered-id';
@@ -8,5 +9,6 @@ export * from './permissions';
 export * from './problems';
 export * from './product-image';
 export * from './references';
+export * from './row';
 export * from './row-ref';
 export * from './tables';

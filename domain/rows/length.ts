@@ -1,20 +1,20 @@
 /** Lengths are summed and compared as whole hundredths of a centimetre, so 16 × 7.62 is exactly 121.92. */
-export type Hundredths = number;
+export type Length = number;
 
 export const MIN_DIMENSION_CM = 1;
 export const MAX_DIMENSION_CM = 2000;
 
-export function toHundredths(cm: number): Hundredths {
+export function toLength(cm: number): Length {
   // The nudge makes a half that binary cannot hold, such as 1.005, round up as written.
   return Math.round(cm * 100 + 1e-7);
 }
 
-export function toCm(length: Hundredths): number {
+export function toCm(length: Length): number {
   return length / 100;
 }
 
 export function roundCm(cm: number): number {
-  return toCm(toHundredths(cm));
+  return toCm(toLength(cm));
 }
 
 /** Up to two decimals, with no trailing zeros. */

@@ -1,15 +1,14 @@
-import type { Role } from './fields';
-import type { TableName } from './tables';
+import { descriptorOf } from '@/domain/rows/tables';
+
+import type { Role, TableName } from './descriptor';
 
 export interface Actor {
   id: string;
   role: Role;
 }
 
-/** Users change through the team calls, and attachments arrive as uploads. */
 export function mayEdit(actor: Actor, table: TableName): boolean {
-  if (table === 'users' || table === 'attachments') return false;
-  return actor.role === 'manager' || (table !== 'stores' && table !== 'products');
+  return descriptorOf(table).writers?.includes(actor.role) ?? false;
 }
 
 export function mayDeleteAttachment(actor: Actor, attachment: { createdBy: string }): boolean {

@@ -1,4 +1,4 @@
-import type { TableName } from './tables';
+import type { TableName } from './descriptor';
 
 export interface RowRef {
   table: TableName;

@@ -1,49 +1,41 @@
 import type { z } from 'zod';
 
-import {
-  attachmentFields,
-  fixtureFields,
-  highlightRuleFields,
-  planogramFields,
-  positionFields,
-  productFields,
-  segmentFields,
-  storeFields,
-  userFields,
-} from './fields';
+import { descriptorOf, type TABLES } from '@/domain/rows/tables';
 
-/** The fields that users set, by table. Parents come before their children. */
-export const TABLE_FIELDS = {
-  users: userFields,
-  stores: storeFields,
-  products: productFields,
-  planograms: planogramFields,
-  segments: segmentFields,
-  fixtures: fixtureFields,
-  positions: positionFields,
-  highlightRules: highlightRuleFields,
-  attachments: attachmentFields,
-} as const;
+import { TABLE_NAMES, type TableName } from './descriptor';
 
-export type TableName = keyof typeof TABLE_FIELDS;
+export type Fields<T extends TableName> = z.output<(typeof TABLES)[T]['fields']>;
 
-export const TABLE_NAMES = Object.keys(TABLE_FIELDS) as TableName[];
-
-export type Fields<T extends TableName> = z.output<(typeof TABLE_FIELDS)[T]>;
+export type FieldValues = Record<string, unknown>;
 
 export interface RowMeta {
   id: string;
   /** The server's stamp, or null on a row that the server has not accepted yet. */
   updatedAt: string | null;
+  /** Who made the last deliberate edit, and when by the server's clock. */
   updatedBy: string | null;
+  editedAt: string | null;
   deleted: boolean;
+  /** The stamp of the last deliberate edit, if the row has only made room for others since. */
+  editStamp?: string | null;
+  /** What was last set on purpose, for each field that has since made room. */
+  gaveWay?: FieldValues | null;
+  /** If the last edit brought the row back after a restore: the stamp of that lost version. */
+  broughtBack?: string | null;
+}
+
+interface SharedFields {
+  workspaceId?: string;
+  /** The server's proof of having held this content. */
+  seal?: string;
 }
 
 /** What the server sets besides the meta fields. A row that it has not accepted yet lacks these. */
 interface ServerFields extends Record<TableName, object> {
   users: { workspaceId: string };
-  stores: { workspaceId?: string };
-  products: { workspaceId?: string };
+  stores: SharedFields;
+  /** A deleted twin names the product that took its place. */
+  products: SharedFields & { mergedInto?: string | null };
   planograms: { version?: number };
   highlightRules: { workspaceId?: string };
   attachments: { createdBy: string; createdAt: string };
@@ -75,37 +67,66 @@ export interface PlanogramRows {
   products: Product[];
 }
 
-/** Keeps a planogram's largest action, such as a mirror, within one push. */
-export const MAX_ROWS_PER_PLANOGRAM = 10_000;
+export function byTable<Value>(valueOf: (table: TableName) => Value): Record<TableName, Value> {
+  return Object.fromEntries(TABLE_NAMES.map((table) => [table, valueOf(table)])) as Record<TableName, Value>;
+}
 
-export const FIELD_NAMES = Object.fromEntries(
-  TABLE_NAMES.map((table) => [table, Object.keys(TABLE_FIELDS[table].shape)]),
-) as Record<TableName, string[]>;
+export const FIELD_NAMES = byTable((table) => Object.keys(descriptorOf(table).fields.shape));
+
+type KeysOfAny<Shape> = Shape extends unknown ? keyof Shape : never;
+
+const SET_BY_SERVER: Record<keyof RowMeta | KeysOfAny<ServerFields[TableName]>, true> = {
+  id: true,
+  updatedAt: true,
+  updatedBy: true,
+  editedAt: true,
+  deleted: true,
+  editStamp: true,
+  gaveWay: true,
+  broughtBack: true,
+  workspaceId: true,
+  seal: true,
+  mergedInto: true,
+  version: true,
+  createdBy: true,
+  createdAt: true,
+};
 
 export function fieldValue(row: object, field: string): unknown {
-  return (row as Record<string, unknown>)[field];
+  return (row as FieldValues)[field];
 }
 
 export function newRow<T extends TableName>(id: string, fields: Fields<T>): RowMeta & Fields<T> {
-  return { ...fields, id, updatedAt: null, updatedBy: null, deleted: false };
+  return { ...fields, id, updatedAt: null, updatedBy: null, editedAt: null, deleted: false };
 }
 
-/** The user's fields of `after` that differ from `before`; all of them when there is no `before`. */
-export function changedFields(table: TableName, before: Row | null, after: Row): Record<string, unknown> {
-  const changed: Record<string, unknown> = {};
+/** All that users have set on a row, with any field that only a newer version knows. */
+export function contentOf(row: object): FieldValues {
+  const content: FieldValues = {};
+  for (const field in row) if (!(field in SET_BY_SERVER)) content[field] = fieldValue(row, field);
+  return content;
+}
+
+/** The user's fields of `after` that differ from `before`. */
+export function changedFields(table: TableName, before: object, after: object): FieldValues {
+  const changed: FieldValues = {};
   for (const field of FIELD_NAMES[table]) {
     const value = fieldValue(after, field);
-    if (before === null || fieldValue(before, field) !== value) changed[field] = value;
+    if (fieldValue(before, field) !== value) changed[field] = value;
   }
   return changed;
 }
 
 /** Whether two rows say the same, whoever stamped them and when. */
-export function sameFields(table: TableName, one: Row, other: Row): boolean {
+export function sameFields(table: TableName, one: object, other: object): boolean {
   return FIELD_NAMES[table].every((field) => fieldValue(one, field) === fieldValue(other, field));
 }
 
 /** A pending edit or delete leaves the stamp as it was, so that alone does not tell. */
 export function sameVersion(table: TableName, one: Row, other: Row): boolean {
   return one.updatedAt === other.updatedAt && one.deleted === other.deleted && sameFields(table, one, other);
+}
+
+export function isLive<Held extends Row>(row: Held | null | undefined): row is Held & { deleted: false } {
+  return row?.deleted === false;
 }

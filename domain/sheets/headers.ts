@@ -1,6 +1,5 @@
 import { foldForSearch } from '@/domain/rows';
-
-import { unitNamed, type Unit } from './units';
+import { unitNamed, type Unit } from '@/domain/units';
 
 export const TEXT_FIELDS = ['name', 'brand', 'category'] as const;
 export const SIZE_FIELDS = ['width', 'height', 'depth'] as const;

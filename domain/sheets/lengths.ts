@@ -1,7 +1,6 @@
 import { quoted, type Fault } from '@/domain/importing/faults';
 import { MAX_DIMENSION_CM, MIN_DIMENSION_CM, roundCm } from '@/domain/rows';
-
-import { CM_PER_UNIT, unitNamed, type Unit } from './units';
+import { CM_PER_UNIT, unitNamed, type Unit } from '@/domain/units';
 
 export type DecimalMark = '.' | ',';
 

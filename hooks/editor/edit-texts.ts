@@ -10,11 +10,11 @@ type AnyParams = { cm: number; name: string; most: number; count: number };
 
 export function refusalText(refusal: Refusal): string {
   if (refusal.code === 'invalid') return t(`problems.${refusal.params.problem}`);
-  return t(`editor.refusals.${refusal.code}`, { ...refusal.params } as AnyParams);
+  return t(`layout.refusals.${refusal.code}`, { ...refusal.params } as AnyParams);
 }
 
 export function noticeText({ code, params }: Notice): string {
-  return t(`editor.notices.${code}`, params as AnyParams);
+  return t(`layout.notices.${code}`, params as AnyParams);
 }
 
 export function fitText({ free, overflow }: Fit): string {
@@ -22,5 +22,5 @@ export function fitText({ free, overflow }: Fit): string {
 }
 
 export function warningText({ code, cm }: Warning): string {
-  return t(`editor.warnings.${code}`, { cm });
+  return t(`layout.warnings.${code}`, { cm });
 }

@@ -24,6 +24,6 @@ export function pdfTexts({ t, language }: I18n, plan: Plan, store: Store | null,
     segment: (number, width) => t('pdf.segment', { number, width }),
     fixtureType,
     place: (number, type, height) => t('editor.place', { number, type: fixtureType(type), height }),
-    warning: ({ code, cm }) => t(`editor.warnings.${code}`, { cm: formatCm(cm) }),
+    warning: ({ code, cm }) => t(`layout.warnings.${code}`, { cm: formatCm(cm) }),
   };
 }

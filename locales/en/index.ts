@@ -1,18 +1,19 @@
 import { PROBLEM_TEXTS } from '@/domain/rows';
 
 import { account } from './account';
-import { badge, navigation } from './shell';
-import { planograms, stores } from './stores';
 import { analysis } from './analysis';
 import { attachments } from './attachments';
 import { catalogue } from './catalogue';
 import { common } from './common';
 import { crash } from './crash';
-import { pdf } from './pdf';
 import { editor } from './editor';
 import { editorSheets } from './editor-sheets';
 import { highlights } from './highlights';
 import { importing } from './importing';
+import { layout } from './layout';
+import { pdf } from './pdf';
+import { badge, navigation } from './shell';
+import { planograms, stores } from './stores';
 import { syncStatus } from './sync-status';
 import { team } from './team';
 
@@ -32,6 +33,7 @@ export const en = {
   editorSheets,
   highlights,
   importing,
+  layout,
   problems: PROBLEM_TEXTS,
   syncStatus,
   team,

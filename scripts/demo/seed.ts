@@ -47,7 +47,7 @@ function madeUpCode(serial: number): string {
 function productOf({ brand, category, title, sizeCm }: Range, variant: string, serial: number): Product {
   const [widthCm, heightCm, depthCm] = sizeCm;
   const names = { upc: madeUpCode(serial), name: `${variant} ${title}`, brand, category };
-  return newRow<'products'>(randomUUID(), { ...names, widthCm, heightCm, depthCm, imageUrl: null });
+  return newRow<'products'>(randomUUID(), { ...names, widthCm, heightCm, depthCm, imageUrl: null, sku: '' });
 }
 
 async function addProducts(workspace: WorkspaceStorage, manager: Actor): Promise<Catalogue> {

@@ -9,10 +9,12 @@ import { addBackupCommands } from './backup';
 import { addImportCommand } from './import-products';
 import { addServeCommand } from './serve';
 import { addUserCommands } from './user';
+import { addWorkspaceCommands } from './workspace';
 
 const program = new Command('planogram').description('The Planogram Editing server').version(version);
 addServeCommand(program, fileURLToPath(new URL('../web', import.meta.url).href));
 addUserCommands(program);
+addWorkspaceCommands(program);
 addBackupCommands(program);
 addImportCommand(program);
 

@@ -1,17 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { existsSync } from 'node:fs';
 
+import { editTimeOf } from '@/domain/protocol/edit-time';
 import { uploadRequest } from '@/domain/protocol/requests';
-import {
-  ATTACHMENT_PARENT_TABLES,
-  fieldValue,
-  newRow,
-  PARENT_OF,
-  type Actor,
-  type StampedRow,
-  type TableName,
-} from '@/domain/rows';
-import { RequestRefusal, parseInput } from '@/server/request-refusal';
+import { ATTACHMENT_PARENT_TABLES, newRow, ownerOf, type Actor, type StampedRow, type TableName } from '@/domain/rows';
+import { parseInput, RequestRefusal } from '@/server/request-refusal';
 import { withLockedClock, writeRow } from '@/server/storage/locked-clock';
 import { rowById, type WorkspaceStorage } from '@/server/storage/rows';
 import { push } from '@/server/sync/push';
@@ -25,8 +18,8 @@ type StoredAttachment = StampedRow<'attachments'>;
 async function isReachable(workspace: WorkspaceStorage, table: TableName, id: string): Promise<boolean> {
   const row = await rowById(workspace, table, id);
   if (!row || row.deleted) return false;
-  const parent = PARENT_OF[table];
-  return !parent || isReachable(workspace, parent.table, fieldValue(row, parent.field) as string);
+  const owner = ownerOf(table, row);
+  return !owner || isReachable(workspace, owner.table, owner.rowId);
 }
 
 /** A repeated upload changes nothing and revives nothing, but it mends a file that the disk has lost. */
@@ -51,7 +44,7 @@ export async function addAttachment(
   form: unknown,
   file: ReceivedFile,
 ): Promise<StoredAttachment> {
-  const { id = randomUUID(), ...fields } = parseInput(uploadRequest, form);
+  const { id = randomUUID(), editedAt, sentAt, ...fields } = parseInput(uploadRequest, form);
   const { value } = await withLockedClock(workspace, async (locked) => {
     const known = await rowById(locked, 'attachments', id);
     if (known) {
@@ -64,8 +57,8 @@ export async function addAttachment(
     const { path, ...content } = file;
     await moveDurably(path, attachmentPath(locked, id));
     const row = newRow<'attachments'>(id, { ...fields, ...content, remoteId: id });
-    const createdAt = new Date(locked.clock.now).toISOString();
-    return writeRow(locked, 'attachments', { ...row, createdBy: actor.id, createdAt }, actor.id);
+    const createdAt = editTimeOf({ editedAt, sentAt }, locked.clock.now);
+    return writeRow(locked, 'attachments', { ...row, createdBy: actor.id, createdAt }, actor.id, createdAt);
   });
   return value;
 }

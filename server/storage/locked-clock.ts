@@ -45,8 +45,9 @@ export async function writeRow<T extends TableName>(
   table: T,
   row: Row<T>,
   userId: string | null,
+  editedAt?: string,
 ): Promise<StampedRow<T>> {
-  const stamped = stampRow(table, row as Row, { ...locked, userId });
+  const stamped = stampRow(table, row as Row, { ...locked, userId, editedAt });
   await saveRows(locked, [{ table, row: stamped }]);
   return stamped as StampedRow<T>;
 }

@@ -2,14 +2,7 @@ import { sql, type RawBuilder, type SqlBool } from 'kysely';
 
 import type { WrittenRow } from '@/domain/protocol/ledger';
 import type { TableRow } from '@/domain/protocol/stamps';
-import {
-  fieldValue,
-  PARENT_OF,
-  PRODUCT_OF_POSITION,
-  type Reference,
-  type StampedRow,
-  type TableName,
-} from '@/domain/rows';
+import { descriptorOf, fieldValue, type Reference, type StampedRow, type TableName } from '@/domain/rows';
 
 import { insertMany, isAnyOf } from './bulk';
 import type { Storage } from './storage';
@@ -53,7 +46,7 @@ export async function rowById<T extends TableName>(
 
 /** Indexed for tables that have no parent. For the others it reads through the workspace. */
 export function liveRows<T extends TableName>(workspace: WorkspaceStorage, table: T): Promise<StampedRow<T>[]> {
-  const isTop = sql.raw(PARENT_OF[table] ? '' : 'and parent_id is null');
+  const isTop = sql.raw(descriptorOf(table).parent ? '' : 'and parent_id is null');
   return rowsWhere(
     workspace,
     sql`workspace_id = ${workspace.workspaceId} and table_name = ${table} and deleted = 0 ${isTop}`,
@@ -78,7 +71,7 @@ export function liveReferrers(
   to: Reference,
   ids: string[],
 ): Promise<StampedRow[]> {
-  const column = to.field === PRODUCT_OF_POSITION.field ? 'product_id' : 'parent_id';
+  const column = to === descriptorOf(table).parent ? 'parent_id' : 'product_id';
   return rowsWhere(workspace, sql`${isAnyOf(workspace, column, ids)} and ${isIn(workspace, table)}`);
 }
 
@@ -96,12 +89,13 @@ export async function planogramSizes(workspace: WorkspaceStorage, ids: string[])
 
 const COLUMNS = ['workspace_id', 'table_name', 'id', 'stamp', 'deleted', 'parent_id', 'product_id', 'body'];
 
-function liveReference(row: StampedRow, reference: Reference | undefined): unknown {
+function liveReference(row: StampedRow, reference: Reference | null | undefined): unknown {
   return reference && !row.deleted ? (fieldValue(row, reference.field) ?? null) : null;
 }
 
 function linksOf(table: TableName, row: StampedRow): unknown[] {
-  return [Number(row.deleted), liveReference(row, PARENT_OF[table]), liveReference(row, PRODUCT_OF_POSITION)];
+  const { parent, uses } = descriptorOf(table);
+  return [Number(row.deleted), liveReference(row, parent), liveReference(row, uses[0])];
 }
 
 function upsert(workspace: WorkspaceStorage, rows: TableRow[], changing: string[]): Promise<void> {

@@ -1,19 +1,27 @@
 import { groupBy } from '@/domain/group-by';
-import { fieldValue, PARENT_OF, rowKey, TABLE_NAMES, type Row, type RowRef, type TableName } from '@/domain/rows';
+import {
+  descriptorOf,
+  fieldValue,
+  isLive,
+  rowKey,
+  TABLE_NAMES,
+  type Row,
+  type RowRef,
+  type TableName,
+} from '@/domain/rows';
 import type { RowCache } from '@/services/database/row-cache.service';
 import type { Sql } from '@/services/database/sql.types';
-import { isLive } from '@/services/queue/overlay';
 
 import type { Replay } from './replay';
 
 /** A store is deleted by its own tombstone alone, so it has no entry. */
 const CONTENTS = TABLE_NAMES.flatMap((table) => {
-  const parent = PARENT_OF[table];
+  const parent = descriptorOf(table).parent;
   return parent && parent.table !== 'stores' ? [{ table, parent }] : [];
 });
 
 function parentKeyOf(table: TableName, row: Row): string | null {
-  const parent = PARENT_OF[table];
+  const parent = descriptorOf(table).parent;
   return parent ? rowKey({ table: parent.table, rowId: String(fieldValue(row, parent.field)) }) : null;
 }
 

@@ -1,9 +1,9 @@
 import { groupBy } from '@/domain/group-by';
-import { changedFields, rowKey, type RowRef } from '@/domain/rows';
+import { changedFields, isLive, rowKey, type RowRef } from '@/domain/rows';
 import type { LocalDatabase } from '@/services/database/local-database.service';
 import type { RowCache } from '@/services/database/row-cache.service';
 import type { Sql } from '@/services/database/sql.types';
-import { isLive, withPatches } from '@/services/queue/overlay';
+import { withPatches } from '@/services/queue/overlay';
 import type { Cause, ConflictEntry, RefusedAction, RefusedChange } from '@/services/queue/queue.types';
 
 import { loadEntryRows, type EntryRows } from './entry-rows.service';

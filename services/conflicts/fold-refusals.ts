@@ -1,17 +1,9 @@
-import { fieldValue, referencesOf, rowKey, type Row, type RowRef, type TableName } from '@/domain/rows';
+import { referencesIn, rowKey, type Row, type RowRef } from '@/domain/rows';
 import type { Cause, ConflictEntry, PendingChange, QueuedAction, RefusedAction } from '@/services/queue/queue.types';
 
 export interface FailedAction {
   action: QueuedAction;
   causes: Cause[];
-}
-
-/** The rows that `fields`, a row or a part of one, points to. */
-export function referencesIn(table: TableName, fields: object | null): RowRef[] {
-  return referencesOf(table).flatMap((reference) => {
-    const rowId = fields && fieldValue(fields, reference.field);
-    return typeof rowId === 'string' ? [{ table: reference.table, rowId }] : [];
-  });
 }
 
 /**

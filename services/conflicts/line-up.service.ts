@@ -1,10 +1,9 @@
 import { restack, segmentRows } from '@/domain/editing/segments';
 import { groupBy } from '@/domain/group-by';
 import { compareText, planOf } from '@/domain/layout';
-import { toHundredths, type Planogram, type RowRef, type Segment } from '@/domain/rows';
+import { isLive, toLength, type Planogram, type RowRef, type Segment } from '@/domain/rows';
 import type { RowCache } from '@/services/database/row-cache.service';
 import type { Sql } from '@/services/database/sql.types';
-import { isLive } from '@/services/queue/overlay';
 
 import type { EntryRows } from './entry-rows.service';
 import type { Replay } from './replay';
@@ -35,11 +34,11 @@ async function segmentsOf(
 
 /** The segments that went with a planogram are the last deleted, as many as make up its width. */
 function deletedWith(planogram: Planogram, segments: Segment[]): Segment[] {
-  let missing = toHundredths(planogram.widthCm);
+  let missing = toLength(planogram.widthCm);
   const found: Segment[] = [];
   for (const segment of [...segments].sort((one, other) => compareText(other.updatedAt ?? '', one.updatedAt ?? ''))) {
     if (missing <= 0) break;
-    missing -= toHundredths(segment.widthCm);
+    missing -= toLength(segment.widthCm);
     found.push(segment);
   }
   return found.sort((one, other) => one.index - other.index);

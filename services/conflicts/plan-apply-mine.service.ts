@@ -1,21 +1,23 @@
 import type { ChangeSet } from '@/domain/editing/change-set';
 import {
+  descriptorOf,
   holdsPositions,
+  isLive,
   mayDeleteAttachment,
   mayEdit,
+  referencesIn,
   rowKey,
-  TABLE_FIELDS,
+  type FieldValues,
   type Fixture,
   type Row,
   type RowRef,
 } from '@/domain/rows';
 import type { Sql } from '@/services/database/sql.types';
 import { selectPlanogramsPlacing } from '@/services/planograms/planogram-rows.queries';
-import { isLive, withPatches } from '@/services/queue/overlay';
-import type { FieldValues, RefusedChange } from '@/services/queue/queue.types';
+import { withPatches } from '@/services/queue/overlay';
+import type { RefusedChange } from '@/services/queue/queue.types';
 
 import type { EntryRows } from './entry-rows.service';
-import { referencesIn } from './fold-refusals';
 import { lineUpSegments, restoreSegments } from './line-up.service';
 import { Replay } from './replay';
 import { itemOf } from './summarise.service';
@@ -63,7 +65,7 @@ class Reapplication {
   private upsert(change: RefusedChange): void {
     const isCorrected = this.correction && rowKey(this.correction) === rowKey(change);
     const row = this.replay.outcomeOf(change, isCorrected ? this.correction?.fields : undefined);
-    if (!TABLE_FIELDS[change.table].safeParse(row).success) this.block ??= { reason: 'invalid', ref: change };
+    if (!descriptorOf(change.table).fields.safeParse(row).success) this.block ??= { reason: 'invalid', ref: change };
     this.restoreParents(change, row);
     this.checkAllowed(change);
     this.replay.put(change, row);

@@ -1,10 +1,8 @@
 import type { ChangeSet } from '@/domain/editing/change-set';
-import { fieldValue, rowKey } from '@/domain/rows';
-import { isLive } from '@/services/queue/overlay';
+import { fieldValue, isLive, referencesIn, rowKey } from '@/domain/rows';
 import type { Cause, ConflictEntry, RefusedAction, RefusedChange } from '@/services/queue/queue.types';
 
 import type { EntryRows } from './entry-rows.service';
-import { referencesIn } from './fold-refusals';
 import { Replay } from './replay';
 
 export interface KeepPlan {

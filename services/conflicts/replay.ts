@@ -7,10 +7,10 @@ import {
   type ChangeSet,
   type RowChange,
 } from '@/domain/editing/change-set';
-import { rowKey, type Row, type RowRef } from '@/domain/rows';
+import { isLive, rowKey, type FieldValues, type Row, type RowRef } from '@/domain/rows';
 import type { RowCache } from '@/services/database/row-cache.service';
-import { isLive, withPatch } from '@/services/queue/overlay';
-import type { FieldValues, RefusedChange } from '@/services/queue/queue.types';
+import { withPatch } from '@/services/queue/overlay';
+import type { RefusedChange } from '@/services/queue/queue.types';
 
 /** Turns refused actions back into change sets, each on the rows as the ones before it leave them. */
 export class Replay {

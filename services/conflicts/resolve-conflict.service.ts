@@ -1,9 +1,10 @@
 import type { ChangeSet } from '@/domain/editing/change-set';
+import type { FieldValues } from '@/domain/rows';
 import type { LocalDatabase } from '@/services/database/local-database.service';
 import type { Transaction } from '@/services/database/sql.types';
 import { InvalidEditError } from '@/services/database/storage-errors';
 import { enqueue } from '@/services/queue/enqueue.service';
-import type { ConflictEntry, FieldValues } from '@/services/queue/queue.types';
+import type { ConflictEntry } from '@/services/queue/queue.types';
 
 import { loadEntryRows } from './entry-rows.service';
 import { planApplyMine } from './plan-apply-mine.service';

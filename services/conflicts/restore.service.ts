@@ -1,6 +1,6 @@
 import type { Action } from '@/domain/editing/change-set';
 import { groupBy } from '@/domain/group-by';
-import { changedFields, MAX_ROWS_PER_PLANOGRAM, rowKey, TABLE_NAMES, type RowRef } from '@/domain/rows';
+import { contentOf, MAX_ROWS_PER_PLANOGRAM, rowKey, TABLE_NAMES, type RowRef } from '@/domain/rows';
 import type { LocalDatabase } from '@/services/database/local-database.service';
 import { RowCache } from '@/services/database/row-cache.service';
 import type { Sql, Transaction } from '@/services/database/sql.types';
@@ -23,7 +23,7 @@ async function lostChanges(sql: Sql, database: LocalDatabase, upTo: string): Pro
     for (const row of rows) {
       // A lost file is uploaded again, so only its delete can be an entry.
       if (table === 'attachments' && !row.deleted) continue;
-      const payload = row.deleted ? null : changedFields(table, null, row);
+      const payload = row.deleted ? null : contentOf(row);
       const op = payload ? 'upsert' : 'delete';
       changes.push({ id: database.newId(), table, rowId: row.id, op, payload, baseUpdatedAt: null, row });
     }

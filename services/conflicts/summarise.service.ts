@@ -1,10 +1,9 @@
-import { fieldValue, referencesOf, type Row, type RowRef, type TableName } from '@/domain/rows';
+import { fieldValue, referencesIn, referencesOf, type Row, type RowRef, type TableName } from '@/domain/rows';
 import { RowCache } from '@/services/database/row-cache.service';
 import type { Sql } from '@/services/database/sql.types';
 import type { Journal } from '@/services/queue/journal.service';
 import type { ActionHeader, PendingChange } from '@/services/queue/queue.types';
 
-import { referencesIn } from './fold-refusals';
 import type { ActionSummary, Item, Named, PendingAction, ShownValue } from './summary.types';
 
 /** A longer list helps nobody, and the count says how many there are. */
@@ -26,6 +25,8 @@ function nameOf(cache: RowCache, { table, rowId }: RowRef): string | null {
       return cache.known({ table, rowId })?.fileName ?? null;
     case 'users':
       return cache.known({ table, rowId })?.email ?? null;
+    case 'settings':
+      return null;
     default:
       return cache.known({ table, rowId })?.name ?? null;
   }

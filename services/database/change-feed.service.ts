@@ -1,6 +1,6 @@
 import type { ChangeSet, RowChange } from '@/domain/editing/change-set';
 import { groupBy } from '@/domain/group-by';
-import { changedFields, rowKey, type Row, type TableName } from '@/domain/rows';
+import { changedFields, contentOf, rowKey, type Row, type TableName } from '@/domain/rows';
 import { withPatch } from '@/services/queue/overlay';
 
 /** What a query can depend on. */
@@ -35,7 +35,11 @@ export interface VisibleRow {
 
 function withEdit(row: Row | null, { table, id, before, after }: RowChange): Row | null {
   if (!after) return null;
-  return withPatch(row ?? after, { rowId: id, op: 'upsert', payload: changedFields(table, before, after) });
+  return withPatch(row ?? after, {
+    rowId: id,
+    op: 'upsert',
+    payload: before ? changedFields(table, before, after) : contentOf(after),
+  });
 }
 
 export class ChangeFeed {

@@ -1,4 +1,7 @@
-import type { SqlDriver } from './sql.types';
+import { descriptorOf, TABLE_NAMES } from '@/domain/rows';
+
+import { selectRows } from './rows.queries';
+import type { Sql, SqlDriver } from './sql.types';
 
 /**
  * `doc` is the row that the user sees, as JSON; the other columns repeat what queries filter by.
@@ -17,7 +20,7 @@ function rowTable(name: string, ...columns: string[]): string {
 }
 
 /** Append only: a device may hold unsent work under any released version. */
-const MIGRATIONS = [
+export const MIGRATIONS = [
   `
   ${rowTable('users')}
   ${rowTable('stores', 'search')}
@@ -48,7 +51,20 @@ const MIGRATIONS = [
   `,
   'CREATE TABLE uploads (id TEXT PRIMARY KEY NOT NULL, doc TEXT NOT NULL)',
   '/* Changes no table. It keeps out earlier versions, which would take `server` for a whole row. */',
+  rowTable('settings'),
 ];
+
+/** A release may search and sort by other text than the one that stored the rows. */
+async function renewSearchTexts(sql: Sql): Promise<void> {
+  for (const table of TABLE_NAMES) {
+    const { search } = descriptorOf(table);
+    if (!search) continue;
+    const texts = (await selectRows(sql, table, '')).map((row) => [row.id, search.of({ ...row })]);
+    await sql.run(`UPDATE ${table} SET search = value ->> 1 FROM json_each(?) WHERE ${table}.id = value ->> 0`, [
+      JSON.stringify(texts),
+    ]);
+  }
+}
 
 export async function migrate(driver: SqlDriver, migrations: readonly string[] = MIGRATIONS): Promise<void> {
   const [stored] = await driver.all<{ user_version: number }>('PRAGMA user_version');
@@ -57,7 +73,7 @@ export async function migrate(driver: SqlDriver, migrations: readonly string[] =
     throw new Error('The data on this device was saved by a newer version of the app. Update the app to open it.');
   }
   if (version === migrations.length) return;
-  await driver.exec(
-    `BEGIN; ${migrations.slice(version).join(';')}; PRAGMA user_version = ${migrations.length}; COMMIT;`,
-  );
+  await driver.exec(`BEGIN; ${migrations.slice(version).join(';')};`);
+  await renewSearchTexts(driver);
+  await driver.exec(`PRAGMA user_version = ${migrations.length}; COMMIT;`);
 }

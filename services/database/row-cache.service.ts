@@ -1,27 +1,8 @@
 import { groupBy } from '@/domain/group-by';
-import {
-  ATTACHMENT_PARENT_TABLES,
-  fieldValue,
-  PARENT_OF,
-  rowKey,
-  type Attachment,
-  type Row,
-  type RowRef,
-  type TableName,
-} from '@/domain/rows';
-import { referencesIn } from '@/services/conflicts/fold-refusals';
+import { enclosingId, ownerOf, referencesIn, rowKey, type Row, type RowRef, type TableName } from '@/domain/rows';
 
 import { selectByIds } from './rows.queries';
 import type { Sql } from './sql.types';
-
-function parentOf(table: TableName, row: Row): RowRef | null {
-  if (table === 'attachments') {
-    const { parentType, parentId } = row as Attachment;
-    return { table: ATTACHMENT_PARENT_TABLES[parentType], rowId: parentId };
-  }
-  const parent = PARENT_OF[table];
-  return parent ? { table: parent.table, rowId: String(fieldValue(row, parent.field)) } : null;
-}
 
 /** Reads rows and all that they point to in a few statements, so that they can then be looked up at once. */
 export class RowCache {
@@ -58,16 +39,14 @@ export class RowCache {
 
   /** The row of `table` that `ref` is, or lies in. */
   enclosing<T extends TableName>(table: T, ref: RowRef): Row<T> | null {
-    const row = this.known(ref);
-    if (!row || ref.table === table) return row as Row<T> | null;
-    const parent = parentOf(ref.table, row);
-    return parent && this.enclosing(table, parent);
+    const rowId = enclosingId(table, ref, (above) => this.known(above));
+    return rowId ? this.known({ table, rowId }) : null;
   }
 
   private pointedToBy(ref: RowRef): RowRef[] {
     const row = this.known(ref);
     if (!row) return [];
-    const parent = parentOf(ref.table, row);
+    const parent = ownerOf(ref.table, row);
     const author: RowRef[] = row.updatedBy ? [{ table: 'users', rowId: row.updatedBy }] : [];
     return [...(parent ? [parent] : []), ...referencesIn(ref.table, row), ...author];
   }

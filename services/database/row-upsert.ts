@@ -1,35 +1,18 @@
-import {
-  fieldValue,
-  foldForSearch,
-  gtinKey,
-  referencesOf,
-  TABLE_NAMES,
-  type Product,
-  type Row,
-  type Store,
-  type TableName,
-} from '@/domain/rows';
+import { byTable, descriptorOf, fieldValue, referencesOf, type Row, type TableName } from '@/domain/rows';
 
 import { RecordInsert, type SqlRecord } from './record-insert';
 
 /** The columns that a table's indexes are built on, each with how a row gives its value. */
 type IndexedColumns = Record<string, (row: Row) => unknown>;
 
-function storeSearch({ name, code }: Store): string {
-  return foldForSearch(`${name}\n${code}`);
-}
-
-function productSearch({ name, brand, category, upc }: Product): string {
-  // An imported product whose UPC stands in for its name has only its category to be found by. The key comes last.
-  return foldForSearch(`${name}\n${brand}\n${name === upc ? category : ''}\n${gtinKey(upc)}`);
-}
-
 function indexedColumnsOf(table: TableName): IndexedColumns {
-  const deleted = (row: Row): boolean => row.deleted;
-  if (table === 'stores') return { deleted, search: (row) => storeSearch(row as Store) };
-  if (table === 'products') return { deleted, search: (row) => productSearch(row as Product) };
-  const references = table === 'attachments' ? ['parentId'] : referencesOf(table).map(({ field }) => field);
-  return { deleted, ...Object.fromEntries(references.map((field) => [field, (row: Row) => fieldValue(row, field)])) };
+  const { subject, search } = descriptorOf(table);
+  const references = [...referencesOf(table), ...(subject ? [subject] : [])];
+  return {
+    deleted: (row) => row.deleted,
+    ...(search && { search: (row) => search.of({ ...row }) }),
+    ...Object.fromEntries(references.map(({ field }) => [field, (row: Row) => fieldValue(row, field)])),
+  };
 }
 
 /** The fields in which the server's version differs. A whole copy would split the row's page on its first edit. */
@@ -76,7 +59,4 @@ class RowUpsert {
   }
 }
 
-export const UPSERTS = Object.fromEntries(TABLE_NAMES.map((table) => [table, new RowUpsert(table)])) as Record<
-  TableName,
-  RowUpsert
->;
+export const UPSERTS = byTable((table) => new RowUpsert(table));

@@ -1,4 +1,4 @@
-import { foldForSearch, type Row, type TableName } from '@/domain/rows';
+import { bringUpToDate, foldForSearch, type Row, type TableName } from '@/domain/rows';
 
 import type { Sql, SqlValue } from './sql.types';
 
@@ -18,13 +18,14 @@ export async function selectDocs<Doc>(sql: Sql, statement: string, params: SqlVa
 }
 
 /** `clauses` follows the table's name, as in `WHERE deleted = 0 AND storeId = ? ORDER BY …`. */
-export function selectRows<T extends TableName>(
+export async function selectRows<T extends TableName>(
   sql: Sql,
   table: T,
   clauses: string,
   params: SqlValue[] = [],
 ): Promise<Row<T>[]> {
-  return selectDocs<Row<T>>(sql, `SELECT ${table}.doc FROM ${table} ${clauses}`, params);
+  const rows = await selectDocs<Row<T>>(sql, `SELECT ${table}.doc FROM ${table} ${clauses}`, params);
+  return rows.map((row) => bringUpToDate(table, row));
 }
 
 /** Tombstones too, in no particular order. */

@@ -1,5 +1,5 @@
 import { groupBy } from '@/domain/group-by';
-import { rowKey, type Row, type RowRef, type StampedRow, type TableName } from '@/domain/rows';
+import { bringUpToDate, rowKey, type Row, type RowRef, type StampedRow, type TableName } from '@/domain/rows';
 
 import type { SqlRecord } from './record-insert';
 import { UPSERTS } from './row-upsert';
@@ -22,8 +22,9 @@ type Versions = [Row, (object | null)?];
 
 const VERSIONS = `'[' || doc || coalesce(',' || server, '') || ']' AS doc`;
 
-function serverVersion([visible, beneath]: Versions): Row | null {
-  return beneath === undefined ? visible : beneath && { ...visible, ...beneath };
+function versionsOf(table: TableName, [doc, beneath]: Versions): { visible: Row; server: Row | null } {
+  const visible = bringUpToDate(table, doc);
+  return { visible, server: beneath === undefined ? visible : beneath && { ...visible, ...beneath } };
 }
 
 /** The rows that match `clauses`, without their pending changes. */
@@ -34,7 +35,7 @@ export async function selectServerRows(
   params: SqlValue[],
 ): Promise<Row[]> {
   const found = await selectDocs<Versions>(sql, `SELECT ${VERSIONS} FROM ${table} ${clauses}`, params);
-  return found.flatMap((versions) => serverVersion(versions) ?? []);
+  return found.flatMap((versions) => versionsOf(table, versions).server ?? []);
 }
 
 /** Has an entry for every ref, also for rows that the device does not hold. */
@@ -50,8 +51,7 @@ export async function readStoredRows(sql: Sql, refs: Iterable<RowRef>): Promise<
     for (const rowId of ids)
       stored.set(rowKey({ table, rowId }), { table, rowId, visible: null, server: null, written: null });
     for (const versions of found) {
-      const [visible] = versions;
-      const server = serverVersion(versions);
+      const { visible, server } = versionsOf(table, versions);
       stored.set(rowKey({ table, rowId: visible.id }), { table, rowId: visible.id, visible, server, written: visible });
     }
   }

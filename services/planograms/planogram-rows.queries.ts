@@ -1,4 +1,12 @@
-import { ATTACHMENT_PARENT_TABLES, type Planogram, type PlanogramRows, type TableName } from '@/domain/rows';
+import {
+  byTable,
+  descriptorOf,
+  ownerOf,
+  pathUp,
+  type Planogram,
+  type PlanogramRows,
+  type TableName,
+} from '@/domain/rows';
 import { findRow, selectByIds, selectRows } from '@/services/database/rows.queries';
 import type { Sql } from '@/services/database/sql.types';
 
@@ -24,23 +32,20 @@ async function isInDeletedStore(sql: Sql, { storeId }: Planogram): Promise<boole
   return (await sql.all('SELECT 1 FROM stores WHERE id = ? AND deleted = 1', [storeId])).length > 0;
 }
 
-const PLANOGRAM_ID_OF: Partial<Record<TableName, string>> = {
-  segments: 'SELECT planogramId FROM segments WHERE id = ?',
-  fixtures: 'SELECT planogramId FROM fixtures f JOIN segments s ON s.id = f.segmentId WHERE f.id = ?',
-  positions: `SELECT planogramId FROM positions p
-    JOIN fixtures f ON f.id = p.fixtureId JOIN segments s ON s.id = f.segmentId WHERE p.id = ?`,
-};
+/** One statement for the whole way up, since every tap asks. */
+const PLANOGRAM_ID_OF = byTable((table) => {
+  const path = pathUp(table, 'planograms');
+  const tables = [table, ...(path ?? []).map((step) => step.table)];
+  return path?.reduce((id, { field }, at) => `(SELECT ${field} FROM ${tables[at]} WHERE id = ${id})`, '?');
+});
 
 /** The planogram that a row lies in, deleted or not. Null for rows outside any, such as products. */
 export async function findPlanogramId(sql: Sql, table: TableName, id: string): Promise<string | null> {
-  if (table === 'planograms') return id;
-  if (table === 'attachments') {
-    const [file] = await selectByIds(sql, table, [id]);
-    return file ? findPlanogramId(sql, ATTACHMENT_PARENT_TABLES[file.parentType], file.parentId) : null;
-  }
-  const statement = PLANOGRAM_ID_OF[table];
-  const [found] = statement ? await sql.all<{ planogramId: string }>(statement, [id]) : [];
-  return found?.planogramId ?? null;
+  const lookUp = PLANOGRAM_ID_OF[table];
+  if (lookUp) return (await sql.all<{ id: string | null }>(`SELECT ${lookUp} AS id`, [id]))[0]?.id ?? null;
+  const [row] = descriptorOf(table).subject ? await selectByIds(sql, table, [id]) : [];
+  const owner = row && ownerOf(table, row);
+  return owner ? findPlanogramId(sql, owner.table, owner.rowId) : null;
 }
 
 /** The live planograms, in live stores, that place a product anywhere but in the positions `except`. */

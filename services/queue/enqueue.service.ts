@@ -2,10 +2,11 @@ import type { ChangeSet, NewId, RowChange } from '@/domain/editing/change-set';
 import { MAX_CHANGES_PER_PUSH } from '@/domain/protocol/wire';
 import {
   changedFields,
+  contentOf,
   describeProblems,
+  descriptorOf,
   fieldValue,
   rowKey,
-  TABLE_FIELDS,
   type Row,
   type RowRef,
 } from '@/domain/rows';
@@ -42,17 +43,14 @@ function checkShape({ changes }: ChangeSet): void {
   }
 }
 
-function contentOf(
-  { table, before, after }: RowChange,
-  held: Row | null,
-): Pick<PendingChange, 'op' | 'payload' | 'was'> {
+function patchOf({ table, before, after }: RowChange, held: Row | null): Pick<PendingChange, 'op' | 'payload' | 'was'> {
   if (!after) return { op: 'delete', payload: null };
-  const parsed = TABLE_FIELDS[table].safeParse(after);
+  const parsed = descriptorOf(table).fields.safeParse(after);
   if (!parsed.success) throw new InvalidEditError(describeProblems(parsed.error));
   // With no row to lay it on, a part of one would be useless.
   const from = held && before;
-  const payload = changedFields(table, from, parsed.data as Row);
-  if (!from) return { op: 'upsert', payload };
+  if (!from) return { op: 'upsert', payload: { ...contentOf(after), ...parsed.data } };
+  const payload = changedFields(table, from, parsed.data);
   return {
     op: 'upsert',
     payload,
@@ -77,7 +75,7 @@ export async function enqueue(tx: Transaction, context: QueueContext, changeSets
     // A second delete would write nothing, and so leave a later undo without a version to build on.
     if (!edit.after && visible?.deleted) return [];
     const previous = latest.get(key) ?? journal.pendingChangesOf(ref).at(-1);
-    const change = { id: newId(), ...ref, ...contentOf(edit, visible), ...lineage.basisOf(edit, visible, previous) };
+    const change = { id: newId(), ...ref, ...patchOf(edit, visible), ...lineage.basisOf(edit, visible, previous) };
     latest.set(key, change);
     rows.set(key, { ...ref, server, written, visible: withPatch(visible, change) });
     return [change];

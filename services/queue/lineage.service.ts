@@ -1,8 +1,7 @@
 import type { RowChange } from '@/domain/editing/change-set';
-import { rowKey, sameFields, type Row } from '@/domain/rows';
+import { isLive, rowKey, sameFields, type Row } from '@/domain/rows';
 
 import type { Journal } from './journal.service';
-import { isLive } from './overlay';
 import type { ConflictEntry, PendingChange } from './queue.types';
 
 export type Basis = Pick<PendingChange, 'baseUpdatedAt' | 'after'>;

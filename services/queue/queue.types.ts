@@ -1,10 +1,8 @@
 import type { Action } from '@/domain/editing/change-set';
 import type { ConflictReason } from '@/domain/protocol/wire';
-import type { Row, RowRef } from '@/domain/rows';
+import type { FieldValues, Row, RowRef } from '@/domain/rows';
 
 /* These shapes are stored as JSON. Changing one after a release takes a migration. */
-
-export type FieldValues = Record<string, unknown>;
 
 export interface PendingChange extends RowRef {
   id: string;

@@ -16,7 +16,7 @@ import {
   resizeSegment,
 } from '@/domain/editing';
 import { boxInPlan, findPosition, overlap, planOf, walkFixtures } from '@/domain/layout';
-import { FIXTURE_TYPES, MAX_ROWS_PER_PLANOGRAM, TABLE_FIELDS } from '@/domain/rows';
+import { FIXTURE_TYPES, MAX_ROWS_PER_PLANOGRAM, descriptorOf } from '@/domain/rows';
 
 import { after, changesOf, drawnXs, newId, refusalOf, stocked } from '../../support/plans';
 import { aPlanogram, aPosition, aProduct } from '../../support/rows';
@@ -166,7 +166,7 @@ describe('fixtures', () => {
     const { plan, segment } = bare();
     const result = addFixture(plan, segment.id, type, newId);
     const fixture = changesOf(result)[0].after;
-    expect(TABLE_FIELDS.fixtures.safeParse(fixture).success).toBe(true);
+    expect(descriptorOf('fixtures').fields.safeParse(fixture).success).toBe(true);
     const refusal = refusalOf(addPosition(after(plan, result), fixture.id, aProduct(), newId));
     expect(refusal).toEqual(['sign', 'obstruction'].includes(type) ? { code: 'holdsNothing' } : null);
   });

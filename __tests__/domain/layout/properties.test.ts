@@ -2,7 +2,7 @@ import fc from 'fast-check';
 
 import * as edits from '@/domain/editing';
 import { greatest, isPegboard, overlap, planOf, rightOf, sum, walkFixtures, walkPositions } from '@/domain/layout';
-import { FIXTURE_TYPES, PARENT_OF, TABLE_FIELDS } from '@/domain/rows';
+import { FIXTURE_TYPES, descriptorOf, descriptorOf } from '@/domain/rows';
 
 import { after, changesOf, drawing, newId, rowsOf } from '../../support/plans';
 import { aFixture, aPlanogram, aPosition, aProduct, aSegment } from '../../support/rows';
@@ -185,8 +185,8 @@ holds('every change set is one that the server takes, in its order', anyPlan, an
     const live = new Map([planogram, ...segments, ...fixtures, ...positions].map((row) => [row.id, row]));
     for (const { table, id, after: row } of changes) {
       if (row) {
-        expect(TABLE_FIELDS[table].safeParse(row).error).toBeUndefined();
-        expect(table === 'planograms' || live.has(row[PARENT_OF[table].field])).toBe(true);
+        expect(descriptorOf(table).fields.safeParse(row).error).toBeUndefined();
+        expect(table === 'planograms' || live.has(row[descriptorOf(table).parent.field])).toBe(true);
         live.set(id, row);
       } else {
         expect([...live.values()].some((child) => child.fixtureId === id || child.segmentId === id)).toBe(false);

@@ -6,13 +6,13 @@ import {
   gtinKey,
   isValidGtin,
   parseDecimal,
-  TABLE_FIELDS,
-  toHundredths,
+  descriptorOf,
+  toLength,
   type TableName,
 } from '@/domain/rows';
 
 function problems(table: TableName, row: object) {
-  const { error } = TABLE_FIELDS[table].safeParse(row);
+  const { error } = descriptorOf(table).fields.safeParse(row);
   return error ? describeProblems(error) : null;
 }
 
@@ -34,7 +34,7 @@ test('codes that differ in leading zeros share a key', () => {
 });
 
 test('lengths add up exactly and show without trailing zeros', () => {
-  expect(16 * toHundredths(7.62)).toBe(toHundredths(121.92));
+  expect(16 * toLength(7.62)).toBe(toLength(121.92));
   expect([10, 0.1 + 0.2, 1.005, -0.001].map(formatCm)).toEqual(['10', '0.3', '1.01', '0']);
 });
 

@@ -2,7 +2,7 @@ import { twoDevices } from '@/__tests__/support/device';
 import { aFixture, aPosition, aProduct, aStore } from '@/__tests__/support/rows';
 import { openNodeSqlite } from '@/__tests__/support/sqlite';
 import { added, changeSet, removed, singleChange, updated } from '@/domain/editing/change-set';
-import { migrate } from '@/services/database/migrations';
+import { migrate, MIGRATIONS } from '@/services/database/migrations';
 import { searchCondition, selectRows } from '@/services/database/rows.queries';
 import { InvalidEditError } from '@/services/database/storage-errors';
 
@@ -214,14 +214,14 @@ describe('migrations', () => {
 
   it('runs only the new ones, and keeps what is stored', async () => {
     const driver = openNodeSqlite();
-    await migrate(driver, [FIRST]);
-    await migrate(driver, [FIRST, 'ALTER TABLE queue ADD note']);
+    await migrate(driver, [...MIGRATIONS, FIRST]);
+    await migrate(driver, [...MIGRATIONS, FIRST, 'ALTER TABLE queue ADD note']);
     expect(await driver.all('SELECT * FROM queue')).toEqual([{ change: 1, note: null }]);
   });
 
   it('refuses data from a newer app', async () => {
     const driver = openNodeSqlite();
-    await migrate(driver, [FIRST, 'SELECT 1']);
-    await expect(migrate(driver, [FIRST])).rejects.toThrow('newer version');
+    await migrate(driver, [...MIGRATIONS, FIRST, 'SELECT 1']);
+    await expect(migrate(driver, [...MIGRATIONS, FIRST])).rejects.toThrow('newer version');
   });
 });

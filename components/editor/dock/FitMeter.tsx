@@ -4,13 +4,13 @@ import { View, type DimensionValue } from 'react-native';
 
 import { Copy } from '@/components/ui';
 import type { Fit } from '@/domain/layout';
-import type { Hundredths } from '@/domain/rows';
+import type { Length } from '@/domain/rows';
 import { fitText } from '@/hooks/editor/edit-texts';
 
 interface FitMeterProps {
   fit: Fit;
   /** The selected position's part of what is used. */
-  own?: Hundredths;
+  own?: Length;
   note: string;
 }
 
@@ -18,7 +18,7 @@ interface FitMeterProps {
 export function FitMeter({ fit, own = 0, note }: FitMeterProps): ReactElement {
   const { t } = useTranslation();
   const whole = fit.room + fit.overflow;
-  const share = (length: Hundredths): DimensionValue => `${(100 * Math.min(length, whole)) / whole}%`;
+  const share = (length: Length): DimensionValue => `${(100 * Math.min(length, whole)) / whole}%`;
   return (
     <View className="gap-1">
       <View

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button, Copy } from '@/components/ui';
-import { holdsPositions } from '@/domain/rows';
 import { sum, walkFixtures } from '@/domain/layout';
+import { holdsPositions } from '@/domain/rows';
 import { openSheet, selectAndReveal, useEditor } from '@/hooks/editor/use-editor';
 
 const TOTALS = ['segments', 'fixtures', 'positions', 'facings'] as const;
@@ -40,7 +40,7 @@ export function PlanSummary(): ReactElement | null {
         ))}
       </View>
       <Copy variant="note" ink={readOnly ? 'caution' : 'neutral'} className="text-center">
-        {readOnly ? t('editor.refusals.readOnly') : t(`editor.hints.${hint}`)}
+        {readOnly ? t('layout.refusals.readOnly') : t(`editor.hints.${hint}`)}
       </Copy>
       {first ? (
         <Button

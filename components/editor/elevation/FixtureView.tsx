@@ -3,7 +3,7 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { depthOrder, rightOf, type FixtureLayout } from '@/domain/layout';
-import type { Hundredths } from '@/domain/rows';
+import type { Length } from '@/domain/rows';
 import { selectAndReveal } from '@/hooks/editor/use-editor';
 
 import { activation } from './activation';
@@ -15,8 +15,8 @@ interface FixtureViewProps {
   layout: FixtureLayout;
   look: Look;
   /** The stretch of the fixture that is near the viewport. Numbers, so that most pans change no prop. */
-  from: Hundredths;
-  to: Hundredths;
+  from: Length;
+  to: Length;
 }
 
 export const FixtureView = memo(function FixtureView({ layout, look, from, to }: FixtureViewProps): ReactElement {

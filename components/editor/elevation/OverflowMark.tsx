@@ -6,13 +6,13 @@ import { StyleSheet, Text, View } from 'react-native';
 import { elevation } from '@/constants/elevation';
 import { colours } from '@/constants/theme';
 import { restingY, rightOf, shifted, type FixtureLayout } from '@/domain/layout';
-import { toCm, type Hundredths } from '@/domain/rows';
+import { toCm, type Length } from '@/domain/rows';
 
 import { frame, hatched } from './drawing';
 
 interface OverflowMarkProps {
   layout: FixtureLayout;
-  segmentX: Hundredths;
+  segmentX: Length;
   scale: number;
   labelled: boolean;
 }

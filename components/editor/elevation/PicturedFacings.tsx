@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { matchesRule } from '@/domain/analysis';
 import type { PositionLayout } from '@/domain/layout';
-import { toHundredths } from '@/domain/rows';
+import { toLength } from '@/domain/rows';
 import { useProductImage } from '@/hooks/catalogue/use-product-image';
 import type { Look } from './drawing';
 import { PictureGrid } from './PictureGrid';
@@ -24,7 +24,7 @@ interface PicturedFacingsProps {
 }
 
 export function showsPicture({ product }: PositionLayout, { showImages, scale }: Look): boolean {
-  const longerSide = toHundredths(Math.max(product.widthCm, product.heightCm)) * scale;
+  const longerSide = toLength(Math.max(product.widthCm, product.heightCm)) * scale;
   return showImages && product.imageUrl !== null && longerSide >= SMALLEST_PICTURE;
 }
 

@@ -1,9 +1,17 @@
-import { ATTACHMENT_PARENT_TABLES, fieldValue, PARENT_OF, rowKey, type Attachment, type RowRef } from '@/domain/rows';
+import {
+  ancestryOf,
+  ATTACHMENT_PARENT_TABLES,
+  isLive,
+  readAncestry,
+  rowKey,
+  type Attachment,
+  type LookUp,
+  type RowRef,
+} from '@/domain/rows';
 import { selectDocs, selectRows } from '@/services/database/rows.queries';
 import type { Sql } from '@/services/database/sql.types';
-import { readStoredRows } from '@/services/database/stored-rows.queries';
+import { readStoredRows, type StoredRow } from '@/services/database/stored-rows.queries';
 import type { Parent, ParentState, Upload } from '@/services/media/media.types';
-import { isLive } from '@/services/queue/overlay';
 
 /** Oldest first. */
 export function selectUploads(sql: Sql): Promise<Upload[]> {
@@ -57,20 +65,16 @@ export async function selectParentStates(
   sql: Sql,
   parents: Parent[],
 ): Promise<{ states: ParentState[]; consulted: Set<string> }> {
-  const states = parents.map((): ParentState => 'ready');
-  const consulted = new Set<string>();
-  let level = parents.map((parent, index) => ({ ...parentRef(parent), index }));
-  while (level.length > 0) {
-    const rows = await readStoredRows(sql, level);
-    level = level.flatMap(({ index, ...ref }) => {
-      consulted.add(rowKey(ref));
-      const { visible, server } = rows.get(rowKey(ref)) ?? {};
-      if (!isLive(visible)) states[index] = 'gone';
-      else if (!isLive(server)) states[index] = 'waiting';
-      const above = PARENT_OF[ref.table];
-      if (!above || !isLive(visible)) return [];
-      return [{ table: above.table, rowId: fieldValue(visible, above.field) as string, index }];
-    });
-  }
-  return { states, consulted };
+  const rows = new Map<string, StoredRow>();
+  const visible: LookUp = (ref) => rows.get(rowKey(ref))?.visible;
+  await readAncestry(parents.map(parentRef), async (level) => {
+    for (const [key, row] of await readStoredRows(sql, level)) rows.set(key, row);
+    return visible;
+  });
+  const states = parents.map((parent): ParentState => {
+    const ancestry = ancestryOf(parentRef(parent), visible).map((ref) => rows.get(rowKey(ref)));
+    if (!ancestry.every((row) => isLive(row?.visible))) return 'gone';
+    return ancestry.every((row) => isLive(row?.server)) ? 'ready' : 'waiting';
+  });
+  return { states, consulted: new Set(rows.keys()) };
 }

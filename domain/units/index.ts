@@ -1,0 +1,3 @@
+export * from './format-length';
+export * from './typed-length';
+export * from './units';

@@ -1,0 +1,30 @@
+export const layout = {
+  warnings: {
+    overflow: 'Over by {{cm}} cm',
+    tooDeep: 'Too deep by {{cm}} cm',
+    tooTall: 'Too tall by {{cm}} cm',
+    obstructed: 'Behind an obstruction',
+    clash: 'No room on its pegs',
+  },
+  refusals: {
+    tooDeep: 'Too deep by {{cm}} cm',
+    tooWide: 'The planogram would be {{cm}} cm over its limit of 2000 cm',
+    outsideSegment: 'It would stick out of its segment by {{cm}} cm',
+    widthTooSmall: 'The width must be at least {{cm}} cm',
+    heightTooSmall: 'A fixture reaches up to {{cm}} cm. Move it down first',
+    inTheWay: '{{name}} is in the way',
+    noFreePeg: 'There is no room for {{name}} on this pegboard',
+    tooManyRows: 'A planogram holds at most {{most}} items',
+    gone: 'That item is no longer there',
+    holdsNothing: 'Signs and obstructions hold no products',
+    pastBoardSide: 'The side of the pegboard is in the way',
+    pegsWouldClash: 'The products would no longer fit on their pegs',
+    lastSegment: 'A planogram needs at least one segment',
+    changedSince: 'Someone else has changed this since, so that step was dropped',
+    readOnly: 'You can edit once the first download ends',
+  },
+  notices: {
+    depthLowered: 'Now {{count}} deep, to fit the shallower fixture',
+    fixtureNarrowed: 'Narrowed to {{cm}} cm, to fit the segment',
+  },
+} as const;
