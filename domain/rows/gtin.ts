@@ -15,9 +15,8 @@ function passesCheckDigit(code: string): boolean {
   return checkDigitFor(code.slice(0, -1)) === Number(code.slice(-1));
 }
 
-/** The UPC-A that an 8-digit UPC-E abbreviates, or null if it cannot be one. */
-function expandUpcE(code: string): string | null {
-  if (!/^[01]\d{7}$/.test(code)) return null;
+/** The UPC-A that an 8-digit UPC-E abbreviates. */
+function expandUpcE(code: string): string {
   const pattern = Number(code[6]);
   const check = code.slice(7);
   if (pattern <= 2) return `${code.slice(0, 3)}${pattern}0000${code.slice(3, 6)}${check}`;
@@ -25,13 +24,17 @@ function expandUpcE(code: string): string | null {
   return `${code.slice(0, 6)}0000${pattern}${check}`;
 }
 
-export function isValidGtin(code: string): boolean {
-  if (!GTIN_PATTERN.test(code)) return false;
-  const expanded = expandUpcE(code);
-  return passesCheckDigit(code) || (expanded !== null && passesCheckDigit(expanded));
+function isUpcE(code: string): boolean {
+  return /^[01]\d{7}$/.test(code) && passesCheckDigit(expandUpcE(code));
 }
 
-/** Codes that differ only in leading zeros name the same product and share this key. */
+export function isValidGtin(code: string): boolean {
+  return GTIN_PATTERN.test(code) && (passesCheckDigit(code) || isUpcE(code));
+}
+
+/** Codes that differ only in leading zeros, and a UPC-E and its long form, name one product and share this key. */
 export function gtinKey(code: string): string {
-  return code.padStart(GTIN_LENGTH, '0');
+  const padded = code.padStart(GTIN_LENGTH, '0');
+  const short = padded.replace(/^0{6}/, '');
+  return isUpcE(short) ? expandUpcE(short).padStart(GTIN_LENGTH, '0') : padded;
 }

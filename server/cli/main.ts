@@ -7,6 +7,7 @@ import { version } from '@/package.json';
 
 import { addBackupCommands } from './backup';
 import { addImportCommand } from './import-products';
+import { printError } from './print';
 import { addServeCommand } from './serve';
 import { addUserCommands } from './user';
 import { addWorkspaceCommands } from './workspace';
@@ -20,6 +21,6 @@ addImportCommand(program);
 
 program.parseAsync().catch((error: NodeJS.ErrnoException) => {
   // A refused connection to a name with several addresses has a code but no message.
-  console.error(`error: ${error.message || error.code}`);
+  printError(`error: ${error.message || error.code}`);
   process.exitCode = 1;
 });

@@ -14,6 +14,8 @@ import { readSettings } from '@/server/settings';
 import { liveRows, type WorkspaceStorage } from '@/server/storage/rows';
 import { withStorage, type Storage } from '@/server/storage/storage';
 
+import { print } from './print';
+
 interface PasswordOptions {
   passwordStdin?: boolean;
 }
@@ -31,7 +33,7 @@ async function withPassword(
 ): Promise<void> {
   const password = passwordStdin ? (await readAll(process.stdin)).replace(/\r?\n$/, '') : randomPassword();
   await apply(password);
-  if (!passwordStdin) console.log(`Password: ${password}`);
+  if (!passwordStdin) print(`Password: ${password}`);
 }
 
 async function storeIdOf(workspace: WorkspaceStorage, code: string): Promise<string> {
@@ -47,7 +49,7 @@ async function add(storage: Storage, email: string, password: string, options: A
   if (await accountByEmail(storage, request.email)) throw new Error(`${request.email} already has an account.`);
   const workspace = await (store ? findWorkspace : findOrCreateWorkspace)(storage, name);
   await addUser(workspace, { ...request, singleStoreId: store ? await storeIdOf(workspace, store) : null });
-  console.log(`Added ${request.email} as ${role}.`);
+  print(`Added ${request.email} as ${role}.`);
 }
 
 async function list(storage: Storage): Promise<void> {
@@ -67,7 +69,7 @@ async function list(storage: Storage): Promise<void> {
     [],
   );
   for (const line of lines)
-    console.log(
+    print(
       line
         .map((cell, at) => cell.padEnd(widths[at] ?? 0))
         .join('  ')
@@ -80,7 +82,7 @@ function change(email: string, request: UserChangeRequest, done: string): Promis
     const account = await accountByEmail(storage, email.trim().toLowerCase());
     if (!account) throw new Error(`No user has the e-mail ${email}.`);
     await changeUser({ ...storage, workspaceId: account.workspace_id }, account.user_id, request);
-    console.log(`${done} ${account.email}.`);
+    print(`${done} ${account.email}.`);
   });
 }
 

@@ -1,4 +1,4 @@
-import { bringUpToDate, foldForSearch, type Row, type TableName } from '@/domain/rows';
+import { bringUpToDate, foldForSearch, gtinKey, isValidGtin, type Row, type TableName } from '@/domain/rows';
 
 import type { Sql, SqlValue } from './sql.types';
 
@@ -42,11 +42,12 @@ export async function findRow<T extends TableName>(sql: Sql, table: T, id: strin
 const MOST_SEARCH_WORDS = 8;
 
 /**
- * Matches live stores or products whose `search` column holds every typed word, ignoring case and accents.
+ * Matches live stores or products whose `search` column holds every typed word, or a barcode in its other form.
  * That column starts with the name, so `ORDER BY search` sorts by name, and for products it uses the index.
  */
 export function searchCondition(table: 'stores' | 'products', typed: string): { where: string; params: string[] } {
   const words = foldForSearch(typed).split(/\s+/).filter(Boolean).slice(0, MOST_SEARCH_WORDS);
-  const conditions = [`${table}.deleted = 0`, ...words.map(() => `instr(${table}.search, ?) > 0`)];
-  return { where: conditions.join(' AND '), params: words };
+  const spellings = words.map((word) => (isValidGtin(word) ? [word, gtinKey(word)] : [word]));
+  const found = spellings.map((ways) => `(${ways.map(() => `instr(${table}.search, ?) > 0`).join(' OR ')})`);
+  return { where: [`${table}.deleted = 0`, ...found].join(' AND '), params: spellings.flat() };
 }

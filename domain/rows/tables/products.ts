@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { describeTable } from '@/domain/rows/descriptor';
-import { foldForSearch } from '@/domain/rows/fold';
+import { searchText } from '@/domain/rows/fold';
 import { gtinKey } from '@/domain/rows/gtin';
 import { problem } from '@/domain/rows/problems';
 import { dimension, requiredText, text, upc } from '@/domain/rows/values';
@@ -37,7 +37,9 @@ export const products = describeTable({
   code: { of: ({ upc }) => gtinKey(upc) },
   search: {
     // An imported product whose UPC stands in for its name has only its category to be found by. The key comes last.
-    of: ({ name, brand, category, upc: code }) =>
-      foldForSearch(`${name}\n${brand}\n${name === code ? category : ''}\n${gtinKey(code)}`),
+    of: ({ name, brand, category, sku, upc: code }) => {
+      const key = gtinKey(code);
+      return searchText(name, brand, name === code ? category : '', sku, key.endsWith(code) ? '' : code, key);
+    },
   },
 });

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { describeTable } from '@/domain/rows/descriptor';
-import { foldCase, foldForSearch } from '@/domain/rows/fold';
+import { foldCase, searchText } from '@/domain/rows/fold';
 import { requiredText, text } from '@/domain/rows/values';
 
 export const storeFields = z.object({
@@ -22,5 +22,5 @@ export const stores = describeTable({
   reach: 'everyone',
   givesWay: [],
   code: { of: ({ code }) => foldCase(code) },
-  search: { of: ({ name, code }) => foldForSearch(`${name}\n${code}`) },
+  search: { of: ({ name, code }) => searchText(name, code) },
 });
