@@ -3,14 +3,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ListCard } from '@/components/ui';
-import { formatCm, type Product } from '@/domain/rows';
+import type { Product } from '@/domain/rows';
 
 import { ProductImage } from './ProductImage';
 
 export const PRODUCT_CARD_HEIGHT = 92;
 
 export function describeSize(t: TFunction, { widthCm, heightCm, depthCm }: Product): string {
-  return t('catalogue.size', { width: formatCm(widthCm), height: formatCm(heightCm), depth: formatCm(depthCm) });
+  return t('lengths.size', { widthCm, heightCm, depthCm });
 }
 
 interface ProductCardProps {

@@ -3,11 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { SyncBadge } from '@/components/sync/SyncBadge';
 import { Legend } from '@/components/highlights/Legend';
+import { SyncBadge } from '@/components/sync/SyncBadge';
 import { Button, LoadFailure, Loading, Placeholder, ScreenHeader } from '@/components/ui';
 import { editorState, useEditor } from '@/hooks/editor/use-editor';
 import { useOpenPlanogram } from '@/hooks/editor/use-open-planogram';
+import { useUnits } from '@/hooks/settings/use-units';
 import { useGoBack } from '@/hooks/ui/use-go-back';
 
 import { Canvas } from './Canvas';
@@ -18,14 +19,16 @@ import { Toolbar } from './Toolbar';
 function Workbench(): ReactElement {
   const { width, height } = useWindowDimensions();
   const { bottom } = useSafeAreaInsets();
+  // Texts that are made outside components are memoised, so what shows them is drawn anew in other units.
+  const units = useUnits();
   const isWide = width > height && width >= 600;
   return (
     <View className="flex-1 bg-card" style={{ paddingBottom: bottom }}>
       <Legend />
       <View className={`flex-1 ${isWide ? 'flex-row' : ''}`}>
-        <Canvas />
+        <Canvas key={units} />
         <View className={isWide ? 'w-[340px] border-l border-line' : ''}>
-          <Dock beside={isWide} />
+          <Dock key={units} beside={isWide} />
           <Toolbar />
         </View>
       </View>

@@ -1,14 +1,15 @@
-import type { ReactElement } from 'react';
+import { Fragment, type ReactElement } from 'react';
 
+import { AnalysisSheet } from '@/components/analysis/AnalysisSheet';
+import { RecentEditsSheet } from '@/components/analysis/RecentEditsSheet';
 import { ActionsSheet } from '@/components/editor-sheets/ActionsSheet';
 import { AddFixtureSheet } from '@/components/editor-sheets/AddFixtureSheet';
 import { AddProductSheet } from '@/components/editor-sheets/AddProductSheet';
 import { DetailsSheet } from '@/components/editor-sheets/DetailsSheet';
-import { AnalysisSheet } from '@/components/analysis/AnalysisSheet';
-import { RecentEditsSheet } from '@/components/analysis/RecentEditsSheet';
 import { HighlightSheet } from '@/components/highlights/HighlightSheet';
 import { PdfSheet } from '@/components/pdf/PdfSheet';
 import { closeSheet, useEditor, type SheetName } from '@/hooks/editor/use-editor';
+import { useUnits } from '@/hooks/settings/use-units';
 
 import { CountSheet } from './dock/CountSheet';
 import { PositionSheet } from './dock/PositionSheet';
@@ -34,7 +35,11 @@ const SHEETS: Partial<Record<SheetName, ReactElement>> = {
   count: <CountSheet />,
 };
 
+/** These hold nothing typed, so they can be drawn anew when the units change. */
+const REPORTS: SheetName[] = ['analysis', 'recentEdits', 'position'];
+
 export function EditorSheets(): ReactElement | null {
   const name = useEditor((state) => state.sheet);
-  return name && (SHEETS[name] ?? null);
+  const units = useUnits();
+  return name && <Fragment key={REPORTS.includes(name) ? units : null}>{SHEETS[name]}</Fragment>;
 }

@@ -7,8 +7,11 @@ import {
   type FieldValues,
 } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 
 import { isProblemKey, parseDecimal } from '@/domain/rows';
+import { formatAmount, parseLength } from '@/domain/units';
+import { useUnits } from '@/hooks/settings/use-units';
 
 import { Pills, type Choice } from './Pills';
 import { FieldRow, Labelled, TextField, type TextFieldProps } from './TextField';
@@ -49,27 +52,69 @@ export function FormNumber<Values extends FieldValues>({ control, name, ...rest 
   return <TextField ref={ref} value={shown} onChangeText={change} error={error} inputMode="decimal" {...rest} />;
 }
 
+/** Digits first, with the space, slash, quote and letters of `3 1/4"` or `4 ft` at hand. */
+const LENGTH_KEYPAD = Platform.select({ ios: 'numbers-and-punctuation', android: 'visible-password' } as const);
+
+/** Gives the form centimetres, and shows the workspace's units, which it adds to the label. */
+export function FormLength<Values extends FieldValues>({
+  control,
+  name,
+  label,
+  ...rest
+}: TypedProps<Values>): ReactElement {
+  const { t } = useTranslation();
+  const units = useUnits();
+  const { ref, value, onChange, error } = useField({ control, name });
+  const [stored] = useState<number>(value);
+  const [typed, setTyped] = useState('');
+  const textOf = (cm: number): string => (Number.isFinite(cm) ? formatAmount(cm, units) : '');
+  // What is shown is rounded, so the same digits stand for the stored length and not for their own.
+  const read = (text: string): number => (text && text === textOf(stored) ? stored : parseLength(text, units));
+
+  function change(text: string): void {
+    setTyped(text);
+    onChange(read(text));
+  }
+
+  return (
+    <TextField
+      ref={ref}
+      label={t('lengths.label', { label, units })}
+      value={Object.is(read(typed), value) ? typed : textOf(value)}
+      onChangeText={change}
+      error={error}
+      keyboardType={LENGTH_KEYPAD}
+      autoCapitalize="none"
+      autoCorrect={false}
+      {...rest}
+    />
+  );
+}
+
 interface FormSizeProps<Values extends FieldValues> {
   control: Control<Values>;
   withDepth?: boolean;
+  /** Where "Height" would mislead, as for a shelf's board. */
+  heightLabel?: string;
 }
 
 /** The width and height of a row, side by side. */
 export function FormSize<Values extends { widthCm: number; heightCm: number }>({
   control,
   withDepth,
+  heightLabel,
 }: FormSizeProps<Values>): ReactElement {
   const { t } = useTranslation();
   const names = withDepth ? (['widthCm', 'heightCm', 'depthCm'] as const) : (['widthCm', 'heightCm'] as const);
   return (
     <FieldRow>
       {names.map((name) => (
-        <FormNumber
+        <FormLength
           key={name}
           inRow
           control={control}
           name={name as FieldPath<Values>}
-          label={t(`common.size.${name}`)}
+          label={(name === 'heightCm' && heightLabel) || t(`lengths.${name}`)}
         />
       ))}
     </FieldRow>

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { FieldRow, FormNumber, FormSize, FormText } from '@/components/ui';
+import { FieldRow, FormLength, FormSize, FormText } from '@/components/ui';
 import { editFixture } from '@/domain/editing';
 import { isPegboard } from '@/domain/layout';
 import { fixtureFields, type Fixture } from '@/domain/rows';
@@ -15,6 +15,7 @@ export function FixtureDetails({ fixture, name }: { fixture: Fixture; name: stri
   const { t } = useTranslation();
   const form = useCheckedForm(fixtureForm, fixture);
   const { control } = form;
+  const isThin = fixture.type === 'shelf' || fixture.type === 'bar';
   return (
     <DetailsForm
       title={name}
@@ -23,13 +24,13 @@ export function FixtureDetails({ fixture, name }: { fixture: Fixture; name: stri
       edit={(plan, touched) => editFixture(plan, fixture.id, touched)}
     >
       {fixture.type === 'sign' && <FormText control={control} name="text" label={t('editorSheets.fields.text')} />}
-      <FormSize control={control} withDepth />
+      <FormSize control={control} withDepth heightLabel={isThin ? t('editorSheets.fields.thickness') : undefined} />
       <FieldRow>
-        <FormNumber inRow control={control} name="xCm" label={t('editorSheets.fields.x')} />
-        <FormNumber inRow control={control} name="yCm" label={t('editorSheets.fields.y')} />
+        <FormLength inRow control={control} name="xCm" label={t('editorSheets.fields.x')} />
+        <FormLength inRow control={control} name="yCm" label={t('editorSheets.fields.y')} />
       </FieldRow>
       {isPegboard(fixture.type) && (
-        <FormNumber control={control} name="pegPitchCm" label={t('editorSheets.fields.pegPitch')} />
+        <FormLength control={control} name="pegPitchCm" label={t('editorSheets.fields.pegPitch')} />
       )}
     </DetailsForm>
   );

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ProductFacts } from '@/components/catalogue/ProductFacts';
 import { ProductSheet } from '@/components/catalogue/ProductSheet';
-import { Button, FieldRow, FormNumber } from '@/components/ui';
+import { Button, FieldRow, FormLength, FormNumber } from '@/components/ui';
 import { drawnFields, editPosition } from '@/domain/editing';
 import { findPosition, type FixtureLayout, type PositionLayout } from '@/domain/layout';
 import { positionFields } from '@/domain/rows';
@@ -61,9 +61,9 @@ export function PositionDetails({ fixture, item, where }: PositionDetailsProps):
           ))}
         </FieldRow>
         <FieldRow>
-          <FormNumber inRow control={control} name="xCm" label={t('editorSheets.fields.x')} />
+          <FormLength inRow control={control} name="xCm" label={t('editorSheets.fields.x')} />
           {fixture.fixture.type === 'pegboard_multi' && (
-            <FormNumber inRow control={control} name="yCm" label={t('editorSheets.fields.pegY')} />
+            <FormLength inRow control={control} name="yCm" label={t('editorSheets.fields.pegY')} />
           )}
         </FieldRow>
       </DetailsForm>
