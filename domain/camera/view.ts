@@ -11,6 +11,7 @@ import {
   type Plan,
   type Point,
 } from '@/domain/layout';
+import { STEPS_PER_CM } from '@/domain/rows';
 
 export const MIN_ZOOM = 0.25;
 export const MAX_ZOOM = 4;
@@ -18,7 +19,7 @@ export const MAX_ZOOM = 4;
 const ZOOM_STEPS = [MIN_ZOOM, 0.5, 0.75, 1, 1.5, 2, 3, MAX_ZOOM];
 
 /** At 100%, 3 points per centimetre. */
-const POINTS_PER_HUNDREDTH = 0.03;
+const POINTS_PER_STEP = 3 / STEPS_PER_CM;
 
 /** In points. */
 const NEAR_STEP = 80;
@@ -42,10 +43,10 @@ export interface Viewport {
   height: number;
 }
 
-/** Points per hundredth of a centimetre. */
+/** Points per step of a `Length`. */
 export function scaleAt(zoom: number): number {
   'worklet';
-  return zoom * POINTS_PER_HUNDREDTH;
+  return zoom * POINTS_PER_STEP;
 }
 
 export function pointInPlan(view: View, x: number, y: number): Point {
@@ -146,7 +147,7 @@ function centredOn(box: Box, viewport: Viewport, zoom: number): View {
 /** Shows all of `box`, unless that takes less than `leastZoom`. */
 export function fitted(box: Box, viewport: Viewport, leastZoom = 0): View {
   const room = roomIn(viewport);
-  const zoom = Math.min(room.width / box.width, room.height / box.height) / POINTS_PER_HUNDREDTH;
+  const zoom = Math.min(room.width / box.width, room.height / box.height) / POINTS_PER_STEP;
   return centredOn(box, viewport, clamp(zoom, leastZoom, MAX_ZOOM));
 }
 

@@ -35,11 +35,11 @@ export interface Drag {
   by: Point;
 }
 
-const GRID: Length = 100;
-const MAGNET: Length = 150;
+const GRID = toLength(1);
+const MAGNET = toLength(1.5);
 const SMALLEST = toLength(MIN_DIMENSION_CM);
 /** Lets a shelf win over the pegboard that it is mounted on. */
-const PEGBOARD_HANDICAP: Length = 300;
+const PEGBOARD_HANDICAP = toLength(3);
 
 /** To a magnet within reach, and otherwise to whole centimetres. */
 function snapped(length: Length, magnets: readonly Length[]): Length {

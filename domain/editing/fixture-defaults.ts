@@ -3,6 +3,7 @@ import {
   DEFAULT_PEG_PITCH_CM,
   greatest,
   isPegboard,
+  roundedTo,
   topOf,
   type FixtureLayout,
   type SegmentLayout,
@@ -31,7 +32,8 @@ const USUAL: Record<FixtureType, Usual> = {
   obstruction: { widthCm: 15, heightCm: 60, depthCm: 15, fillsFrom: 'floor' },
 };
 
-const PLINTH: Length = 1000;
+const PLINTH = toLength(10);
+const FINEST = toLength(0.01);
 
 interface Band {
   bottom: Length;
@@ -55,7 +57,7 @@ function freeBands(segment: SegmentLayout, withHeadroom: boolean): Band[] {
     .map((layout) => bandOf(layout, withHeadroom))
     .sort((one, other) => one.bottom - other.bottom);
   const free: Band[] = [];
-  let bottom = Math.min(PLINTH, Math.floor(segment.height / 10));
+  let bottom = Math.min(PLINTH, roundedTo(segment.height / 10, FINEST));
   for (const band of [...taken, { bottom: segment.height, top: segment.height }]) {
     if (band.bottom > bottom) free.push({ bottom, top: band.bottom });
     bottom = Math.max(bottom, band.top);
@@ -73,7 +75,7 @@ function freeY(segment: SegmentLayout, usual: Usual, height: Length): Length {
 
   const bands = freeBands(segment, false).sort((one, other) => other.top - other.bottom - (one.top - one.bottom));
   const tallest = bands[0] ?? { bottom: 0, top: segment.height };
-  return Math.round((tallest.bottom + tallest.top - height) / 2);
+  return roundedTo((tallest.bottom + tallest.top - height) / 2, FINEST);
 }
 
 /** A fixture of usable size, placed in free height. */
@@ -86,7 +88,7 @@ export function usualFixture(segment: SegmentLayout, type: FixtureType): Fields<
   return {
     segmentId: segment.segment.id,
     type,
-    xCm: toCm(Math.round((segment.width - width) / 2)),
+    xCm: toCm(roundedTo((segment.width - width) / 2, FINEST)),
     yCm: toCm(y),
     widthCm: toCm(width),
     heightCm: toCm(height),

@@ -1,7 +1,7 @@
 export { drawnFields } from './arrange';
 export * from './change-set';
 export * from './drag';
-export { setFacings, type Facings, type FacingsField } from './facings';
+export { setFacings, turnPosition, type Facings, type FacingsField } from './facings';
 export { addFixture, deleteFixture, editFixture, moveFixture, resizeFixture, type FixturePatch } from './fixtures';
 export * from './grips';
 export * from './history';

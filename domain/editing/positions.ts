@@ -18,11 +18,11 @@ import {
   type PositionPlace,
   type Span,
 } from '@/domain/layout';
-import { holdsPositions, newRow, toCm, toLength, type Fixture, type Position, type Product } from '@/domain/rows';
+import { holdsPositions, newRow, toCm, toLength, type Position, type Product } from '@/domain/rows';
 
 import { drawnFields, insertInRow, leaveGap, refuseIfBlocked, settleRow } from './arrange';
 import { added, removed, updated, type Action, type ActionVerb, type NewId } from './change-set';
-import { refuseIfDeeper, setFacings, type Facings } from './facings';
+import { depthKept, refuseIfDeeper, setFacings, type Facings } from './facings';
 import { accept, checked, GONE, refuse, refuseIfFull, type EditResult } from './result';
 
 const HOLDS_NOTHING = refuse({ code: 'holdsNothing' });
@@ -94,12 +94,6 @@ function move(
   return accept(action(verb, id), [own, ...neighbours, ...leftBehind]);
 }
 
-/** The facings deep that a position keeps on `target`: fewer if that is shallower and fewer are enough. */
-function depthOn(target: Fixture, source: Fixture, { position, product }: PositionLayout): number {
-  const most = Math.floor(toLength(target.depthCm) / toLength(product.depthCm));
-  return target.depthCm < source.depthCm && most >= 1 ? Math.min(most, position.facingsDeep) : position.facingsDeep;
-}
-
 /** `to` is the left edge, and on a pegboard also the top edge, relative to the fixture that it is dropped on. */
 export function dropPosition(
   plan: Plan,
@@ -111,11 +105,11 @@ export function dropPosition(
   if (!place || !target) return GONE;
   if (!holdsPositions(target.fixture.type)) return HOLDS_NOTHING;
 
-  const facingsDeep = depthOn(target.fixture, place.fixture.fixture, place.position);
+  const isShallower = target.fixture.depthCm < place.fixture.fixture.depthCm;
+  const { notice, ...facings } = isShallower ? depthKept(place.position, target.fixture) : { notice: undefined };
   const point = { x: toLength(to.xCm), y: toLength(to.yCm) };
-  const result = move(place, { verb: 'move', target, to: point, orderedBy: 'centre', facings: { facingsDeep } });
-  if (!result.ok || facingsDeep === place.position.position.facingsDeep) return result;
-  return { ...result, notice: { code: 'depthLowered', params: { count: facingsDeep } } };
+  const result = move(place, { verb: 'move', target, to: point, orderedBy: 'centre', facings });
+  return result.ok ? { ...result, notice } : result;
 }
 
 /** Saves a form's touched fields. A typed x is ordered by its left edge; y counts only on a multi-row pegboard. */

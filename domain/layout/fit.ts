@@ -1,9 +1,10 @@
-import { MAX_FACINGS, toLength, type Length, type Product } from '@/domain/rows';
+import { MAX_FACINGS, type Length, type Product } from '@/domain/rows';
 
 import { findFixture, walkFixtures, type FixturePlace } from './find';
 import { isPegboard, rightOf, shareRows, topOf } from './geometry';
 import { pegGridOf, usedInRow } from './pegboard';
 import { withChanges } from './plan';
+import { facingSize } from './size';
 import type { FixtureLayout, Plan, PositionLayout } from './types';
 
 export interface Fit {
@@ -32,7 +33,7 @@ function roomToGrow(layout: FixtureLayout, item: PositionLayout): Length {
 
 /** How many facings can be added to `item` before its fixture overflows or, on pegs, something is in the way. */
 export function facingsThatFit(layout: FixtureLayout, item: PositionLayout): number {
-  const byRoom = Math.floor(roomToGrow(layout, item) / toLength(item.product.widthCm));
+  const byRoom = Math.floor(roomToGrow(layout, item) / facingSize(item.product, item.position.orientation).width);
   return Math.max(0, Math.min(byRoom, MAX_FACINGS.facingsWide - item.position.facingsWide));
 }
 

@@ -6,16 +6,15 @@ import {
   greatest,
   isPegboard,
   overlap,
-  positionSize,
   rightOf,
   shareColumns,
   shifted,
   sum,
-  tooDeepBy,
   topOf,
 } from './geometry';
 import { clashing, hungFrom, nearestPeg, pegGridOf, usedInFullestRow } from './pegboard';
 import { settle } from './settle';
+import { positionSize, tooDeepBy } from './size';
 import type { Box, FixtureLayout, PositionLayout } from './types';
 
 export interface Stock {

@@ -1,4 +1,4 @@
-import { toLength, type Fixture, type FixtureType, type Length, type Position, type Product } from '@/domain/rows';
+import { toLength, type Fixture, type FixtureType, type Length } from '@/domain/rows';
 
 import type { Box, Point } from './types';
 
@@ -62,20 +62,7 @@ export function fixtureBox(fixture: Fixture): Box {
   };
 }
 
-export interface Size {
-  width: Length;
-  height: Length;
-  depth: Length;
-}
-
-export function positionSize(position: Position, product: Product): Size {
-  return {
-    width: toLength(product.widthCm) * position.facingsWide,
-    height: toLength(product.heightCm) * position.facingsHigh,
-    depth: toLength(product.depthCm) * position.facingsDeep,
-  };
-}
-
-export function tooDeepBy(position: Position, product: Product, fixture: Fixture): Length {
-  return Math.max(0, positionSize(position, product).depth - toLength(fixture.depthCm));
+/** The nearest whole number of `step`s. */
+export function roundedTo(length: Length, step: Length): Length {
+  return Math.round(length / step) * step + 0;
 }

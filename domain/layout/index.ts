@@ -6,4 +6,5 @@ export * from './hit';
 export * from './pegboard';
 export * from './plan';
 export * from './settle';
+export * from './size';
 export * from './types';

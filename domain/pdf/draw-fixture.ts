@@ -38,7 +38,7 @@ function basket({ x, y, width, height }: Area): string {
   return rectangle('bin', { x, y, width, height }) + path('wire', wires);
 }
 
-/** What stands behind the products. `scale` is in pixels per hundredth of a centimetre. */
+/** What stands behind the products. `scale` is in pixels per step of a `Length`. */
 export function drawFixture(fixture: Fixture, area: Area, scale: number, texts: PdfTexts): string {
   const name = texts.fixtureType(fixture.type);
   switch (fixture.type) {

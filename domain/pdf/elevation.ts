@@ -8,7 +8,7 @@ import {
   type FixturePlace,
   type SegmentLayout,
 } from '@/domain/layout';
-import { formatCm, toCm } from '@/domain/rows';
+import { formatCm, toCm, toLength } from '@/domain/rows';
 
 import { drawFixture } from './draw-fixture';
 import { drawPosition } from './draw-position';
@@ -30,10 +30,10 @@ interface Frame {
 function ruler({ extent, segments }: Strip, { scale, areaOf }: Frame): string {
   const height = greatest(segments, topOf);
   const { x, y, height: length } = areaOf({ x: extent.x, y: 0, width: 0, height });
-  const step = RULER_STEPS_CM.find((cm) => cm * 100 * scale >= CLOSEST_RULER_MARKS) ?? Infinity;
+  const step = RULER_STEPS_CM.find((cm) => toLength(cm) * scale >= CLOSEST_RULER_MARKS) ?? Infinity;
   let marks = path('ruler', ['M', x - 5, y, 'v', length]);
   for (let cm = 0; cm <= toCm(height); cm += step) {
-    const at = y + length - cm * 100 * scale;
+    const at = y + length - toLength(cm) * scale;
     marks += path('ruler', ['M', x - 8, at, 'h', 3]) + line('caption', String(cm), x - 19, at - 4.5, 8);
   }
   return marks;
@@ -76,7 +76,7 @@ function drawStrip(job: Job, strip: Strip, frame: Frame): string {
     }),
     ...places
       .filter(({ fixture }) => fixture.overflow > 0)
-      .map((place) => overflowMark(job, place, frame, clamp(scale * 400, 7, 11))),
+      .map((place) => overflowMark(job, place, frame, clamp(scale * toLength(4), 7, 11))),
   ].join('');
 }
 

@@ -18,7 +18,7 @@ export interface Strip {
 
 export interface Arrangement {
   strips: Strip[];
-  /** Pixels per hundredth of a centimetre, the same in every strip. */
+  /** Pixels per step of a `Length`, the same in every strip. */
   scale: number;
 }
 

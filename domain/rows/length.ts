@@ -1,25 +1,35 @@
-/** Lengths are summed and compared as whole hundredths of a centimetre, so 16 × 7.62 is exactly 121.92. */
-export type Length = number;
+declare const unit: unique symbol;
+
+/**
+ * What layouts add up and compare: a whole number of steps so fine that 0.01 cm, 0.01 in and 1/32 in are all exact.
+ * Its brand keeps it apart from `Cm`, so neither passes for the other, while sums need no cast.
+ */
+export type Length = number & { readonly [unit]?: 'length' };
+
+/** What rows store and texts are given. */
+export type Cm = number & { readonly [unit]?: 'cm' };
+
+export const STEPS_PER_CM = 40_000;
 
 export const MIN_DIMENSION_CM = 1;
 export const MAX_DIMENSION_CM = 2000;
 
-export function toLength(cm: number): Length {
-  // The nudge makes a half that binary cannot hold, such as 1.005, round up as written.
-  return Math.round(cm * 100 + 1e-7);
+export function toLength(cm: Cm): Length {
+  // Adding 0 turns -0 into 0.
+  return Math.round(cm * STEPS_PER_CM) + 0;
 }
 
-export function toCm(length: Length): number {
-  return length / 100;
+export function toCm(length: Length): Cm {
+  return length / STEPS_PER_CM;
 }
 
-export function roundCm(cm: number): number {
+export function roundCm(cm: Cm): Cm {
   return toCm(toLength(cm));
 }
 
 /** Up to two decimals, with no trailing zeros. */
 export function formatCm(cm: number): string {
-  return String(roundCm(cm));
+  return String(Math.round(toLength(cm) / toLength(0.01)) / 100);
 }
 
 /** Reads a typed number with a decimal point or comma. Anything else is NaN, which every schema refuses. */

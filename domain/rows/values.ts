@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { GTIN_PATTERN, isValidGtin } from './gtin';
-import { MAX_DIMENSION_CM, MIN_DIMENSION_CM, roundCm } from './length';
+import { MAX_DIMENSION_CM, MIN_DIMENSION_CM, roundCm, type Cm } from './length';
 import { problem, type ProblemKey } from './problems';
 
 /** An overfull fixture stores x far past its own edges, so offsets are only kept sane. */
@@ -30,13 +30,13 @@ export function count(most: number, key: ProblemKey): z.ZodNumber {
 
 export const id = z.guid(problem('id'));
 
-export const dimension = z
+export const dimension: z.ZodType<Cm, number> = z
   .number(problem('dimension'))
   .overwrite(roundCm)
   .min(MIN_DIMENSION_CM, problem('dimension'))
   .max(MAX_DIMENSION_CM, problem('dimension'));
 
-export const offset = z
+export const offset: z.ZodType<Cm, number> = z
   .number(problem('offset'))
   .overwrite(roundCm)
   .min(-MAX_OFFSET_CM, problem('offset'))

@@ -24,7 +24,7 @@ export const layout = {
     readOnly: 'You can edit once the first download ends',
   },
   notices: {
-    depthLowered: 'Now {{count}} deep, to fit the shallower fixture',
+    depthLowered: 'Now {{count}} deep, to fit the depth of the fixture',
     fixtureNarrowed: 'Narrowed to {{cm}} cm, to fit the segment',
   },
 } as const;

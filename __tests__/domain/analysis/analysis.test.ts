@@ -2,6 +2,7 @@ import { stocked } from '@/__tests__/support/plans';
 import { aFixture } from '@/__tests__/support/rows';
 import { analyse, sharesOfShelf } from '@/domain/analysis';
 import { planOf } from '@/domain/layout';
+import { toLength } from '@/domain/rows';
 
 test('adds up space, facings and capacity, and counts no room on signs', () => {
   const { rows, segment } = stocked('10x3@0 7.62x2@60');
@@ -9,9 +10,9 @@ test('adds up space, facings and capacity, and counts no room on signs', () => {
   rows.fixtures.push(aFixture({ segmentId: segment.id, type: 'sign', yCm: 160 }));
 
   expect(analyse(planOf(rows))).toEqual({
-    room: 12000,
-    used: 4524,
-    free: 7476,
+    room: toLength(120),
+    used: toLength(45.24),
+    free: toLength(74.76),
     overflow: 0,
     positions: 2,
     facings: 5,
@@ -23,7 +24,12 @@ test('an overfull shelf takes nothing from the free space of another', () => {
   const { rows, segment } = stocked('10x13@0');
   rows.fixtures.push(aFixture({ segmentId: segment.id, yCm: 100 }));
 
-  expect(analyse(planOf(rows))).toMatchObject({ room: 24000, used: 12000, free: 12000, overflow: 1000 });
+  expect(analyse(planOf(rows))).toMatchObject({
+    room: toLength(240),
+    used: toLength(120),
+    free: toLength(120),
+    overflow: toLength(10),
+  });
 });
 
 test('shares are by width, widest first, and brands group ignoring case', () => {
@@ -48,6 +54,6 @@ test('shares are by width, widest first, and brands group ignoring case', () => 
 test('an empty shelf is all free and has no shares', () => {
   const { plan } = stocked('');
 
-  expect(analyse(plan)).toMatchObject({ used: 0, free: 12000, capacity: 0 });
+  expect(analyse(plan)).toMatchObject({ used: 0, free: toLength(120), capacity: 0 });
   expect(sharesOfShelf(plan, 'brand')).toEqual([]);
 });

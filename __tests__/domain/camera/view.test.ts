@@ -13,6 +13,7 @@ import {
 } from '@/domain/camera/view';
 import { addSegment } from '@/domain/editing';
 import { boxInPlan, findPosition, rightOf, topOf } from '@/domain/layout';
+import { toLength } from '@/domain/rows';
 
 const PHONE = { width: 390, height: 540 };
 
@@ -48,7 +49,7 @@ test('Fit shows a long aisle below 25%, and going to a position leaves that over
 });
 
 test('Fit takes in what sticks out', () => {
-  expect(extentOf(stocked('10x15@0').plan).width).toBe(15000);
+  expect(extentOf(stocked('10x15@0').plan).width).toBe(toLength(150));
 });
 
 test('what is drawn in full always covers the screen', () => {
@@ -67,7 +68,7 @@ test('what is drawn in full always covers the screen', () => {
 
 describe('a drag near the edge of the screen', () => {
   // 1,200 × 600 points at this zoom.
-  const extent = { x: 0, y: 0, width: 40_000, height: 20_000 };
+  const extent = { x: 0, y: 0, width: toLength(400), height: toLength(200) };
   const view = { x: -300, y: 550, zoom: 1 };
   const middle = { x: 195, y: 270 };
   const panned = (at, ms, from = middle) => pannedByDrag(view, { at: { ...middle, ...at }, from }, ms, extent, PHONE);

@@ -1,13 +1,19 @@
 import { scaleAt } from '@/domain/camera/view';
 import { addSegment, dragEdit, gripAt, gripsOf } from '@/domain/editing';
 import { boxInPlan, findItem, itemAt, planOf } from '@/domain/layout';
+import { toLength } from '@/domain/rows';
 
 import { after, changesOf, drawnXs, newId, PEGBOARD, refusalOf, stocked } from '../../support/plans';
 import { aFixture } from '../../support/rows';
 
 function drag(plan, kind, id, xCm, yCm, edge = null) {
   const item = { kind, id };
-  return dragEdit(plan, { item, edge, box: boxInPlan(findItem(plan, item)), by: { x: xCm * 100, y: yCm * 100 } });
+  return dragEdit(plan, {
+    item,
+    edge,
+    box: boxInPlan(findItem(plan, item)),
+    by: { x: toLength(xCm), y: toLength(yCm) },
+  });
 }
 
 function withFixture(shelf, given) {
@@ -67,21 +73,21 @@ test('a handle moves one edge, and stops at the segment and at 1 cm', () => {
 test('a thin shelf can be held a thumb away, and a segment only by its tab', () => {
   const { plan, fixture, segment } = stocked('');
   const held = (kind, id, x, y) => gripAt(gripsOf(findItem(plan, { kind, id }), scaleAt(1)), { x, y });
-  expect(held('fixture', fixture.id, 6000, 3500)).toMatchObject({ edge: null });
-  expect(held('fixture', fixture.id, 12400, 4100)).toMatchObject({ edge: 'right' });
-  expect([held('segment', segment.id, 6000, 9000), held('segment', segment.id, 6000, 18500)?.edge]).toEqual([
-    null,
-    null,
-  ]);
+  expect(held('fixture', fixture.id, toLength(60), toLength(35))).toMatchObject({ edge: null });
+  expect(held('fixture', fixture.id, toLength(124), toLength(41))).toMatchObject({ edge: 'right' });
+  expect([
+    held('segment', segment.id, toLength(60), toLength(90)),
+    held('segment', segment.id, toLength(60), toLength(185))?.edge,
+  ]).toEqual([null, null]);
 });
 
 test('a tap means the product under it, else what is near, else the segment', () => {
   const { plan, a, fixture, segment } = stocked('10x1@0');
-  const tapped = (x, y) => itemAt(plan, { x, y }, 600)?.id;
-  expect([tapped(500, 4400), tapped(6000, 4700), tapped(6000, 9000), tapped(20000, 9000)]).toEqual([
-    a,
-    fixture.id,
-    segment.id,
-    undefined,
-  ]);
+  const tapped = (x, y) => itemAt(plan, { x, y }, toLength(6))?.id;
+  expect([
+    tapped(toLength(5), toLength(44)),
+    tapped(toLength(60), toLength(47)),
+    tapped(toLength(60), toLength(90)),
+    tapped(toLength(200), toLength(90)),
+  ]).toEqual([a, fixture.id, segment.id, undefined]);
 });

@@ -16,7 +16,7 @@ import {
   resizeSegment,
 } from '@/domain/editing';
 import { boxInPlan, findPosition, overlap, planOf, walkFixtures } from '@/domain/layout';
-import { FIXTURE_TYPES, MAX_ROWS_PER_PLANOGRAM, descriptorOf } from '@/domain/rows';
+import { FIXTURE_TYPES, MAX_ROWS_PER_PLANOGRAM, descriptorOf, toLength } from '@/domain/rows';
 
 import { after, changesOf, drawnXs, newId, refusalOf, stocked } from '../../support/plans';
 import { aPlanogram, aPosition, aProduct } from '../../support/rows';
@@ -53,7 +53,8 @@ describe('planograms', () => {
   test('a typed height cannot cut off a fixture', () => {
     const { plan } = twoBays();
     expect(after(plan, editPlanogram(plan, { heightCm: 200 })).segments.map(({ height }) => height)).toEqual([
-      20000, 20000,
+      toLength(200),
+      toLength(200),
     ]);
     expect(refusalOf(editPlanogram(plan, { heightCm: 42 }))).toEqual({ code: 'heightTooSmall', params: { cm: 43 } });
   });
@@ -69,7 +70,7 @@ describe('planograms', () => {
       [0, 0, 80],
       [1, 80, 120],
     ]);
-    expect(boxInPlan(findPosition(mirrored, a)).x).toBe(17000);
+    expect(boxInPlan(findPosition(mirrored, a)).x).toBe(toLength(170));
   });
 
   test('a duplicate is a draft of new rows, parents first, in the chosen store', () => {
@@ -176,7 +177,7 @@ describe('fixtures', () => {
     let plan = empty;
     for (let count = 0; count < 12; count++) plan = after(plan, addFixture(plan, segment.id, 'shelf', newId));
     const shelves = walkFixtures(plan).map((place) => place.fixture);
-    expect(shelves.every((shelf) => shelf.width === 12000)).toBe(true);
+    expect(shelves.every((shelf) => shelf.width === toLength(120))).toBe(true);
     expect(shelves.some((one) => shelves.some((other) => one !== other && overlap(one, other)))).toBe(false);
     expect([...plan.rows.fixtures.values()].slice(0, 5).map(({ yCm }) => yCm)).toEqual([10, 44, 78, 112, 146]);
   });

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 
 import * as edits from '@/domain/editing';
 import { greatest, isPegboard, overlap, planOf, rightOf, sum, walkFixtures, walkPositions } from '@/domain/layout';
-import { FIXTURE_TYPES, descriptorOf, descriptorOf } from '@/domain/rows';
+import { FIXTURE_TYPES, descriptorOf } from '@/domain/rows';
 
 import { after, changesOf, drawing, newId, rowsOf } from '../../support/plans';
 import { aFixture, aPlanogram, aPosition, aProduct, aSegment } from '../../support/rows';

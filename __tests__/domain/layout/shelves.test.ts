@@ -11,6 +11,7 @@ import {
   setFacings,
 } from '@/domain/editing';
 import { facingsThatFit, findFixture, neighbourOf, overfilledBy, planOf, withChanges } from '@/domain/layout';
+import { toLength } from '@/domain/rows';
 
 import { after, changesOf, drawn, drawnXs, newId, refusalOf, rowsOf, spareCm, stocked } from '../../support/plans';
 import { aFixture, aPosition, aProduct, aRule } from '../../support/rows';
@@ -83,7 +84,7 @@ test('products stand on a shelf, hang below a bar and sit in a bin', () => {
   const bottoms = ['shelf', 'bar', 'bin']
     .map((type) => stocked('10x1@0', { type }))
     .map(({ plan, a }) => drawn(plan, a).y);
-  expect(bottoms).toEqual([300, -2000, 0]);
+  expect(bottoms).toEqual([3, -20, 0].map(toLength));
 });
 
 test('the facings that still fit count the gaps too, and stop at 99', () => {
@@ -201,7 +202,7 @@ describe('a plan of two shelves', () => {
         place.fixture.overflow,
       ]);
     expect(overfilled(10.9)).toEqual([]);
-    expect(overfilled(11)).toEqual([[upper.id, 100]]);
+    expect(overfilled(11)).toEqual([[upper.id, toLength(1)]]);
   });
 });
 

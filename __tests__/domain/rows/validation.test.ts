@@ -43,8 +43,8 @@ test('a typed number takes a point or a comma, and nothing else', () => {
   expect(['', '1e3', '1.2.3', '0x10', 'ten'].map(parseDecimal)).toEqual([NaN, NaN, NaN, NaN, NaN]);
 });
 
-test('a dimension is judged after rounding to 0.01 cm', () => {
-  expect(problems('products', aProduct({ widthCm: 0.996, heightCm: 2000 }))).toBeNull();
+test('a dimension is judged after rounding to the finest length', () => {
+  expect(problems('products', aProduct({ widthCm: 0.99999, heightCm: 2000 }))).toBeNull();
   expect(problems('products', aProduct({ widthCm: 0.994 }))).toBe('widthCm: Enter a length from 1 to 2000 cm');
   expect(problems('fixtures', aFixture({ depthCm: 2000.01 }))).toBe('depthCm: Enter a length from 1 to 2000 cm');
 });

@@ -52,6 +52,7 @@ function drawAlike({ item: one, look }: FacingsProps, { item: other, look: other
   return (
     look === otherLook &&
     one.product === other.product &&
+    one.position.orientation === other.position.orientation &&
     one.position.facingsWide === other.position.facingsWide &&
     one.position.facingsHigh === other.position.facingsHigh
   );

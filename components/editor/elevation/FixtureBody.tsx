@@ -6,7 +6,7 @@ import { StyleSheet, Text, View } from 'react-native';
 import { elevation } from '@/constants/elevation';
 import { colours } from '@/constants/theme';
 import { clamp, fixtureBox, pegGridOf } from '@/domain/layout';
-import type { Fixture } from '@/domain/rows';
+import { toLength, type Fixture } from '@/domain/rows';
 
 import { hatched } from './drawing';
 import { tiled } from './tiles';
@@ -93,7 +93,7 @@ export function FixtureBack({ fixture, scale }: BodyProps): ReactElement {
 
 /** The low wire front of a bin, which its products stand behind. */
 export function BinFront({ fixture, scale }: BodyProps): ReactElement {
-  const height = Math.min(fixtureBox(fixture).height * 0.3, 600) * scale;
+  const height = Math.min(fixtureBox(fixture).height * 0.3, toLength(6)) * scale;
   return <View style={[styles.binFront, MESH, { height }]} />;
 }
 

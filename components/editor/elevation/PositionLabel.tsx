@@ -5,12 +5,13 @@ import { StyleSheet, Text } from 'react-native';
 import { elevation } from '@/constants/elevation';
 import { colours } from '@/constants/theme';
 import { clamp, greatest } from '@/domain/layout';
+import { toLength } from '@/domain/rows';
 
 /** In points: less than this along the text, or across it, cannot be read. */
 const LEAST = { along: 24, across: 10 };
 const NARROW = 48;
-/** In hundredths of a centimetre, so that all labels are of one size. */
-const LETTER_HEIGHT = 330;
+/** A length on the shelf, so that all labels are of one size. */
+const LETTER_HEIGHT = toLength(3.3);
 /** As a share of the font size. */
 const LETTER_WIDTH = 0.52;
 
@@ -18,7 +19,7 @@ interface PositionLabelProps {
   text: string;
   width: number;
   height: number;
-  /** Points per hundredth of a centimetre. */
+  /** Points per step of a `Length`. */
   scale: number;
   /** Over several packs or a picture, the text needs a ground of its own. */
   plated: boolean;

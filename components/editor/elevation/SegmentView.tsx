@@ -6,6 +6,7 @@ import { StyleSheet, Text, View } from 'react-native';
 import { elevation } from '@/constants/elevation';
 import { colours } from '@/constants/theme';
 import { clamp, overlap, reachOf, rightOf, shifted, type Box, type SegmentLayout } from '@/domain/layout';
+import { toLength } from '@/domain/rows';
 import { selectAndReveal } from '@/hooks/editor/use-editor';
 
 import { activation } from './activation';
@@ -34,7 +35,7 @@ export const SegmentView = memo(function SegmentView({
   const { t } = useTranslation();
   const { id, widthCm } = layout.segment;
   const width = layout.width * look.scale;
-  const upright = clamp(120 * look.scale, 0.5, 8);
+  const upright = clamp(toLength(1.2) * look.scale, 0.5, 8);
   const near = shifted(nearby, { x: -layout.x, y: 0 });
   return (
     // Each lies over the one to its right, so that what sticks out stays in sight.

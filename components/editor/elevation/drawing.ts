@@ -10,7 +10,7 @@ import { tiled } from './tiles';
 
 /** How everything is drawn. A new one redraws the whole planogram. */
 export interface Look {
-  /** Points per hundredth of a centimetre. */
+  /** Points per step of a `Length`. */
   scale: number;
   showImages: boolean;
   showLabels: boolean;
