@@ -165,6 +165,32 @@ describe.each(ENGINES)('accounts on %s', (engine) => {
       expect(await server.row('users', ana.user.id, workspace)).toEqual(ana.user);
     });
 
+    test('a field user is limited to chosen stores, among which the pinned one must be', async () => {
+      const [north, south, gone] = [aStore(), aStore(), aStore()];
+      await server.seed({ stores: [north, south, { ...gone, deleted: true }] }, workspace);
+      expect(ana.user.storeIds).toBeNull();
+      const limited = await change(manager, ana, { storeIds: [south.id, north.id, south.id], singleStoreId: north.id });
+      expect(limited.body.user.storeIds).toEqual([north.id, south.id].sort());
+      expect((await change(manager, ana, { storeIds: [north.id, south.id] })).body).toEqual(limited.body);
+
+      for (const refused of [
+        { storeIds: [south.id] },
+        { storeIds: [north.id, gone.id] },
+        { role: 'manager', storeIds: [north.id] },
+      ]) {
+        expect((await change(manager, ana, refused)).body.error).toBe('invalid');
+      }
+      expect((await change(manager, ana, { role: 'manager' })).body.user.storeIds).toBeNull();
+    });
+
+    test('a new user can be limited to 500 stores', async () => {
+      const stores = Array.from({ length: 500 }, () => aStore());
+      await server.seed({ stores }, workspace);
+      const storeIds = stores.map(({ id }) => id).sort();
+      const request = { email: 'limited@example.com', password: PASSWORD, role: 'field', storeIds };
+      expect((await manager.call('POST', '/users', request)).body.user.storeIds).toEqual(storeIds);
+    });
+
     test('a new role holds from the next request', async () => {
       await change(manager, ana, { role: 'manager' });
       expect(outcomes(await ana.push([creation('stores', aStore())]))).toEqual(['ok']);

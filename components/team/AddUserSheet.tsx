@@ -2,8 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FormSheet, FormText } from '@/components/ui';
-import { newUserRequest } from '@/domain/protocol/requests';
-import type { NewUserRequest } from '@/domain/protocol/wire';
+import { newUserRequest, type NewUserRequest } from '@/domain/accounts/requests';
 import type { Store } from '@/domain/rows';
 import { isRefusal, useAccountCalls } from '@/hooks/team/use-account-calls';
 import { useCheckedForm } from '@/hooks/ui/use-checked-form';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { FormSheet, FormText } from '@/components/ui';
-import { passwordChangeRequest } from '@/domain/protocol/requests';
+import { passwordChangeRequest } from '@/domain/accounts/requests';
 import { isRefusal, useAccountCalls } from '@/hooks/team/use-account-calls';
 import { useCheckedForm } from '@/hooks/ui/use-checked-form';
 import { showToast } from '@/hooks/ui/use-shown-toast';

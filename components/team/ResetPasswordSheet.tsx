@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FormSheet, FormText } from '@/components/ui';
-import { newUserRequest } from '@/domain/protocol/requests';
+import { newUserRequest } from '@/domain/accounts/requests';
 import type { User } from '@/domain/rows';
 import { useAccountCalls } from '@/hooks/team/use-account-calls';
 import { useCheckedForm } from '@/hooks/ui/use-checked-form';

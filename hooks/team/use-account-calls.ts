@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import type { NewUserRequest, PasswordChangeRequest, UserChangeRequest } from '@/domain/protocol/wire';
+import type { NewUserRequest, PasswordChangeRequest, UserChangeRequest } from '@/domain/accounts/requests';
 import { CallError, useSession } from '@/hooks/session/use-session';
 import { useWorkspace } from '@/hooks/session/use-workspace';
 import { addUser, changeOwnPassword, changeUser } from '@/services/team/team.service';

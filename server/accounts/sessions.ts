@@ -2,9 +2,9 @@ import { createHash, randomBytes } from 'node:crypto';
 
 import { sql } from 'kysely';
 
-import { credentials } from '@/domain/protocol/requests';
+import { credentials } from '@/domain/accounts/requests';
 import type { LoginReply } from '@/domain/protocol/wire';
-import type { StampedRow } from '@/domain/rows';
+import { bringUpToDate, type StampedRow } from '@/domain/rows';
 import { RequestRefusal, parseInput } from '@/server/request-refusal';
 import { withLockedClock } from '@/server/storage/locked-clock';
 import { rowById } from '@/server/storage/rows';
@@ -74,7 +74,7 @@ export async function authenticate({ db, now }: Storage, token: string): Promise
   if (now() - session.used_at > NOTE_USE_EVERY_MS) {
     await db.updateTable('sessions').set({ used_at: now() }).where('token_hash', '=', tokenHash).execute();
   }
-  return JSON.parse(session.body) as StampedRow<'users'>;
+  return bringUpToDate('users', JSON.parse(session.body) as StampedRow<'users'>);
 }
 
 export async function signOut({ db }: Storage, token: string): Promise<void> {

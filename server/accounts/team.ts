@@ -1,20 +1,16 @@
 import { randomUUID } from 'node:crypto';
+import { isDeepStrictEqual } from 'node:util';
 
-import { newUserRequest, passwordChangeRequest, userChangeRequest } from '@/domain/protocol/requests';
+import { newUserRequest, passwordChangeRequest, userChangeRequest } from '@/domain/accounts/requests';
 import type { LoginReply } from '@/domain/protocol/wire';
-import { newRow, sameFields, type StampedRow, type User } from '@/domain/rows';
+import { bringUpToDate, newRow, type StampedRow, type User } from '@/domain/rows';
 import { RequestRefusal, parseInput } from '@/server/request-refusal';
 import { withLockedClock, writeRow } from '@/server/storage/locked-clock';
 import { liveRows, rowById, type WorkspaceStorage } from '@/server/storage/rows';
 
 import { hashPassword } from './passwords';
 import { checkPassword, signIn } from './sessions';
-
-async function checkStore(workspace: WorkspaceStorage, storeId: string | null | undefined): Promise<void> {
-  if (storeId && (await rowById(workspace, 'stores', storeId))?.deleted !== false) {
-    throw new RequestRefusal(400, 'invalid', 'singleStoreId: This store is not on the server.');
-  }
-}
+import { ALL_STORES, changeStoreAccess } from './store-access';
 
 function manages(user: User): boolean {
   return user.role === 'manager' && !user.disabled;
@@ -32,13 +28,14 @@ export async function addUser(
   request: unknown,
   by: string | null = null,
 ): Promise<StampedRow<'users'>> {
-  const { email, password, role, singleStoreId = null } = parseInput(newUserRequest, request);
+  const { email, password, ...access } = parseInput(newUserRequest, request);
   const { workspaceId } = workspace;
-  const user = { ...newRow<'users'>(randomUUID(), { email, role, singleStoreId, disabled: false }), workspaceId };
-  const account = { user_id: user.id, workspace_id: workspaceId, email, password_hash: await hashPassword(password) };
+  const id = randomUUID();
+  const account = { user_id: id, workspace_id: workspaceId, email, password_hash: await hashPassword(password) };
 
   const { value } = await withLockedClock(workspace, async (locked) => {
-    await checkStore(locked, singleStoreId);
+    const stores = await changeStoreAccess(locked, ALL_STORES, access);
+    const user = { ...newRow<'users'>(id, { email, role: access.role, ...stores, disabled: false }), workspaceId };
     const inserted = await locked.db
       .insertInto('accounts')
       .values(account)
@@ -62,10 +59,12 @@ export async function changeUser(
 
   const { value } = await withLockedClock(workspace, async (locked) => {
     const { db } = locked;
-    const before = await rowById(locked, 'users', userId);
-    if (!before) throw new RequestRefusal(404, 'not_found', 'There is no such user.');
-    const after = { ...before, ...fields };
-    if (after.singleStoreId !== before.singleStoreId) await checkStore(locked, after.singleStoreId);
+    const stored = await rowById(locked, 'users', userId);
+    if (!stored) throw new RequestRefusal(404, 'not_found', 'There is no such user.');
+    const before = bringUpToDate('users', stored);
+    const { role = before.role, disabled = before.disabled } = fields;
+    const stores = await changeStoreAccess(locked, before, { ...fields, role });
+    const after = { ...before, ...stores, role, disabled };
     await checkManagerRemains(locked, before, after);
 
     if (passwordHash) {
@@ -73,7 +72,7 @@ export async function changeUser(
       await db.deleteFrom('sign_in_attempts').where('email', '=', before.email).execute();
     }
     if (passwordHash || after.disabled) await db.deleteFrom('sessions').where('user_id', '=', userId).execute();
-    return sameFields('users', before, after) ? before : writeRow(locked, 'users', after, by);
+    return isDeepStrictEqual(before, after) ? before : writeRow(locked, 'users', after, by);
   });
   return value;
 }

@@ -13,6 +13,9 @@ async function requireManager(request: FastifyRequest): Promise<void> {
     throw new RequestRefusal(403, 'forbidden', 'Only a manager can change the team.');
 }
 
+/** With room for the longest list of stores. */
+const managersOnly = { onRequest: requireManager, bodyLimit: 128 * 1024 };
+
 export function signInRoutes(app: FastifyInstance, storage: Storage): void {
   app.post('/auth/login', (request) => signIn(storage, request.body, request.ip));
 
@@ -25,11 +28,11 @@ export function signInRoutes(app: FastifyInstance, storage: Storage): void {
 export function teamRoutes(app: FastifyInstance): void {
   app.post('/auth/password', ({ workspace, user, body, ip }) => changeOwnPassword(workspace, user, body, ip));
 
-  app.post('/users', { onRequest: requireManager }, async ({ workspace, user, body }): Promise<UserReply> => ({
+  app.post('/users', managersOnly, async ({ workspace, user, body }): Promise<UserReply> => ({
     user: await addUser(workspace, body, user.id),
   }));
 
-  app.patch('/users/:id', { onRequest: requireManager }, async (request): Promise<UserReply> => ({
+  app.patch('/users/:id', managersOnly, async (request): Promise<UserReply> => ({
     user: await changeUser(request.workspace, idInPath(request), request.body, request.user.id),
   }));
 }

@@ -1,10 +1,5 @@
-import type {
-  LoginReply,
-  NewUserRequest,
-  PasswordChangeRequest,
-  UserChangeRequest,
-  UserReply,
-} from '@/domain/protocol/wire';
+import type { NewUserRequest, PasswordChangeRequest, UserChangeRequest } from '@/domain/accounts/requests';
+import type { LoginReply, UserReply } from '@/domain/protocol/wire';
 import { writeServerRows } from '@/services/database/stored-rows.queries';
 import { isRecord } from '@/services/http/call-error';
 import type { HttpRequest } from '@/services/http/http-client.service';

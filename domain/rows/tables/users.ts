@@ -8,14 +8,22 @@ export const userFields = z.object({
   email,
   role: z.enum(ROLES, problem('choice')),
   singleStoreId: id.nullable(),
+  /** When a manager last pinned the user to a store. Each time replaces the store that the user switched to. */
+  pinnedAt: z.string().nullable().default(null),
+  /** The stores that a field user is limited to, sorted, or null for all. Always null for a manager. */
+  storeIds: z.array(id).nullable().default(null),
   disabled: z.boolean(),
 });
+
+export function mayUseStore({ storeIds }: { storeIds?: readonly string[] | null }, storeId: string): boolean {
+  return storeIds?.includes(storeId) ?? true;
+}
 
 export const users = describeTable({
   noun: 'user',
   fields: userFields,
   since: 1,
-  laterFields: {},
+  laterFields: { pinnedAt: 2, storeIds: 2 },
   parent: null,
   uses: [],
   subject: null,
