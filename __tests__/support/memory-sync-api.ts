@@ -28,7 +28,14 @@ export class MemoryServer {
   private readonly clock = new StampClock(0, Date.now());
 
   addUser(role: Role = 'manager', email = `${role}${this.all('users').length + 1}@example.com`) {
-    const user = newRow<'users'>(randomUUID(), { email, role, singleStoreId: null, disabled: false });
+    const user = newRow<'users'>(randomUUID(), {
+      email,
+      role,
+      singleStoreId: null,
+      pinnedAt: null,
+      storeIds: null,
+      disabled: false,
+    });
     this.seed({ users: [{ ...user, workspaceId: this.workspaceId }] });
     return this.row('users', user.id);
   }

@@ -107,6 +107,7 @@ export interface TestUser {
   email?: string;
   role?: Role;
   singleStoreId?: string | null;
+  storeIds?: string[] | null;
   workspace?: string;
 }
 
@@ -197,7 +198,14 @@ export async function openDirectServer(now?: () => number) {
   return {
     workspace,
     async addUser(role: Role = 'manager', id: string = randomUUID()) {
-      const fields = { email: `${role}${++usersMade}@example.com`, role, singleStoreId: null, disabled: false };
+      const fields = {
+        email: `${role}${++usersMade}@example.com`,
+        role,
+        singleStoreId: null,
+        pinnedAt: null,
+        storeIds: null,
+        disabled: false,
+      };
       const user = {
         ...fields,
         id,

@@ -100,6 +100,8 @@ export const syncStatus = {
     role: 'Role',
     segmentId: 'Segment',
     singleStoreId: 'Store',
+    pinnedAt: 'Pinned',
+    storeIds: 'Stores',
     sizeBytes: 'Size (bytes)',
     status: 'Status',
     storeId: 'Store',
