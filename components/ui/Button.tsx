@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { ActivityIndicator, Pressable, type PressableProps } from 'react-native';
 
 import { RAISED } from '@/constants/theme';
+import { oncePerTap } from '@/hooks/ui/use-tap-shield';
 
 import { Copy, inkColour, type Ink } from './Copy';
 import { Icon, type IconName } from './Icon';
@@ -22,12 +23,14 @@ interface ButtonProps extends Omit<PressableProps, 'children'> {
   busy?: boolean;
 }
 
+/** A double tap presses it once. */
 export function Button({
   label,
   kind = 'primary',
   icon,
   busy = false,
   disabled,
+  onPress,
   className = '',
   ...rest
 }: ButtonProps): ReactElement {
@@ -37,6 +40,7 @@ export function Button({
       role="button"
       aria-busy={busy}
       disabled={disabled || busy}
+      onPress={oncePerTap(onPress)}
       className={`min-h-12 flex-row items-center justify-center gap-2 rounded-input px-3 py-2 ${surface} ${disabled ? 'opacity-40' : ''} ${className}`}
       {...rest}
     >
@@ -54,6 +58,8 @@ export function Button({
 
 interface IconButtonProps extends Omit<ButtonProps, 'busy'> {
   icon: IconName;
+  /** A double tap presses it once, as it does one that deletes. Other icons, such as Undo, count every tap. */
+  once?: boolean;
 }
 
 /** A 44 pt square whose label is for screen readers. */
@@ -61,7 +67,9 @@ export function IconButton({
   label,
   icon,
   kind = 'quiet',
+  once = icon === 'trash-2',
   disabled,
+  onPress,
   className = '',
   ...rest
 }: IconButtonProps): ReactElement {
@@ -71,6 +79,7 @@ export function IconButton({
       role="button"
       aria-label={label}
       disabled={disabled}
+      onPress={once ? oncePerTap(onPress) : onPress}
       className={`min-h-11 min-w-11 items-center justify-center rounded-input ${surface} ${disabled ? 'opacity-40' : ''} ${className}`}
       {...rest}
     >
@@ -85,7 +94,7 @@ export function FloatingButton({ label, onPress }: { label: string; onPress: () 
     <Pressable
       role="button"
       aria-label={label}
-      onPress={onPress}
+      onPress={oncePerTap(onPress)}
       className={`absolute bottom-5 right-5 h-14 w-14 items-center justify-center rounded-card ${KINDS.primary.surface}`}
       style={RAISED}
     >

@@ -4,6 +4,7 @@ import Animated, { FadeIn } from 'react-native-reanimated';
 
 import { colours, durations } from '@/constants/theme';
 import { useDialogFocus } from '@/hooks/ui/use-dialog-focus';
+import { useDialogLayer } from '@/hooks/ui/use-dialog-stack';
 import { useDismissKey } from '@/hooks/ui/use-dismiss-key';
 
 interface DialogProps {
@@ -16,9 +17,11 @@ interface DialogProps {
 /** Dims the screen under a sheet or a question. A tap outside, Back and Escape dismiss it. */
 export function Dialog({ label, role = 'dialog', onDismiss, children }: DialogProps): ReactElement {
   const dialog = useDialogFocus();
+  const layer = useDialogLayer();
   useDismissKey(onDismiss);
   return (
     <View
+      {...layer}
       ref={dialog}
       role={role}
       aria-modal

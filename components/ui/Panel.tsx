@@ -1,6 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Pressable, View, type ViewProps } from 'react-native';
 
+import { oncePerTap } from '@/hooks/ui/use-tap-shield';
+
 import { Copy } from './Copy';
 import { IconSquare, type IconName } from './Icon';
 
@@ -68,7 +70,7 @@ export function ListCard({
     <View className={`${SURFACE} overflow-hidden`} style={{ height }} testID={testID}>
       <View className="grow flex-row items-center">
         {onPress ? (
-          <Pressable role="button" onPress={onPress} className={`${layout} active:bg-fill`}>
+          <Pressable role="button" onPress={oncePerTap(onPress)} className={`${layout} active:bg-fill`}>
             {content}
           </Pressable>
         ) : (

@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 
+import { oncePerTap } from '@/hooks/ui/use-tap-shield';
+
 import { Copy } from './Copy';
 import { Icon, IconSquare, type IconName } from './Icon';
 
@@ -35,7 +37,7 @@ export function MenuRow({ icon, label, hint, destructive, disabled, onPress }: M
       aria-label={label}
       accessibilityHint={hint}
       disabled={disabled}
-      onPress={onPress}
+      onPress={oncePerTap(onPress)}
       className={`-mx-2 min-h-14 flex-row items-center gap-3 rounded-input p-2 active:bg-fill ${disabled ? 'opacity-40' : ''}`}
     >
       <IconSquare name={icon} size={40} tone={destructive ? 'alert' : 'brand'} />

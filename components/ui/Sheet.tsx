@@ -1,4 +1,4 @@
-import BottomSheet, { BottomSheetScrollView, type BottomSheetBackgroundProps } from '@gorhom/bottom-sheet';
+import BottomSheet, { type BottomSheetBackgroundProps } from '@gorhom/bottom-sheet';
 import { Portal } from '@gorhom/portal';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,6 +12,7 @@ import { ask } from '@/hooks/ui/use-question';
 import { IconButton } from './Button';
 import { Copy } from './Copy';
 import { Dialog } from './Dialog';
+import { SheetScroller } from './SheetScroller';
 
 /** Sheets draw at the nearest host. A screen whose sheets read its own context puts a host inside that context. */
 export { PortalProvider as SheetHost } from '@gorhom/portal';
@@ -117,12 +118,12 @@ function SheetPanel({ title, subtitle, onClose, unsaved = false, tall = false, c
             {children}
           </View>
         ) : (
-          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+          <SheetScroller>
             <View className="gap-4 px-5" style={{ paddingBottom }}>
               {header}
               {children}
             </View>
-          </BottomSheetScrollView>
+          </SheetScroller>
         )}
       </BottomSheet>
     </Dialog>

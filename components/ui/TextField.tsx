@@ -80,15 +80,22 @@ export function TextField({ label, error, hint, inRow, ...rest }: TextFieldProps
   );
 }
 
-interface SearchBarProps {
+type SearchInputProps = Pick<
+  TextFieldProps,
+  'ref' | 'autoFocus' | 'onSubmitEditing' | 'blurOnSubmit' | 'selectTextOnFocus'
+>;
+
+interface SearchBarProps extends SearchInputProps {
   label: string;
   onChange: (query: string) => void;
+  value?: string;
 }
 
-/** Holds its own text, so that a slow list never delays a keystroke. */
-export function SearchBar({ label, onChange }: SearchBarProps): ReactElement {
+/** Holds its own text unless given a `value`, so that a slow list never delays a keystroke. */
+export function SearchBar({ label, onChange, value, ...input }: SearchBarProps): ReactElement {
   const { t } = useTranslation();
-  const [query, setQuery] = useState('');
+  const [ownQuery, setQuery] = useState('');
+  const query = value ?? ownQuery;
   const [focused, setFocused] = useState(false);
 
   function change(typed: string): void {
@@ -113,6 +120,7 @@ export function SearchBar({ label, onChange }: SearchBarProps): ReactElement {
         autoCorrect={false}
         enterKeyHint="search"
         style={INPUT}
+        {...input}
       />
       {query !== '' && <IconButton icon="x" label={t('common.clearSearch')} onPress={() => change('')} />}
     </View>

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { durations, RAISED, STRIP_HEIGHT } from '@/constants/theme';
 import { hideToast, useShownToast } from '@/hooks/ui/use-shown-toast';
+import { oncePerTap } from '@/hooks/ui/use-tap-shield';
 
 import { Copy } from './Copy';
 import { Icon } from './Icon';
@@ -52,10 +53,10 @@ export function ToastHost(): ReactElement | null {
         {action && (
           <Pressable
             role="button"
-            onPress={() => {
+            onPress={oncePerTap(() => {
               hideToast();
               action.onPress();
-            }}
+            })}
             className="min-h-11 justify-center rounded-full bg-card/20 px-4 active:opacity-70"
           >
             <Copy variant="label" ink="inverse">
