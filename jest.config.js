@@ -1,4 +1,9 @@
+const expoPreset = require('jest-expo/jest-preset');
+
 const alias = { '^@/(.*)$': '<rootDir>/$1' };
+
+/** Packages that ship only as ES modules, which Jest has to transform. */
+const ES_MODULES = 'file-type|strtok3|token-types|uint8array-extras|@tokenizer|@borewit|@tus|srvx|@exodus';
 
 /** Runs in plain Node: no React Native, and the quickest transform. */
 function nodeProject(displayName, folders, overrides = {}) {
@@ -6,9 +11,8 @@ function nodeProject(displayName, folders, overrides = {}) {
     displayName,
     testEnvironment: 'node',
     testMatch: folders.map((folder) => `<rootDir>/__tests__/${folder}/**/*.test.ts`),
-    transform: { '\\.[jt]s$': ['@swc/jest', { jsc: { target: 'es2022' } }] },
-    // file-type and what it imports ship only as ES modules.
-    transformIgnorePatterns: ['/node_modules/(?!file-type|strtok3|token-types|uint8array-extras|@tokenizer|@borewit)'],
+    transform: { '\\.m?[jt]s$': ['@swc/jest', { jsc: { target: 'es2022' } }] },
+    transformIgnorePatterns: [`/node_modules/(?!${ES_MODULES})`],
     moduleNameMapper: alias,
     modulePathIgnorePatterns: ['<rootDir>/bench/peer', '<rootDir>/dist'],
     ...overrides,
@@ -21,6 +25,9 @@ function nativeProject(platform) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/__tests__/native/**/*.test.{ts,tsx}'],
+    transformIgnorePatterns: expoPreset.transformIgnorePatterns.map((pattern) =>
+      pattern.replace('(?!(', `(?!(${ES_MODULES}|`),
+    ),
     setupFiles: ['<rootDir>/__tests__/support/native-mocks.ts'],
     moduleNameMapper: alias,
     modulePathIgnorePatterns: ['<rootDir>/bench/peer', '<rootDir>/dist'],

@@ -42,6 +42,7 @@ jest.mock('expo-network', () => ({
   useNetworkState: () => ({ isConnected: true }),
   addNetworkStateListener: jest.fn(() => ({ remove() {} })),
 }));
+jest.mock('expo-file-system/legacy', () => ({ getFreeDiskStorageAsync: jest.fn(async () => 10 * 2 ** 30) }));
 jest.mock('expo-print', () => ({ printToFileAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => {}), isAvailableAsync: async () => true }));
 jest.mock('expo-video', () => ({
