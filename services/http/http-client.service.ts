@@ -1,15 +1,29 @@
 import axios, { type AxiosResponse } from 'axios';
 
 import { CallError, errorForReply, isRecord } from './call-error';
+import { encodeBody } from './request-body';
+import { SilenceTimer } from './silence-timer.service';
 
-const REQUEST_TIMEOUT_MS = 15_000;
+const SILENCE_LIMIT_MS = 15_000;
 
 export interface HttpClientOptions {
   baseUrl: string;
   token?: string | null;
   /** Called when the server no longer accepts the current token. */
   onUnauthorized?: () => void;
+  /** How long a call may go with nothing sent or received. */
   timeoutMs?: number;
+}
+
+export interface Transfer {
+  /** From sending to the reply's end. */
+  ms: number;
+  /** From sending to the reply's first bytes. */
+  waitMs: number;
+  /** As sent, so after compression. */
+  sentBytes: number;
+  /** The length of the reply's text. No platform reliably tells its compressed size. */
+  receivedBytes: number;
 }
 
 export interface HttpRequest {
@@ -20,8 +34,20 @@ export interface HttpRequest {
   signal?: AbortSignal;
   /** Tells the server's reply from a Wi-Fi portal's. By default any JSON object or a 204 passes. */
   expects?: (body: Record<string, unknown>) => boolean;
-  /** Counts the timeout from the last upload progress, for a body that cannot be made smaller. */
+  /** The server takes gzip, so a large body is compressed. */
+  compress?: boolean;
+  /** Called when a whole reply has come, whatever its status. */
+  onMeasured?: (transfer: Transfer) => void;
+  /** Has no effect: every call is patient. */
   patient?: boolean;
+}
+
+function parsedOrNothing(text: string): unknown {
+  try {
+    return JSON.parse(text);
+  } catch {
+    return undefined;
+  }
 }
 
 export class HttpClient {
@@ -41,7 +67,8 @@ export class HttpClient {
   /** Rejects with a `CallError` only. */
   async request<Reply>(request: HttpRequest): Promise<Reply> {
     const { token } = this;
-    const { status, data, headers } = await this.send(request);
+    const { status, data: text, headers } = await this.send(request);
+    const data = parsedOrNothing(text);
     const { expects } = request;
     const isExpected = isRecord(data) ? (expects?.(data) ?? true) : status === 204 && !expects;
     if (status >= 200 && status < 300 && isExpected) return data as Reply;
@@ -50,34 +77,55 @@ export class HttpClient {
     throw errorForReply(status, data, String(headers['retry-after'] ?? ''));
   }
 
-  private async send({ method, path, query, body, signal, patient }: HttpRequest): Promise<AxiosResponse<unknown>> {
+  /** Whether the server answers at all, even to say that it is unwell. */
+  isInReach(): Promise<boolean> {
+    return this.request({ method: 'GET', path: '/health' }).then(
+      () => true,
+      ({ kind }: CallError) => kind !== 'offline' && kind !== 'timeout',
+    );
+  }
+
+  private async send(request: HttpRequest): Promise<AxiosResponse<string>> {
+    const { signal } = request;
+    const body = await encodeBody(request.body, request.compress);
     const controller = new AbortController();
     const abort = (): void => controller.abort();
-    let timer: ReturnType<typeof setTimeout> | undefined;
-    let ended = false;
-    const restartTimer = (): void => {
-      clearTimeout(timer);
-      if (!ended) timer = setTimeout(abort, this.options.timeoutMs ?? REQUEST_TIMEOUT_MS);
-    };
-    restartTimer();
+    const silence = new SilenceTimer(this.options.timeoutMs ?? SILENCE_LIMIT_MS, body.size, abort);
+    const startedAt = performance.now();
+    let repliedAt: number | undefined;
+    if (signal?.aborted) abort();
     signal?.addEventListener('abort', abort);
     try {
-      return await axios.request({
-        method,
+      const response = await axios.request<string>({
+        method: request.method,
         baseURL: this.baseUrl,
-        url: path,
-        params: query,
-        data: body,
-        headers: this.authHeaders(),
+        url: request.path,
+        params: request.query,
+        data: body.data,
+        headers: { ...this.authHeaders(), ...body.headers },
         signal: controller.signal,
         validateStatus: null,
-        onUploadProgress: patient ? restartTimer : undefined,
+        transformRequest: [],
+        responseType: 'text',
+        onUploadProgress: () => silence.noteProgress(),
+        // Only the event counts: its numbers are of compressed bytes on one platform, and -1 on another.
+        onDownloadProgress() {
+          repliedAt ??= performance.now();
+          silence.noteReply();
+        },
       });
+      const endedAt = performance.now();
+      request.onMeasured?.({
+        ms: endedAt - startedAt,
+        waitMs: (repliedAt ?? endedAt) - startedAt,
+        sentBytes: body.size,
+        receivedBytes: response.data.length,
+      });
+      return response;
     } catch {
       throw new CallError(controller.signal.aborted && !signal?.aborted ? 'timeout' : 'offline');
     } finally {
-      ended = true;
-      clearTimeout(timer);
+      silence.stop();
       signal?.removeEventListener('abort', abort);
     }
   }
