@@ -127,6 +127,12 @@ describe.each(ENGINES)('accounts on %s', (engine) => {
       expect((await tryPassword(ana.user.email, 'guess')).status).toBe(429);
     });
 
+    test('a right password gets in amid 300 guesses at other e-mails from the same address', async () => {
+      const guesses = Array.from({ length: 300 }, (_, at) => tryPassword(`nobody${at}@example.com`, 'guess'));
+      expect((await tryPassword(ana.user.email, PASSWORD)).status).toBe(200);
+      expect(new Set((await Promise.all(guesses)).map(({ status }) => status))).toEqual(new Set([401]));
+    });
+
     test('guesses from many addresses add up, until a manager sets a new password', async () => {
       await failFrom(Array.from({ length: 100 }, (_, at) => ({ email: ana.user.email, address: `198.51.100.${at}` })));
       expect((await tryPassword(ana.user.email, PASSWORD)).status).toBe(429);

@@ -11,7 +11,7 @@ import { rowById } from '@/server/storage/rows';
 import type { Schema } from '@/server/storage/schema';
 import type { Storage } from '@/server/storage/storage';
 
-import { isPassword } from './passwords';
+import { isPassword, waitAsLongAsCheck } from './passwords';
 import { limitGuesses, type Attempt } from './sign-in-limit';
 
 const HOUR_MS = 3_600_000;
@@ -28,14 +28,19 @@ export function accountByEmail({ db }: Storage, email: string): Promise<Schema['
 }
 
 /** The account, if the password is right. Wrong guesses count against the sign-in limit. */
-export function checkPassword(
+export async function checkPassword(
   storage: Storage,
   attempt: Attempt & { password: string },
 ): Promise<Schema['accounts'] | null> {
-  return limitGuesses(storage, attempt, async () => {
+  let wasSkipped = false;
+  const found = await limitGuesses(storage, attempt, async (othersWait) => {
     const account = await accountByEmail(storage, attempt.email);
-    return (await isPassword(account?.password_hash, attempt.password)) && account ? account : null;
+    // Guesses at e-mails that have no account must not keep a colleague at the same address waiting.
+    wasSkipped = !account && othersWait();
+    return !wasSkipped && (await isPassword(account?.password_hash, attempt.password)) && account ? account : null;
   });
+  if (wasSkipped) await waitAsLongAsCheck();
+  return found;
 }
 
 export async function signIn(storage: Storage, body: unknown, address: string): Promise<LoginReply> {

@@ -3,6 +3,8 @@ import { randomUUID } from 'node:crypto';
 import { RequestRefusal } from '@/server/request-refusal';
 import type { Storage } from '@/server/storage/storage';
 
+import { FairLine } from './fair-line';
+
 const WINDOW_MS = 15 * 60_000;
 const TRIES_PER_EMAIL_AND_ADDRESS = 10;
 const TRIES_PER_EMAIL = 100;
@@ -16,6 +18,9 @@ export interface Attempt {
 
 /** The last check in line for each e-mail. They take turns, so that parallel guesses cannot outrun the count. */
 const lastInLine = new Map<string, Promise<unknown>>();
+
+/** A hash takes one of the four threads that also read files and compress replies, so it may have half of them. */
+const checks = new FairLine(2);
 
 async function checkTriesLeft({ db, now }: Storage, { email, address }: Attempt): Promise<void> {
   const recent = db
@@ -48,14 +53,15 @@ async function countOutcome({ db, now }: Storage, { email, address }: Attempt, w
 export async function limitGuesses<T>(
   storage: Storage,
   attempt: Attempt,
-  guess: () => Promise<T | null>,
+  guess: (othersWait: () => boolean) => Promise<T | null>,
 ): Promise<T | null> {
-  const run = async (): Promise<T | null> => {
+  const check = async (): Promise<T | null> => {
     await checkTriesLeft(storage, attempt);
-    const found = await guess();
+    const found = await guess(() => checks.isCrowded);
     await countOutcome(storage, attempt, found !== null);
     return found;
   };
+  const run = (): Promise<T | null> => checks.run(attempt.address, check);
   const turn = lastInLine.get(attempt.email)?.then(run, run) ?? run();
   lastInLine.set(attempt.email, turn);
   try {
