@@ -3,13 +3,14 @@ import type { AddressInfo } from 'node:net';
 import { join } from 'node:path';
 
 import fastify, { type FastifyInstance } from 'fastify';
-import { sql } from 'kysely';
 
 import { isLoopback } from './addresses';
+import { readJsonBodies } from './bodies/json-bodies';
 import { signInRoutes, teamRoutes } from './routes/accounts';
 import { attachmentRoutes } from './routes/attachments';
-import { requireSignIn } from './routes/request';
 import { sendError } from './routes/errors';
+import { healthRoute } from './routes/health';
+import { requireSignIn } from './routes/request';
 import { syncRoutes } from './routes/sync';
 import { securityHeaders, webAppRoutes } from './routes/web-app';
 import type { Settings } from './settings';
@@ -35,10 +36,7 @@ export interface RunningServer {
 
 async function apiRoutes(api: FastifyInstance, storage: Storage): Promise<void> {
   api.addHook('onRequest', async (_request, reply) => void reply.header('cache-control', 'no-store'));
-  api.get('/health', async () => {
-    await sql`select 1`.execute(storage.db);
-    return { status: 'ok' };
-  });
+  healthRoute(api, storage);
   signInRoutes(api, storage);
   await api.register(async (signedIn) => {
     requireSignIn(signedIn, storage);
@@ -46,14 +44,6 @@ async function apiRoutes(api: FastifyInstance, storage: Storage): Promise<void> 
     await syncRoutes(signedIn, storage);
     await signedIn.register((files) => attachmentRoutes(files, storage));
   });
-}
-
-/** Many clients name JSON as the type of every request, also of one with no body. */
-function acceptEmptyJson(app: FastifyInstance): void {
-  const parse = app.getDefaultJsonParser('error', 'error');
-  app.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, body, done) =>
-    body === '' ? done(null, undefined) : parse(request, body, done),
-  );
 }
 
 async function close(app: FastifyInstance): Promise<void> {
@@ -84,7 +74,7 @@ export async function startHttpServer(storage: Storage, options: ServerOptions):
     frameworkErrors: sendError,
   });
   app.setErrorHandler(sendError);
-  acceptEmptyJson(app);
+  readJsonBodies(app);
   await securityHeaders(app, isHttps);
   await app.register((api) => apiRoutes(api, storage));
   await webAppRoutes(app, webDir);
