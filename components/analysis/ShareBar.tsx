@@ -10,7 +10,7 @@ export function ShareBar({ group, by }: { group: Share; by: ShareGrouping }): Re
   const { t } = useTranslation();
   const name = group.name || t(`analysis.unnamed.${by}`);
   const figures = [
-    t('common.cm', { length: toCm(group.width) }),
+    t('analysis.length', { length: toCm(group.width) }),
     t('analysis.facingCount', { count: group.facings }),
     t('analysis.units', { count: group.capacity }),
   ];

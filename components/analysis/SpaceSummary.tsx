@@ -19,11 +19,18 @@ export function SpaceSummary({ plan }: { plan: Plan }): ReactElement {
         </Copy>
       </View>
       <Meter label={t('analysis.spaceUsed')} share={room > 0 ? used / room : 0} />
-      <FactRow label={t('analysis.free')} value={t('common.cm', { length: toCm(free) })} />
-      {overflow > 0 && <FactRow label={t('analysis.overflow')} value={t('common.cm', { length: toCm(overflow) })} />}
+      <FactRow label={t('analysis.free')} value={t('analysis.length', { length: toCm(free) })} />
+      {overflow > 0 && (
+        <FactRow label={t('analysis.overflow')} value={t('analysis.length', { length: toCm(overflow) })} />
+      )}
       <FactRow label={t('analysis.positions')} value={String(positions)} />
       <FactRow label={t('analysis.facings')} value={String(facings)} />
       <FactRow label={t('analysis.capacity')} value={t('analysis.units', { count: capacity })} />
+      {[...plan.rows.fixtures.values()].some(({ type }) => type === 'pegboard_multi') && (
+        <Copy variant="caption" ink="neutral">
+          {t('analysis.pegRows')}
+        </Copy>
+      )}
     </Panel>
   );
 }

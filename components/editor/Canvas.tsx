@@ -28,8 +28,8 @@ const HINT_TOP = 100;
 function Stage({ viewport }: { viewport: Viewport }): ReactElement {
   const { t } = useTranslation();
   const [firstPlan] = useState(() => editorState().plan as Plan);
-  const camera = useCamera(firstPlan, viewport);
   const dragging = useDrag();
+  const camera = useCamera(firstPlan, viewport, dragging.isUnderWay);
   const draggedBy = useSharedValue({ x: 0, y: 0 });
   const gesture = useCanvasGestures(camera, dragging, draggedBy);
   const surface = useRef<View>(null);

@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
 
 import { Copy, Icon, IconButton } from '@/components/ui';
 import { RAISED } from '@/constants/theme';
 import { MIN_ZOOM, nextZoom } from '@/domain/camera/view';
-import { overfullFixtures } from '@/domain/layout';
+import { faultyFixtures } from '@/domain/layout';
 import { editorState, selectAndReveal, selectedPlace, useEditor } from '@/hooks/editor/use-editor';
 import { useEdits } from '@/hooks/editor/use-edits';
 import { useShortcuts } from '@/hooks/editor/use-shortcuts';
@@ -26,30 +27,35 @@ function UndoRedo(): ReactElement {
   );
 }
 
-function showNextOverfull(): void {
+function showNextFaulty(): void {
   const { plan } = editorState();
-  const overfull = plan ? overfullFixtures(plan) : [];
+  const faulty = plan ? faultyFixtures(plan) : [];
   const shown = selectedPlace(editorState())?.fixture;
-  const next = overfull[(overfull.findIndex(({ fixture }) => fixture === shown) + 1) % overfull.length];
+  const next = faulty[(faulty.findIndex(({ fixture }) => fixture === shown) + 1) % faulty.length];
   if (next) selectAndReveal({ kind: 'fixture', id: next.fixture.fixture.id });
 }
 
-function OverfullCounter(): ReactElement | null {
+function FaultCounter(): ReactElement | null {
   const { t } = useTranslation();
-  const count = useEditor(({ plan }) => (plan ? overfullFixtures(plan).length : 0));
+  const { count, allOverfull } = useEditor(
+    useShallow(({ plan }) => {
+      const faulty = plan ? faultyFixtures(plan) : [];
+      return { count: faulty.length, allOverfull: faulty.every(({ fixture }) => fixture.overflow > 0) };
+    }),
+  );
   if (count === 0) return null;
   return (
     <Pressable
       role="button"
       testID="overfull-counter"
-      aria-label={t('editor.nextOverfull', { count })}
-      onPress={showNextOverfull}
+      aria-label={t(allOverfull ? 'editor.nextOverfull' : 'layout.nextFaulty', { count })}
+      onPress={showNextFaulty}
       className="min-h-11 min-w-11 shrink flex-row items-center justify-center gap-1 rounded-input bg-alert-solid px-2 active:bg-alert"
       style={RAISED}
     >
       <Icon name="alert-triangle" size={14} ink="inverse" />
       <Copy variant="label" ink="inverse" numberOfLines={1} className="shrink">
-        {t('editor.overfull', { count })}
+        {t(allOverfull ? 'editor.overfull' : 'layout.faulty', { count })}
       </Copy>
     </Pressable>
   );
@@ -57,7 +63,7 @@ function OverfullCounter(): ReactElement | null {
 
 interface CanvasControlsProps {
   zoom: number;
-  /** The narrowest phones have no room for the percentage beside the overfull counter. */
+  /** The narrowest phones have no room for the percentage beside the red counter. */
   narrow: boolean;
   onZoom: (direction: 1 | -1) => void;
   onFit: () => void;
@@ -69,7 +75,7 @@ export function CanvasControls({ zoom, narrow, onZoom, onFit }: CanvasControlsPr
   return (
     <View className="absolute bottom-2 left-2 right-2 flex-row justify-between gap-1" pointerEvents="box-none">
       <UndoRedo />
-      <OverfullCounter />
+      <FaultCounter />
       <View className={CLUSTER} style={RAISED}>
         <IconButton
           icon="zoom-out"

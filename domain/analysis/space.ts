@@ -1,13 +1,15 @@
 import {
   compareText,
-  fitOf,
+  rowsHung,
   sum,
   walkFixtures,
   type FixtureLayout,
   type Plan,
   type PositionLayout,
 } from '@/domain/layout';
-import { foldCase, holdsPositions, type Length, type Position, type Product } from '@/domain/rows';
+import { holdsPositions, type Length, type Position, type Product } from '@/domain/rows';
+
+import { nameKey } from './name-key';
 
 export const SHARE_GROUPINGS = ['brand', 'category', 'product'] as const;
 
@@ -20,7 +22,7 @@ interface StockCounts {
   capacity: number;
 }
 
-/** Widths of the fixtures that hold products. A pegboard counts once, by its fullest row. */
+/** All in running width, as the shares are: `used` and `overflow` together are their sum. */
 export interface Analysis extends StockCounts {
   room: Length;
   /** Without what overflows, so that `used` and `free` add up to `room`. */
@@ -53,25 +55,37 @@ function capacityOf({ facingsWide, facingsHigh, facingsDeep }: Position): number
   return facingsWide * facingsHigh * facingsDeep;
 }
 
+/** A multi-row pegboard offers its width once for each row of products that hangs on it. */
+function spaceOn({
+  fixture,
+  width,
+  positions,
+  overflow: pastEdge,
+}: FixtureLayout): Pick<Analysis, 'room' | 'used' | 'overflow'> {
+  const room = width * (fixture.type === 'pegboard_multi' ? Math.max(1, rowsHung(positions)) : 1);
+  const stock = sum(positions, (item) => item.width);
+  const overflow = Math.max(stock - room, Math.min(pastEdge, stock));
+  return { room, used: stock - overflow, overflow };
+}
+
 export function analyse(plan: Plan): Analysis {
-  const fits = stockedFixtures(plan).map((fixture) => fitOf(fixture));
+  const spaces = stockedFixtures(plan).map(spaceOn);
   const positions = positionsOf(plan);
-  const room = sum(fits, (fit) => fit.room);
-  const free = sum(fits, (fit) => fit.free);
+  const room = sum(spaces, (space) => space.room);
+  const used = sum(spaces, (space) => space.used);
   return {
     room,
-    used: room - free,
-    free,
-    overflow: sum(fits, (fit) => fit.overflow),
+    used,
+    free: room - used,
+    overflow: sum(spaces, (space) => space.overflow),
     positions: positions.length,
     facings: sum(positions, ({ position }) => position.facingsWide),
     capacity: sum(positions, ({ position }) => capacityOf(position)),
   };
 }
 
-/** Brands and categories group ignoring case, as highlight rules compare them. */
 function groupOf(product: Product, by: ShareGrouping): Pick<Share, 'key' | 'name'> {
-  return by === 'product' ? { key: product.id, name: product.name } : { key: foldCase(product[by]), name: product[by] };
+  return by === 'product' ? { key: product.id, name: product.name } : { key: nameKey(product[by]), name: product[by] };
 }
 
 /** Widest first. */

@@ -1,4 +1,5 @@
 import {
+  hungAround,
   isPegboard,
   overlap,
   passesSide,
@@ -7,6 +8,7 @@ import {
   topOf,
   type Box,
   type FixtureLayout,
+  type FixturePlace,
   type PositionLayout,
   type Span,
 } from '@/domain/layout';
@@ -23,9 +25,14 @@ export function othersOn(layout: FixtureLayout, positionId: string): PositionLay
   return layout.positions.filter(({ position }) => position.id !== positionId);
 }
 
+/** Stores the places that the slots have. */
+export function storeRow(slots: readonly Slot[], change = gaveWay): RowChange[] {
+  return slots.map(({ position, x }) => change('positions', position, { xCm: toCm(x) }));
+}
+
 /** Settles the slots in this order and stores where each ends up, so that nothing jumps at the next edit. */
 export function settleRow(layout: FixtureLayout, slots: readonly Slot[], change = gaveWay): RowChange[] {
-  return settle(slots, layout.width).map(({ position, x }) => change('positions', position, { xCm: toCm(x) }));
+  return storeRow(settle(slots, layout.width), change);
 }
 
 /** Where a position is drawn, as the fields that would store it. On pegs y is the top edge. */
@@ -50,11 +57,16 @@ export function insertInRow(
   slots.splice(at, 0, slot);
   const settled = settle(slots, layout.width);
   const [own = slot] = settled.splice(at, 1);
-  return { xCm: toCm(own.x), neighbours: settleRow(layout, settled) };
+  return { xCm: toCm(own.x), neighbours: storeRow(settled) };
 }
 
-export function refuseIfBlocked(board: FixtureLayout, positionId: string, box: Box): Refused | null {
-  const blocker = othersOn(board, positionId).find((other) => overlap(other, box));
+/** A pack on pegs may not be put onto another, of any board, or past its own board's side. */
+export function refuseIfBlocked(
+  { segment, fixture: board }: FixturePlace,
+  positionId: string,
+  box: Box,
+): Refused | null {
+  const blocker = hungAround(segment, board).find((other) => other.position.id !== positionId && overlap(other, box));
   if (blocker) return refuse({ code: 'inTheWay', params: { name: blocker.product.name } });
   return passesSide(pegGridOf(board.fixture), box) ? refuse({ code: 'pastBoardSide' }) : null;
 }

@@ -43,7 +43,12 @@ export function refuseIfDeeper(
  * Writes this one row. Neighbours move only in the drawing, so + then − restores the shelf,
  * and two people who change different products of one shelf never conflict.
  */
-function resize(place: PositionPlace, verb: ActionVerb, patch: Partial<Position>, notice?: Notice): EditResult {
+export function resizePosition(
+  place: PositionPlace,
+  verb: ActionVerb,
+  patch: Partial<Position>,
+  notice?: Notice,
+): EditResult {
   const { fixture: layout, position: item } = place;
   const after = { ...item.position, ...patch };
   const tooDeep = refuseIfDeeper(after, item.product, layout.fixture, item.tooDeepBy);
@@ -51,7 +56,7 @@ function resize(place: PositionPlace, verb: ActionVerb, patch: Partial<Position>
 
   const size = positionSize(after, item.product);
   if (isPegboard(layout.fixture.type) && (size.width > item.width || size.height > item.height)) {
-    const blocked = refuseIfBlocked(layout, after.id, hungFrom({ x: item.x, y: topOf(item) }, size));
+    const blocked = refuseIfBlocked(place, after.id, hungFrom({ x: item.x, y: topOf(item) }, size));
     if (blocked) return blocked;
   }
   return accept({ verb, table: 'positions', rowId: after.id }, [updated('positions', item.position, patch)], notice);
@@ -61,7 +66,7 @@ export function setFacings(plan: Plan, positionId: string, facings: Partial<Faci
   const place = findPosition(plan, positionId);
   if (!place) return GONE;
   const valid = checked('positions', facings);
-  return valid.ok ? resize(place, 'facings', valid.patch) : valid;
+  return valid.ok ? resizePosition(place, 'facings', valid.patch) : valid;
 }
 
 /** The facings deep that a position keeps in less depth: fewer, if fewer are enough. */
@@ -79,5 +84,5 @@ export function turnPosition(plan: Plan, positionId: string, orientation: Orient
   if (!valid.ok) return valid;
   const { position, product } = place.position;
   const { facingsDeep, notice } = depthKept({ position: { ...position, orientation }, product }, place.fixture.fixture);
-  return resize(place, 'edit', { orientation, facingsDeep }, notice);
+  return resizePosition(place, 'edit', { orientation, facingsDeep }, notice);
 }

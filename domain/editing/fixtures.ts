@@ -5,6 +5,10 @@ import {
   findSegment,
   fixtureBox,
   greatest,
+  hungFrom,
+  nearestPeg,
+  pegGridOf,
+  type Box,
   isPegboard,
   layOutFixture,
   OPEN_SPACE,
@@ -15,6 +19,7 @@ import {
   type SegmentLayout,
 } from '@/domain/layout';
 import { newRow, toCm, toLength, type Fields, type Fixture, type FixtureType } from '@/domain/rows';
+import type { Units } from '@/domain/units';
 
 import { drawnFields } from './arrange';
 import {
@@ -48,6 +53,12 @@ function refuseIfOutside(fixture: Fixture, segment: SegmentLayout, tolerated = 0
   return excess > tolerated ? refuse({ code: 'outsideSegment', params: { cm: toCm(excess) } }) : null;
 }
 
+/** A pack goes to the nearest peg when its board gets another pitch, or ends below it. */
+function rehung(item: Box, board: Fixture, next: Fixture): Box {
+  const stays = next.pegPitchCm === board.pegPitchCm && topOf(item) <= toLength(next.heightCm);
+  return stays ? item : hungFrom(nearestPeg(pegGridOf(next), { x: item.x, y: topOf(item) }), item);
+}
+
 /** The changes that give a fixture new fields, unless its products would get too deep or clash on their pegs. */
 export function reshape(
   layout: FixtureLayout,
@@ -60,7 +71,7 @@ export function reshape(
   const pegged = isPegboard(fixture.type);
   const drawn = layout.positions.map((item) => ({
     product: item.product,
-    position: { ...item.position, ...drawnFields(layout, item) },
+    position: { ...item.position, ...drawnFields(layout, pegged ? rehung(item, fixture, next) : item) },
   }));
   const after = layOutFixture(next, drawn, OPEN_SPACE);
 
@@ -82,12 +93,13 @@ export function addFixture(
   type: FixtureType,
   newId: NewId,
   given: FixturePatch = {},
+  units: Units = 'cm',
 ): EditResult {
   const segment = findSegment(plan, segmentId);
   if (!segment) return GONE;
   const valid = checked('fixtures', given);
   if (!valid.ok) return valid;
-  const fixture = newRow<'fixtures'>(newId(), { ...usualFixture(segment, type), ...valid.patch });
+  const fixture = newRow<'fixtures'>(newId(), { ...usualFixture(segment, type, units), ...valid.patch });
   const refused = refuseIfFull(plan, 1) ?? refuseIfOutside(fixture, segment);
   return refused ?? accept(action('add', fixture.id), [added('fixtures', fixture)]);
 }

@@ -16,7 +16,10 @@ import { changeSet, type Action, type ChangeSet, type RowChange } from './change
 /** Why an edit was not made. The code names a text, and `params` fill it in. */
 export type Refusal =
   | { code: 'invalid'; params: { field: string; problem: ProblemKey } }
-  | { code: 'tooDeep' | 'tooWide' | 'outsideSegment' | 'widthTooSmall' | 'heightTooSmall'; params: { cm: number } }
+  | {
+      code: 'tooDeep' | 'tooWide' | 'outsideSegment' | 'outsideFixture' | 'widthTooSmall' | 'heightTooSmall';
+      params: { cm: number };
+    }
   | { code: 'inTheWay' | 'noFreePeg'; params: { name: string } }
   | { code: 'tooManyRows'; params: { most: number } }
   | {
@@ -26,7 +29,9 @@ export type Refusal =
 
 /** What an edit did besides what was asked. */
 export type Notice =
-  { code: 'depthLowered'; params: { count: number } } | { code: 'fixtureNarrowed'; params: { cm: number } };
+  | { code: 'depthLowered'; params: { count: number } }
+  | { code: 'fixtureNarrowed' | 'placedNearby'; params: { cm: number } }
+  | { code: 'hungNearby'; params?: undefined };
 
 export interface Accepted {
   ok: true;

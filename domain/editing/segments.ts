@@ -4,13 +4,24 @@ import {
   greatest,
   isPegboard,
   mirroredX,
+  pegGridOf,
+  pegMirror,
   sum,
   topOf,
   type FixtureLayout,
   type Plan,
   type SegmentLayout,
 } from '@/domain/layout';
-import { MAX_DIMENSION_CM, newRow, sameFields, toCm, toLength, type Planogram, type Segment } from '@/domain/rows';
+import {
+  holdsPositions,
+  MAX_DIMENSION_CM,
+  newRow,
+  sameFields,
+  toCm,
+  toLength,
+  type Planogram,
+  type Segment,
+} from '@/domain/rows';
 
 import { settleRow } from './arrange';
 import {
@@ -25,7 +36,6 @@ import {
 } from './change-set';
 import { copyContents, copyOf } from './copy';
 import { removalOf, reshape } from './fixtures';
-import { reflectedX } from './positions';
 import { accept, checked, GONE, refuse, refuseIfFull, type EditResult, type Refused } from './result';
 
 export type SegmentSize = Partial<Pick<Segment, 'widthCm' | 'heightCm'>>;
@@ -85,7 +95,7 @@ export function addSegment(plan: Plan, newId: NewId, size: SegmentSize = {}): Ed
   return restack(plan, action('add', segment.id), [...lineUp, segment]);
 }
 
-/** Fixtures that span the segment follow its width, and the others are kept inside it. */
+/** Fixtures that hold products and span the segment follow its width. The others are only kept inside it. */
 export function refitContents(layout: SegmentLayout, next: Segment): { ok: true; changes: RowChange[] } | Refused {
   const highest = greatest(layout.fixtures, topOf);
   if (toLength(next.heightCm) < Math.min(highest, layout.height)) {
@@ -94,7 +104,8 @@ export function refitContents(layout: SegmentLayout, next: Segment): { ok: true;
   const room = toLength(next.widthCm);
   const changes: RowChange[] = [];
   for (const fixture of room === layout.width ? [] : layout.fixtures) {
-    const width = fixture.width === layout.width ? room : Math.min(fixture.width, room);
+    const follows = fixture.width === layout.width && holdsPositions(fixture.fixture.type);
+    const width = follows ? room : Math.min(fixture.width, room);
     const reshaped = reshape(fixture, { xCm: toCm(clamp(fixture.x, 0, room - width)), widthCm: toCm(width) }, gaveWay);
     if (!reshaped.ok) return reshaped;
     changes.push(...reshaped.changes);
@@ -143,9 +154,12 @@ export function deleteSegment(plan: Plan, segmentId: string): EditResult {
 }
 
 function mirrorStock(layout: FixtureLayout): RowChange[] {
-  const reflected = layout.positions.map((item) => ({ ...item, x: reflectedX(layout, item) }));
-  if (!isPegboard(layout.fixture.type)) return settleRow(layout, reflected.reverse(), updated);
-  return reflected.map(({ position, x }) => updated('positions', position, { xCm: toCm(x) }));
+  const { fixture, positions, width } = layout;
+  if (!isPegboard(fixture.type)) {
+    return settleRow(layout, positions.map((item) => ({ ...item, x: mirroredX(item, width) })).reverse(), updated);
+  }
+  const reflected = pegMirror(pegGridOf(fixture), positions);
+  return positions.map((item) => updated('positions', item.position, { xCm: toCm(reflected(item)) }));
 }
 
 /** Reflects every fixture and position within its own container. */

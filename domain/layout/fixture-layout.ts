@@ -1,6 +1,7 @@
 import { holdsPositions, toLength, type Fixture, type Length, type Position, type Product } from '@/domain/rows';
 
 import {
+  clamp,
   compareText,
   fixtureBox,
   greatest,
@@ -12,7 +13,7 @@ import {
   sum,
   topOf,
 } from './geometry';
-import { clashing, hungFrom, nearestPeg, pegGridOf, usedInFullestRow } from './pegboard';
+import { clashing, hungFrom, pegGridOf, usedInFullestRow } from './pegboard';
 import { settle } from './settle';
 import { positionSize, tooDeepBy } from './size';
 import type { Box, FixtureLayout, PositionLayout } from './types';
@@ -25,11 +26,14 @@ export interface Stock {
 /** What a fixture's products must stay clear of, relative to the segment. */
 export interface Surroundings {
   segmentHeight: Length;
+  /** All but obstructions. */
   fixtures: readonly Box[];
+  /** Shelves, bars, bins and chests, which stand out from the back. */
+  ledges: readonly Box[];
   obstructions: readonly Box[];
 }
 
-export const OPEN_SPACE: Surroundings = { segmentHeight: Infinity, fixtures: [], obstructions: [] };
+export const OPEN_SPACE: Surroundings = { segmentHeight: Infinity, fixtures: [], ledges: [], obstructions: [] };
 
 type Placed = Stock & Box;
 
@@ -51,12 +55,13 @@ function placeInRow(fixture: Fixture, stock: readonly Stock[]): Placed[] {
   return settle(stored.sort(byPlace), toLength(fixture.widthCm));
 }
 
+/** Each hangs where it is stored, between pegs too: only edits snap. */
 function placeOnPegs(fixture: Fixture, stock: readonly Stock[]): Placed[] {
   const grid = pegGridOf(fixture);
   return stock
     .map(({ position, product }) => {
-      const peg = nearestPeg(grid, { x: toLength(position.xCm), y: toLength(position.yCm) });
-      return { position, product, ...hungFrom(peg, positionSize(position, product)) };
+      const y = grid.singleRow ? grid.top : clamp(toLength(position.yCm), 0, toLength(fixture.heightCm));
+      return { position, product, ...hungFrom({ x: toLength(position.xCm), y }, positionSize(position, product)) };
     })
     .sort((one, other) => topOf(other) - topOf(one) || byPlace(one, other));
 }
@@ -73,10 +78,17 @@ function tooTallBy(fixture: Fixture, own: Box, item: Box, around: Surroundings):
   return Math.max(0, excess);
 }
 
-/** The drawn layout: a pure function of the rows, whatever order they come in. */
+/** How far a pack on a peg, relative to the segment, reaches down into a ledge or the floor. */
+function tooLongBy(item: Box, { ledges }: Surroundings): Length {
+  const intoLedge = greatest(ledges, (ledge) => (overlap(ledge, item) ? topOf(ledge) - item.y : 0));
+  return Math.max(intoLedge, -item.y);
+}
+
+/** A pure function of the rows, whatever order they come in. `withOverlaps` adds what depends on others' products. */
 export function layOutFixture(fixture: Fixture, stock: readonly Stock[], around: Surroundings): FixtureLayout {
   const box = fixtureBox(fixture);
-  if (!holdsPositions(fixture.type)) return { ...box, fixture, positions: [], used: 0, overflow: 0 };
+  const bare = { ...box, fixture, positions: [], used: 0, overflow: 0, overlaps: false, isCrowded: false };
+  if (!holdsPositions(fixture.type)) return bare;
 
   const pegged = isPegboard(fixture.type);
   const placed = pegged ? placeOnPegs(fixture, stock) : placeInRow(fixture, stock);
@@ -91,15 +103,16 @@ export function layOutFixture(fixture: Fixture, stock: readonly Stock[], around:
       width: item.width,
       height: item.height,
       tooDeepBy: tooDeepBy(item.position, item.product, fixture),
-      tooTallBy: pegged ? 0 : tooTallBy(fixture, box, inSegment, around),
+      tooTallBy: pegged ? tooLongBy(inSegment, around) : tooTallBy(fixture, box, inSegment, around),
       obstructed: around.obstructions.some((obstruction) => overlap(obstruction, inSegment)),
       clashes: clashes?.has(item) ?? false,
+      collides: false,
     };
   });
   return {
-    ...box,
-    fixture,
+    ...bare,
     positions,
+    isCrowded: Boolean(clashes?.size),
     used: pegged ? usedInFullestRow(placed) : sum(placed, (item) => item.width),
     overflow: greatest(placed, (item) => rightOf(item) - box.width),
   };

@@ -1,7 +1,8 @@
 import type { Length } from '@/domain/rows';
 
 import { shifted, isPegboard, rightOf, topOf } from './geometry';
-import type { Box, FixtureLayout, ItemRef, Plan, Point, SegmentLayout } from './types';
+import { fixturesBackToFront } from './paint-order';
+import type { Box, ItemRef, Plan, Point, SegmentLayout } from './types';
 
 /** 0 inside the box. */
 export function distanceTo(box: Box, { x, y }: Point): Length {
@@ -23,12 +24,6 @@ export function segmentAt(plan: Plan, x: Length): SegmentLayout | undefined {
   return nearest(plan.segments, (segment) => distanceTo(segment, { x, y: 0 }));
 }
 
-/** Pegboards are at the back and obstructions at the front, in the drawing and under a finger. */
-export function depthOrder({ fixture: { type } }: FixtureLayout): number {
-  if (isPegboard(type)) return 0;
-  return type === 'obstruction' ? 3 : type === 'sign' ? 2 : 1;
-}
-
 interface Target {
   item: ItemRef;
   distance: Length;
@@ -41,8 +36,7 @@ function targetsNear(plan: Plan, point: Point, reach: Length): { solid: Target[]
   const offer = (list: Target[], item: ItemRef, distance: Length): unknown =>
     distance <= reach && list.push({ item, distance });
   for (const segment of plan.segments) {
-    const fixtures = [...segment.fixtures].sort((one, other) => depthOrder(other) - depthOrder(one));
-    for (const layout of fixtures) {
+    for (const layout of fixturesBackToFront(segment).reverse()) {
       const box = shifted(layout, segment);
       for (const item of layout.positions) {
         offer(solid, { kind: 'position', id: item.position.id }, distanceTo(shifted(item, box), point));

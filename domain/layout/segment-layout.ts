@@ -1,7 +1,8 @@
-import { toLength, type Fixture, type Length, type Position, type Segment } from '@/domain/rows';
+import { holdsPositions, toLength, type Fixture, type Length, type Position, type Segment } from '@/domain/rows';
 
 import { layOutFixture, type Stock, type Surroundings } from './fixture-layout';
-import { compareText, fixtureBox, topOf } from './geometry';
+import { compareText, fixtureBox, isPegboard, topOf } from './geometry';
+import { withOverlaps } from './overlaps';
 import type { FixtureLayout, PlanRows, SegmentLayout } from './types';
 
 /** A planogram's rows, and each row's children by its id. */
@@ -44,7 +45,7 @@ function hasSameStock(layout: FixtureLayout, { rows, positionsOf }: Family): boo
 }
 
 function sharedWith(earlier: FixtureLayout | undefined, fresh: FixtureLayout): FixtureLayout {
-  if (!earlier) return fresh;
+  if (!earlier || earlier === fresh) return fresh;
   const known = new Map(earlier.positions.map((item) => [item.position.id, item]));
   const positions = fresh.positions.map((item) => keptIfEqual(known.get(item.position.id), item));
   return keptIfEqual(earlier, { ...fresh, positions: keptIfSameItems(earlier.positions, positions) });
@@ -54,6 +55,7 @@ function surroundingsOf(fixtures: readonly Fixture[], segmentHeight: Length): Su
   return {
     segmentHeight,
     fixtures: fixtures.filter(({ type }) => type !== 'obstruction').map(fixtureBox),
+    ledges: fixtures.filter(({ type }) => holdsPositions(type) && !isPegboard(type)).map(fixtureBox),
     obstructions: fixtures.filter(({ type }) => type === 'obstruction').map(fixtureBox),
   };
 }
@@ -73,12 +75,13 @@ export function layOutSegment(segment: Segment, x: Length, family: Family, earli
     fixtures.every((fixture) => known.get(fixture.id)?.fixture === fixture);
 
   let around: Surroundings | undefined;
-  const layouts = fixtures.map((fixture) => {
+  const apart = fixtures.map((fixture) => {
     const before = known.get(fixture.id);
     if (before && sameSurroundings && hasSameStock(before, family)) return before;
     around ??= surroundingsOf(fixtures, height);
-    return sharedWith(before, layOutFixture(fixture, stockOf(fixture, family), around));
+    return layOutFixture(fixture, stockOf(fixture, family), around);
   });
+  const layouts = withOverlaps(apart).map((layout) => sharedWith(known.get(layout.fixture.id), layout));
   return keptIfEqual(earlier, {
     segment,
     x,

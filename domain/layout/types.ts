@@ -18,8 +18,10 @@ export interface PositionLayout extends Box {
   tooDeepBy: Length;
   tooTallBy: Length;
   obstructed: boolean;
-  /** On a pegboard: it shares a cell with another position, or passes the board's side. */
+  /** On a pegboard: it overlaps another position of that board, or passes the board's side. */
   clashes: boolean;
+  /** It overlaps a position of another fixture. */
+  collides: boolean;
 }
 
 /** A fixture as it is drawn, relative to its segment. */
@@ -30,6 +32,10 @@ export interface FixtureLayout extends Box {
   /** The summed width of its positions; on a pegboard, of the fullest row. */
   used: Length;
   overflow: Length;
+  /** It takes the room of another fixture or, as a sign, hides products. */
+  overlaps: boolean;
+  /** Any of its positions clashes or collides. */
+  isCrowded: boolean;
 }
 
 /** A segment as it is drawn, relative to the planogram. */

@@ -14,7 +14,7 @@ export function refusalText(refusal: Refusal): string {
 }
 
 export function noticeText({ code, params }: Notice): string {
-  return t(`layout.notices.${code}`, params as AnyParams);
+  return t(`layout.notices.${code}`, { ...params } as AnyParams);
 }
 
 export function fitText({ free, overflow }: Fit): string {

@@ -21,7 +21,7 @@ import { clamp, findItem, type Box, type ItemRef, type Plan } from '@/domain/lay
 import { currentEditor } from '@/services/editor/editor.state';
 import { viewSettingsState } from '@/services/settings/view-settings.state';
 
-import { editorState, selectedPlace } from './use-editor';
+import { editorState, selectedPlace, useEditor } from './use-editor';
 import { changeViewSettings } from './use-view-settings';
 
 const GLIDE = { duration: durations.quick };
@@ -67,7 +67,7 @@ function drawnAt(view: View, viewport: Viewport): Drawn {
   return { zoom: view.zoom, nearby: nearViewport(view, viewport) };
 }
 
-export function useCamera(firstPlan: Plan, viewport: Viewport): Camera {
+export function useCamera(firstPlan: Plan, viewport: Viewport, isDragging: boolean): Camera {
   const [lastZoom] = useState(() => viewSettingsState.getState().zoom);
   const [first] = useState(() => openingView(firstPlan, viewport, lastZoom));
   const [drawn, setDrawn] = useState(() => drawnAt(first, viewport));
@@ -165,6 +165,17 @@ export function useCamera(firstPlan: Plan, viewport: Viewport): Camera {
     );
   });
   useEffect(() => followViewport(), [viewport]);
+
+  const width = useEditor(({ plan }) => plan?.width);
+  const height = useEditor(({ plan }) => plan?.height);
+  const shownSize = useRef({ width, height });
+  const followSize = useEffectEvent(() => {
+    // Not under a finger, which would lose hold of its handle.
+    if (isDragging || (shownSize.current.width === width && shownSize.current.height === height)) return;
+    shownSize.current = { width, height };
+    if (showsAll.current) glideTo(fitted(extent(), viewport), true);
+  });
+  useEffect(() => followSize(), [width, height, isDragging]);
 
   const drawnZoom = drawn.zoom;
   function drawNear(nearby: Box): void {

@@ -2,6 +2,7 @@ import { useEffect, useRef, useState } from 'react';
 
 import { dragEdit, type Drag, type Edge } from '@/domain/editing';
 import { boxInPlan, type Box, type Point } from '@/domain/layout';
+import { useUnits } from '@/hooks/settings/use-units';
 import { playHaptic } from '@/services/editor/haptics.adapter';
 
 import { editorState, selectedPlace } from './use-editor';
@@ -10,6 +11,7 @@ import { useEdits } from './use-edits';
 export interface Dragging {
   /** Where the moved item stood, for the ghost that follows the finger. Null while nothing is being moved. */
   ghost: { box: Box; refused: boolean } | null;
+  isUnderWay: boolean;
   begin: (edge: Edge | null) => void;
   move: (by: Point) => void;
   end: (keep: boolean) => void;
@@ -18,6 +20,8 @@ export interface Dragging {
 /** Drags the selected item. The plan previews where it would land, and letting go makes that one edit. */
 export function useDrag(): Dragging {
   const edits = useEdits();
+  const units = useUnits();
+  const [isUnderWay, setIsUnderWay] = useState(false);
   const drag = useRef<Drag>(null);
   const awaitsFrame = useRef(false);
   const [ghost, setGhost] = useState<Dragging['ghost']>(null);
@@ -27,7 +31,8 @@ export function useDrag(): Dragging {
     const place = selectedPlace(editorState());
     if (!item || !place) return;
     const box = boxInPlan(place);
-    drag.current = { item, edge, box, by: { x: 0, y: 0 } };
+    drag.current = { item, edge, box, by: { x: 0, y: 0 }, units };
+    setIsUnderWay(true);
     playHaptic('tick');
     if (!edge) setGhost({ box, refused: false });
   }
@@ -53,9 +58,10 @@ export function useDrag(): Dragging {
     preview();
     drag.current = null;
     setGhost(null);
+    setIsUnderWay(false);
     edits.endPreview(keep);
   }
 
   useEffect(() => () => void (drag.current = null), []);
-  return { ghost, begin, move, end };
+  return { ghost, isUnderWay, begin, move, end };
 }

@@ -33,8 +33,8 @@ test('the analysis follows offline edits, and recent edits say who changed an it
   await open('Recent edits');
   await eventually(async () =>
     expect((await texts('recent-edit')).slice(0, 2)).toEqual([
-      expect.stringMatching(/ASegment 1 · Shelf at 40 cmWaiting to sync · You$/),
-      expect.stringMatching(/BSegment 1 · Shelf at 40 cmWaiting to sync · You$/),
+      expect.stringMatching(/ASegment 1, shelf 1, 1st from leftWaiting to sync · You$/),
+      expect.stringMatching(/BSegment 1, shelf 1, 2nd from leftWaiting to sync · You$/),
     ]),
   );
   await context.setOffline(false);

@@ -1,4 +1,4 @@
-import { stocked } from '@/__tests__/support/plans';
+import { PEGBOARD, stocked } from '@/__tests__/support/plans';
 import { aFixture } from '@/__tests__/support/rows';
 import { analyse, sharesOfShelf } from '@/domain/analysis';
 import { planOf } from '@/domain/layout';
@@ -49,6 +49,15 @@ test('shares are by width, widest first, and brands group ignoring case', () => 
     ['C', 0.4, 4],
     ['A', 0.2, 1],
   ]);
+});
+
+test('a pegboard is measured as its shares are, row by row', () => {
+  const { rows } = stocked('50x2@0 50x1@0', PEGBOARD);
+  rows.positions[1].yCm = 50.8;
+  const plan = planOf(rows);
+
+  expect(analyse(plan)).toMatchObject({ room: toLength(240), used: toLength(150), free: toLength(90) });
+  expect(sharesOfShelf(plan, 'brand')).toMatchObject([{ width: toLength(150) }]);
 });
 
 test('an empty shelf is all free and has no shares', () => {

@@ -6,11 +6,12 @@ import { toLength } from '@/domain/rows';
 import { after, changesOf, drawnXs, newId, PEGBOARD, refusalOf, stocked } from '../../support/plans';
 import { aFixture } from '../../support/rows';
 
-function drag(plan, kind, id, xCm, yCm, edge = null) {
+function drag(plan, kind, id, xCm, yCm, edge = null, units = 'cm') {
   const item = { kind, id };
   return dragEdit(plan, {
     item,
     edge,
+    units,
     box: boxInPlan(findItem(plan, item)),
     by: { x: toLength(xCm), y: toLength(yCm) },
   });
@@ -26,6 +27,11 @@ describe('a dragged position', () => {
     const { plan, a } = stocked('10x1@0 10.25x1@50');
     expect(drawnXs(after(plan, drag(plan, 'position', a, 61.4, 2)))).toEqual([60.25, 50]);
     expect(drawnXs(after(plan, drag(plan, 'position', a, 22.4, 2)))).toEqual([22, 50]);
+  });
+
+  test('snaps to half inches in an inch workspace', () => {
+    const { plan, a } = stocked('10x1@0');
+    expect(drawnXs(after(plan, drag(plan, 'position', a, 22.4, 2, null, 'in')))).toEqual([22.86]);
   });
 
   test('lands on the fixture nearest to its foot, never on a sign', () => {

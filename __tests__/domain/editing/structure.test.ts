@@ -136,6 +136,13 @@ describe('segments', () => {
     expect(resized.rows.fixtures.get(fixture.id).widthCm).toBe(133);
   });
 
+  test('a sign that was narrowed with its segment does not grow with it', () => {
+    const { plan, segment, fixture } = stocked('', { type: 'sign' });
+    const narrow = after(plan, resizeSegment(plan, segment.id, { widthCm: 60 }));
+    const wide = after(narrow, resizeSegment(narrow, segment.id, { widthCm: 200 }));
+    expect(wide.rows.fixtures.get(fixture.id).widthCm).toBe(60);
+  });
+
   test('they are duplicated in place, reordered and deleted, but for the last', () => {
     const { plan, segment, second } = twoBays();
     const doubled = after(plan, duplicateSegment(plan, segment.id, newId));
@@ -180,6 +187,12 @@ describe('fixtures', () => {
     expect(shelves.every((shelf) => shelf.width === toLength(120))).toBe(true);
     expect(shelves.some((one) => shelves.some((other) => one !== other && overlap(one, other)))).toBe(false);
     expect([...plan.rows.fixtures.values()].slice(0, 5).map(({ yCm }) => yCm)).toEqual([10, 44, 78, 112, 146]);
+  });
+
+  test('in an inch workspace a new shelf has round inches', () => {
+    const { plan, segment } = bare();
+    const [{ after: shelf }] = changesOf(addFixture(plan, segment.id, 'shelf', newId, {}, 'in'));
+    expect(shelf).toMatchObject({ yCm: 10.16, heightCm: 2.54, depthCm: 45.72 });
   });
 
   test('a move writes one row, stays inside, and narrows to a narrower segment', () => {

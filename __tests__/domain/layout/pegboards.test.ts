@@ -1,6 +1,15 @@
 import { planWarnings } from '@/domain/analysis';
-import { addPosition, dropPosition, editFixture, mirrorPosition, mirrorSegment, setFacings } from '@/domain/editing';
-import { facingsThatFit, findFixture } from '@/domain/layout';
+import {
+  addPosition,
+  dropPosition,
+  editFixture,
+  editPosition,
+  turnPosition,
+  mirrorPosition,
+  mirrorSegment,
+  setFacings,
+} from '@/domain/editing';
+import { facingsThatFit, faultyFixtures, findFixture } from '@/domain/layout';
 
 import { after, changesOf, drawn, drawnXs, newId, PEGBOARD, refusalOf, stocked } from '../../support/plans';
 import { aProduct } from '../../support/rows';
@@ -77,6 +86,27 @@ test('an overlap from elsewhere is marked, and − and moving out stay possible'
   expect(setFacings(plan, a, { facingsWide: 2 }).ok).toBe(true);
   expect(refusalOf(setFacings(plan, a, { facingsWide: 4 }))).toEqual(B_IN_THE_WAY);
   expect(planWarnings(after(plan, dropPosition(plan, b, { fixtureId: fixture.id, xCm: 60, yCm: 99 })))).toEqual([]);
+});
+
+test('packs stored between pegs are drawn there, and clash only if they overlap', () => {
+  const { plan, segment, fixture, c } = stocked('9x1@1.3 10.16x1@10.3 9x1@111', PEGBOARD);
+  expect([drawnXs(plan), planWarnings(plan)]).toEqual([[1.3, 10.3, 111], []]);
+  const mirrored = after(plan, mirrorSegment(plan, segment.id));
+  expect([drawnXs(mirrored), planWarnings(mirrored)]).toEqual([[109.7, 99.54, 0], []]);
+  expect(drawnXs(after(plan, dropPosition(plan, c, { fixtureId: fixture.id, xCm: 50, yCm: 50 })))[2]).toBe(50.8);
+  expect(faultyFixtures(stocked('9x1@1.3 9x1@10.2', PEGBOARD).plan)).toHaveLength(1);
+});
+
+test('a typed place goes to the nearest peg and says so, and one off the board is refused', () => {
+  const { plan, a } = stocked('9x1@0', PEGBOARD);
+  expect(editPosition(plan, a, { xCm: 10, yCm: 50.8 }).notice).toEqual({ code: 'hungNearby' });
+  expect(editPosition(plan, a, { xCm: 10.16, yCm: 50.8 }).notice).toBeUndefined();
+  expect(refusalOf(editPosition(plan, a, { yCm: 110 }))).toEqual({ code: 'outsideFixture', params: { cm: 10 } });
+});
+
+test('a turn that would reach a neighbour is refused', () => {
+  const { plan, a } = stocked('9x1@0 9x1@10.16', PEGBOARD);
+  expect(refusalOf(turnPosition(plan, a, 'front90'))).toEqual(B_IN_THE_WAY);
 });
 
 test('a new pitch moves positions to its pegs, unless they would then clash', () => {

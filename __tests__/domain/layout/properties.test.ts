@@ -1,10 +1,22 @@
 import fc from 'fast-check';
 
+import { analyse, planWarnings } from '@/domain/analysis';
 import * as edits from '@/domain/editing';
-import { greatest, isPegboard, overlap, planOf, rightOf, sum, walkFixtures, walkPositions } from '@/domain/layout';
-import { FIXTURE_TYPES, descriptorOf } from '@/domain/rows';
+import {
+  greatest,
+  isPegboard,
+  overlap,
+  planOf,
+  rightOf,
+  shifted,
+  sum,
+  walkFixtures,
+  walkPositions,
+} from '@/domain/layout';
+import { FIXTURE_TYPES, descriptorOf, ORIENTATIONS, toCm, toLength } from '@/domain/rows';
+import { formatAmount, parseLength } from '@/domain/units';
 
-import { after, changesOf, drawing, newId, rowsOf } from '../../support/plans';
+import { after, changesOf, drawing, drawn, newId, rowsOf, spareCm, stocked } from '../../support/plans';
 import { aFixture, aPlanogram, aPosition, aProduct, aSegment } from '../../support/rows';
 
 const cm = (min, max) => fc.integer({ min: min * 100, max: max * 100 }).map((hundredths) => hundredths / 100);
@@ -14,6 +26,7 @@ const anyStock = fc.record({
   facingsWide: fc.integer({ min: 1, max: 4 }),
   xCm: fc.oneof(cm(-50, 200), fc.constant(0)),
   yCm: cm(0, 40),
+  orientation: fc.constantFrom(...ORIENTATIONS),
 });
 const anyFixture = fc.record({
   type: fc.constantFrom('shelf', 'bar', 'bin', 'chest', 'pegboard_multi', 'pegboard_single'),
@@ -58,6 +71,7 @@ const EDITS = [
     edits.dropPosition(plan, position, { fixtureId: fixture, xCm: length - 20, yCm: length }),
   (plan, { position, length }) => edits.editPosition(plan, position, { xCm: length, facingsWide: 2 }),
   (plan, { position }) => edits.mirrorPosition(plan, position),
+  (plan, { position, length }) => edits.turnPosition(plan, position, pick(ORIENTATIONS, Math.floor(length))),
   (plan, { position }) => edits.deletePosition(plan, position),
   (plan, { fixture }) => edits.closeGaps(plan, fixture),
   (plan, { segment, length }) => edits.addFixture(plan, segment, pick(FIXTURE_TYPES, Math.floor(length)), newId),
@@ -195,3 +209,99 @@ holds('every change set is one that the server takes, in its order', anyPlan, an
     }
   });
 });
+
+holds('packs of different fixtures are marked just when they overlap', anyPlan, anySession, (start, session) => {
+  const plan = play(start, session, () => {});
+  for (const { segment, fixture, position } of walkPositions(plan)) {
+    const others = segment.fixtures
+      .filter((other) => other !== fixture)
+      .flatMap((other) => other.positions.map((item) => shifted(item, other)));
+    expect(position.collides).toBe(others.some((other) => overlap(other, shifted(position, fixture))));
+  }
+});
+
+holds(
+  'a pack added to pegs has no warning, and gives none to anything else',
+  anyPlan,
+  cm(1, 30),
+  cm(1, 60),
+  (plan, widthCm, heightCm) => {
+    for (const { fixture } of walkFixtures(plan).filter((place) => isPegboard(place.fixture.fixture.type))) {
+      const result = edits.addPosition(plan, fixture.fixture.id, aProduct({ widthCm, heightCm }), newId);
+      if (result.ok) expect(planWarnings(after(plan, result))).toHaveLength(planWarnings(plan).length);
+    }
+  },
+);
+
+holds(
+  'a turned pack takes the room of the same pack measured that way',
+  fc.tuple(cm(1, 40), cm(1, 40), cm(1, 40)),
+  fc.constantFrom(...ORIENTATIONS),
+  fc.constantFrom('shelf', 'bar', 'bin', 'pegboard_multi'),
+  ([w, h, d], orientation, type) => {
+    const [widthCm, heightCm, depthCm] = {
+      front: [w, h, d],
+      front90: [h, w, d],
+      side: [d, h, w],
+      side90: [h, d, w],
+      top: [w, d, h],
+      top90: [d, w, h],
+    }[orientation];
+    const { rows, segment } = stocked('1x3@0 20x2@50.8', { type });
+    const outcome = (size, turn) => {
+      const plan = planOf({
+        ...rows,
+        products: [{ ...rows.products[0], ...size }, rows.products[1]],
+        positions: [{ ...rows.positions[0], facingsHigh: 4, facingsDeep: 2, orientation: turn }, rows.positions[1]],
+      });
+      const warnings = planWarnings(plan).map(({ code, cm: by }) => [code, by]);
+      return [drawing(plan), drawing(after(plan, edits.mirrorSegment(plan, segment.id))), warnings, analyse(plan)];
+    };
+    expect(outcome({ widthCm: w, heightCm: h, depthCm: d }, orientation)).toEqual(
+      outcome({ widthCm, heightCm, depthCm }, 'front'),
+    );
+  },
+);
+
+holds(
+  'inches typed as 32nds or hundredths fill their sum exactly, and the least more is seen to be over',
+  fc.constantFrom(32, 100),
+  fc.array(fc.tuple(fc.integer({ min: 50, max: 400 }), fc.integer({ min: 1, max: 9 })), { minLength: 1, maxLength: 6 }),
+  (parts, stock) => {
+    const inches = (count) => parseLength(`${count}/${parts}`, 'in');
+    const total = sum(stock, ([width, facings]) => width * facings);
+    const spare = (widthCm) => {
+      const shelf = stocked(stock.map(([width, facings]) => `${inches(width)}x${facings}@0`).join(' '), { widthCm });
+      return spareCm(shelf.plan, shelf.fixture.id);
+    };
+    expect(spare(inches(total))).toBe(0);
+    expect(spare(inches(total - 1))).toBe(-inches(1));
+    const leastOver = -spare(toCm(toLength(inches(total)) - 1));
+    expect(['cm', 'in'].map((units) => Number(formatAmount(leastOver, units)) > 0)).toEqual([true, true]);
+  },
+);
+
+holds(
+  'a mirror gives x = width − x − own width if the neighbours can part there, and else the nearest',
+  anyPlan,
+  (plan) => {
+    for (const row of rowFixtures(plan)) {
+      for (const item of row.positions) {
+        const { id } = item.position;
+        const wanted = row.width - item.x - item.width;
+        const others = row.positions.filter((other) => other !== item);
+        const misses = [...Array(others.length + 1).keys()].map((at) => {
+          const left = sum(others.slice(0, at), (other) => other.width);
+          return Math.max(0, left - wanted, wanted - left - Math.max(0, row.width - row.used));
+        });
+        const result = edits.mirrorPosition(plan, id);
+        const mirrored = after(plan, result);
+        expect(Math.abs(drawn(mirrored, id).x - wanted)).toBe(Math.min(...misses));
+        expect(result.notice !== undefined).toBe(Math.min(...misses) > 0);
+        const xs = others.map(({ position }) => drawn(mirrored, position.id).x);
+        expect(xs).toEqual([...xs].sort((one, other) => one - other));
+        expect(changesOf(result).every((change) => change.id === id || change.incidental)).toBe(true);
+      }
+    }
+  },
+);

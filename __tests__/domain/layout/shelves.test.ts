@@ -1,4 +1,4 @@
-import { matchCount, matchesRule, planWarnings } from '@/domain/analysis';
+import { matchCount, matchesRule, misfitsAfter, planWarnings } from '@/domain/analysis';
 import {
   addPosition,
   closeGaps,
@@ -9,11 +9,23 @@ import {
   mirrorPosition,
   mirrorSegment,
   setFacings,
+  turnPosition,
 } from '@/domain/editing';
-import { facingsThatFit, findFixture, neighbourOf, overfilledBy, planOf, withChanges } from '@/domain/layout';
+import { facingsThatFit, findFixture, neighbourOf, planOf, withChanges } from '@/domain/layout';
 import { toLength } from '@/domain/rows';
 
-import { after, changesOf, drawn, drawnXs, newId, refusalOf, rowsOf, spareCm, stocked } from '../../support/plans';
+import {
+  after,
+  changesOf,
+  drawn,
+  drawnXs,
+  newId,
+  PEGBOARD,
+  refusalOf,
+  rowsOf,
+  spareCm,
+  stocked,
+} from '../../support/plans';
 import { aFixture, aPosition, aProduct, aRule } from '../../support/rows';
 
 const tap = (name, by) => (plan, shelf) =>
@@ -26,12 +38,24 @@ const add = (widthCm) =>
 const drop = (name, xCm) =>
   edit((plan, shelf) => dropPosition(plan, shelf[name], { fixtureId: shelf.fixture.id, xCm, yCm: 0 }));
 const mirrorAll = edit((plan, { segment }) => mirrorSegment(plan, segment.id));
+const mirror = (name) => edit((plan, shelf) => mirrorPosition(plan, shelf[name]));
+const typeX = (name, xCm) => edit((plan, shelf) => editPosition(plan, shelf[name], { xCm }));
+const addAfter = (name) =>
+  edit((plan, shelf) =>
+    addPosition(plan, shelf.fixture.id, aProduct({ name: 'C' }), newId, { afterId: shelf[name], facingsWide: 2 }),
+  );
+const THREE = '30x1@0 60x1@30 25x1@90';
 const widenA = (plan, { rows }) => withChanges(plan, [], [{ ...rows.products[0], widthCm: 20.1 }]);
 
 test.each([
   ['a tenth is left', 100, '33.3x2@0', [more('a')], [0], 0.1],
   ['an exact fit is not over', 119.7, '17.1x6@0', [more('a')], [0], 0],
   ['inches add up exactly', 121.92, '7.62x15@0', [more('a')], [0], 0],
+  ['quarter inches add up exactly', 121.92, '5.715x8@0 9.525x7@45.72', [more('b')], [0, 45.72], 0],
+  ['neighbours give way to the left of a mirror', 120, THREE, [mirror('a')], [90, 5, 65], 5],
+  ['a second mirror leads back', 120, THREE, [mirror('a'), mirror('a')], [0, 30, 90], 5],
+  ['neighbours give way to the left of a typed x', 120, THREE, [typeX('a', 90)], [90, 5, 65], 5],
+  ['an add can follow a position', 120, '20x1@0 20x1@20', [addAfter('a')], [0, 40, 20], 60],
   ['an overflow is saved', 120, '10x12@0', [more('a')], [0], -10],
   ['the smallest overflow counts', 120, '40.01x2@0', [more('a')], [0], -0.03],
   ['+ pushes only what it touches', 120, '20x1@0 20x1@25 20x1@80', [more('a')], [0, 40, 80], 40],
@@ -50,9 +74,10 @@ test.each([
   ['an add takes the first gap', 120, '30x1@0 30x1@60', [add(25)], [0, 60, 30], 35],
   ['an add with no gap goes last', 120, '30x1@10 30x1@70', [add(45)], [10, 45, 75], 15],
   ['a drop on a tie goes first', 120, '40x1@0 40x1@40 40x1@80', [drop('c', 0)], [40, 80, 0], 0],
+  ['a drop into an overfull row keeps its place', 120, '60x1@0 50x1@60 80x1@110', [drop('a', 70)], [50, 0, 110], -70],
   ['a drop is ordered before it is clamped', 120, '10x1@0 60x1@10', [drop('b', -30)], [60, 0], 50],
   [
-    'a typed x goes by its left edge',
+    'a typed x is kept, and the neighbour changes sides',
     120,
     '10x1@0 60x1@10',
     [edit((plan, { b }) => editPosition(plan, b, { xCm: 0 }))],
@@ -62,7 +87,7 @@ test.each([
   ['a wider product pushes', 120, '20x3@0 30x2@60', [widenA], [0, 60.3], -0.3],
   ['a segment mirrors', 120, '10x3@0', [mirrorAll], [90], 90],
   ['an overfull segment mirrors', 120, '30x2@0 35x2@60', [mirrorAll], [70, 0], -10],
-  ['a position mirrors', 120, '30x1@0 20x1@100', [edit((plan, { a }) => mirrorPosition(plan, a))], [70, 100], 70],
+  ['a position mirrors', 120, '30x1@0 20x1@100', [edit((plan, { a }) => mirrorPosition(plan, a))], [90, 70], 70],
   ['gaps close', 120, '20x1@10 20x1@90', [edit((plan, { fixture }) => closeGaps(plan, fixture.id))], [0, 20], 80],
 ])('%s', (_name, widthCm, stock, steps, xs, spare) => {
   for (const type of ['shelf', 'bar', 'bin', 'chest']) {
@@ -78,6 +103,38 @@ test.each([0, 100, 2.5, NaN])('%p facings are refused', (facingsWide) => {
     code: 'invalid',
     params: { field: 'facingsWide', problem: 'facingsWide' },
   });
+});
+
+test('an x that the neighbours cannot leave free becomes the nearest, with a notice, and they only give way', () => {
+  const { plan, a } = stocked(THREE);
+  const result = editPosition(plan, a, { xCm: 45 });
+  expect(result.notice).toEqual({ code: 'placedNearby', params: { cm: 60 } });
+  expect(changesOf(result).map(({ after: row, incidental }) => [row.xCm, incidental])).toEqual([
+    [60, undefined],
+    [0, true],
+  ]);
+  expect(editPosition(plan, a, { xCm: 90 }).notice).toBeUndefined();
+});
+
+test.each([
+  [500, 410],
+  [-20, 20],
+  [90.01, 0.01],
+])('a typed x of %p is refused', (xCm, cm) => {
+  for (const given of [{}, PEGBOARD]) {
+    const { plan, a } = stocked('30x1@0', given);
+    expect(refusalOf(editPosition(plan, a, { xCm }))).toEqual({ code: 'outsideFixture', params: { cm } });
+  }
+});
+
+test('a turn lowers the facings deep if that is enough, and is refused if not', () => {
+  const { rows, a } = stocked('20x2@0 50x1@40');
+  rows.positions[0].facingsDeep = 5;
+  const plan = planOf(rows);
+  const turned = turnPosition(plan, a, 'side');
+  expect(turned.notice).toEqual({ code: 'depthLowered', params: { count: 2 } });
+  expect(drawn(after(plan, turned), a)).toMatchObject({ width: toLength(16), height: toLength(20) });
+  expect(refusalOf(turnPosition(plan, rows.positions[1].id, 'side'))).toEqual({ code: 'tooDeep', params: { cm: 5 } });
 });
 
 test('products stand on a shelf, hang below a bar and sit in a bin', () => {
@@ -195,14 +252,20 @@ describe('a plan of two shelves', () => {
     ]).toEqual([a, b, onTop.id, c]);
   });
 
-  test('a wider product names the fixtures that it would overfill', () => {
-    const overfilled = (widthCm) =>
-      overfilledBy(plan, { ...rows.products[1], widthCm }).map((place) => [
-        place.fixture.fixture.id,
-        place.fixture.overflow,
+  test('a larger product names what would no longer fit, in any direction', () => {
+    const misfits = (size) =>
+      misfitsAfter(plan, [{ ...rows.products[1], ...size }]).map(({ code, cm, address }) => [
+        code,
+        cm,
+        address.fixture.number,
       ]);
-    expect(overfilled(10.9)).toEqual([]);
-    expect(overfilled(11)).toEqual([[upper.id, toLength(1)]]);
+    expect(misfits({ widthCm: 10.9 })).toEqual([]);
+    expect(misfits({ widthCm: 11 })).toEqual([['overflow', 1, 2]]);
+    expect(misfits({ heightCm: 58 })).toEqual([['tooTall', 1, 1]]);
+    expect(misfits({ depthCm: 47 })).toEqual([
+      ['tooDeep', 2, 2],
+      ['tooDeep', 2, 1],
+    ]);
   });
 });
 
@@ -215,6 +278,11 @@ test.each([
   [{ field: 'facingsWide', value: '10,0' }, true],
 ])('the rule %j matches: %p', (rule, expected) => {
   expect(matchesRule(aRule(rule), { product: aProduct(), position: aPosition({ facingsWide: 10 }) })).toBe(expected);
+});
+
+test('a rule ignores accents', () => {
+  const stock = { product: aProduct({ brand: 'Nestlé' }), position: aPosition() };
+  expect(matchesRule(aRule({ field: 'brand', value: 'Nestle' }), stock)).toBe(true);
 });
 
 test('the count of matches follows a tap and a change of rule', () => {

@@ -3,7 +3,7 @@ import { useDeferredValue, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { MIN_ZOOM, scaleAt } from '@/domain/camera/view';
-import { overfullFixtures, type Box } from '@/domain/layout';
+import { overfullFixtures, segmentsBackToFront, type Box } from '@/domain/layout';
 import { useActiveRule } from '@/hooks/editor/use-active-rule';
 import { useEditor } from '@/hooks/editor/use-editor';
 import { useViewSettings } from '@/hooks/editor/use-view-settings';
@@ -36,6 +36,7 @@ export function Elevation({ zoom, nearby }: { zoom: number; nearby: Box }): Reac
   const selectedId = useEditor((state) => state.selection?.id);
   const look = useLook(zoom);
   if (!plan) return null;
+  const backToFront = segmentsBackToFront(plan.segments);
   return (
     <>
       <View style={styles.segments}>
@@ -44,6 +45,7 @@ export function Elevation({ zoom, nearby }: { zoom: number; nearby: Box }): Reac
             key={layout.segment.id}
             layout={layout}
             number={at + 1}
+            depth={backToFront.indexOf(layout)}
             selected={layout.segment.id === selectedId}
             look={look}
             nearby={nearby}

@@ -2,7 +2,7 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { depthOrder, rightOf, type FixtureLayout } from '@/domain/layout';
+import { rightOf, type FixtureLayout } from '@/domain/layout';
 import type { Length } from '@/domain/rows';
 import { selectAndReveal } from '@/hooks/editor/use-editor';
 
@@ -14,15 +14,23 @@ import { PositionView } from './PositionView';
 interface FixtureViewProps {
   layout: FixtureLayout;
   look: Look;
+  /** From the back of its segment. */
+  depth: number;
   /** The stretch of the fixture that is near the viewport. Numbers, so that most pans change no prop. */
   from: Length;
   to: Length;
 }
 
-export const FixtureView = memo(function FixtureView({ layout, look, from, to }: FixtureViewProps): ReactElement {
+export const FixtureView = memo(function FixtureView({
+  layout,
+  look,
+  depth,
+  from,
+  to,
+}: FixtureViewProps): ReactElement {
   const { fixture } = layout;
   return (
-    <View style={[styles.box, frame(layout, look.scale), { zIndex: depthOrder(layout) }]}>
+    <View style={[styles.box, frame(layout, look.scale), { zIndex: depth }]}>
       <View
         testID={`fixture-${fixture.id}`}
         aria-label={look.names.ofFixture(fixture)}

@@ -26,6 +26,7 @@ export const PositionView = memo(function PositionView({ item, look, near }: Pos
   const pack = packColoursOf(item, look.rule);
   const detailed =
     near && Math.min(item.width / facingsWide, item.height / facingsHigh) * look.scale >= SMALLEST_FACING;
+  const crowded = item.clashes || item.collides;
   const cautioned = item.tooDeepBy > 0 || item.tooTallBy > 0 || item.obstructed;
   return (
     <View
@@ -37,8 +38,8 @@ export const PositionView = memo(function PositionView({ item, look, near }: Pos
       {...activation(() => selectAndReveal({ kind: 'position', id }))}
     >
       {detailed && <Facings item={item} look={look} pack={pack} />}
-      {item.clashes && <View style={[styles.cover, styles.clash, CLASH_HATCH]} />}
-      {cautioned && !item.clashes && <View style={[styles.cover, styles.caution]} />}
+      {crowded && <View style={[styles.cover, styles.clash, CLASH_HATCH]} />}
+      {cautioned && !crowded && <View style={[styles.cover, styles.caution]} />}
     </View>
   );
 });

@@ -5,7 +5,16 @@ import { StyleSheet, Text, View } from 'react-native';
 
 import { elevation } from '@/constants/elevation';
 import { colours } from '@/constants/theme';
-import { clamp, overlap, reachOf, rightOf, shifted, type Box, type SegmentLayout } from '@/domain/layout';
+import {
+  clamp,
+  fixturesBackToFront,
+  overlap,
+  reachOf,
+  rightOf,
+  shifted,
+  type Box,
+  type SegmentLayout,
+} from '@/domain/layout';
 import { toLength } from '@/domain/rows';
 import { selectAndReveal } from '@/hooks/editor/use-editor';
 
@@ -17,17 +26,19 @@ interface SegmentViewProps {
   layout: SegmentLayout;
   /** From 1. */
   number: number;
+  /** From the back. */
+  depth: number;
   selected: boolean;
   look: Look;
   nearby: Box;
 }
 
 const ROOM_FOR_WIDTH = 120;
-const FRONT = 100_000;
 
 export const SegmentView = memo(function SegmentView({
   layout,
   number,
+  depth,
   selected,
   look,
   nearby,
@@ -37,9 +48,9 @@ export const SegmentView = memo(function SegmentView({
   const width = layout.width * look.scale;
   const upright = clamp(toLength(1.2) * look.scale, 0.5, 8);
   const near = shifted(nearby, { x: -layout.x, y: 0 });
+  const depths = new Map(fixturesBackToFront(layout).map((fixture, at) => [fixture, at]));
   return (
-    // Each lies over the one to its right, so that what sticks out stays in sight.
-    <View style={[styles.box, frame(layout, look.scale), { zIndex: FRONT - number }]}>
+    <View style={[styles.box, frame(layout, look.scale), { zIndex: depth }]}>
       <View
         style={[styles.panel, { borderLeftWidth: upright, borderRightWidth: upright, borderBottomWidth: upright * 2 }]}
       />
@@ -63,7 +74,16 @@ export const SegmentView = memo(function SegmentView({
         if (look.culls && !isNear) return null;
         const from = isNear ? Math.max(near.x, reach.x) - fixture.x : 0;
         const to = isNear ? Math.min(rightOf(near), rightOf(reach)) - fixture.x : 0;
-        return <FixtureView key={fixture.fixture.id} layout={fixture} look={look} from={from} to={to} />;
+        return (
+          <FixtureView
+            key={fixture.fixture.id}
+            layout={fixture}
+            look={look}
+            depth={depths.get(fixture) ?? 0}
+            from={from}
+            to={to}
+          />
+        );
       })}
     </View>
   );

@@ -1,0 +1,46 @@
+import type { FixtureType } from '@/domain/rows';
+
+import type { Place } from './find';
+import { compareText, isPegboard, topOf } from './geometry';
+import { nearestPeg, pegGridOf } from './pegboard';
+import type { FixtureLayout, Plan, PositionLayout, SegmentLayout } from './types';
+
+/** Both sorts of pegboard are counted together. */
+export type FixtureKind = Exclude<FixtureType, `pegboard_${string}`> | 'pegboard';
+
+/** A place as someone in the aisle counts it. Every number starts at 1. */
+export interface Address {
+  /** From the left. */
+  segment: number;
+  /** Among those of its kind in the segment: from the floor, and at one height from the left. */
+  fixture?: { kind: FixtureKind; number: number };
+  /** On pegs, the hole that its top left corner is nearest to: rows from the top, columns from the left. */
+  position?: { fromLeft: number } | { row: number; column: number };
+}
+
+function kindOf({ fixture: { type } }: FixtureLayout): FixtureKind {
+  return type === 'pegboard_multi' || type === 'pegboard_single' ? 'pegboard' : type;
+}
+
+function fixtureAddress({ fixtures }: SegmentLayout, own: FixtureLayout): Address['fixture'] {
+  const kind = kindOf(own);
+  const comesBefore = (other: FixtureLayout): boolean =>
+    (other.y - own.y || other.x - own.x || compareText(other.fixture.id, own.fixture.id)) < 0;
+  return { kind, number: fixtures.filter((other) => kindOf(other) === kind && comesBefore(other)).length + 1 };
+}
+
+function positionAddress({ fixture, positions }: FixtureLayout, item: PositionLayout): Address['position'] {
+  if (!isPegboard(fixture.type)) return { fromLeft: positions.indexOf(item) + 1 };
+  const grid = pegGridOf(fixture);
+  const peg = nearestPeg(grid, { x: Math.max(0, item.x), y: topOf(item) });
+  return { row: (grid.top - peg.y) / grid.pitch + 1, column: peg.x / grid.pitch + 1 };
+}
+
+/** `place` is one of this `plan`. */
+export function addressOf(plan: Plan, { segment, fixture, position }: Place): Address {
+  return {
+    segment: plan.segments.indexOf(segment) + 1,
+    fixture: fixture && fixtureAddress(segment, fixture),
+    position: fixture && position && positionAddress(fixture, position),
+  };
+}

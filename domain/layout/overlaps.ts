@@ -1,0 +1,84 @@
+import type { FixtureType } from '@/domain/rows';
+
+import { reachOf } from './fixture-layout';
+import { isPegboard, overlap, shareColumns, shifted, topOf } from './geometry';
+import type { Box, FixtureLayout, PositionLayout, SegmentLayout } from './types';
+
+type Found = Set<FixtureLayout | PositionLayout>;
+
+function isMountedOn(type: FixtureType, back: FixtureType): boolean {
+  return (type === 'shelf' || type === 'bar') && isPegboard(back);
+}
+
+function stockWithin(layout: FixtureLayout, area: Box): PositionLayout[] {
+  const onFixture = shifted(area, { x: -layout.x, y: -layout.y });
+  return layout.positions.filter((item) => overlap(item, onFixture));
+}
+
+/** Notes what of `one` is in the way of `other`. */
+function noteOverlaps(one: FixtureLayout, other: FixtureLayout, found: Found): void {
+  const [type, otherType] = [one.fixture.type, other.fixture.type];
+  if (overlap(one, other) && !isMountedOn(type, otherType) && !isMountedOn(otherType, type)) found.add(one);
+  if (type === 'sign' && stockWithin(other, one).length > 0) found.add(one);
+
+  const theirs = stockWithin(other, reachOf(one)).map((item) => shifted(item, other));
+  for (const item of theirs.length > 0 ? stockWithin(one, reachOf(other)) : []) {
+    const box = shifted(item, one);
+    if (theirs.some((their) => overlap(their, box))) found.add(item);
+  }
+}
+
+/** Sweeps upward, so only fixtures whose reaches meet are compared. Obstructions are meant to stand in front. */
+function overlapsAmong(layouts: readonly FixtureLayout[]): Found {
+  const found: Found = new Set();
+  const upward = layouts
+    .filter(({ fixture }) => fixture.type !== 'obstruction')
+    .map((layout) => ({ layout, reach: reachOf(layout) }))
+    .sort((one, other) => one.reach.y - other.reach.y);
+  let reaching: typeof upward = [];
+  for (const next of upward) {
+    reaching = reaching.filter(({ reach }) => topOf(reach) > next.reach.y);
+    for (const { layout, reach } of reaching) {
+      if (!shareColumns(reach, next.reach)) continue;
+      noteOverlaps(layout, next.layout, found);
+      noteOverlaps(next.layout, layout, found);
+    }
+    reaching.push(next);
+  }
+  return found;
+}
+
+function marked(layout: FixtureLayout, found: Found): FixtureLayout {
+  const overlaps = found.has(layout);
+  const isRight = (item: PositionLayout): boolean => item.collides === found.has(item);
+  if (overlaps === layout.overlaps && layout.positions.every(isRight)) return layout;
+  const positions = layout.positions.map((item) => (isRight(item) ? item : { ...item, collides: !item.collides }));
+  return { ...layout, overlaps, positions, isCrowded: positions.some((item) => item.clashes || item.collides) };
+}
+
+/** One segment's fixtures, marked where they or their products overlap. Those marked rightly already are kept. */
+export function withOverlaps(layouts: readonly FixtureLayout[]): FixtureLayout[] {
+  const found = overlapsAmong(layouts);
+  return layouts.map((layout) => marked(layout, found));
+}
+
+function stockSeenFrom(board: FixtureLayout, holder: FixtureLayout): readonly PositionLayout[] {
+  if (holder === board) return holder.positions;
+  return holder.positions.map((item) => ({
+    ...item,
+    ...shifted(item, { x: holder.x - board.x, y: holder.y - board.y }),
+  }));
+}
+
+/** The packs on all of a segment's pegboards, relative to `board`. */
+export function hungAround(segment: SegmentLayout, board: FixtureLayout): PositionLayout[] {
+  return segment.fixtures.flatMap((other) => (isPegboard(other.fixture.type) ? stockSeenFrom(board, other) : []));
+}
+
+/** All that a pack on `board` would touch or hide behind, relative to it: every pack, and every fixture but a board. */
+export function solidsAround(segment: SegmentLayout, board: FixtureLayout): Box[] {
+  return segment.fixtures.flatMap((other) => [
+    ...(isPegboard(other.fixture.type) ? [] : [shifted(other, { x: -board.x, y: -board.y })]),
+    ...stockSeenFrom(board, other),
+  ]);
+}
