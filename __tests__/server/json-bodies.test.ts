@@ -48,7 +48,7 @@ describe('a server with a 256 MB heap', () => {
     ['objects and lists', () => pushOf(list(5_000_000, () => '{}'))],
     ['levels of nesting', () => pushOf(change(`{"a":${'['.repeat(7_000_000)}${']'.repeat(7_000_000)}}`))],
     ['values', () => pushOf(list(7_000_000, () => '0'))],
-    ['different keys', () => pushOf(list(20_000, (row) => change(`{${list(40, (at) => `"k${row}_${at}":0`)}}`)))],
+    ['orders of keys', () => pushOf(list(20_000, (row) => change(`{${list(40, (at) => `"k${row}_${at}":0`)}}`)))],
   ])('refuses too many %s, compressed or not', async (what, body) => {
     const json = body();
     expect(await push(json)).toEqual([413, expect.stringContaining(what)]);
