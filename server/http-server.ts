@@ -5,6 +5,7 @@ import { join } from 'node:path';
 import fastify, { type FastifyInstance } from 'fastify';
 
 import { isLoopback } from './addresses';
+import { lockForServing } from './backup/serving-lock';
 import { readJsonBodies } from './bodies/json-bodies';
 import { signInRoutes, teamRoutes } from './routes/accounts';
 import { attachmentRoutes } from './routes/attachments';
@@ -78,9 +79,13 @@ export async function startHttpServer(storage: Storage, options: ServerOptions):
   await securityHeaders(app, isHttps);
   await app.register((api) => apiRoutes(api, storage));
   await webAppRoutes(app, webDir);
-  await app.listen({ host, port });
+  const unlock = await lockForServing(storage);
+  await app.listen({ host, port }).catch(async (error: unknown) => {
+    await unlock();
+    throw error;
+  });
 
   const shownHost = host.includes(':') ? `[${host}]` : host;
   const url = `${tls ? 'https' : 'http'}://${shownHost}:${(app.server.address() as AddressInfo).port}`;
-  return { url, servesWebApp: webDir !== undefined, close: () => close(app) };
+  return { url, servesWebApp: webDir !== undefined, close: () => close(app).finally(unlock) };
 }

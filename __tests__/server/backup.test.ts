@@ -120,6 +120,7 @@ describe.each(ENGINES)('backup and restore on %s', (engine) => {
     await server.seed({ highlightRules: Array.from({ length: 2000 }, () => aRule()) });
     const lost = await client.pull();
     await restoreInto(server, { overwrite: true });
+    client = { ...client, ...httpClient(server.url, (await client.login(client.user.email)).token) };
     time += 1000;
     await server.seed({ highlightRules: [aRule()] });
 

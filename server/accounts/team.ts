@@ -72,7 +72,8 @@ export async function changeUser(
       await db.deleteFrom('sign_in_attempts').where('email', '=', before.email).execute();
     }
     if (passwordHash || after.disabled) await db.deleteFrom('sessions').where('user_id', '=', userId).execute();
-    return isDeepStrictEqual(before, after) ? before : writeRow(locked, 'users', after, by);
+    // A new password stamps the row too, by which a restore tells the newer account.
+    return !passwordHash && isDeepStrictEqual(before, after) ? before : writeRow(locked, 'users', after, by);
   });
   return value;
 }

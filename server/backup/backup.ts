@@ -1,4 +1,4 @@
-import { createReadStream, createWriteStream, existsSync, readdirSync } from 'node:fs';
+import { createReadStream, createWriteStream, existsSync, readdirSync, readFileSync } from 'node:fs';
 import { mkdir, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { pipeline } from 'node:stream/promises';
@@ -13,6 +13,8 @@ import { SQLITE_FILE, withStorage, type Storage } from '@/server/storage/storage
 
 import { copyDatabase } from './copy-database';
 import { copyFilesOf, type CopyReport, type StoredFile } from './copy-media';
+import { keepNewerAccounts, type AccountsReport } from './keep-accounts';
+import { lockForRestoring } from './serving-lock';
 
 /** Written last, so a folder without it is not a whole backup. */
 const MANIFEST = 'backup.json';
@@ -56,29 +58,49 @@ export async function backUp(storage: Storage, folder: string): Promise<CopyRepo
   return report;
 }
 
-export function checkIsBackup(folder: string): void {
-  if (existsSync(join(folder, MANIFEST)) && existsSync(join(folder, SQLITE_FILE))) return;
-  throw new Error(`${folder} is not a whole backup: it needs ${MANIFEST} and ${SQLITE_FILE}.`);
+export interface RestoreReport extends CopyReport {
+  accounts: AccountsReport;
+}
+
+/** When the backup was made. It throws if `folder` is not one. */
+export function readBackupTime(folder: string): string {
+  const manifest = join(folder, MANIFEST);
+  const isWhole = existsSync(manifest) && existsSync(join(folder, SQLITE_FILE));
+  const text = isWhole ? readFileSync(manifest, 'utf8') : '';
+  if (!text) throw new Error(`${folder} is not a whole backup: it needs ${MANIFEST} and ${SQLITE_FILE}.`);
+  return (JSON.parse(text) as { madeAt: string }).madeAt;
+}
+
+/** Opening a database migrates it, and the backup must stay as it is. It may also be read-only. */
+function withCopyOf<T>(folder: string, storage: Storage, work: (copy: Storage) => Promise<T>): Promise<T> {
+  return withIncomingPath(storage, async (scratch) => {
+    await mkdir(scratch);
+    await pipeline(createReadStream(join(folder, SQLITE_FILE)), createWriteStream(join(scratch, SQLITE_FILE)));
+    return withStorage({ dataDir: scratch, now: storage.now }, work);
+  });
 }
 
 /** The files go first and the database changes in one commit, so an interrupted restore leaves the old data whole. */
-export async function restore(storage: Storage, folder: string, { overwrite = false } = {}): Promise<CopyReport> {
-  checkIsBackup(folder);
-  if (!overwrite && (await holdsData(storage))) {
-    throw new Error(
-      'This server already holds data. Restore into an empty one, or add --overwrite to replace the data.',
-    );
-  }
-  return withIncomingPath(storage, async (scratch) => {
-    // Opening a database migrates it, and the backup must stay as it is. It may also be read-only.
-    await mkdir(scratch);
-    await pipeline(createReadStream(join(folder, SQLITE_FILE)), createWriteStream(join(scratch, SQLITE_FILE)));
-    return withStorage({ dataDir: scratch }, async (copy) => {
+export async function restore(storage: Storage, folder: string, { overwrite = false } = {}): Promise<RestoreReport> {
+  readBackupTime(folder);
+  const unlock = await lockForRestoring(storage);
+  try {
+    if (!overwrite && (await holdsData(storage))) {
+      throw new Error(
+        'This server already holds data. Restore into an empty one, or add --overwrite to replace the data.',
+      );
+    }
+    return await withCopyOf(folder, storage, async (copy) => {
       // SQLite takes a file that a failed copy left empty for a new database.
       if (!(await holdsData(copy))) throw new Error(`${join(folder, SQLITE_FILE)} holds no data.`);
-      const report = await copyFilesOf(copy, { ...copy, dataDir: folder }, storage);
+      const files = await copyFilesOf(copy, { ...copy, dataDir: folder }, storage);
+      // Some of these tokens may have been ended since.
+      await copy.db.deleteFrom('sessions').execute();
+      const accounts = await keepNewerAccounts(storage, copy);
       await copyDatabase(copy, storage);
-      return report;
+      return { ...files, accounts };
     });
-  });
+  } finally {
+    await unlock();
+  }
 }

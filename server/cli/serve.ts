@@ -5,6 +5,8 @@ import { startHttpServer } from '@/server/http-server';
 import { readSettings, type Settings } from '@/server/settings';
 import { withStorage } from '@/server/storage/storage';
 
+import { print } from './print';
+
 function stopSignal(): Promise<unknown> {
   return new Promise((resolve) => process.once('SIGINT', resolve).once('SIGTERM', resolve));
 }
@@ -16,10 +18,10 @@ export async function serve(settings: Settings, webDir: string): Promise<void> {
       const stopped = stopSignal();
       const manager = await createFirstManager(storage);
       if (manager) {
-        console.log('Created an empty workspace and its manager. The password is shown only now.');
-        console.log(`  E-mail:   ${manager.email}\n  Password: ${manager.password}`);
+        print('Created an empty workspace and its manager. The password is shown only now.');
+        print(`  E-mail:   ${manager.email}\n  Password: ${manager.password}`);
       }
-      console.log(`Serving ${server.servesWebApp ? 'the app and its API' : 'the API'} at ${server.url}`);
+      print(`Serving ${server.servesWebApp ? 'the app and its API' : 'the API'} at ${server.url}`);
       await stopped;
     } finally {
       await server.close();
