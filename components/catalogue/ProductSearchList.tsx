@@ -34,39 +34,57 @@ function EmptyCatalogue({ hint }: { hint?: string }): ReactElement {
   return <Placeholder icon="package" title={t('catalogue.empty.title')} message={message} />;
 }
 
-/** A search bar over the matching products. It fills its parent, which may be a screen or a tall sheet. */
-export function ProductSearchList({ onPick, emptyHint, onRefresh }: ProductSearchListProps): ReactElement {
-  const { t } = useTranslation();
-  const { data, error, reload, search, loadMore } = useProductSearch();
+interface ProductResultsProps extends ProductSearchListProps {
+  results: ReturnType<typeof useProductSearch>;
+  /** What a card shows at its right. */
+  renderMark?: (product: Product) => ReactElement;
+}
+
+export function ProductResults({
+  results,
+  onPick,
+  renderMark,
+  emptyHint,
+  onRefresh,
+}: ProductResultsProps): ReactElement {
+  const { data, error, reload, loadMore } = results;
   const cardHeight = Math.round(PRODUCT_CARD_HEIGHT * Math.max(1, useWindowDimensions().fontScale));
   const list = useRef<FlatList<Product>>(null);
   const typed = data?.typed;
 
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [typed]);
 
+  if (error) return <LoadFailure error={error} onRetry={reload} />;
+  if (!data) return <Loading />;
+  return (
+    <CardList
+      ref={list}
+      testID={`products-matching-${data.typed}`}
+      data={data.products}
+      keyExtractor={({ id }) => id}
+      cardHeight={cardHeight}
+      renderCard={(product) => (
+        <ProductCard product={product} height={cardHeight} mark={renderMark?.(product)} onPick={onPick} />
+      )}
+      onEndReached={loadMore}
+      onEndReachedThreshold={0.5}
+      onRefresh={onRefresh}
+      automaticallyAdjustKeyboardInsets
+      ListEmptyComponent={data.typed ? <NoMatches query={data.typed} /> : <EmptyCatalogue hint={emptyHint} />}
+    />
+  );
+}
+
+/** A search bar over the matching products. It fills its parent, which may be a screen or a tall sheet. */
+export function ProductSearchList(props: ProductSearchListProps): ReactElement {
+  const { t } = useTranslation();
+  const results = useProductSearch();
   return (
     <View className="flex-1 gap-3">
       <View className="px-4">
-        <SearchBar label={t('catalogue.search')} onChange={search} />
+        <SearchBar label={t('catalogue.search')} onChange={results.search} />
       </View>
-      {error ? (
-        <LoadFailure error={error} onRetry={reload} />
-      ) : !data ? (
-        <Loading />
-      ) : (
-        <CardList
-          ref={list}
-          testID={`products-matching-${data.typed}`}
-          data={data.products}
-          keyExtractor={({ id }) => id}
-          cardHeight={cardHeight}
-          renderCard={(product) => <ProductCard product={product} height={cardHeight} onPick={onPick} />}
-          onEndReached={loadMore}
-          onEndReachedThreshold={0.5}
-          onRefresh={onRefresh}
-          ListEmptyComponent={data.typed ? <NoMatches query={data.typed} /> : <EmptyCatalogue hint={emptyHint} />}
-        />
-      )}
+      <ProductResults results={results} {...props} />
     </View>
   );
 }

@@ -3,18 +3,31 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { MenuRow, Sheet } from '@/components/ui';
-import { addSegment, closeGaps, deleteFixture, deleteSegment, duplicateSegment, mirrorSegment } from '@/domain/editing';
+import { closeGaps, deleteFixture, deleteSegment } from '@/domain/editing';
 import { isPegboard, sum } from '@/domain/layout';
-import { closeSheet, openSheet, selectAndReveal, useEditor, useSelectedPlace } from '@/hooks/editor/use-editor';
+import { useBuilding } from '@/hooks/editor/use-building';
+import { useClipboard } from '@/hooks/editor/use-clipboard';
+import {
+  closeSheet,
+  editorState,
+  openSheet,
+  selectAndReveal,
+  useEditor,
+  useSelectedPlace,
+} from '@/hooks/editor/use-editor';
 import { useEdits, type PlanEdit } from '@/hooks/editor/use-edits';
 import { ask } from '@/hooks/ui/use-question';
 
 import { placeName } from './names';
+import { PasteRow } from './PasteRow';
+import { SegmentActions } from './SegmentActions';
 
 /** For the selected fixture or segment. A position's actions stand with its facings, in the dock. */
 export function ActionsSheet(): ReactElement | null {
   const { t } = useTranslation();
   const edits = useEdits();
+  const { fill } = useBuilding();
+  const { copy } = useClipboard();
   const plan = useEditor((state) => state.plan);
   const readOnly = useEditor((state) => state.readOnly);
   const place = useSelectedPlace();
@@ -27,6 +40,7 @@ export function ActionsSheet(): ReactElement | null {
   const { fixture, segment } = place;
   const segmentId = segment.segment.id;
   const name = placeName(plan, place);
+  const count = sum(fixture ? [fixture] : segment.fixtures, ({ positions }) => positions.length);
   const isOnlySegment = !fixture && plan.segments.length === 1;
 
   function run(edit: PlanEdit): void {
@@ -40,7 +54,6 @@ export function ActionsSheet(): ReactElement | null {
   }
 
   async function remove(): Promise<void> {
-    const count = sum(fixture ? [fixture] : segment.fixtures, ({ positions }) => positions.length);
     const confirmed = await ask({
       title: t('editorSheets.deleteTitle', { name }),
       message: t('editorSheets.deleteMessage', { count }),
@@ -73,26 +86,18 @@ export function ActionsSheet(): ReactElement | null {
             onPress={() => run((current) => closeGaps(current, fixture.fixture.id))}
           />
         )}
+        {count > 0 && (
+          <MenuRow
+            icon="layers"
+            label={t('editor.fillDepth')}
+            disabled={readOnly}
+            onPress={() => fill(editorState().selection)}
+          />
+        )}
+        {fixture && <MenuRow icon="copy" label={t('editorSheets.copyFixture')} onPress={copy} />}
+        <PasteRow disabled={readOnly} />
         {fixture && <MenuRow icon="maximize" label={t('editorSheets.selectSegment')} onPress={selectSegment} />}
-        <MenuRow
-          icon="repeat"
-          label={t('editor.mirrorSegment')}
-          disabled={readOnly}
-          onPress={() => run((current) => mirrorSegment(current, segmentId))}
-        />
-        <MenuRow
-          icon="copy"
-          label={t('editorSheets.duplicateSegment')}
-          disabled={readOnly}
-          onPress={() => run((current, newId) => duplicateSegment(current, segmentId, newId))}
-        />
-        <MenuRow
-          icon="columns"
-          label={t('editorSheets.addSegment')}
-          hint={t('editorSheets.addSegmentHint')}
-          disabled={readOnly}
-          onPress={() => run(addSegment)}
-        />
+        <SegmentActions plan={plan} segment={segment} disabled={readOnly} run={run} />
         <MenuRow
           icon="trash-2"
           label={t(fixture ? 'editorSheets.deleteFixture' : 'editorSheets.deleteSegment')}

@@ -8,6 +8,7 @@ import { findSegment } from '@/domain/layout';
 import { FIXTURE_TYPES, type FixtureType } from '@/domain/rows';
 import { closeSheet, editorState, selectedPlace, useEditor } from '@/hooks/editor/use-editor';
 import { useEdits, type PlanEdit } from '@/hooks/editor/use-edits';
+import { useUnits } from '@/hooks/settings/use-units';
 
 const ICONS: Record<FixtureType, IconName> = {
   shelf: 'server',
@@ -23,6 +24,7 @@ const ICONS: Record<FixtureType, IconName> = {
 export function AddFixtureSheet(): ReactElement | null {
   const { t } = useTranslation();
   const edits = useEdits();
+  const units = useUnits();
   const plan = useEditor((state) => state.plan);
   const [chosenId, choose] = useState(() => selectedPlace(editorState())?.segment.segment.id);
   if (!plan) return null;
@@ -49,7 +51,7 @@ export function AddFixtureSheet(): ReactElement | null {
               icon={ICONS[type]}
               label={t(`editor.fixtureTypes.${type}`)}
               hint={t(`editorSheets.fixtureHints.${type}`)}
-              onPress={() => add((current, newId) => addFixture(current, segmentId, type, newId))}
+              onPress={() => add((current, newId) => addFixture(current, segmentId, type, newId, {}, units))}
             />
           ))}
         <MenuRow

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { MenuRow, Sheet } from '@/components/ui';
 import { mirrorPlanogram } from '@/domain/editing';
 import { showPlanogramDetails } from '@/hooks/analysis/places';
+import { useBuilding } from '@/hooks/editor/use-building';
 import { closeSheet, openSheet, useEditor } from '@/hooks/editor/use-editor';
 import { useEdits } from '@/hooks/editor/use-edits';
 
@@ -12,6 +13,7 @@ export function EditorMenu(): ReactElement {
   const { t } = useTranslation();
   const name = useEditor(({ plan }) => plan?.planogram.name ?? '');
   const edits = useEdits();
+  const { fill } = useBuilding();
 
   function mirror(): void {
     closeSheet();
@@ -38,6 +40,12 @@ export function EditorMenu(): ReactElement {
           label={t('editor.recentEdits')}
           hint={t('editor.menuHints.recentEdits')}
           onPress={() => openSheet('recentEdits')}
+        />
+        <MenuRow
+          icon="layers"
+          label={t('editor.fillDepth')}
+          hint={t('editor.menuHints.fillDepth')}
+          onPress={() => fill(null)}
         />
         <MenuRow icon="repeat" label={t('editor.mirrorPlanogram')} onPress={mirror} />
       </View>

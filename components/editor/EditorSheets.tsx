@@ -4,8 +4,8 @@ import { AnalysisSheet } from '@/components/analysis/AnalysisSheet';
 import { RecentEditsSheet } from '@/components/analysis/RecentEditsSheet';
 import { ActionsSheet } from '@/components/editor-sheets/ActionsSheet';
 import { AddFixtureSheet } from '@/components/editor-sheets/AddFixtureSheet';
-import { AddProductSheet } from '@/components/editor-sheets/AddProductSheet';
 import { DetailsSheet } from '@/components/editor-sheets/DetailsSheet';
+import { ReplaceProductSheet } from '@/components/editor-sheets/ReplaceProductSheet';
 import { HighlightSheet } from '@/components/highlights/HighlightSheet';
 import { PdfSheet } from '@/components/pdf/PdfSheet';
 import { closeSheet, useEditor, type SheetName } from '@/hooks/editor/use-editor';
@@ -13,6 +13,7 @@ import { useUnits } from '@/hooks/settings/use-units';
 
 import { CountSheet } from './dock/CountSheet';
 import { PositionSheet } from './dock/PositionSheet';
+import { TurnSheet } from './dock/TurnSheet';
 import { EditorMenu } from './EditorMenu';
 
 function OpenPlanPdf(): ReactElement | null {
@@ -23,7 +24,8 @@ function OpenPlanPdf(): ReactElement | null {
 /** Each reads the plan and the selection itself, and calls `closeSheet`. */
 const SHEETS: Partial<Record<SheetName, ReactElement>> = {
   addFixture: <AddFixtureSheet />,
-  addProduct: <AddProductSheet />,
+  replace: <ReplaceProductSheet />,
+  turn: <TurnSheet />,
   actions: <ActionsSheet />,
   details: <DetailsSheet />,
   menu: <EditorMenu />,

@@ -5,6 +5,7 @@ import { Pressable, View } from 'react-native';
 import { Copy, Icon, type IconName } from '@/components/ui';
 import { useActiveRule } from '@/hooks/editor/use-active-rule';
 import { openSheet, useEditor } from '@/hooks/editor/use-editor';
+import { openPicker } from '@/hooks/editor/use-picker';
 import { changeViewSettings, useViewSettings } from '@/hooks/editor/use-view-settings';
 
 interface ToolProps {
@@ -43,6 +44,7 @@ function Tool({ icon, caption, label = caption, checked, lit = checked, disabled
 export function Toolbar(): ReactElement {
   const { t } = useTranslation();
   const readOnly = useEditor((state) => state.readOnly);
+  const isPicking = useEditor((state) => state.isPicking);
   const showImages = useViewSettings((settings) => settings.showImages);
   const showLabels = useViewSettings((settings) => settings.showLabels);
   const highlighting = useActiveRule() !== null;
@@ -60,7 +62,8 @@ export function Toolbar(): ReactElement {
         caption={t('editor.tools.product')}
         label={t('editor.addProduct')}
         disabled={readOnly}
-        onPress={() => openSheet('addProduct')}
+        lit={isPicking}
+        onPress={openPicker}
       />
       <Tool
         icon="image"

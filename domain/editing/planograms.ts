@@ -8,6 +8,7 @@ import {
   type Fields,
   type Segment,
 } from '@/domain/rows';
+import { CM_PER_UNIT, type Units } from '@/domain/units';
 
 import { added, removed, updated, type Action, type ActionVerb, type NewId, type RowChange } from './change-set';
 import { copyContents, copyOf } from './copy';
@@ -29,8 +30,13 @@ function refuseWidth(least: number): Refused {
   return refuse({ code: 'widthTooSmall', params: { cm: toCm(least) } });
 }
 
-/** The width is shared evenly by `segmentCount` segments, and the last takes what is left over. */
-export function createPlanogram(fields: PlanogramFields, newId: NewId, segmentCount = 1): EditResult {
+/** The width is shared evenly by `segmentCount` segments, to a hundredth of a unit, and the last takes what is left over. */
+export function createPlanogram(
+  fields: PlanogramFields,
+  newId: NewId,
+  segmentCount = 1,
+  units: Units = 'cm',
+): EditResult {
   const valid = checked('planograms', fields);
   if (!valid.ok) return valid;
   if (!Number.isInteger(segmentCount) || segmentCount < 1) {
@@ -38,7 +44,8 @@ export function createPlanogram(fields: PlanogramFields, newId: NewId, segmentCo
   }
   const planogram = newRow<'planograms'>(newId(), valid.patch);
   const total = toLength(planogram.widthCm);
-  const each = Math.floor(total / segmentCount);
+  const step = toLength(CM_PER_UNIT[units] / 100);
+  const each = Math.floor(total / segmentCount / step) * step;
   if (each < NARROWEST) return refuseWidth(NARROWEST * segmentCount);
 
   const segments = Array.from({ length: segmentCount }, (_, index) =>

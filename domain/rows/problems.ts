@@ -14,6 +14,8 @@ export const PROBLEM_TEXTS = {
   offset: 'Enter a distance in cm',
   index: 'Enter a whole number from 0',
   segmentCount: 'Enter a whole number from 1 to 99',
+  shelfCount: 'Enter a whole number from 0 to 20',
+  shelvesTooClose: 'That many shelves would leave no room between them',
   facingsWide: 'Enter a whole number from 1 to 99',
   facingsHigh: 'Enter a whole number from 1 to 20',
   facingsDeep: 'Enter a whole number from 1 to 50',

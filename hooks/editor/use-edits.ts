@@ -1,6 +1,6 @@
 import { t } from 'i18next';
 
-import type { Accepted, EditResult, NewId } from '@/domain/editing';
+import type { Accepted, EditResult, NewId, Refusal } from '@/domain/editing';
 import { itemWithId, type Plan } from '@/domain/layout';
 import { hideToast, showToast, useShownToast } from '@/hooks/ui/use-shown-toast';
 import { newId } from '@/services/database/new-id.adapter';
@@ -48,10 +48,17 @@ function run(edit: PlanEdit): Accepted | null {
   return report(make(edit));
 }
 
+/** Its message says why, in words. */
+export class RefusedEdit extends Error {
+  constructor(readonly refusal: Refusal) {
+    super(refusalText(refusal));
+  }
+}
+
 /** As `run`, for a form: a refusal is thrown, so that the form shows it and keeps what was typed. */
 function submit(edit: PlanEdit): void {
   const result = make(edit);
-  if (result && !result.ok) throw new Error(refusalText(result.refusal));
+  if (result && !result.ok) throw new RefusedEdit(result.refusal);
   report(result);
 }
 
@@ -63,11 +70,13 @@ function redo(): void {
   showSubject(report(attempt((session) => session.travel('redo'))));
 }
 
-/** As `run`, then says `done` in a toast that offers Undo. */
-function runWithUndo(edit: PlanEdit, done: string): void {
+/** As `run`, then says `done` in a toast that offers Undo. `done` can be told how many rows changed, which may be none. */
+function runWithUndo(edit: PlanEdit, done: string | ((rows: number) => string)): void {
   const step = run(edit)?.changeSet;
   if (!step) return;
-  const toast = { text: done, action: { label: t('common.undo'), onPress: undo } };
+  const text = typeof done === 'string' ? done : done(step.changes.length);
+  if (step.changes.length === 0) return showToast({ text });
+  const toast = { text, action: { label: t('common.undo'), onPress: undo } };
   showToast(toast);
   // After another edit, or in another planogram, its button would take back the wrong step.
   const stop = currentEditor.subscribe(({ history }) => {

@@ -7,11 +7,18 @@ function nameOf({ key, ctrlKey, metaKey, shiftKey }: KeyboardEvent): string {
   return ctrlKey || metaKey ? `Mod+${shiftKey ? 'Shift+' : ''}${key.toLowerCase()}` : key;
 }
 
+/** Keys belong to a field that has the focus, but for undo and redo while it is empty, and Copy to selected text. */
+function isForText(event: KeyboardEvent): boolean {
+  const name = nameOf(event);
+  if (event.target instanceof HTMLInputElement) return event.target.value !== '' || !/^Mod\+(Shift\+)?[zy]$/.test(name);
+  return name === 'Mod+c' && getSelection()?.isCollapsed === false;
+}
+
 export function useShortcuts(shortcuts: Shortcuts): void {
   const isFocused = useIsFocused();
   const onKey = useEffectEvent((event: KeyboardEvent) => {
     const act = shortcuts[nameOf(event)];
-    if (!act || event.altKey || !isFocused || document.querySelector('[aria-modal]')) return;
+    if (!act || event.altKey || !isFocused || isForText(event) || document.querySelector('[aria-modal]')) return;
     event.preventDefault();
     act();
   });

@@ -1,12 +1,15 @@
 import { t } from 'i18next';
 
-import { createPlanogram, type EditResult } from '@/domain/editing';
+import { createShelving, type Shelving } from '@/domain/building';
+import type { EditResult } from '@/domain/editing';
 import { planOf } from '@/domain/layout';
 import type { Fields } from '@/domain/rows';
-import { useScreenQuery, type LocalQuery } from '@/hooks/data/use-local-query';
+import { useLocalQuery, useScreenQuery, type LocalQuery } from '@/hooks/data/use-local-query';
 import { refusalText } from '@/hooks/editor/edit-texts';
 import type { PlanEdit } from '@/hooks/editor/use-edits';
 import { useWorkspace } from '@/hooks/session/use-workspace';
+import { useUnits } from '@/hooks/settings/use-units';
+import { findRow } from '@/services/database/rows.queries';
 import { selectStoreContents, type StoreContents } from '@/services/stores/stores.queries';
 
 export type { ListedPlanogram } from '@/services/stores/stores.queries';
@@ -17,15 +20,20 @@ export function useStoreContents(storeId: string): LocalQuery<StoreContents> {
   return useScreenQuery(selectStoreContents, [storeId], TOPICS);
 }
 
+export function useStoreName(storeId = ''): string | undefined {
+  return useLocalQuery(findRow<'stores'>, ['stores', storeId], ['stores']).data?.name;
+}
+
 /** Each rejects with the reason in words. */
 interface PlanogramActions {
-  create: (fields: Fields<'planograms'>, segmentCount: number) => Promise<void>;
+  create: (fields: Fields<'planograms'>, shelving: Shelving) => Promise<void>;
   change: (id: string, edit: PlanEdit) => Promise<void>;
 }
 
 /** Edits of whole planograms, made outside the editor. */
 export function usePlanogramActions(): PlanogramActions {
   const { database, engine } = useWorkspace();
+  const units = useUnits();
 
   async function save(result: EditResult): Promise<void> {
     if (!result.ok) throw new Error(refusalText(result.refusal));
@@ -33,7 +41,7 @@ export function usePlanogramActions(): PlanogramActions {
   }
 
   return {
-    create: (fields, segmentCount) => save(createPlanogram(fields, database.newId, segmentCount)),
+    create: (fields, shelving) => save(createShelving(fields, shelving, database.newId, units)),
     async change(id, edit) {
       if (!engine.state.getState().download.finished) throw new Error(refusalText({ code: 'readOnly' }));
       const rows = await database.loadPlanogram(id);

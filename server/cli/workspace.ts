@@ -7,11 +7,13 @@ import { readSettings } from '@/server/settings';
 import { writeRows } from '@/server/storage/locked-clock';
 import { withStorage } from '@/server/storage/storage';
 
+import { print } from './print';
+
 async function runSet({ workspace, units }: { workspace?: string; units: Units }): Promise<void> {
   await withStorage(readSettings(), async (storage) =>
     writeRows(await findWorkspace(storage, workspace), { settings: [newRow<'settings'>(SETTINGS_ID, { units })] }),
   );
-  console.log(`Lengths are now shown in ${units}.`);
+  print(`Lengths are now shown in ${units}.`);
 }
 
 export function addWorkspaceCommands(program: Command): void {

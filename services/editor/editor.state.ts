@@ -1,12 +1,13 @@
 import { createStore } from 'zustand/vanilla';
 
-import { findItem, type ItemRef } from '@/domain/layout';
+import { findItem, itemWithId, type ItemRef, type Plan } from '@/domain/layout';
 
 import { LOADING, PlanSession, type PlanStorage, type OpenPlanState } from './plan-session.service';
 
 export type SheetName =
   | 'addFixture'
-  | 'addProduct'
+  | 'replace'
+  | 'turn'
   | 'details'
   | 'actions'
   | 'highlight'
@@ -26,12 +27,31 @@ export interface EditorState extends OpenPlanState {
   /** Each new object asks the canvas to bring that item into view. */
   reveal: ItemRef | null;
   sheet: SheetName | null;
+  /** Whether the product picker is open. Sheets open over it. */
+  isPicking: boolean;
+  pickerQuery: string;
 }
 
-const CLOSED = { ...LOADING, planogramId: null, session: null, selection: null, reveal: null, sheet: null };
+const CLOSED = {
+  ...LOADING,
+  planogramId: null,
+  session: null,
+  selection: null,
+  reveal: null,
+  sheet: null,
+  isPicking: false,
+  pickerQuery: '',
+};
 
 /** The one planogram that is open. */
 export const currentEditor = createStore<EditorState>(() => ({ ...CLOSED, readOnly: true }));
+
+/** A position that is gone leaves its fixture selected, so that the next product takes its place. */
+function kept(selection: ItemRef, before: Plan | null, after: Plan): ItemRef | null {
+  if (findItem(after, selection)) return selection;
+  const fixtureId = before?.rows.positions.get(selection.id)?.fixtureId;
+  return fixtureId ? itemWithId(after, fixtureId) : null;
+}
 
 /** Returns the function that closes it. */
 export function openEditor(
@@ -42,11 +62,12 @@ export function openEditor(
   const session = new PlanSession(planogramId, storage, publish, onSaveFailed);
 
   function publish(update: Partial<OpenPlanState>): void {
-    const { session: open, selection } = currentEditor.getState();
+    const { session: open, selection, plan } = currentEditor.getState();
     // A closed session still saves what it holds, but draws nothing.
     if (open !== session) return;
-    const selectionIsGone = selection && update.plan && !findItem(update.plan, selection);
-    currentEditor.setState(selectionIsGone ? { ...update, selection: null } : update);
+    currentEditor.setState(
+      selection && update.plan ? { ...update, selection: kept(selection, plan, update.plan) } : update,
+    );
   }
 
   currentEditor.setState({ ...CLOSED, planogramId, session });

@@ -1,7 +1,11 @@
-import type { HighlightRule } from '@/domain/rows';
+import { compareText } from '@/domain/layout';
+import { sortKey, type HighlightRule } from '@/domain/rows';
 import { selectRows } from '@/services/database/rows.queries';
 import type { Sql } from '@/services/database/sql.types';
 
-export function selectHighlightRules(sql: Sql): Promise<HighlightRule[]> {
-  return selectRows(sql, 'highlightRules', "WHERE deleted = 0 ORDER BY doc ->> 'name' COLLATE NOCASE, id");
+export async function selectHighlightRules(sql: Sql): Promise<HighlightRule[]> {
+  const rules = await selectRows(sql, 'highlightRules', 'WHERE deleted = 0');
+  return rules.sort(
+    (one, other) => compareText(sortKey(one.name), sortKey(other.name)) || compareText(one.id, other.id),
+  );
 }

@@ -1,13 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
-import type { FieldValues, UseFormReturn } from 'react-hook-form';
+import type { FieldPath, FieldValues, UseFormReturn } from 'react-hook-form';
 
 import { withAttachmentsTab } from '@/components/attachments/DetailsTabs';
 import { FormSheet } from '@/components/ui';
-import type { EditResult } from '@/domain/editing';
+import type { EditResult, Refusal } from '@/domain/editing';
 import type { Plan } from '@/domain/layout';
 import type { Parent } from '@/hooks/attachments/use-attachments';
 import { closeSheet } from '@/hooks/editor/use-editor';
-import { useEdits } from '@/hooks/editor/use-edits';
+import { RefusedEdit, useEdits } from '@/hooks/editor/use-edits';
 
 interface DetailsFormProps<Values extends FieldValues> {
   title: string;
@@ -20,6 +20,13 @@ interface DetailsFormProps<Values extends FieldValues> {
   children: ReactNode;
 }
 
+/** The one touched field that a refusal can be about. With several, it is shown for the whole form. */
+function fieldAtFault<Name extends string>({ code }: Refusal, touched: Name[]): Name | undefined {
+  if (code === 'gone' || code === 'readOnly') return undefined;
+  const [name, another] = code === 'outsideFixture' ? touched.filter((one) => one === 'xCm' || one === 'yCm') : touched;
+  return another ? undefined : name;
+}
+
 /** Saves only the touched fields, so a colleague's change to another field stands. */
 export function DetailsForm<Values extends FieldValues>({
   edit,
@@ -29,8 +36,15 @@ export function DetailsForm<Values extends FieldValues>({
   const edits = useEdits();
 
   function save(_all: Values, touched: Partial<Values>): void {
-    if (Object.keys(touched).length > 0) edits.submit((plan) => edit(plan, touched));
-    closeSheet();
+    const names = Object.keys(touched) as FieldPath<Values>[];
+    try {
+      if (names.length > 0) edits.submit((plan) => edit(plan, touched));
+      closeSheet();
+    } catch (error) {
+      const name = error instanceof RefusedEdit && fieldAtFault(error.refusal, names);
+      if (!name) throw error;
+      sheet.form.setError(name, { message: error.message });
+    }
   }
 
   return <FormSheet {...sheet} frame={parent && withAttachmentsTab(parent)} onSubmit={save} onClose={closeSheet} />;

@@ -109,11 +109,11 @@ export function FacingsBar({ expanded }: FacingsBarProps): ReactElement {
       <View className="flex-row items-center gap-2">
         {!expanded && (
           <IconButton
-            icon="trash-2"
-            label={t('editor.deletePosition')}
+            icon="rotate-cw"
+            label={t('editor.turn')}
             disabled={readOnly}
             style={TARGET}
-            onPress={remove}
+            onPress={() => openSheet('turn')}
           />
         )}
         <Stepper field="facingsWide">

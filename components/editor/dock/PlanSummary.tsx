@@ -6,6 +6,7 @@ import { Button, Copy } from '@/components/ui';
 import { sum, walkFixtures } from '@/domain/layout';
 import { holdsPositions } from '@/domain/rows';
 import { openSheet, selectAndReveal, useEditor } from '@/hooks/editor/use-editor';
+import { openPicker } from '@/hooks/editor/use-picker';
 
 const TOTALS = ['segments', 'fixtures', 'positions', 'facings'] as const;
 
@@ -54,7 +55,7 @@ export function PlanSummary(): ReactElement | null {
           icon="plus"
           label={t(canStock ? 'editor.firstProduct' : 'editor.firstFixture')}
           disabled={readOnly}
-          onPress={() => openSheet(canStock ? 'addProduct' : 'addFixture')}
+          onPress={canStock ? openPicker : () => openSheet('addFixture')}
         />
       )}
     </View>

@@ -2,13 +2,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Copy, MenuRow } from '@/components/ui';
+import { Copy } from '@/components/ui';
 import { positionSize } from '@/domain/layout';
 import { toCm } from '@/domain/rows';
 import { warningText } from '@/hooks/editor/edit-texts';
-import { openSheet, useEditor, useSelectedPlace } from '@/hooks/editor/use-editor';
-import { usePositionActions } from '@/hooks/editor/use-position-actions';
+import { useSelectedPlace } from '@/hooks/editor/use-editor';
 
+import { PositionActions } from './PositionActions';
 import { Stepper } from './Stepper';
 
 interface CountRowProps {
@@ -41,8 +41,6 @@ function CountRow({ field, count, note, warning }: CountRowProps): ReactElement 
 /** What the facings bar has no room for. */
 export function PositionControls(): ReactElement | null {
   const { t } = useTranslation();
-  const readOnly = useEditor((state) => state.readOnly);
-  const { mirror, remove } = usePositionActions();
   const { fixture, position: item } = useSelectedPlace() ?? {};
   if (!fixture || !item) return null;
   const { position, product } = item;
@@ -63,16 +61,7 @@ export function PositionControls(): ReactElement | null {
         note={t('editor.usedDepth', depth)}
         warning={tooDeep}
       />
-      <View>
-        <MenuRow
-          icon="info"
-          label={t('editor.details')}
-          hint={t('editor.menuHints.details')}
-          onPress={() => openSheet('details')}
-        />
-        <MenuRow icon="repeat" label={t('editor.mirrorPosition')} disabled={readOnly} onPress={mirror} />
-        <MenuRow icon="trash-2" label={t('editor.deletePosition')} destructive disabled={readOnly} onPress={remove} />
-      </View>
+      <PositionActions />
     </View>
   );
 }

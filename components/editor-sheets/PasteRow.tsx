@@ -1,0 +1,14 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { MenuRow } from '@/components/ui';
+import { useClipboard } from '@/hooks/editor/use-clipboard';
+
+/** Shown once something has been copied. */
+export function PasteRow({ disabled }: { disabled: boolean }): ReactElement | null {
+  const { t } = useTranslation();
+  const { held, paste } = useClipboard();
+  return held ? (
+    <MenuRow icon="clipboard" label={t('editor.paste')} hint={held} disabled={disabled} onPress={paste} />
+  ) : null;
+}

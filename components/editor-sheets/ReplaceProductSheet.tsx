@@ -1,0 +1,39 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { ProductSearchList } from '@/components/catalogue/ProductSearchList';
+import { Notice, Sheet } from '@/components/ui';
+import { replaceProduct } from '@/domain/building';
+import type { Product } from '@/domain/rows';
+import { closeSheet, editorState, selectedPlace } from '@/hooks/editor/use-editor';
+import { useEdits } from '@/hooks/editor/use-edits';
+
+export function ReplaceProductSheet(): ReactElement | null {
+  const { t } = useTranslation();
+  const edits = useEdits();
+  const [item] = useState(() => selectedPlace(editorState())?.position);
+  const [refusal, setRefusal] = useState<string | null>(null);
+  if (!item) return null;
+  const { id } = item.position;
+
+  function replace(product: Product): void {
+    try {
+      edits.submit((plan) => replaceProduct(plan, id, product));
+      closeSheet();
+    } catch (error) {
+      setRefusal((error as Error).message);
+    }
+  }
+
+  return (
+    <Sheet tall title={t('editor.replaceProduct')} subtitle={item.product.name} onClose={closeSheet}>
+      {refusal ? (
+        <View className="px-4 pb-3">
+          <Notice text={refusal} />
+        </View>
+      ) : null}
+      <ProductSearchList onPick={replace} />
+    </Sheet>
+  );
+}

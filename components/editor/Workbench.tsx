@@ -1,0 +1,59 @@
+import type { ReactElement } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Legend } from '@/components/highlights/Legend';
+import { widths } from '@/constants/theme';
+import { useClipboard } from '@/hooks/editor/use-clipboard';
+import { useEditor } from '@/hooks/editor/use-editor';
+import { useShortcuts } from '@/hooks/editor/use-shortcuts';
+import { useUnits } from '@/hooks/settings/use-units';
+
+import { Canvas } from './Canvas';
+import { Dock } from './dock/Dock';
+import { EditorSheets } from './EditorSheets';
+import { ProductPicker } from './picker/ProductPicker';
+import { Toolbar } from './Toolbar';
+
+const WIDE_FROM = 600;
+/** Any lower, and a few products, the selection's controls and the toolbar do not fit one above the other. */
+const TALL_FROM = 680;
+
+type PickerPlace = 'inColumn' | 'besideDrawing' | 'overDrawing';
+
+function pickerPlace(isWide: boolean, width: number, height: number): PickerPlace {
+  if (isWide && height >= TALL_FROM) return 'inColumn';
+  const room = isWide ? width - 340 : width;
+  return room >= widths.tablet ? 'besideDrawing' : 'overDrawing';
+}
+
+/** The drawing with its controls, which stand under it or in a column beside it. */
+export function Workbench(): ReactElement {
+  const { width, height } = useWindowDimensions();
+  const { bottom } = useSafeAreaInsets();
+  const isWide = width > height && width >= WIDE_FROM;
+  const picker = useEditor((state) => state.isPicking) ? pickerPlace(isWide, width, height) : null;
+  const isCovered = picker === 'overDrawing';
+  // Texts that are made outside components are memoised, so what shows them is drawn anew in other units.
+  const units = useUnits();
+  const { copy, paste } = useClipboard();
+  useShortcuts({ 'Mod+c': copy, 'Mod+v': paste });
+  return (
+    <View className={`flex-1 bg-card ${isWide ? 'flex-row' : ''}`} style={{ paddingBottom: bottom }}>
+      <View className="flex-1 flex-row">
+        <View className="flex-1">
+          <Legend />
+          <Canvas key={units} />
+        </View>
+        {picker === 'besideDrawing' && <ProductPicker docked className="w-[340px] border-l" />}
+        {isCovered && <ProductPicker docked={false} className="absolute inset-0" />}
+      </View>
+      <View className={isWide ? 'w-[340px] border-l border-line' : ''}>
+        {picker === 'inColumn' && <ProductPicker docked className="flex-1" />}
+        <Dock key={units} beside={isWide && picker !== 'inColumn'} />
+        {(!isCovered || isWide || height >= TALL_FROM) && <Toolbar />}
+      </View>
+      <EditorSheets />
+    </View>
+  );
+}
