@@ -36,6 +36,7 @@ test.each([
 
   await choose('Add fixture', 'Shelf');
   await choose('Add product', 'Oat flakes');
+  await button(sheet, 'Close').tap();
   await choose('Add fixture', 'Sign');
   await button(page, 'Details').tap();
   await save({ 'Sign text': 'Crème & céréales' });

@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -15,6 +16,7 @@ import { EditorSheets } from './EditorSheets';
 import { ProductPicker } from './picker/ProductPicker';
 import { Toolbar } from './Toolbar';
 
+const COLUMN = 340;
 const WIDE_FROM = 600;
 /** Any lower, and a few products, the selection's controls and the toolbar do not fit one above the other. */
 const TALL_FROM = 680;
@@ -23,7 +25,7 @@ type PickerPlace = 'inColumn' | 'besideDrawing' | 'overDrawing';
 
 function pickerPlace(isWide: boolean, width: number, height: number): PickerPlace {
   if (isWide && height >= TALL_FROM) return 'inColumn';
-  const room = isWide ? width - 340 : width;
+  const room = isWide ? width - COLUMN : width;
   return room >= widths.tablet ? 'besideDrawing' : 'overDrawing';
 }
 
@@ -32,7 +34,9 @@ export function Workbench(): ReactElement {
   const { width, height } = useWindowDimensions();
   const { bottom } = useSafeAreaInsets();
   const isWide = width > height && width >= WIDE_FROM;
-  const picker = useEditor((state) => state.isPicking) ? pickerPlace(isWide, width, height) : null;
+  // Under another screen the picker would take that screen's Back.
+  const isFocused = useIsFocused();
+  const picker = useEditor((state) => state.isPicking) && isFocused ? pickerPlace(isWide, width, height) : null;
   const isCovered = picker === 'overDrawing';
   // Texts that are made outside components are memoised, so what shows them is drawn anew in other units.
   const units = useUnits();

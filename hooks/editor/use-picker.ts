@@ -12,8 +12,6 @@ import { findProductWithCode } from '@/services/editor/product-code.queries';
 import { editorState, selectAndReveal, selectedPlace } from './use-editor';
 import { useEdits } from './use-edits';
 
-const DOUBLE_TAP_MS = 400;
-
 /** As at a till: `5012345678900*3` is three facings of that product. */
 const CODE_AND_FACINGS = /^(.*?)\s*(?:\*\s*(\d*))?$/s;
 
@@ -61,7 +59,6 @@ export function usePicker(): Picker {
   const edits = useEdits();
   const [facings, setFacings] = useState(1);
   const [refusal, setRefusal] = useState<string | null>(null);
-  const lastTap = useRef({ productId: '', at: 0 });
   const lastAddedId = useRef<string>(undefined);
 
   function add(product: Product, facingsWide: number, target: FixturePlace | null): void {
@@ -73,9 +70,6 @@ export function usePicker(): Picker {
   }
 
   function pick(product: Product): void {
-    const [{ productId, at }, now] = [lastTap.current, Date.now()];
-    lastTap.current = { productId: product.id, at: now };
-    if (productId === product.id && now - at < DOUBLE_TAP_MS) return;
     try {
       add(product, facings, pickerTarget(editorState()));
     } catch (error) {

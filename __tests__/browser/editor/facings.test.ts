@@ -129,6 +129,7 @@ test('a deleted position comes back through Undo in its toast', async () => {
   const { rows, a } = stocked('10x3@20');
   const { page, ...editor } = await seedAndOpen(app, rows);
   await editor.selectPosition(a);
+  await button(page, 'Height, depth and more').tap();
   await button(page, 'Delete position').tap();
   await serverHas(a, { deleted: true });
   await editor.position(a).waitFor({ state: 'detached' });

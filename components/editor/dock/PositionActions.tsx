@@ -7,6 +7,7 @@ import { useBuilding } from '@/hooks/editor/use-building';
 import { useClipboard } from '@/hooks/editor/use-clipboard';
 import { editorState, openSheet, useEditor } from '@/hooks/editor/use-editor';
 import { usePositionActions } from '@/hooks/editor/use-position-actions';
+import { oncePerTap } from '@/hooks/ui/use-tap-shield';
 
 interface TileProps {
   icon: IconName;
@@ -21,7 +22,7 @@ function Tile({ icon, label, disabled, onPress }: TileProps): ReactElement {
       role="button"
       aria-label={label}
       disabled={disabled}
-      onPress={onPress}
+      onPress={oncePerTap(onPress)}
       className={`min-h-16 grow basis-1/4 items-center justify-center gap-1 rounded-input bg-page px-1 py-2 active:bg-line ${disabled ? 'opacity-40' : ''}`}
     >
       <Icon name={icon} ink="brand" />

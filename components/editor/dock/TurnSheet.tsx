@@ -8,6 +8,7 @@ import { facingSize, type PositionLayout } from '@/domain/layout';
 import { ORIENTATIONS, toCm, type Orientation } from '@/domain/rows';
 import { closeSheet, useSelectedPlace } from '@/hooks/editor/use-editor';
 import { useEdits } from '@/hooks/editor/use-edits';
+import { oncePerTap } from '@/hooks/ui/use-tap-shield';
 
 /** The pack's longest side is drawn this long. */
 const PICTURE = 48;
@@ -27,7 +28,7 @@ function TurnChoice({ item, orientation, onChoose }: TurnChoiceProps): ReactElem
     <Pressable
       role="radio"
       aria-checked={chosen}
-      onPress={() => onChoose(orientation)}
+      onPress={oncePerTap(() => onChoose(orientation))}
       className={`grow basis-2/5 items-center gap-0.5 rounded-input border p-2 active:opacity-70 ${chosen ? 'border-brand bg-brand-tint' : 'border-line bg-card'}`}
     >
       <View className="mb-1 justify-end" style={{ height: PICTURE }}>

@@ -65,7 +65,7 @@ export function ProductPicker({ docked, className }: ProductPickerProps): ReactE
         <View className="flex-1 gap-2">
           <View className="gap-2 px-4">
             <SearchBar
-              ref={field}
+              ref={(input: unknown) => void (field.current = input as TextInput | null)}
               label={t('catalogue.search')}
               value={query}
               onChange={setPickerQuery}
