@@ -41,12 +41,16 @@ function Heading(): ReactElement | null {
 
 function Room(): ReactElement | null {
   const { t } = useTranslation();
-  const { fixture, position: item } = useSelectedPlace() ?? {};
-  if (!fixture || !item) return null;
+  const { segment, fixture, position: item } = useSelectedPlace() ?? {};
+  if (!segment || !fixture || !item) return null;
   const fit = fitOf(fixture, item);
   return (
     <>
-      <FitMeter fit={fit} own={item.width} note={t('editor.moreFit', { count: facingsThatFit(fixture, item) })} />
+      <FitMeter
+        fit={fit}
+        own={item.width}
+        note={t('editor.moreFit', { count: facingsThatFit(fixture, item, segment) })}
+      />
       <Announcement text={t('editor.facingsChanged', { count: item.position.facingsWide, fit: fitText(fit) })} />
     </>
   );

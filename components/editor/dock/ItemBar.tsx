@@ -9,13 +9,15 @@ import { useShortcuts } from '@/hooks/editor/use-shortcuts';
 interface ItemBarProps {
   title: string;
   subtitle: string;
+  /** Takes the subtitle's place, so that the bar keeps its height. */
+  warning?: string;
   /** Stands beside the button that opens all the item's actions. */
   mainAction: { icon: IconName; label: string; disabled?: boolean; onPress: () => void };
   children: ReactNode;
 }
 
 /** What the dock shows for a selected fixture or segment. */
-export function ItemBar({ title, subtitle, mainAction, children }: ItemBarProps): ReactElement {
+export function ItemBar({ title, subtitle, warning, mainAction, children }: ItemBarProps): ReactElement {
   const { t } = useTranslation();
   useShortcuts({ Escape: () => select(null) });
   return (
@@ -25,8 +27,8 @@ export function ItemBar({ title, subtitle, mainAction, children }: ItemBarProps)
           <Copy variant="strong" numberOfLines={1}>
             {title}
           </Copy>
-          <Copy variant="note" ink="neutral" numberOfLines={1}>
-            {subtitle}
+          <Copy variant="note" ink={warning ? 'caution' : 'neutral'} numberOfLines={1}>
+            {warning || subtitle}
           </Copy>
         </View>
         <IconButton icon="x" label={t('editor.deselect')} onPress={() => select(null)} />
