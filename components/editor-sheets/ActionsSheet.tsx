@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { MenuRow, Sheet } from '@/components/ui';
 import { closeGaps, deleteFixture, deleteSegment } from '@/domain/editing';
 import { isPegboard, sum } from '@/domain/layout';
+import { placeText } from '@/hooks/analysis/places';
 import { useBuilding } from '@/hooks/editor/use-building';
 import { useClipboard } from '@/hooks/editor/use-clipboard';
 import {
@@ -18,7 +19,6 @@ import {
 import { useEdits, type PlanEdit } from '@/hooks/editor/use-edits';
 import { ask } from '@/hooks/ui/use-question';
 
-import { placeName } from './names';
 import { PasteRow } from './PasteRow';
 import { SegmentActions } from './SegmentActions';
 
@@ -39,7 +39,7 @@ export function ActionsSheet(): ReactElement | null {
 
   const { fixture, segment } = place;
   const segmentId = segment.segment.id;
-  const name = placeName(plan, place);
+  const name = placeText(plan, place);
   const count = sum(fixture ? [fixture] : segment.fixtures, ({ positions }) => positions.length);
   const isOnlySegment = !fixture && plan.segments.length === 1;
 
@@ -67,6 +67,17 @@ export function ActionsSheet(): ReactElement | null {
       t('editorSheets.deleted', { name }),
     );
   }
+
+  const deleteRow = (
+    <MenuRow
+      icon="trash-2"
+      label={t(fixture ? 'editorSheets.deleteFixture' : 'editorSheets.deleteSegment')}
+      hint={isOnlySegment ? t('layout.refusals.lastSegment') : undefined}
+      destructive
+      disabled={readOnly || isOnlySegment}
+      onPress={remove}
+    />
+  );
 
   return (
     <Sheet title={name} onClose={closeSheet}>
@@ -96,16 +107,15 @@ export function ActionsSheet(): ReactElement | null {
         )}
         {fixture && <MenuRow icon="copy" label={t('editorSheets.copyFixture')} onPress={copy} />}
         <PasteRow disabled={readOnly} />
-        {fixture && <MenuRow icon="maximize" label={t('editorSheets.selectSegment')} onPress={selectSegment} />}
+        {fixture && (
+          <>
+            {deleteRow}
+            <View className="my-2 h-px bg-line" />
+            <MenuRow icon="maximize" label={t('editorSheets.selectSegment')} onPress={selectSegment} />
+          </>
+        )}
         <SegmentActions plan={plan} segment={segment} disabled={readOnly} run={run} />
-        <MenuRow
-          icon="trash-2"
-          label={t(fixture ? 'editorSheets.deleteFixture' : 'editorSheets.deleteSegment')}
-          hint={isOnlySegment ? t('layout.refusals.lastSegment') : undefined}
-          destructive
-          disabled={readOnly || isOnlySegment}
-          onPress={remove}
-        />
+        {!fixture && deleteRow}
       </View>
     </Sheet>
   );

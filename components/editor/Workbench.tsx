@@ -45,7 +45,11 @@ export function Workbench(): ReactElement {
   return (
     <View className={`flex-1 bg-card ${isWide ? 'flex-row' : ''}`} style={{ paddingBottom: bottom }}>
       <View className="flex-1 flex-row">
-        <View className="flex-1">
+        <View
+          className="flex-1"
+          accessibilityElementsHidden={isCovered}
+          importantForAccessibility={isCovered ? 'no-hide-descendants' : 'auto'}
+        >
           <Legend />
           <Canvas key={units} />
         </View>

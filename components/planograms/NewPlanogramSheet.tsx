@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { FieldRow, FormNumber, FormSheet, FormSize, FormText } from '@/components/ui';
+import { FormNumber, FormSheet, FormSize, FormText } from '@/components/ui';
 import { MOST_SHELVES } from '@/domain/building';
 import { planogramFields, problem } from '@/domain/rows';
 import { count } from '@/domain/rows/values';
@@ -44,26 +44,23 @@ export function NewPlanogramSheet({ storeId, onClose }: { storeId: string; onClo
       <FormText control={control} name="name" label={t('planograms.name')} />
       <FormText control={control} name="category" label={t('planograms.category')} />
       <FormSize control={control} />
-      <FieldRow>
-        <FormNumber
-          inRow
-          selectTextOnFocus
-          control={control}
-          name="segmentCount"
-          label={t('planograms.segments')}
-          hint={t('planograms.segmentsHint')}
-          inputMode="numeric"
-        />
-        <FormNumber
-          inRow
-          selectTextOnFocus
-          control={control}
-          name="shelfCount"
-          label={t('planograms.shelves')}
-          hint={t('planograms.shelvesHint')}
-          inputMode="numeric"
-        />
-      </FieldRow>
+
+      <FormNumber
+        selectTextOnFocus
+        control={control}
+        name="segmentCount"
+        label={t('planograms.segments')}
+        hint={t('planograms.segmentsHint')}
+        inputMode="numeric"
+      />
+      <FormNumber
+        selectTextOnFocus
+        control={control}
+        name="shelfCount"
+        label={t('planograms.shelves')}
+        hint={t('planograms.shelvesHint')}
+        inputMode="numeric"
+      />
     </FormSheet>
   );
 }

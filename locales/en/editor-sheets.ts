@@ -10,7 +10,6 @@ export const editorSheets = {
     chest: 'A deep cabinet or freezer',
     bar: 'Products hang under it',
   },
-  fixtureInSegment: '{{fixture}}, segment\u00a0{{number}}',
   noHolder: 'Nothing can hold a product yet',
   noHolderHint: 'Add a shelf, pegboard, bin, chest or bar first.',
   picker: {

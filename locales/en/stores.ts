@@ -43,9 +43,9 @@ export const planograms = {
   mirrored: 'Mirrored {{name}}',
   name: 'Name',
   segments: 'Segments',
-  segmentsHint: 'Equal bays across the width',
+  segmentsHint: 'The width is split into this many equal bays.',
   shelves: 'Shelves per segment',
-  shelvesHint: 'Spaced evenly',
+  shelvesHint: 'They are spaced evenly, and can be moved later.',
   statuses: { draft: 'Draft', active: 'Active', archived: 'Archived' },
   store: 'Store',
 } as const;

@@ -13,7 +13,7 @@ async function runSet({ workspace, units }: { workspace?: string; units: Units }
   await withStorage(readSettings(), async (storage) =>
     writeRows(await findWorkspace(storage, workspace), { settings: [newRow<'settings'>(SETTINGS_ID, { units })] }),
   );
-  print(`Lengths are now shown in ${units}.`);
+  print(`Lengths are now shown in ${units === 'in' ? 'inches' : 'centimetres'}.`);
 }
 
 export function addWorkspaceCommands(program: Command): void {

@@ -9,6 +9,7 @@ import {
   updated,
 } from '@/domain/editing';
 import { findFixture } from '@/domain/layout';
+import { toLength } from '@/domain/rows';
 import { LocalDatabase } from '@/services/database/local-database.service';
 import { currentEditor, openEditor } from '@/services/editor/editor.state';
 
@@ -99,7 +100,7 @@ test("others' edits arrive under a preview, keep the selection and stay out of t
   await database.commit(singleChange(added('fixtures', aFixture({ segmentId: segment.id, yCm: 100 }))));
 
   await eventually(() => expect(state().plan.rows.fixtures.size).toBe(2));
-  expect([facings(a), facings(b), findFixture(state().plan, fixture.id).fixture.used]).toEqual([4, 2, 8000]);
+  expect([facings(a), facings(b), findFixture(state().plan, fixture.id).fixture.used]).toEqual([4, 2, toLength(80)]);
   expect([state().selection.id, state().history.done]).toEqual([a, []]);
 });
 
