@@ -8,17 +8,18 @@ interface ChosenFile {
   buffer: Buffer;
 }
 
-/** A real JPEG of 640 × 480, painted by the browser. */
-export async function aPhoto(page: Page, name = 'shelf.jpg'): Promise<ChosenFile> {
-  const dataUrl = await page.evaluate(() => {
-    const canvas = Object.assign(document.createElement('canvas'), { width: 640, height: 480 });
+/** A real JPEG of 4 by 3, painted by the browser. */
+export async function aPhoto(page: Page, name = 'shelf.jpg', width = 640): Promise<ChosenFile> {
+  const dataUrl = await page.evaluate((width) => {
+    const canvas = Object.assign(document.createElement('canvas'), { width, height: width * 0.75 });
     const pen = canvas.getContext('2d')!;
+    pen.scale(width / 640, width / 640);
     for (let box = 0; box < 48; box++) {
       pen.fillStyle = `hsl(${box * 37} 60% 60%)`;
       pen.fillRect((box % 8) * 80 + 4, Math.floor(box / 8) * 80 + 4, 72, 72);
     }
     return canvas.toDataURL('image/jpeg');
-  });
+  }, width);
   return { name, mimeType: 'image/jpeg', buffer: Buffer.from(dataUrl.split(',')[1], 'base64') };
 }
 

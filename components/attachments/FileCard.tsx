@@ -8,9 +8,10 @@ import type { ListedFile } from '@/hooks/attachments/use-attachments';
 import { useFileActions } from '@/hooks/attachments/use-file-actions';
 import { useSystemViewer } from '@/hooks/attachments/use-preview';
 
-import { PreviewSheet } from './PreviewSheet';
+import { FileViewer } from './FileViewer';
 import { UploadTag } from './UploadTag';
 import { UploadTrouble } from './UploadTrouble';
+import { pathText } from './words';
 
 const ICONS = { image: 'image', video: 'film', document: 'file-text' } as const;
 
@@ -20,7 +21,8 @@ interface FileCardProps {
   where?: string;
 }
 
-export function FileCard({ file: { attachment, author }, where }: FileCardProps): ReactElement {
+export function FileCard({ file, where }: FileCardProps): ReactElement {
+  const { attachment, author } = file;
   const { t } = useTranslation();
   const { id, kind, fileName, sizeBytes, createdAt } = attachment;
   const { remove } = useFileActions(attachment);
@@ -49,7 +51,13 @@ export function FileCard({ file: { attachment, author }, where }: FileCardProps)
           </Copy>
         ) : null}
       </ListCard>
-      {isPreviewed && <PreviewSheet attachment={attachment} subtitle={facts} onClose={() => setIsPreviewed(false)} />}
+      {isPreviewed && (
+        <FileViewer
+          attachment={attachment}
+          notes={[pathText(file), author ? `${facts} · ${author}` : facts]}
+          onClose={() => setIsPreviewed(false)}
+        />
+      )}
     </>
   );
 }

@@ -1,19 +1,22 @@
 import { t } from 'i18next';
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 
 import type { Attachment } from '@/domain/rows';
 import { useWorkspace } from '@/hooks/session/use-workspace';
 import { showFailure } from '@/hooks/ui/use-shown-toast';
 import { CallError } from '@/services/http/call-error';
-import { openInSystemViewer } from '@/services/media/downloads/system-viewer.adapter';
+import { openInSystemViewer, shareFile } from '@/services/media/downloads/system-viewer.adapter';
 import type { MediaService } from '@/services/media/media.service';
 
-/** Rejects with words for the user. */
+function inWordsForUser(error: Error): Error {
+  if (!(error instanceof CallError)) return error;
+  if (error.kind === 'offline' || error.kind === 'timeout') return new Error(t('attachments.notDownloaded'));
+  if (error.details.status === 410) return new Error(t('attachments.lost'));
+  return error.details.status === 404 ? new Error(t('attachments.withdrawn')) : error;
+}
+
 async function uriOf(media: MediaService, id: string): Promise<string> {
-  const uri = await media.resolve(id).catch((error: Error) => {
-    const isUnreachable = error instanceof CallError && (error.kind === 'offline' || error.kind === 'timeout');
-    throw isUnreachable ? new Error(t('attachments.notDownloaded')) : error;
-  });
+  const uri = await media.resolve(id).catch((error: Error) => Promise.reject(inWordsForUser(error)));
   if (uri === null) throw new Error(t('attachments.failures.missing'));
   return uri;
 }
@@ -44,6 +47,19 @@ export function useFileUri(id: string): Loaded & { reload: () => void } {
   }
 
   return { ...loaded, reload };
+}
+
+/** Opens the share sheet on a phone, and saves the file in a browser. */
+export function useFileSharing(attachment: Attachment): (uri: string) => void {
+  // A second tap would remove the copy that the first one is sharing.
+  const isSharing = useRef(false);
+  return (uri) => {
+    if (isSharing.current) return;
+    isSharing.current = true;
+    shareFile(uri, attachment)
+      .catch(showFailure)
+      .finally(() => (isSharing.current = false));
+  };
 }
 
 /** Hands a file to the system's viewer, after downloading it if need be. */

@@ -55,7 +55,8 @@ const PARENTS_WITHIN = `
 
 /**
  * A parent's files, sent or not, newest first. A planogram's include those of everything in it.
- * A product's picture is left to its form.
+ * A product's picture is left to its form. Nothing marks an earlier picture, so a planogram leaves out every image
+ * that a manager gave a product.
  */
 export async function selectAttachments(sql: Sql, { parentId }: Parent): Promise<ListedFile[]> {
   const attachments = await selectDocs<Attachment>(
@@ -73,6 +74,10 @@ export async function selectAttachments(sql: Sql, { parentId }: Parent): Promise
       SELECT 1 FROM products
       WHERE products.id = files.doc ->> 'parentId' AND products.doc ->> 'imageUrl' = '/attachments/' || files.id
     )
+      AND NOT (
+        doc ->> 'parentType' = 'product' AND doc ->> 'kind' = 'image' AND doc ->> 'parentId' NOT IN own
+        AND doc ->> 'createdBy' IN (SELECT id FROM users WHERE users.doc ->> 'role' = 'manager')
+      )
     ORDER BY sent, doc ->> 'createdAt' DESC LIMIT -1`,
     [parentId],
   );

@@ -24,14 +24,18 @@ async function namedCopy(uri: string, { fileName, mime }: Attachment): Promise<F
   return copy;
 }
 
+/** The share sheet also offers to save a photo or a video to the gallery. */
+export async function shareFile(uri: string, attachment: Attachment): Promise<void> {
+  const copy = await namedCopy(uri, attachment);
+  await shareAsync(copy.uri, { mimeType: attachment.mime, dialogTitle: attachment.fileName });
+}
+
 /** On Android it opens the app for the type. On iOS, or with no such app, it opens the share sheet. */
 export async function openInSystemViewer(uri: string, attachment: Attachment): Promise<void> {
-  const { mime, fileName } = attachment;
-  const copy = await namedCopy(uri, attachment);
-  const share = (): Promise<void> => shareAsync(copy.uri, { mimeType: mime, dialogTitle: fileName });
-  if (Platform.OS !== 'android') return share();
-  const intent = { data: copy.contentUri, type: mime, flags: GRANT_READ_URI_PERMISSION };
-  await startActivityAsync('android.intent.action.VIEW', intent).catch(share);
+  if (Platform.OS !== 'android') return shareFile(uri, attachment);
+  const { contentUri } = await namedCopy(uri, attachment);
+  const intent = { data: contentUri, type: attachment.mime, flags: GRANT_READ_URI_PERMISSION };
+  await startActivityAsync('android.intent.action.VIEW', intent).catch(() => shareFile(uri, attachment));
 }
 
 /** Opens the share sheet, where the user can keep a file outside the app. */

@@ -9,8 +9,12 @@ export async function saveElsewhere({ uri, name }: PickedFile): Promise<void> {
   link.click();
 }
 
+export function shareFile(uri: string, { fileName, mime }: Attachment): Promise<void> {
+  return saveElsewhere({ uri, name: nameWithExtension(fileName, ATTACHMENT_TYPES[mime]?.extension ?? '') });
+}
+
 /** Opens a PDF in a new tab. Any other file is saved, as is a PDF that the browser cannot or may not show. */
-export async function openInSystemViewer(uri: string, { fileName, mime }: Attachment): Promise<void> {
-  if (mime === 'application/pdf' && navigator.pdfViewerEnabled && window.open(uri)) return;
-  await saveElsewhere({ uri, name: nameWithExtension(fileName, ATTACHMENT_TYPES[mime]?.extension ?? '') });
+export async function openInSystemViewer(uri: string, attachment: Attachment): Promise<void> {
+  if (attachment.mime === 'application/pdf' && navigator.pdfViewerEnabled && window.open(uri)) return;
+  await shareFile(uri, attachment);
 }
