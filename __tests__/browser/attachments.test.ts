@@ -1,9 +1,11 @@
-import { mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { mkdtempSync, readFileSync, rmSync, truncateSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+
 import type { Page } from 'playwright-core';
 
 import { MEGABYTE } from '@/domain/rows';
+import { attachmentPath } from '@/server/media/files';
 
 import { aPhoto, aVideo, choose, fileCard, fileIs, openAttachmentsTab } from '../support/attachments';
 import {
@@ -110,6 +112,9 @@ test('a file past a limit is refused by name, and the rest of the pick is attach
   const huge = { name: 'huge.jpg', mimeType: 'image/jpeg', buffer: aJpeg(20 * MEGABYTE + 1) };
   const disguised = { name: 'page.png', mimeType: 'image/png', buffer: Buffer.from('<html><p>Hello</p></html>') };
   const heic = { name: 'IMG_1.heic', mimeType: 'image/heic', buffer: aHeic() };
+  const empty = { name: 'blank.pdf', mimeType: 'application/pdf', buffer: Buffer.alloc(0) };
+  await choose(page, 'Document', empty);
+  await page.getByText('blank.pdf is empty.').waitFor();
   await choose(page, 'Gallery', huge, aVideo(185), disguised, heic, photo);
 
   await page.getByText('huge.jpg is 20.1 MB. The limit for images is 20 MB.').waitFor();
@@ -145,9 +150,61 @@ test('a download that the browser has no room for does not count as being offlin
   await colleague.page.getByText('no room for this file').waitFor();
 });
 
+test('a file that the server lost says so, and comes back from the device that took it', async () => {
+  const { page, photo, rows } = await onAShelf({ role: 'field' });
+  await choose(page, 'Gallery', photo);
+  await fileIs(page, 'shelf.jpg', 'Uploaded');
+  await badgeSays(page, 'Synced');
+  const [{ id }] = await app.server.liveRows('attachments');
+  const path = attachmentPath(await app.server.storageOf(), id);
+  truncateSync(path, 100);
+
+  const colleague = (await openEditor(app, rows.planogram.id)).page;
+  await openPlanogramFiles(colleague);
+  await fileCard(colleague, 'shelf.jpg').getByRole('button').first().tap();
+  await colleague.getByText('The server has lost this file.').waitFor();
+  await page.reload();
+  await eventually(() => expect(readFileSync(path).length).toBe(photo.buffer.length));
+  await button(colleague, 'Try again').tap();
+  await colleague.getByTestId('attachment-preview').waitFor();
+});
+
+test('a photo zooms by buttons, a double tap and a pinch, and is saved whole', async () => {
+  const { page, context } = await onAShelf();
+  const photo = await aPhoto(page, 'bay.jpg', 3000);
+  await choose(page, 'Gallery', photo);
+  await fileCard(page, 'bay.jpg').getByRole('button').first().tap();
+  const viewer = page.getByRole('dialog', { name: 'bay.jpg' });
+  const zoomIs = (zoom: number) =>
+    eventually(async () => expect((await page.getByTestId('photo').boundingBox())!.width / 390).toBeCloseTo(zoom, 1));
+  await zoomIs(1);
+  expect(await seriousAxeViolations(page)).toEqual([]);
+
+  for (let step = 0; step < 3; step++) await button(viewer, 'Zoom in').tap();
+  await zoomIs(3000 / 390);
+  await eventually(async () => expect(await button(viewer, 'Zoom in').isDisabled()).toBe(true));
+
+  const tools = await context.newCDPSession(page);
+  const touch = (type: 'touchStart' | 'touchMove' | 'touchEnd', ...xs: number[]) =>
+    tools.send('Input.dispatchTouchEvent', { type, touchPoints: xs.map((x, id) => ({ x, y: 450, id })) });
+  for (const zoom of [1, 3]) {
+    await Promise.all([1, 2].flatMap(() => [touch('touchStart', 100), touch('touchEnd')]));
+    await zoomIs(zoom);
+  }
+  await touch('touchStart', 20, 370);
+  for (let step = 1; step <= 16; step++) await touch('touchMove', 20 + 10 * step, 370 - 10 * step);
+  await touch('touchEnd');
+  await zoomIs(1);
+
+  const [saved] = await Promise.all([page.waitForEvent('download'), button(viewer, 'Save').tap()]);
+  expect([saved.suggestedFilename(), photo.buffer.equals(readFileSync(await saved.path()))]).toEqual(['bay.jpg', true]);
+});
+
 test('a refused upload says why, and Retry sends it', async () => {
   const { page, context, photo } = await onAShelf();
-  await context.route('**/attachments', (route) => route.fulfill({ status: 413, body: 'Too large' }), { times: 1 });
+  await context.route('**/attachments/uploads', (route) => route.fulfill({ status: 413, body: 'Too large' }), {
+    times: 1,
+  });
   await choose(page, 'Take photo', photo);
   await fileIs(page, 'shelf.jpg', 'Failed');
   await page.getByText('The server refused this file.').waitFor();

@@ -1,6 +1,9 @@
+import { randomUUID } from 'node:crypto';
+
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
+import { getFreeDiskStorageAsync } from 'expo-file-system/legacy';
 import { Image } from 'expo-image';
 import { ImageManipulator } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
@@ -8,14 +11,14 @@ import { startActivityAsync } from 'expo-intent-launcher';
 import { fireEvent, screen, waitFor } from 'expo-router/testing-library';
 import { shareAsync } from 'expo-sharing';
 import { useVideoPlayer } from 'expo-video';
-import { randomUUID } from 'node:crypto';
 import { Linking, Platform } from 'react-native';
 
 import { aHeic, aJpeg, anMp4, aPdf } from '@/__tests__/support/files';
 import { layOut, press, setUpPhone } from '@/__tests__/support/native';
-import { requireOutsideJest } from '@/__tests__/support/outside-jest';
 import type * as NodeTransfers from '@/__tests__/support/node-transfers';
+import { requireOutsideJest } from '@/__tests__/support/outside-jest';
 import { aStockedShelf } from '@/__tests__/support/rows';
+import { MEGABYTE } from '@/domain/rows';
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-image-manipulator', () => ({
@@ -30,7 +33,7 @@ jest.mock('expo-image-picker', () => ({
   getPendingResultAsync: jest.fn(async () => null),
 }));
 
-const { postFile, getFile } = requireOutsideJest<typeof NodeTransfers>('./node-transfers.ts');
+const { attachPhoto, postFile, getFile } = requireOutsideJest<typeof NodeTransfers>('./node-transfers.ts');
 const picker = jest.mocked(ImagePicker);
 const phone = setUpPhone();
 const { tables, planogram } = aStockedShelf();
@@ -105,14 +108,11 @@ test('a photo moves out of the cache, streams up in a foreground session and is 
   expect(picker.launchCameraAsync).toHaveBeenCalledWith(
     expect.objectContaining({ mediaTypes: 'images', quality: Platform.OS === 'ios' ? 0.85 : 1 }),
   );
-  expect(upload).toHaveBeenCalledWith(`${phone.server.url}/attachments`, expect.anything(), {
-    httpMethod: 'POST',
-    uploadType: 1,
+  expect(upload).toHaveBeenCalledWith(expect.stringContaining('/attachments/uploads/'), expect.anything(), {
+    httpMethod: 'PATCH',
+    uploadType: 0,
     sessionType: 'foreground',
-    fieldName: 'file',
-    mimeType: 'image/jpeg',
-    headers: { Authorization: expect.stringMatching(/^Bearer /) },
-    parameters: { id, fileName, parentType: 'planogram', parentId: planogram.id },
+    headers: expect.objectContaining({ Authorization: expect.stringMatching(/^Bearer /), 'Upload-Offset': '0' }),
   });
 
   await press(new RegExp(`^${fileName}`));
@@ -196,22 +196,16 @@ test("a document opens in the system's viewer, as a copy under its own name", as
 
 test("a colleague's photo is kept only when there is room and it arrives whole", async () => {
   const { token } = await phone.server.signIn();
-  await postFile(`${phone.server.url}/attachments`, 'Theirs.jpg', aJpeg(), {
-    headers: { Authorization: `Bearer ${token}` },
-    fieldName: 'file',
-    mimeType: 'image/jpeg',
-    parameters: { parentType: 'planogram', parentId: planogram.id },
-  });
+  await attachPhoto(phone.server.url, token, { parentType: 'planogram', parentId: planogram.id }, 'Theirs.jpg');
   const refusal = Platform.OS === 'ios' ? 'response has status 503' : 'response has status: 503';
   download.mockRejectedValueOnce(new Error(refusal)).mockImplementationOnce(async (_url, to) => {
     to.write('<html>Sign in to the Wi-Fi</html>');
     return to.uri;
   });
   await openTab();
-  const room = jest.spyOn(Paths, 'availableDiskSpace', 'get').mockReturnValue(1000);
+  jest.mocked(getFreeDiskStorageAsync).mockResolvedValueOnce(1000);
   await press(/^Theirs/);
   expect(await screen.findByText(/no room for this file/, STACKED)).toBeOnTheScreen();
-  room.mockRestore();
   fireEvent.press(screen.getByText('Try again', STACKED));
   expect(await screen.findByText(/cannot answer right now/, STACKED)).toBeOnTheScreen();
   fireEvent.press(screen.getByText('Try again', STACKED));
@@ -222,13 +216,40 @@ test("a colleague's photo is kept only when there is room and it arrives whole",
   expect([uri, new File(uri).size]).toEqual([expect.stringMatching(KEPT), 2000]);
 });
 
+test('a video goes up in pieces of a megabyte, and leaves none behind', async () => {
+  const video = anMp4(2.5 * MEGABYTE);
+  const sizes: number[] = [];
+  upload.mockImplementation((url, file, options) => {
+    sizes.push(file.size / MEGABYTE);
+    return postFile(url, file.name, file.bytesSync(), options);
+  });
+  picker.launchImageLibraryAsync.mockResolvedValueOnce(picked(video, { fileName: 'Long.mp4' }));
+  await openTab();
+  await press('Gallery');
+  const { id } = await stored(/^Long/);
+  const reply = await (await phone.server.signIn()).send(`/attachments/${id}`);
+  expect(video.equals(Buffer.from(await reply.arrayBuffer()))).toBe(true);
+  expect([sizes, new Directory(Paths.cache, 'transfers').list()]).toEqual([[1, 1, 0.5], []]);
+});
+
+test('a photo goes to the share sheet under its name', async () => {
+  picker.launchImageLibraryAsync.mockResolvedValueOnce(picked(aJpeg(), { fileName: 'End cap.jpg' }));
+  await openTab();
+  await press('Gallery');
+  await stored(/^End cap/);
+  await press(/^End cap/);
+  await shownImage();
+  fireEvent.press(screen.getByLabelText('Share or save', STACKED));
+  const options = expect.objectContaining({ mimeType: 'image/jpeg' });
+  await waitFor(() => expect(shareAsync).toHaveBeenCalledWith(expect.stringMatching(/End( |%20)cap\.jpg$/), options));
+});
+
 test('the camera stays shut while a recording and its copy might not fit', async () => {
   await openTab();
-  const room = jest.spyOn(Paths, 'availableDiskSpace', 'get').mockReturnValue(250 * 1024 * 1024);
+  jest.mocked(getFreeDiskStorageAsync).mockResolvedValueOnce(250 * 1024 * 1024);
   await press('Take video');
   expect(await screen.findByText(/Free 170 MB and try again/)).toBeOnTheScreen();
   expect(picker.launchCameraAsync).not.toHaveBeenCalled();
-  room.mockRestore();
 });
 
 describe('when the system ends the app behind the camera', () => {

@@ -1,13 +1,23 @@
 import { randomUUID } from 'node:crypto';
-import { mkdirSync, rmSync, utimesSync, writeFileSync } from 'node:fs';
+import { mkdirSync, rmSync, truncateSync, utimesSync, writeFileSync } from 'node:fs';
 import { request } from 'node:http';
 import { join } from 'node:path';
 
 import { deletion } from '@/__tests__/support/changes';
 import { aJpeg, anMp4, aPdf, mediaFiles, uploadForm } from '@/__tests__/support/files';
-import { aStockedShelf } from '@/__tests__/support/rows';
-import { ENGINES, eventually, startTestServer, type TestClient, type TestServer } from '@/__tests__/support/server';
+import { aProduct, aStockedShelf } from '@/__tests__/support/rows';
+import {
+  ENGINES,
+  eventually,
+  freshData,
+  startTestServer,
+  type TestClient,
+  type TestServer,
+} from '@/__tests__/support/server';
 import { MEGABYTE } from '@/domain/rows';
+import { backUp } from '@/server/backup/backup';
+import { copyFilesOf, type CopyReport } from '@/server/backup/copy-media';
+import { attachmentPath } from '@/server/media/files';
 
 describe.each(ENGINES)('attachments on %s', (engine) => {
   let server: TestServer;
@@ -60,14 +70,77 @@ describe.each(ENGINES)('attachments on %s', (engine) => {
     expect(mediaFiles(server.dataDir)).toEqual([onShelf.id]);
   });
 
-  test('a repeat mends a lost file, but no other file can take its id', async () => {
-    await ana.upload(uploadForm(onShelf, aJpeg()));
-    rmSync(join(server.dataDir, 'media'), { recursive: true });
-    expect((await download(ana)).status).toBe(404);
-    expect((await ben.upload(uploadForm(onShelf, aJpeg()))).body.error).toBe('id_taken');
-    expect((await ana.upload(uploadForm(onShelf, aJpeg(3000)))).body.error).toBe('id_taken');
-    await ana.upload(uploadForm(onShelf, aJpeg()));
-    expect((await download(ana)).bytes).toEqual(aJpeg());
+  const check = async (client: TestClient) =>
+    (await client.call('POST', '/attachments/check', { ids: [onShelf.id, randomUUID()] })).body.lost;
+
+  describe.each([
+    ['lost', (path: string) => rmSync(path)],
+    ['cut short', (path: string) => truncateSync(path, 1000)],
+  ])('a file that is %s', (_name, damage) => {
+    async function uploadAndDamage(between = async () => {}) {
+      await ana.upload(uploadForm(onShelf, aJpeg()));
+      await between();
+      expect(await check(ana)).toEqual([]);
+      damage(attachmentPath(await server.storageOf(), onShelf.id));
+    }
+
+    test.each(['uploader', 'manager'])('is not served, and the %s can mend it, but with no other file', async (who) => {
+      const mender = who === 'manager' ? manager : ana;
+      await uploadAndDamage();
+      const { status, bytes } = await download(ben, { range: 'bytes=0-99' });
+      expect([status, JSON.parse(bytes.toString()).error]).toEqual([410, 'file_lost']);
+      expect([await check(mender), await check(ben)]).toEqual([[onShelf.id], []]);
+      expect((await ben.upload(uploadForm(onShelf, aJpeg()))).body.error).toBe('id_taken');
+      expect((await mender.upload(uploadForm(onShelf, aJpeg(3000)))).body.error).toBe('id_taken');
+      expect((await mender.upload(uploadForm(onShelf, aJpeg()))).body.row.createdBy).toBe(ana.user.id);
+      expect((await download(ben)).bytes).toEqual(aJpeg());
+    });
+
+    test('is reported by a backup, and mended from a good one', async () => {
+      const storage = await server.storageOf();
+      const [good, late] = [await freshData(), await freshData()];
+      await uploadAndDamage(async () => void (await backUp(storage, good.dataDir)));
+      const ids = ({ missing }: CopyReport) => missing.map(({ id }) => id);
+      expect(ids(await backUp(storage, late.dataDir))).toContain(onShelf.id);
+      expect(mediaFiles(late.dataDir)).toEqual([]);
+
+      expect(ids(await copyFilesOf(storage, { ...storage, dataDir: good.dataDir }, storage))).not.toContain(onShelf.id);
+      expect((await download(ben)).bytes).toEqual(aJpeg());
+      await Promise.all([good.remove(), late.remove()]);
+    });
+  });
+
+  test('a file for a merged product goes to the twin that is left', async () => {
+    const [first, second] = [aProduct(), aProduct()];
+    await server.seed({
+      products: [
+        { ...first, deleted: true, mergedInto: second.id },
+        { ...second, deleted: true, mergedInto: shelf.product.id },
+      ],
+    });
+    const { body } = await ana.upload(uploadForm({ parentType: 'product', parentId: first.id }, aJpeg()));
+    expect(body.row.parentId).toBe(shelf.product.id);
+  });
+
+  test("a user who is limited to other stores finds none of this one's files, but those of products", async () => {
+    const elsewhere = aStockedShelf();
+    await server.seed(elsewhere.tables);
+    const cleo = await server.signIn({ role: 'field' });
+    await cleo.upload(uploadForm(onShelf, aJpeg()));
+    await manager.call('PATCH', `/users/${cleo.user.id}`, { storeIds: [elsewhere.store.id] });
+
+    expect([(await download(cleo)).status, await byCall(cleo)]).toEqual([404, 'not_found']);
+    for (const id of [onShelf.id, randomUUID()]) {
+      expect((await cleo.upload(uploadForm({ ...onShelf, id }, aJpeg()))).body.error).toBe('parent_deleted');
+    }
+    expect((await download(ben)).status).toBe(200);
+    for (const parent of [
+      { parentType: 'product', parentId: shelf.product.id },
+      { parentType: 'position', parentId: elsewhere.position.id },
+    ]) {
+      const { body } = await cleo.upload(uploadForm(parent, aJpeg()));
+      expect((await cleo.send(`/attachments/${body.remoteId}`)).status).toBe(200);
+    }
   });
 
   test('serves ranges', async () => {
@@ -101,7 +174,7 @@ describe.each(ENGINES)('attachments on %s', (engine) => {
     ['an SVG', () => Buffer.from('<svg xmlns="http://www.w3.org/2000/svg"/>'), 'image/svg+xml', 415, 'JPG'],
     ['a PDF sent as an image', aPdf, 'image/png', 415, 'application/pdf'],
     ['a broken archive', () => Buffer.from('504b0304140000000800', 'hex'), 'application/pdf', 415, 'DOCX'],
-    ['an empty file', () => Buffer.alloc(0), 'image/jpeg', 415, 'JPG'],
+    ['an empty file', () => Buffer.alloc(0), 'application/pdf', 415, 'empty'],
   ])('%s is refused and leaves nothing behind', async (_name, bytes, type, status, words) => {
     const reply = await ana.upload(uploadForm(onShelf, bytes(), 'file', type));
     expect(reply).toMatchObject({ status, body: { message: expect.stringContaining(words) } });

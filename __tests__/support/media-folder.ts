@@ -4,7 +4,7 @@ import { join } from 'node:path';
 
 import type { MediaFolder, PickedFile } from '@/services/media/media.types';
 
-import { aJpeg, uploadForm } from './files';
+import { aJpeg } from './files';
 
 /** Leaves a file in the `cache` folder of `root`, as a picker does. */
 export function pickedFile(root: string, bytes: Buffer, name = 'shelf.jpg', seconds?: number): PickedFile {
@@ -30,10 +30,10 @@ export async function openDiskFolder(root: string, storageName = 'user'): Promis
     release: ({ uri }) => rmSync(uri, { force: true }),
     uriOf: async (name) => at(name),
     remove: async (name) => rmSync(at(name), { force: true }),
-    async upload(name, { url, headers, fields, mime, signal }) {
-      const body = uploadForm(fields, readFileSync(at(name)), name, mime);
-      const reply = await fetch(url, { method: 'POST', headers, body, signal });
-      return { status: reply.status, body: await reply.text(), retryAfter: reply.headers.get('retry-after') ?? '' };
+    async upload(name, { url, headers, start, end, signal }) {
+      const body = readFileSync(at(name)).subarray(start, end);
+      const reply = await fetch(url, { method: 'PATCH', headers, body, signal });
+      return { status: reply.status, body: await reply.text(), headers: Object.fromEntries(reply.headers) };
     },
     async download(name, sizeBytes, { url, headers, signal }) {
       const reply = await fetch(url, { headers, signal });

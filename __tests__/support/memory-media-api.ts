@@ -36,6 +36,10 @@ export class MemoryMediaApi implements MediaApi {
     return { remoteId: id, row: this.server.row('attachments', id) };
   };
 
+  received: MediaApi['received'] = async () => null;
+
+  lostAmong: MediaApi['lostAmong'] = async () => [];
+
   download: MediaApi['download'] = async ({ id }, name) => {
     const content = this.bytes.get(id);
     if (this.line.failure) throw this.line.failure;

@@ -12,6 +12,7 @@ const MAX_NAME_LENGTH = 200;
 const SPARE_SECONDS = 1;
 
 export type FileProblem =
+  | { reason: 'empty' }
   | { reason: 'type' }
   | { reason: 'size'; kind: AttachmentKind; sizeBytes: number }
   | { reason: 'length'; seconds: number };
@@ -19,7 +20,7 @@ export type FileProblem =
 /** The file breaks a limit, and nothing was stored. */
 export class RefusedFileError extends Error {
   constructor(readonly problem: FileProblem) {
-    super(`The file was refused for its ${problem.reason}.`);
+    super(`The file was refused (${problem.reason}).`);
   }
 }
 
@@ -38,8 +39,9 @@ export function nameWithExtension(name: string, extension: string): string {
   return `${stem.replace(/[\0-\x1f/\\\ud800-\udfff]/gu, '').trim() || extension}.${extension}`;
 }
 
-/** Throws a `RefusedFileError` for a file past the limits of type, size or length. */
+/** Throws a `RefusedFileError` for a file that is empty, or past the limits of type, size or length. */
 export function admitFile({ name, mime, sizeBytes, seconds = 0 }: MeasuredFile): FileFacts {
+  if (sizeBytes === 0) throw new RefusedFileError({ reason: 'empty' });
   const type = mime === null ? undefined : ATTACHMENT_TYPES[mime];
   if (mime === null || !type) throw new RefusedFileError({ reason: 'type' });
   const { kind, extension } = type;

@@ -17,6 +17,7 @@ export function refusalText(name: string, error: Error): string {
   if (error instanceof NotQueuedError) return t('attachments.refusals.notQueued', { name, reason: error.message });
   if (!(error instanceof RefusedFileError)) return t('attachments.refusals.other', { name, reason: error.message });
   const { problem } = error;
+  if (problem.reason === 'empty') return t('attachments.refusals.empty', { name });
   if (problem.reason === 'size') {
     const limit = sizeText(MAX_ATTACHMENT_BYTES[problem.kind]);
     return t(`attachments.refusals.size.${problem.kind}`, { name, size: sizeText(problem.sizeBytes), limit });

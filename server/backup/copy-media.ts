@@ -1,8 +1,7 @@
-import { existsSync } from 'node:fs';
 import { copyFile } from 'node:fs/promises';
 
 import { listWorkspaces } from '@/server/accounts/workspaces';
-import { attachmentPath, flush, moveDurably } from '@/server/media/files';
+import { attachmentPath, flush, isWhole, moveDurably } from '@/server/media/files';
 import { withIncomingPath } from '@/server/media/receive-file';
 import { liveRows } from '@/server/storage/rows';
 import type { Storage } from '@/server/storage/storage';
@@ -11,11 +10,12 @@ export interface StoredFile {
   workspaceId: string;
   id: string;
   fileName: string;
+  sizeBytes: number;
 }
 
 export interface CopyReport {
   files: number;
-  /** Attachments whose file was not on the disk. */
+  /** Attachments whose file was not on the disk, or was cut short. */
   missing: StoredFile[];
 }
 
@@ -23,7 +23,7 @@ async function listFiles(storage: Storage): Promise<StoredFile[]> {
   const lists: StoredFile[][] = [];
   for (const { id: workspaceId } of await listWorkspaces(storage)) {
     const attachments = await liveRows({ ...storage, workspaceId }, 'attachments');
-    lists.push(attachments.map(({ id, fileName }) => ({ workspaceId, id, fileName })));
+    lists.push(attachments.map(({ id, fileName, sizeBytes }) => ({ workspaceId, id, fileName, sizeBytes })));
   }
   return lists.flat();
 }
@@ -32,21 +32,25 @@ function pathIn({ dataDir }: Storage, { workspaceId, id }: StoredFile): string {
   return attachmentPath({ dataDir, workspaceId }, id);
 }
 
-/** Copies the files that the database `listing` names and `to` lacks, each whole or not at all. */
+/** Resolves with false, and leaves `to` as it was, unless the source is whole. */
+function copyWhole(file: StoredFile, from: Storage, to: Storage): Promise<boolean> {
+  return withIncomingPath(to, async (incoming) => {
+    await copyFile(pathIn(from, file), incoming).catch((error: NodeJS.ErrnoException) => {
+      if (error.code !== 'ENOENT') throw error;
+    });
+    if (!(await isWhole(incoming, file))) return false;
+    await flush(incoming);
+    await moveDurably(incoming, pathIn(to, file));
+    return true;
+  });
+}
+
+/** Copies the files that the database `listing` names and that `to` does not have whole. */
 export async function copyFilesOf(listing: Storage, from: Storage, to: Storage): Promise<CopyReport> {
   const files = await listFiles(listing);
   const missing: StoredFile[] = [];
-  for (const file of files.filter((one) => !existsSync(pathIn(to, one)))) {
-    await withIncomingPath(to, async (incoming) => {
-      try {
-        await copyFile(pathIn(from, file), incoming);
-      } catch (error) {
-        if ((error as NodeJS.ErrnoException).code !== 'ENOENT') throw error;
-        return void missing.push(file);
-      }
-      await flush(incoming);
-      await moveDurably(incoming, pathIn(to, file));
-    });
+  for (const file of files) {
+    if (!(await isWhole(pathIn(to, file), file)) && !(await copyWhole(file, from, to))) missing.push(file);
   }
   return { files: files.length - missing.length, missing };
 }

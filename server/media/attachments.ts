@@ -1,46 +1,49 @@
 import { randomUUID } from 'node:crypto';
-import { existsSync } from 'node:fs';
 
 import { editTimeOf } from '@/domain/protocol/edit-time';
 import { uploadRequest } from '@/domain/protocol/requests';
-import { ATTACHMENT_PARENT_TABLES, newRow, ownerOf, type Actor, type StampedRow, type TableName } from '@/domain/rows';
+import { mayDeleteAttachment, newRow, type StampedRow } from '@/domain/rows';
 import { parseInput, RequestRefusal } from '@/server/request-refusal';
 import { withLockedClock, writeRow } from '@/server/storage/locked-clock';
-import { rowById, type WorkspaceStorage } from '@/server/storage/rows';
+import { rowById, rowsById, type WorkspaceStorage } from '@/server/storage/rows';
 import { push } from '@/server/sync/push';
 
-import { attachmentPath, moveDurably } from './files';
+import { attachmentPath, isWhole, moveDurably } from './files';
+import { mayReach, parentToTake, type Caller } from './reach';
 import type { ReceivedFile } from './receive-file';
 
 type StoredAttachment = StampedRow<'attachments'>;
 
-/** Whether a row and all that it lies in, up to its store, are live. */
-async function isReachable(workspace: WorkspaceStorage, table: TableName, id: string): Promise<boolean> {
-  const row = await rowById(workspace, table, id);
-  if (!row || row.deleted) return false;
-  const owner = ownerOf(table, row);
-  return !owner || isReachable(workspace, owner.table, owner.rowId);
+function noSuchAttachment(): RequestRefusal {
+  return new RequestRefusal(404, 'not_found', 'There is no such attachment.');
 }
 
-/** A repeated upload changes nothing and revives nothing, but it mends a file that the disk has lost. */
+function noSuchParent(parentType: string): RequestRefusal {
+  return new RequestRefusal(409, 'parent_deleted', `Its ${parentType} was deleted, or is not on the server.`);
+}
+
+/**
+ * A repeated upload changes nothing and revives nothing, but it mends a file that the disk has lost or cut short.
+ * Nothing proves that the bytes are the same, so only those who could delete the file are trusted with it.
+ */
 async function repeatUpload(
   workspace: WorkspaceStorage,
-  actor: Actor,
+  caller: Caller,
   known: StoredAttachment,
   file: ReceivedFile,
 ): Promise<void> {
   if (known.deleted) return;
-  if (known.createdBy !== actor.id || known.sizeBytes !== file.sizeBytes || known.mime !== file.mime) {
+  if (!mayDeleteAttachment(caller, known) || known.sizeBytes !== file.sizeBytes || known.mime !== file.mime) {
     throw new RequestRefusal(409, 'id_taken', 'Another file has this id.');
   }
   const path = attachmentPath(workspace, known.id);
-  if (!existsSync(path)) await moveDurably(file.path, path);
+  if (!(await isWhole(path, known))) await moveDurably(file.path, path);
 }
 
 /** The file is in its place and flushed before its row commits, so no device learns of a file that is not there. */
 export async function addAttachment(
   workspace: WorkspaceStorage,
-  actor: Actor,
+  caller: Caller,
   form: unknown,
   file: ReceivedFile,
 ): Promise<StoredAttachment> {
@@ -48,33 +51,54 @@ export async function addAttachment(
   const { value } = await withLockedClock(workspace, async (locked) => {
     const known = await rowById(locked, 'attachments', id);
     if (known) {
-      await repeatUpload(locked, actor, known, file);
+      if (!(await mayReach(locked, caller, known))) throw noSuchParent(fields.parentType);
+      await repeatUpload(locked, caller, known, file);
       return known;
     }
-    if (!(await isReachable(locked, ATTACHMENT_PARENT_TABLES[fields.parentType], fields.parentId))) {
-      throw new RequestRefusal(409, 'parent_deleted', `Its ${fields.parentType} was deleted, or is not on the server.`);
-    }
+    const parentId = await parentToTake(locked, caller, fields);
+    if (!parentId) throw noSuchParent(fields.parentType);
     const { path, ...content } = file;
     await moveDurably(path, attachmentPath(locked, id));
-    const row = newRow<'attachments'>(id, { ...fields, ...content, remoteId: id });
+    const row = newRow<'attachments'>(id, { ...fields, ...content, parentId, remoteId: id });
     const createdAt = editTimeOf({ editedAt, sentAt }, locked.clock.now);
-    return writeRow(locked, 'attachments', { ...row, createdBy: actor.id, createdAt }, actor.id, createdAt);
+    return writeRow(locked, 'attachments', { ...row, createdBy: caller.id, createdAt }, caller.id, createdAt);
   });
   return value;
 }
 
-export async function liveAttachment(workspace: WorkspaceStorage, id: string): Promise<StoredAttachment> {
+/** Refuses unless the caller may have the attachment, and its file is whole. */
+export async function attachmentToServe(
+  workspace: WorkspaceStorage,
+  caller: Caller,
+  id: string,
+): Promise<StoredAttachment> {
   const row = await rowById(workspace, 'attachments', id);
-  if (!row || row.deleted) throw new RequestRefusal(404, 'not_found', 'There is no such attachment.');
+  if (!row || row.deleted || !(await mayReach(workspace, caller, row))) throw noSuchAttachment();
+  if (!(await isWhole(attachmentPath(workspace, id), row))) {
+    throw new RequestRefusal(410, 'file_lost', 'The server has lost this file.');
+  }
   return row;
+}
+
+/** Those of `ids` whose file the server has lost, and would take from the caller again. */
+export async function lostAmong(workspace: WorkspaceStorage, caller: Caller, ids: string[]): Promise<string[]> {
+  const lost: string[] = [];
+  for (const row of await rowsById(workspace, 'attachments', ids)) {
+    if (row.deleted || !mayDeleteAttachment(caller, row)) continue;
+    if (await isWhole(attachmentPath(workspace, row.id), row)) continue;
+    if (await mayReach(workspace, caller, row)) lost.push(row.id);
+  }
+  return lost;
 }
 
 export async function deleteAttachment(
   workspace: WorkspaceStorage,
-  actor: Actor,
+  caller: Caller,
   id: string,
 ): Promise<StampedRow | null> {
-  const { results } = await push(workspace, actor, { changes: [{ table: 'attachments', rowId: id, op: 'delete' }] });
+  const known = await rowById(workspace, 'attachments', id);
+  if (known && !(await mayReach(workspace, caller, known))) throw noSuchAttachment();
+  const { results } = await push(workspace, caller, { changes: [{ table: 'attachments', rowId: id, op: 'delete' }] });
   const [{ row = null, reason, message = '' } = {}] = results;
   if (reason) throw new RequestRefusal(403, reason, message);
   return row;

@@ -1,4 +1,4 @@
-import { mkdir, open, rename, rm } from 'node:fs/promises';
+import { mkdir, open, rename, rm, stat } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 
 import type { TableRow } from '@/domain/protocol/stamps';
@@ -10,9 +10,32 @@ export function mediaFolder({ dataDir }: Pick<Storage, 'dataDir'>): string {
   return join(dataDir, 'media');
 }
 
+/** Holds the files of multipart uploads and restores while they are written. */
+export function incomingFolder(storage: Storage): string {
+  return join(mediaFolder(storage), 'incoming');
+}
+
+export function resumableFolder(storage: Storage): string {
+  return join(mediaFolder(storage), 'resumable');
+}
+
+/** Ids that differ in case are different rows, also on a disk that ignores case. */
+export function nameOnDisk(id: string): string {
+  return id.replace(/[A-F]/g, '_$&');
+}
+
 export function attachmentPath(workspace: Pick<WorkspaceStorage, 'dataDir' | 'workspaceId'>, id: string): string {
-  // Ids that differ in case are different rows, also on a disk that ignores case.
-  return join(mediaFolder(workspace), workspace.workspaceId, id.replace(/[A-F]/g, '_$&'));
+  return join(mediaFolder(workspace), workspace.workspaceId, nameOnDisk(id));
+}
+
+/** Whether the file is there, with the size that its row states. */
+export async function isWhole(path: string, { sizeBytes }: { sizeBytes: number }): Promise<boolean> {
+  try {
+    return (await stat(path)).size === sizeBytes;
+  } catch (error) {
+    if ((error as NodeJS.ErrnoException).code === 'ENOENT') return false;
+    throw error;
+  }
 }
 
 /** Returns once a file, or a folder's list of names, is on the disk. */

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { createWriteStream } from 'node:fs';
-import { mkdir, readdir, rm, stat } from 'node:fs/promises';
+import { mkdir, rm, stat } from 'node:fs/promises';
 import { join } from 'node:path';
 import type { Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
@@ -11,10 +11,7 @@ import { ATTACHMENT_TYPES, MAX_ATTACHMENT_BYTES, MEGABYTE, type AttachmentKind }
 import { RequestRefusal } from '@/server/request-refusal';
 import type { Storage } from '@/server/storage/storage';
 
-import { mediaFolder } from './files';
-
-/** Another server may share the folder, so only a file that nobody has written to for this long is a leftover. */
-const ABANDONED_AFTER_MS = 3_600_000;
+import { incomingFolder } from './files';
 
 const ACCEPTED = Object.values(ATTACHMENT_TYPES).map(({ extension }) => extension.toUpperCase());
 
@@ -28,11 +25,9 @@ export interface ReceivedFile {
   sizeBytes: number;
 }
 
-function incomingFolder(storage: Storage): string {
-  return join(mediaFolder(storage), 'incoming');
-}
-
-export function checkSize(kind: AttachmentKind, bytes: number): void {
+/** A file of no known type may yet turn out to be a video, which has the largest limit. */
+export function checkSize(mime: string, bytes: number): void {
+  const kind = ATTACHMENT_TYPES[mime]?.kind ?? 'video';
   const most = MAX_ATTACHMENT_BYTES[kind];
   if (bytes > most) throw new RequestRefusal(413, 'too_large', `The limit for ${kind}s is ${most / MEGABYTE} MB.`);
 }
@@ -48,41 +43,35 @@ export async function withIncomingPath<T>(storage: Storage, work: (path: string)
   }
 }
 
-/** Streams a file to `path` and flushes it. Its content decides its type; the claimed type must only not be a disguise. */
-export async function receiveFile(source: Readable, claimedMime: string, path: string): Promise<ReceivedFile> {
-  const claimedKind = ATTACHMENT_TYPES[claimedMime]?.kind;
-  let sizeBytes = 0;
-  async function* counted(chunks: AsyncIterable<Buffer>): AsyncIterable<Buffer> {
-    for await (const chunk of chunks) {
-      checkSize(claimedKind ?? 'video', (sizeBytes += chunk.length));
-      yield chunk;
-    }
-  }
-  await pipeline(source, counted, createWriteStream(path, { flush: true }));
+function unsupported(message: string): RequestRefusal {
+  return new RequestRefusal(415, 'unsupported_type', message);
+}
 
+/** Checks a file that has arrived, by either way. Its content decides its type; the claimed one must be no disguise. */
+export async function identifyFile(path: string, claimedMime: string): Promise<ReceivedFile> {
+  const { size: sizeBytes } = await stat(path);
+  if (sizeBytes === 0) throw unsupported('This file is empty.');
   // A file that is cut off or corrupt can make the reader throw.
   const detected = (await fileTypeFromFile(path).catch(() => undefined))?.mime ?? '';
   const mime = MAIN_TYPE_OF[detected] ?? detected;
   const kind = ATTACHMENT_TYPES[mime]?.kind;
-  if (!kind)
-    throw new RequestRefusal(415, 'unsupported_type', `This file's content is none of ${ACCEPTED.join(', ')}.`);
-  if (claimedKind && claimedKind !== kind) {
-    throw new RequestRefusal(
-      415,
-      'unsupported_type',
-      `This file was sent as ${claimedMime}, but its content is ${mime}.`,
-    );
+  if (!kind) throw unsupported(`This file's content is none of ${ACCEPTED.join(', ')}.`);
+  if ((ATTACHMENT_TYPES[claimedMime]?.kind ?? kind) !== kind) {
+    throw unsupported(`This file was sent as ${claimedMime}, but its content is ${mime}.`);
   }
-  checkSize(kind, sizeBytes);
+  checkSize(mime, sizeBytes);
   return { path, kind, mime, sizeBytes };
 }
 
-/** Removes the partial uploads of a server that was killed. */
-export async function removeAbandonedUploads(storage: Storage): Promise<void> {
-  const folder = incomingFolder(storage);
-  for (const name of await readdir(folder).catch(() => [])) {
-    const file = await stat(join(folder, name)).catch(() => null);
-    if (file && Date.now() - file.mtimeMs > ABANDONED_AFTER_MS)
-      await rm(join(folder, name), { force: true, recursive: true });
+/** Streams a file to `path`, flushes it and checks it. */
+export async function receiveFile(source: Readable, claimedMime: string, path: string): Promise<ReceivedFile> {
+  async function* counted(chunks: AsyncIterable<Buffer>): AsyncIterable<Buffer> {
+    let sizeBytes = 0;
+    for await (const chunk of chunks) {
+      checkSize(claimedMime, (sizeBytes += chunk.length));
+      yield chunk;
+    }
   }
+  await pipeline(source, counted, createWriteStream(path, { flush: true }));
+  return identifyFile(path, claimedMime);
 }

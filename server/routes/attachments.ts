@@ -4,21 +4,18 @@ import multipart from '@fastify/multipart';
 import serveFiles from '@fastify/static';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 
+import { lostFilesRequest, type LostFilesReply } from '@/domain/media/lost-files';
 import type { UploadReply } from '@/domain/protocol/wire';
 import { ATTACHMENT_TYPES, MAX_ATTACHMENT_BYTES, type Attachment } from '@/domain/rows';
-import { addAttachment, deleteAttachment, liveAttachment } from '@/server/media/attachments';
+import { addAttachment, attachmentToServe, deleteAttachment, lostAmong } from '@/server/media/attachments';
 import { attachmentPath } from '@/server/media/files';
-import {
-  checkSize,
-  receiveFile,
-  removeAbandonedUploads,
-  withIncomingPath,
-  type ReceivedFile,
-} from '@/server/media/receive-file';
-import { RequestRefusal } from '@/server/request-refusal';
+import { keepRemovingLeftovers } from '@/server/media/leftovers';
+import { checkSize, receiveFile, withIncomingPath, type ReceivedFile } from '@/server/media/receive-file';
+import { parseInput, RequestRefusal } from '@/server/request-refusal';
 import type { Storage } from '@/server/storage/storage';
 
 import { idInPath } from './request';
+import { resumableUploadRoutes } from './resumable-uploads';
 
 /** Room for the fields and boundaries around the file. */
 const FORM_BYTES = 64 * 1024;
@@ -52,7 +49,7 @@ async function readForm(request: FastifyRequest, path: string): Promise<{ form: 
 }
 
 async function upload(request: FastifyRequest): Promise<UploadReply> {
-  checkSize('video', Number(request.headers['content-length'] ?? 0) - FORM_BYTES);
+  checkSize('video/mp4', Number(request.headers['content-length'] ?? 0) - FORM_BYTES);
   return withIncomingPath(request.workspace, async (path) => {
     const { form, file } = await readForm(request, path);
     const row = await addAttachment(request.workspace, request.user, form, file);
@@ -68,7 +65,7 @@ function downloadName({ fileName, mime }: Attachment): string {
 }
 
 async function download(request: FastifyRequest, reply: FastifyReply): Promise<FastifyReply> {
-  const attachment = await liveAttachment(request.workspace, idInPath(request));
+  const attachment = await attachmentToServe(request.workspace, request.user, idInPath(request));
   const path = attachmentPath(request.workspace, attachment.id);
   return reply
     .type(attachment.mime)
@@ -78,11 +75,16 @@ async function download(request: FastifyRequest, reply: FastifyReply): Promise<F
 }
 
 export async function attachmentRoutes(app: FastifyInstance, storage: Storage): Promise<void> {
-  await removeAbandonedUploads(storage);
+  const stopSweeping = await keepRemovingLeftovers(storage, (err) => app.log.error({ err }, 'clean-up failed'));
+  app.addHook('onClose', async () => stopSweeping());
+  await app.register((resumable) => resumableUploadRoutes(resumable, storage));
   await app.register(multipart, { limits: FORM_LIMITS });
   await app.register(serveFiles, { serve: false, contentType: false, cacheControl: false });
 
   app.post('/attachments', upload);
+  app.post('/attachments/check', async ({ workspace, user, body }): Promise<LostFilesReply> => ({
+    lost: await lostAmong(workspace, user, parseInput(lostFilesRequest, body).ids),
+  }));
   app.get('/attachments/:id', download);
   app.delete('/attachments/:id', async (request) => ({
     row: await deleteAttachment(request.workspace, request.user, idInPath(request)),

@@ -18,30 +18,40 @@ function deleteIfThere(file: File): void {
   if (file.exists) file.delete();
 }
 
-function partialFile(name: string): File {
-  return new File(Paths.cache, `partial-${name}`);
-}
-
-function headOf(file: File): Uint8Array {
+function bytesOf(file: File, start: number, end: number): Uint8Array {
   const handle = file.open(FileMode.ReadOnly);
   try {
-    return handle.readBytes(Math.min(HEAD_BYTES, file.size));
+    // A file from Android's gallery may be a stream that cannot seek, and only its head is read.
+    if (start > 0) handle.offset = start;
+    return handle.readBytes(end - start);
   } finally {
     handle.close();
   }
+}
+
+/** Holds the pieces and downloads that are under way. What a killed app left there goes at the next start. */
+function scratchFolder(): Directory {
+  return new Directory(Paths.cache, 'transfers');
+}
+
+function partialFile(name: string): File {
+  // The system may empty the cache at any time.
+  scratchFolder().create({ idempotent: true });
+  return new File(scratchFolder(), name);
 }
 
 /** In the documents folder, which the system never empties, as it does the cache. */
 export async function openMediaFolder(storageName: string): Promise<MediaFolder> {
   const folder = new Directory(Paths.document, 'media', storageName);
   folder.create({ intermediates: true, idempotent: true });
+  if (scratchFolder().exists) scratchFolder().delete();
   const fileAt = (name: string): File => new File(folder, name);
 
   return {
     list: async () => folder.list().map(({ name }) => name),
     async measure({ uri }) {
       const file = new File(uri);
-      return { sizeBytes: file.size, head: headOf(file) };
+      return { sizeBytes: file.size, head: bytesOf(file, 0, Math.min(HEAD_BYTES, file.size)) };
     },
     toJpeg,
     async keep(name, { uri }) {
@@ -56,24 +66,29 @@ export async function openMediaFolder(storageName: string): Promise<MediaFolder>
     uriOf: async (name) => fileAt(name).uri,
     remove: async (name) => deleteIfThere(fileAt(name)),
 
-    async upload(name, { url, headers, fields, mime, signal, onProgress }) {
-      const reply = await fileAt(name).upload(url, {
-        uploadType: UploadType.MULTIPART,
-        // A background session waits for a network without a word, and may start days later.
-        sessionType: 'foreground',
-        fieldName: 'file',
-        mimeType: mime,
-        parameters: fields,
-        headers,
-        signal,
-        onProgress: ({ bytesSent }) => onProgress(bytesSent),
-      });
-      const retryAfter = Object.entries(reply.headers).find(([header]) => /^retry-after$/i.test(header))?.[1];
-      return { status: reply.status, body: reply.body, retryAfter };
+    async upload(name, { url, headers, start, end, signal, onProgress }) {
+      // The native upload sends only whole files.
+      const piece = partialFile(`piece-${name}`);
+      try {
+        piece.write(bytesOf(fileAt(name), start, end));
+        const reply = await piece.upload(url, {
+          httpMethod: 'PATCH',
+          uploadType: UploadType.BINARY_CONTENT,
+          // A background session waits for a network without a word, and may start days later.
+          sessionType: 'foreground',
+          headers,
+          signal,
+          onProgress: ({ bytesSent }) => onProgress(bytesSent),
+        });
+        const named = Object.entries(reply.headers).map(([header, value]) => [header.toLowerCase(), value]);
+        return { status: reply.status, body: reply.body, headers: Object.fromEntries(named) };
+      } finally {
+        deleteIfThere(piece);
+      }
     },
 
     async download(name, sizeBytes, { url, headers, signal, onProgress }) {
-      checkRoomFor(sizeBytes);
+      await checkRoomFor(sizeBytes);
       // Android writes straight to the destination, and leaves a part of the file there if the download fails.
       try {
         await File.downloadFileAsync(url, partialFile(name), {
@@ -89,7 +104,7 @@ export async function openMediaFolder(storageName: string): Promise<MediaFolder>
         const status = REFUSED_DOWNLOAD.exec(String(error))?.[1];
         if (status) return Number(status);
         // A failed write reads just like a lost connection.
-        checkRoomFor(0);
+        await checkRoomFor(0);
         throw error;
       } finally {
         deleteIfThere(partialFile(name));

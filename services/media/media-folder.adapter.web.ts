@@ -7,6 +7,7 @@ import { toJpeg } from '@/services/media/picking/to-jpeg.adapter';
 
 import { MissingFileError, NoRoomError } from './media-errors';
 import type { MediaFolder, PickedFile } from './media.types';
+import { rawRequest } from './raw-request';
 
 const FILES = 'files';
 
@@ -71,18 +72,16 @@ export async function openMediaFolder(storageName: string): Promise<MediaFolder>
       urls.delete(name);
     },
 
-    async upload(name, { url, headers, fields, signal, onProgress }) {
-      const form = new FormData();
-      for (const [field, value] of Object.entries(fields)) form.set(field, value);
-      form.set('file', await read(name), name);
-      const reply = await axios.post<string>(url, form, {
+    async upload(name, { url, headers, start, end, signal, onProgress }) {
+      const data = (await read(name)).slice(start, end);
+      return rawRequest({
+        method: 'PATCH',
+        url,
+        data,
         headers,
         signal,
-        responseType: 'text',
-        validateStatus: null,
         onUploadProgress: ({ loaded }) => onProgress(loaded),
       });
-      return { status: reply.status, body: reply.data, retryAfter: String(reply.headers['retry-after'] ?? '') };
     },
 
     async download(name, sizeBytes, { url, headers, signal, onProgress }) {

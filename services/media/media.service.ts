@@ -6,6 +6,7 @@ import type { Transaction } from '@/services/database/sql.types';
 import { DeviceFiles } from '@/services/media/downloads/device-files.service';
 import { Sweeper } from '@/services/media/downloads/sweeper.service';
 import { Intake } from '@/services/media/picking/intake.service';
+import { Mender } from '@/services/media/uploads/mender.service';
 import { Outbox } from '@/services/media/uploads/outbox.service';
 import { Sender } from '@/services/media/uploads/sender.service';
 import { selectSentAfter, selectUploads } from '@/services/media/uploads/uploads.queries';
@@ -37,8 +38,11 @@ export class MediaService {
   readonly folder: MediaFolder;
   private readonly intake: Intake;
   private readonly sender: Sender;
+  private readonly mender: Mender;
   private readonly sweeper: Sweeper;
   private readonly cleanUps: (() => void)[];
+  /** True until a sync succeeds after a start or an outage. */
+  private wasDisconnected = true;
 
   private constructor(
     { database, engine, folder, api, firstRetryMs }: MediaOptions,
@@ -49,12 +53,14 @@ export class MediaService {
     this.database = database;
     this.folder = folder;
     this.intake = new Intake(database, folder, files, outbox);
-    this.sender = new Sender({ outbox, files, api, engine, firstRetryMs });
+    this.sender = new Sender({ outbox, files, api, engine, firstRetryMs, now: () => database.now() });
+    this.mender = new Mender({ database, engine, files, api });
     this.sweeper = new Sweeper(database, files);
     const planogramsOf = (counts: (item: OutboxItem) => boolean): (string | null)[] =>
       outbox.items.filter(counts).map(({ planogramId }) => planogramId);
     this.cleanUps = [
       () => this.sender.stop(),
+      () => this.mender.stop(),
       () => closing.abort(),
       () => folder.close?.(),
       database.subscribe((change) => {
@@ -62,6 +68,7 @@ export class MediaService {
         if (outbox.notice(change)) this.inBackground(this.review());
       }),
       outbox.state.subscribe(({ items }, previous) => items !== previous.items && engine.recount()),
+      engine.state.subscribe(({ waiting }) => (this.wasDisconnected ||= waiting !== null)),
       engine.addCompanion({
         afterSync: () => this.inBackground(this.afterSync()),
         beforeRestore: (tx, upTo) => this.queueLostFiles(tx, upTo),
@@ -107,11 +114,22 @@ export class MediaService {
     this.sender.resume(id);
   }
 
+  /** An upload that fails while the app is in the background uses no retry. */
+  setInBackground(isInBackground: boolean): void {
+    this.sender.setInBackground(isInBackground);
+  }
+
+  /** Tries failed uploads again, and asks whether the server has lost any file meanwhile. */
+  noticeNewConnection(): void {
+    this.inBackground(this.sender.retryFailed());
+    void this.mender.check();
+  }
+
   /** Gives an unsent file another parent. It takes a new id, since the server may hold it under the old parent. */
-  async move({ id, fileName }: Attachment, parent: Parent): Promise<Attachment> {
+  async move({ id, fileName, createdAt, editedAt }: Attachment, parent: Parent): Promise<Attachment> {
     const uri = await this.files.uriOf(id);
     if (!uri) throw new MissingFileError();
-    const moved = await this.intake.attach(parent, { uri, name: fileName });
+    const moved = await this.intake.attach(parent, { uri, name: fileName }, { createdAt, editedAt });
     await this.remove(id);
     return moved;
   }
@@ -147,6 +165,8 @@ export class MediaService {
     await this.outbox.review();
     this.sendAgain(({ stamp }) => stamp !== undefined && stamp <= pulledUpTo);
     this.sender.afterSync();
+    if (this.wasDisconnected) this.noticeNewConnection();
+    this.wasDisconnected = false;
     await this.sweeper.sweep();
   }
 
@@ -160,7 +180,13 @@ export class MediaService {
   private async queueLostFiles(tx: Transaction, upTo: string): Promise<void> {
     const unsent = (await selectSentAfter(tx, this.database.userId, upTo))
       .filter(({ id }) => this.files.has(id))
-      .map((attachment) => ({ ...attachment, updatedAt: null, updatedBy: null, remoteId: null }));
+      .map((attachment) => ({
+        ...attachment,
+        editedAt: attachment.createdAt,
+        updatedAt: null,
+        updatedBy: null,
+        remoteId: null,
+      }));
     await this.outbox.queue(tx, unsent, true);
     tx.afterCommit(() => this.sendAgain(() => true));
   }

@@ -25,7 +25,7 @@ export interface Upload {
   planogramId: string | null;
   /** Whether a request has ever left, so that the server may hold the file. */
   tried: boolean;
-  /** Failed attempts since it was queued or since Retry. */
+  /** Failed attempts since it was queued, since Retry, or since it last made progress. */
   failures: number;
   failure: UploadFailure | null;
 }
@@ -52,15 +52,22 @@ export interface TransferRequest extends Transfer {
   headers: Record<string, string>;
 }
 
-export interface UploadRequest extends TransferRequest {
-  fields: Record<string, string>;
-  mime: string;
+export interface UploadTransfer extends Transfer {
+  /** The clock that dated the file. */
+  now(): Date;
+}
+
+/** A PATCH whose body is a file's bytes from `start` up to `end`. */
+export interface PieceRequest extends TransferRequest {
+  start: number;
+  end: number;
 }
 
 export interface RawReply {
   status: number;
   body: string;
-  retryAfter?: string;
+  /** By names in lower case. */
+  headers: Record<string, string | undefined>;
 }
 
 /** One user's folder of lasting files. It takes names, never paths, since an update can move the app's folder. */
@@ -77,7 +84,7 @@ export interface MediaFolder {
   blobOf?(name: string): Promise<Blob>;
   remove(name: string): Promise<void>;
   /** Resolves with any reply, and rejects if there is none. */
-  upload(name: string, request: UploadRequest): Promise<RawReply>;
+  upload(name: string, request: PieceRequest): Promise<RawReply>;
   /** Keeps the reply's body only if it has `sizeBytes`. Otherwise it resolves with the reply's status. */
   download(name: string, sizeBytes: number, request: TransferRequest): Promise<'kept' | number>;
   /** Only in a browser, where it ends the URIs that were handed out. */
@@ -86,6 +93,11 @@ export interface MediaFolder {
 
 /** Moves files between the media folder and the server. It rejects with a `CallError` or a `NoRoomError`. */
 export interface MediaApi {
-  upload(attachment: Attachment, name: string, transfer: Transfer): Promise<UploadReply>;
+  /** Goes on from the bytes that the server already has. */
+  upload(attachment: Attachment, name: string, transfer: UploadTransfer): Promise<UploadReply>;
+  /** How many bytes of an unfinished upload the server holds. Null if it knows of none. */
+  received(id: string, signal: AbortSignal): Promise<number | null>;
+  /** Those of `ids` whose files the server has lost. */
+  lostAmong(ids: string[], signal: AbortSignal): Promise<string[]>;
   download(attachment: Attachment, name: string, transfer: Transfer): Promise<void>;
 }

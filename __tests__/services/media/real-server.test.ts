@@ -1,4 +1,4 @@
-import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
+import { mkdtempSync, readFileSync, rmSync, truncateSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
@@ -6,11 +6,13 @@ import { backUp, restore } from '@/server/backup/backup';
 import { attachmentPath } from '@/server/media/files';
 import { closeStorage, openStorage } from '@/server/storage/storage';
 import { applyMine } from '@/services/conflicts/resolve-conflict.service';
+import { CallError } from '@/services/http/call-error';
 import { HttpClient } from '@/services/http/http-client.service';
 import { createSyncApi } from '@/services/http/sync-api.service';
 import { createMediaApi, STALL_MS } from '@/services/media/media-api.service';
 import { MediaService } from '@/services/media/media.service';
-import type { MediaFolder } from '@/services/media/media.types';
+import type { Transfer } from '@/services/media/media.types';
+import { untilStalled } from '@/services/media/until-stalled';
 
 import { openDevice } from '../../support/device';
 import { aJpeg, mediaFiles } from '../../support/files';
@@ -21,6 +23,7 @@ import { eventually, startTestServer, type TestServer } from '../../support/serv
 let server: TestServer;
 let root: string;
 let media: MediaService;
+let signInAgain: () => Promise<void>;
 
 beforeEach(async () => {
   server = await startTestServer();
@@ -38,6 +41,7 @@ async function setUp() {
   await server.seed(shelf.tables);
   const { token, user } = await server.signIn();
   const http = new HttpClient({ baseUrl: server.url, token });
+  signInAgain = async () => void (http.token = (await server.anonymous.login(user.email)).token);
   const me = await openDevice(createSyncApi(http), user.id);
   const folder = await openDiskFolder(root);
   const api = createMediaApi(http, folder);
@@ -48,7 +52,10 @@ async function setUp() {
     me,
     api,
     folder,
-    send: folder.upload,
+    afterUpload(then: () => Promise<void>) {
+      const { upload } = api;
+      jest.spyOn(api, 'upload').mockImplementationOnce((...request) => upload(...request).finally(then));
+    },
     upload: jest.spyOn(folder, 'upload'),
     attach: (parentId = shelf.fixture.id, content = aJpeg(), name?: string) =>
       media.attach({ parentType: 'fixture', parentId }, pickedFile(root, content, name)),
@@ -63,13 +70,14 @@ async function goBackToBackup() {
   await closeStorage(storage);
   rmSync(join(server.dataDir, 'media'), { recursive: true });
   await server.start();
+  await signInAgain();
 }
 
 const storedBytes = async (id: string) => readFileSync(attachmentPath(await server.storageOf(), id));
 
 it('stores one file when the reply to an upload is dropped', async () => {
-  const { me, send, upload, attach, allSent } = await setUp();
-  upload.mockImplementationOnce((...request) => send(...request).then(() => Promise.reject(new Error('Reset'))));
+  const { me, afterUpload, upload, attach, allSent } = await setUp();
+  afterUpload(() => Promise.reject(new CallError('offline')));
   const { id } = await attach();
   await allSent();
   expect([mediaFiles(server.dataDir), upload.mock.calls.length, me.counts()]).toEqual([[id], 1, [0, 0]]);
@@ -78,7 +86,7 @@ it('stores one file when the reply to an upload is dropped', async () => {
 
 it("does not take a Wi-Fi portal's page for the server's reply", async () => {
   const { upload, attach, allSent } = await setUp();
-  upload.mockResolvedValueOnce({ status: 200, body: '<html>Welcome</html>' });
+  upload.mockResolvedValueOnce({ status: 200, body: '<html>Welcome</html>', headers: {} });
   const { id } = await attach();
   await allSent();
   expect(await storedBytes(id)).toEqual(aJpeg());
@@ -134,9 +142,9 @@ it('offers again the delete of a file that a restored server brought back', asyn
 });
 
 it('uploads again what the server lost between its reply and the next pull', async () => {
-  const { me, product, send, upload, attach, allSent } = await setUp();
+  const { me, product, afterUpload, attach, allSent } = await setUp();
   await backUp(await server.storageOf(), join(root, 'backup'));
-  upload.mockImplementationOnce((...request) => send(...request).finally(goBackToBackup));
+  afterUpload(goBackToBackup);
   const { id } = await attach();
   await eventually(() => expect(media.outbox.get(id)?.state).toBe('uploaded'));
 
@@ -146,19 +154,14 @@ it('uploads again what the server lost between its reply and the next pull', asy
   expect(await storedBytes(id)).toEqual(aJpeg());
 });
 
-it('times out on a stall, however long an upload that moves takes', async () => {
-  const { api, upload, attach, allSent } = await setUp();
-  const attachment = await attach();
-  await allSent();
+it('times out on a stall, however long a transfer that moves takes', async () => {
+  await setUp();
   jest.useFakeTimers();
-  let request!: Parameters<MediaFolder['upload']>[1];
-  upload.mockImplementationOnce((_name, given) => {
+  let request!: Transfer;
+  const outcome = untilStalled({ signal: new AbortController().signal, onProgress() {} }, STALL_MS, (given) => {
     request = given;
     return new Promise((_resolve, reject) => given.signal.addEventListener('abort', reject));
-  });
-  const outcome = api
-    .upload(attachment, 'name', { signal: new AbortController().signal, onProgress() {} })
-    .catch((error) => error);
+  }).catch((error) => error);
   for (let step = 1; step <= 100; step++) {
     jest.advanceTimersByTime(STALL_MS - 1);
     request.onProgress(step);
@@ -166,4 +169,39 @@ it('times out on a stall, however long an upload that moves takes', async () => 
   expect(request.signal.aborted).toBe(false);
   jest.advanceTimersByTime(STALL_MS);
   expect(await outcome).toMatchObject({ kind: 'timeout' });
+});
+
+it('sends again by itself the files that the server has lost or cut short', async () => {
+  const { me, attach, allSent } = await setUp();
+  const [lost, cut] = [await attach(), await attach(undefined, aJpeg(3000))];
+  await allSent();
+  const storage = await server.storageOf();
+  rmSync(attachmentPath(storage, lost.id));
+  truncateSync(attachmentPath(storage, cut.id), 100);
+
+  await server.stop();
+  await me.sync();
+  await server.start();
+  await me.sync();
+  await eventually(async () =>
+    expect([await storedBytes(lost.id), await storedBytes(cut.id)]).toEqual([aJpeg(), aJpeg(3000)]),
+  );
+});
+
+it('dates a photo by when it was taken, on a device whose clock is a year ahead, also after it moves', async () => {
+  const { me, planogram, attach, allSent } = await setUp();
+  const DAY_MS = 86_400_000;
+  const clock = jest.spyOn(me.database, 'now').mockReturnValue(new Date(Date.now() + 365 * DAY_MS));
+  await server.stop();
+  await me.sync();
+  const [photo, toMove] = [await attach(), await attach()];
+  clock.mockReturnValue(new Date(Date.parse(photo.createdAt) + DAY_MS));
+  await media.move(toMove, { parentType: 'planogram', parentId: planogram.id });
+  await server.start();
+  await me.sync();
+  await allSent();
+  const ages = (await server.liveRows('attachments')).map(
+    (row) => Date.parse(row.updatedAt) - Date.parse(row.createdAt),
+  );
+  expect(ages.map((age) => Math.round(age / 60_000))).toEqual([1440, 1440]);
 });

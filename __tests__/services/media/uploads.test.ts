@@ -14,7 +14,7 @@ import { twoDevices } from '../../support/device';
 import { aJpeg, anMp4, aPdf } from '../../support/files';
 import { openDiskFolder, pickedFile } from '../../support/media-folder';
 import { MemoryMediaApi } from '../../support/memory-media-api';
-import { aFixture, aPosition } from '../../support/rows';
+import { aFixture, aPosition, aProduct } from '../../support/rows';
 import { eventually } from '../../support/server';
 
 const OFFLINE = new CallError('offline');
@@ -92,7 +92,7 @@ it("keeps an offline photo when the app's folder moves", async () => {
   expect(bytes.get(id)).toEqual(aJpeg());
 });
 
-it('fails after five retries, each later than the last, and stays failed until Retry', async () => {
+it('fails after five retries, each later than the last, and stays failed on that connection until Retry', async () => {
   const { me, bytes } = await setUp();
   jest.useFakeTimers();
   me.uploads.failure = BUSY;
@@ -102,13 +102,82 @@ it('fails after five retries, each later than the last, and stays failed until R
   const { attempts } = me.uploads;
   const pauses = attempts.slice(1).map((at, index) => Math.floor(Math.log2((at - attempts[index]) / 1000)));
   expect(pauses).toEqual([0, 1, 2, 3, 4]);
-  const again = await me.restart();
+  await me.sync();
   await jest.advanceTimersByTimeAsync(600_000);
-  expect([again.stateOf(id), again.counts(), again.uploads.attempts]).toEqual(['failed', [1, 0], []]);
+  expect([me.stateOf(id), me.counts(), attempts.length]).toEqual(['failed', [1, 0], 6]);
 
-  await again.media.retry(id);
+  me.uploads.failure = null;
+  await me.media.retry(id);
   await jest.advanceTimersByTimeAsync(0);
-  expect([bytes.get(id), again.counts()]).toEqual([aJpeg(), [0, 0]]);
+  expect([bytes.get(id), me.counts()]).toEqual([aJpeg(), [0, 0]]);
+});
+
+it('tries a failed upload once more on each new connection, but not a refused one', async () => {
+  const { me, bytes } = await setUp();
+  jest.useFakeTimers();
+  me.uploads.failure = new CallError('too_large');
+  const refused = await me.attach();
+  await jest.advanceTimersByTimeAsync(0);
+  me.uploads.failure = BUSY;
+  const id = await me.attach();
+  await jest.advanceTimersByTimeAsync(600_000);
+  me.uploads.attempts.length = 0;
+
+  await me.goOffline();
+  me.api.failure = null;
+  await me.sync();
+  await jest.advanceTimersByTimeAsync(600_000);
+  expect([me.stateOf(id), me.uploads.attempts.length]).toEqual(['failed', 1]);
+  me.media.noticeNewConnection();
+  await jest.advanceTimersByTimeAsync(600_000);
+  expect([me.stateOf(id), me.uploads.attempts.length]).toEqual(['failed', 2]);
+
+  const again = await me.restart();
+  await jest.advanceTimersByTimeAsync(0);
+  expect([bytes.get(id), again.stateOf(refused)]).toEqual([aJpeg(), 'failed']);
+});
+
+it('uses no retry for a failure that made progress', async () => {
+  const { me } = await setUp();
+  jest.useFakeTimers();
+  me.uploads.failure = OFFLINE;
+  jest.spyOn(me.uploads, 'received').mockImplementation(async () => Math.min(20, me.uploads.attempts.length));
+  const id = await me.attach();
+  await jest.advanceTimersByTimeAsync(600_000);
+  expect([me.stateOf(id), me.uploads.attempts.length]).toEqual(['failed', 20 + 6]);
+});
+
+it('uses no retry in the background, nor for a failure that is told on coming back', async () => {
+  const { me, bytes } = await setUp();
+  jest.useFakeTimers();
+  me.uploads.failure = OFFLINE;
+  const cut = me.uploads.delayNextUpload();
+  const id = await me.attach();
+  await cut.started;
+  me.media.setInBackground(true);
+  me.media.setInBackground(false);
+  cut.release();
+  await jest.advanceTimersByTimeAsync(0);
+  me.media.setInBackground(true);
+  await jest.advanceTimersByTimeAsync(600_000);
+  expect(me.media.outbox.get(id)).toMatchObject({ state: 'local', failures: 0 });
+
+  me.uploads.failure = null;
+  me.media.setInBackground(false);
+  await jest.advanceTimersByTimeAsync(0);
+  expect(bytes.get(id)).toEqual(aJpeg());
+});
+
+it('sends the file of a product that was merged meanwhile', async () => {
+  const { me, server, product, bytes } = await setUp();
+  const twin = aProduct();
+  server.seed({ products: [twin] });
+  await me.sync();
+  await me.goOffline();
+  const id = await me.attach({ parentType: 'product', parentId: twin.id });
+  server.seed({ products: [{ ...twin, deleted: true, mergedInto: product.id }] });
+  await me.sendAll();
+  expect(bytes.get(id)).toEqual(aJpeg());
 });
 
 it('waits as long as the server asks before it retries', async () => {
@@ -277,10 +346,11 @@ describe('an unsent file without a parent', () => {
   });
 });
 
-it('lists a sent file on its planogram after its parent is deleted, but not the picture of a product', async () => {
+it('lists a sent file on its planogram after its parent is deleted, but no picture of a product, old or new', async () => {
   const { me, position, planogram, product } = await setUp();
   const picture = await me.attach({ parentType: 'product', parentId: product.id });
-  const label = await me.attach({ parentType: 'product', parentId: product.id });
+  await me.attach({ parentType: 'product', parentId: product.id });
+  const label = await me.attach({ parentType: 'product', parentId: product.id }, aPdf());
   await me.edit('products', product.id, { imageUrl: `/attachments/${picture}` });
   const photo = await me.attach({ parentType: 'position', parentId: position.id });
   await me.sendAll();

@@ -19,8 +19,8 @@ export const DURATION_UNITS_PER_SECOND: number = 1000;
 export const PHOTO_QUALITY: number = Platform.OS === 'ios' ? 0.85 : 1;
 
 /** The picker copies what the camera wrote. Android deletes the original even if the copy did not fit. */
-export function checkRoomToCapture(kind: 'image' | 'video'): void {
-  checkRoomFor(2 * MAX_ATTACHMENT_BYTES[kind]);
+export function checkRoomToCapture(kind: 'image' | 'video'): Promise<void> {
+  return checkRoomFor(2 * MAX_ATTACHMENT_BYTES[kind]);
 }
 
 /** What lies in the folder that expo-image-picker has the camera write to. */

@@ -6,7 +6,7 @@ export const PHOTO_QUALITY: number = 1;
 
 /* A browser runs the camera itself, and shows a page neither its folder nor the disk. */
 
-export function checkRoomToCapture(): void {}
+export async function checkRoomToCapture(): Promise<void> {}
 
 export function cameraFiles(): CameraFile[] {
   return [];

@@ -1,4 +1,4 @@
-import { Paths } from 'expo-file-system';
+import { getFreeDiskStorageAsync } from 'expo-file-system/legacy';
 
 import { MEGABYTE } from '@/domain/rows';
 import { NoRoomError } from '@/services/media/media-errors';
@@ -6,8 +6,8 @@ import { NoRoomError } from '@/services/media/media-errors';
 /** Files never take the room that edits need. */
 const SPARE_BYTES = 20 * MEGABYTE;
 
-export function checkRoomFor(bytes: number): void {
-  // iOS gives null when it cannot tell.
-  const lacking = bytes + SPARE_BYTES - (Paths.availableDiskSpace ?? Infinity);
+export async function checkRoomFor(bytes: number): Promise<void> {
+  // Unlike `Paths.availableDiskSpace`, this counts what iOS can purge. It rejects when the system cannot tell.
+  const lacking = bytes + SPARE_BYTES - (await getFreeDiskStorageAsync().catch(() => Infinity));
   if (lacking > 0) throw new NoRoomError(lacking);
 }

@@ -21,12 +21,18 @@ export class Intake {
     private readonly outbox: Outbox,
   ) {}
 
-  async attach(parent: Parent, picked: PickedFile): Promise<Attachment> {
+  /** A file that only changes its parent keeps its `times`. */
+  async attach(
+    parent: Parent,
+    picked: PickedFile,
+    times?: Pick<Attachment, 'createdAt' | 'editedAt'>,
+  ): Promise<Attachment> {
     const { folder, database } = this;
     const { sizeBytes, head } = await folder.measure(picked);
     const mime = contentTypeOf(head, picked.name);
     if (mime === HEIC) return this.attachAsJpeg(parent, picked);
-    const attachment = this.attachmentOf(database.newId(), parent, admitFile({ ...picked, mime, sizeBytes }));
+    const facts = admitFile({ ...picked, mime, sizeBytes });
+    const attachment = { ...this.attachmentOf(database.newId(), parent, facts), ...times };
     await this.files.keep(attachment, picked);
     await this.queue(attachment).catch(({ message }: Error) => {
       throw new NotQueuedError(message);

@@ -50,7 +50,7 @@ function filesOf({ assets }: ImagePickerResult): PickedFile[] {
 
 async function openCamera(source: CameraSource): Promise<PickedFile[]> {
   if (!(await requestCameraPermissionsAsync()).granted) throw new CameraDeniedError();
-  checkRoomToCapture(source === 'photo' ? 'image' : 'video');
+  await checkRoomToCapture(source === 'photo' ? 'image' : 'video');
   const result = await launchCameraAsync({
     mediaTypes: source === 'photo' ? 'images' : 'videos',
     quality: PHOTO_QUALITY,

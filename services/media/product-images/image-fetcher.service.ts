@@ -6,6 +6,7 @@ import type { SyncEngine } from '@/services/sync/sync-engine.service';
 
 /** A browser opens six connections to a server, and sync and uploads need theirs. */
 const AT_ONCE = 3;
+const NOT_ON_SERVER = [404, 410];
 const FIRST_REST_MS = 2_000;
 const LONGEST_REST_MS = 300_000;
 
@@ -28,11 +29,9 @@ export class ImageFetcher {
   private stopped = false;
 
   constructor(private readonly parts: FetcherParts) {
-    this.unsubscribe = parts.engine.state.subscribe(({ waiting }, previous) => {
-      if (waiting || !previous.waiting) return;
-      this.lost.forEach((id) => this.ahead.add(id));
-      this.lost.clear();
-      this.resume();
+    this.unsubscribe = parts.engine.state.subscribe(({ waiting, syncing }, previous) => {
+      if (!waiting && previous.waiting) this.reconnect();
+      else if (!syncing && previous.syncing) this.startNext();
     });
   }
 
@@ -41,7 +40,9 @@ export class ImageFetcher {
     this.queue(this.urgent, ids);
   }
 
+  /** Replaces the earlier list, whose planograms the device may no longer keep. */
   fetchAhead(ids: Iterable<string>): void {
+    this.ahead.clear();
     this.queue(this.ahead, ids);
   }
 
@@ -60,6 +61,12 @@ export class ImageFetcher {
     return !this.parts.files.has(id) && !this.lost.has(id);
   }
 
+  private reconnect(): void {
+    this.lost.forEach((id) => this.ahead.add(id));
+    this.lost.clear();
+    this.resume();
+  }
+
   private resume(): void {
     clearTimeout(this.rest);
     this.rest = undefined;
@@ -67,8 +74,10 @@ export class ImageFetcher {
   }
 
   private startNext(): void {
-    if (this.stopped || this.rest || this.parts.engine.state.getState().waiting) return;
-    for (const line of [this.urgent, this.ahead]) {
+    const { waiting, syncing } = this.parts.engine.state.getState();
+    if (this.stopped || this.rest || waiting) return;
+    // On a slow link, pictures that nobody is looking at must not hold back rows.
+    for (const line of syncing ? [this.urgent] : [this.urgent, this.ahead]) {
       for (const id of line) {
         if (this.running.size >= AT_ONCE) return;
         if (this.running.has(id)) continue;
@@ -89,7 +98,7 @@ export class ImageFetcher {
         this.failures = 0;
       }
     } catch (error) {
-      if (error instanceof CallError && error.details.status === 404) this.lost.add(id);
+      if (error instanceof CallError && NOT_ON_SERVER.includes(error.details.status ?? 0)) this.lost.add(id);
       else this.restAfterFailure(id);
     }
     this.running.delete(id);

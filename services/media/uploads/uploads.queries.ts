@@ -6,12 +6,15 @@ import {
   rowKey,
   type Attachment,
   type LookUp,
+  type Product,
   type RowRef,
 } from '@/domain/rows';
 import { selectDocs, selectRows } from '@/services/database/rows.queries';
 import type { Sql } from '@/services/database/sql.types';
 import { readStoredRows, type StoredRow } from '@/services/database/stored-rows.queries';
 import type { Parent, ParentState, Upload } from '@/services/media/media.types';
+
+const MOST_MERGES = 10;
 
 /** Oldest first. */
 export function selectUploads(sql: Sql): Promise<Upload[]> {
@@ -37,6 +40,29 @@ export function selectSentAfter(sql: Sql, userId: string, stamp: string): Promis
   ]);
 }
 
+/** A random choice of those of `ids` that the server would take from this user again: their own, or a manager's any. */
+export function selectMendable(sql: Sql, ids: string[], userId: string, limit: number): Promise<Attachment[]> {
+  return selectRows(
+    sql,
+    'attachments',
+    `WHERE id IN (
+      SELECT id FROM attachments WHERE id IN (SELECT value FROM json_each(?)) AND deleted = 0
+        AND (doc ->> 'createdBy' = ? OR (SELECT doc ->> 'role' FROM users WHERE id = ?) = 'manager')
+      ORDER BY random() LIMIT ?
+    )`,
+    [JSON.stringify(ids), userId, userId, limit],
+  );
+}
+
+/** Those of `ids` that have a row on this device, live or not. */
+export async function selectKnownIds(sql: Sql, ids: string[]): Promise<string[]> {
+  const found = await sql.all<{ id: string }>(
+    'SELECT id FROM attachments WHERE id IN (SELECT value FROM json_each(?))',
+    [JSON.stringify(ids)],
+  );
+  return found.map(({ id }) => id);
+}
+
 /** Those of `ids` that the server has deleted. One whose delete is still queued may yet be refused. */
 export async function selectDeletedIds(sql: Sql, ids: string[]): Promise<string[]> {
   const found = await sql.all<{ id: string }>(
@@ -60,6 +86,20 @@ export function parentRef({ parentType, parentId }: Parent): RowRef {
   return { table: ATTACHMENT_PARENT_TABLES[parentType], rowId: parentId };
 }
 
+/** The server gives the files of a merged product to the twin that took its place. */
+async function followMerges(
+  refs: RowRef[],
+  read: (refs: RowRef[]) => Promise<LookUp>,
+  hops = MOST_MERGES,
+): Promise<RowRef[]> {
+  const rowOf = await read(refs);
+  const twins = refs.map((ref) => {
+    const product = ref.table === 'products' ? (rowOf(ref) as Product | null | undefined) : null;
+    return product?.deleted && product.mergedInto ? { ...ref, rowId: product.mergedInto } : ref;
+  });
+  return hops > 0 && twins.some((twin, at) => twin !== refs[at]) ? followMerges(twins, read, hops - 1) : refs;
+}
+
 /** Judges each parent with all that it lies in, up to its store. `consulted` has the keys of the rows that decided. */
 export async function selectParentStates(
   sql: Sql,
@@ -67,12 +107,14 @@ export async function selectParentStates(
 ): Promise<{ states: ParentState[]; consulted: Set<string> }> {
   const rows = new Map<string, StoredRow>();
   const visible: LookUp = (ref) => rows.get(rowKey(ref))?.visible;
-  await readAncestry(parents.map(parentRef), async (level) => {
-    for (const [key, row] of await readStoredRows(sql, level)) rows.set(key, row);
+  const read = async (refs: RowRef[]): Promise<LookUp> => {
+    for (const [key, row] of await readStoredRows(sql, refs)) rows.set(key, row);
     return visible;
-  });
-  const states = parents.map((parent): ParentState => {
-    const ancestry = ancestryOf(parentRef(parent), visible).map((ref) => rows.get(rowKey(ref)));
+  };
+  const takers = await followMerges(parents.map(parentRef), read);
+  await readAncestry(takers, (level) => read(level.filter((ref) => !rows.has(rowKey(ref)))));
+  const states = takers.map((taker): ParentState => {
+    const ancestry = ancestryOf(taker, visible).map((ref) => rows.get(rowKey(ref)));
     if (!ancestry.every((row) => isLive(row?.visible))) return 'gone';
     return ancestry.every((row) => isLive(row?.server)) ? 'ready' : 'waiting';
   });
