@@ -50,6 +50,7 @@ export default {
     'expo-router',
     'expo-dev-client',
     'expo-sqlite',
+    'expo-background-task',
     ['expo-secure-store', { faceIDPermission: false }],
     [
       'expo-image-picker',
@@ -66,7 +67,11 @@ export default {
       {
         // The manifest of debug builds overrides this, so they still reach a server on the desk.
         android: { usesCleartextTraffic: false },
-        ios: firebase.ios ? { useFrameworks: 'static', forceStaticLinking: ['RNFBApp', 'RNFBCrashlytics'] } : {},
+        ios: {
+          // Built with Xcode 27, an app without scenes crashes at launch.
+          enableSceneSupport: true,
+          ...(firebase.ios && { useFrameworks: 'static', forceStaticLinking: ['RNFBApp', 'RNFBCrashlytics'] }),
+        },
       },
     ],
     ...(firebase.ios || firebase.android ? firebasePlugins : []),

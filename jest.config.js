@@ -28,6 +28,7 @@ function nativeProject(platform) {
     transformIgnorePatterns: expoPreset.transformIgnorePatterns.map((pattern) =>
       pattern.replace('(?!(', `(?!(${ES_MODULES}|`),
     ),
+    globalSetup: '<rootDir>/__tests__/support/native-styles.js',
     setupFiles: ['<rootDir>/__tests__/support/native-mocks.ts'],
     moduleNameMapper: alias,
     modulePathIgnorePatterns: ['<rootDir>/bench/peer', '<rootDir>/dist'],

@@ -5,8 +5,5 @@ export function serverUrl(): string {
     if (process.env.EXPO_OS === 'web') return window.location.origin;
     throw new Error('This build has no server. Set EXPO_PUBLIC_API_URL and build it again.');
   }
-  if (!__DEV__ && !configured.startsWith('https://')) {
-    throw new Error('A release build needs an HTTPS address in EXPO_PUBLIC_API_URL.');
-  }
   return configured;
 }

@@ -11,7 +11,7 @@ import { ROOT } from './run';
 const SHARED_SOURCES = ['domain', 'package.json', 'package-lock.json', 'scripts/build.ts'];
 const WEB_SOURCES = [
   ...['app', 'assets', 'components', 'constants', 'hooks', 'locales', 'public', 'services'],
-  ...['app.config.ts', 'babel.config.js', 'global.css', 'metro.config.js', 'tailwind.config.ts'],
+  ...['app.config.ts', 'babel.config.js', 'global.css', 'index.ts', 'metro.config.js', 'tailwind.config.ts'],
   'scripts/build-web.ts',
 ];
 

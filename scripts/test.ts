@@ -1,4 +1,5 @@
 import { findChromium } from '@/__tests__/support/chromium';
+import { findFirefox } from '@/__tests__/support/firefox';
 
 import { run } from './run';
 
@@ -10,3 +11,4 @@ run('npx eslint --max-warnings 0 .');
 run('npm run -s build');
 if (!findChromium()) run('npx playwright-core install chromium');
 run('npx jest --maxWorkers=50%');
+if (!findFirefox()) console.error('Skipped the main job in Firefox. To run it, install Firefox or set FIREFOX_PATH.');

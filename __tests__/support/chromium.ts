@@ -1,14 +1,12 @@
-import { existsSync } from 'node:fs';
-import { delimiter, join } from 'node:path';
-
 import { chromium, type BrowserContextOptions } from 'playwright-core';
+
+import { findOnPath } from './find-on-path';
 
 const NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'google-chrome-stable'];
 
 /** CHROMIUM_PATH, else one on the PATH, else the one that Playwright has downloaded. */
 export function findChromium() {
-  const onPath = (process.env.PATH ?? '').split(delimiter).flatMap((folder) => NAMES.map((name) => join(folder, name)));
-  return process.env.CHROMIUM_PATH ?? [...onPath, chromium.executablePath()].find((path) => existsSync(path));
+  return process.env.CHROMIUM_PATH ?? findOnPath(NAMES, chromium.executablePath());
 }
 
 const launchOptions = () => ({ executablePath: findChromium(), args: ['--disable-quic', '--disable-gpu'] });

@@ -1,7 +1,7 @@
 // Stands in for the native side of the app's libraries. jest-expo supplies the rest, with an in-memory file system.
 import 'react-native-gesture-handler/jestSetup';
 
-jest.mock('@/global.css', () => ({}));
+jest.mock('@/global.css', () => jest.requireActual('./native-wind'));
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 // The library's own mock, which expo-router's test support also installs, lacks this hook.
 jest.mock('react-native-reanimated/mock', () => ({
@@ -30,11 +30,33 @@ jest.mock('expo-crypto', () => {
 });
 
 jest.mock('expo-secure-store', () => {
-  const items = new Map<string, string>();
+  const { keychain: items } = jest.requireActual('./native-device').device;
   return {
-    getItemAsync: async (key: string) => items.get(key) ?? null,
-    setItemAsync: async (key: string, value: string) => void items.set(key, value),
+    getItemAsync: jest.fn(async (key: string) => items.get(key) ?? null),
+    setItemAsync: jest.fn(async (key: string, value: string) => void items.set(key, value)),
     deleteItemAsync: async (key: string) => void items.delete(key),
+  };
+});
+
+jest.mock('react-native/Libraries/AppState/AppState', () => ({
+  __esModule: true,
+  default: jest.requireActual('./native-app-state').appState,
+}));
+
+jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
+jest.mock('expo-background-task', () => {
+  const { tasks } = jest.requireActual('./native-device').device;
+  return {
+    BackgroundTaskResult: { Success: 1, Failed: 2 },
+    registerTaskAsync: async (name: string, options: object) => void tasks.set(name, options),
+    unregisterTaskAsync: async (name: string) => void tasks.delete(name),
+  };
+});
+jest.mock('expo-keep-awake', () => {
+  const { wakeLocks } = jest.requireActual('./native-device').device;
+  return {
+    activateKeepAwakeAsync: jest.fn(async (tag: string) => void wakeLocks.add(tag)),
+    deactivateKeepAwake: async (tag: string) => void wakeLocks.delete(tag),
   };
 });
 

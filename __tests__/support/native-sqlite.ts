@@ -1,10 +1,11 @@
 // The part of expo-sqlite that the app uses, on real SQLite. A database lasts as long as its test file.
 import type Database from 'better-sqlite3';
 
+import { device } from './native-device';
 import { requireOutsideJest } from './outside-jest';
 
 const Sqlite = requireOutsideJest<typeof Database>('better-sqlite3');
-const databases = new Map<string, Database.Database>();
+const { databases } = device;
 
 export async function openDatabaseAsync(name: string) {
   const database = databases.get(name) ?? new Sqlite(':memory:');

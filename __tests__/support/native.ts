@@ -1,9 +1,12 @@
+import { format } from 'node:util';
+
+import { configure } from '@testing-library/react-native';
 import { ExpoRoot, router, type Href } from 'expo-router';
 import { act, fireEvent, getMockContext, render, screen } from 'expo-router/testing-library';
-import { configure } from '@testing-library/react-native';
-import { format } from 'node:util';
 import { createElement } from 'react';
+import type { AppStateStatus } from 'react-native';
 
+import { appState } from './native-app-state';
 import { requireOutsideJest } from './outside-jest';
 import type * as ServerSupport from './server';
 
@@ -20,6 +23,15 @@ export async function press(name: string | RegExp, role = 'button') {
 
 export async function goTo(path: string) {
   await act(async () => router.navigate(path as Href));
+}
+
+export function setAppState(state: AppStateStatus) {
+  act(() => appState.changeTo(state));
+}
+
+/** Renders the real routes. Not through renderRouter, whose fake timers would stall the sync and React's scheduler. */
+export function startApp() {
+  render(createElement(ExpoRoot, { context: getMockContext('./app'), location: '/' }));
 }
 
 /** Nothing is measured here, so this gives its size to every view that waits for one. */
@@ -54,14 +66,14 @@ export function setUpPhone({ expectedOnConsole }: { expectedOnConsole?: RegExp }
   });
 
   return {
+    password: PASSWORD,
     get server() {
       return server;
     },
 
-    /** Renders the real routes. The first call adds a user and signs them in; seed the server before it. */
+    /** Starts the app. The first call adds a user and signs them in; seed the server before it. */
     async open(path?: string, given?: ServerSupport.TestUser) {
-      // Not renderRouter, whose fake timers would stall the sync and React's scheduler.
-      render(createElement(ExpoRoot, { context: getMockContext('./app'), location: '/' }));
+      startApp();
       if (!user) {
         user = await server.addUser(given);
         fireEvent.changeText(await screen.findByLabelText('E-mail'), user.email);

@@ -24,7 +24,6 @@ export function Dialog({ label, role = 'dialog', onDismiss, children }: DialogPr
       {...layer}
       ref={dialog}
       role={role}
-      aria-modal
       aria-label={label}
       tabIndex={-1}
       onAccessibilityEscape={onDismiss}

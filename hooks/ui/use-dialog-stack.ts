@@ -32,5 +32,5 @@ export function useDialogLayer(): ViewProps {
     };
   }, [id]);
   const isOnTop = useOpenDialogs(({ ids }) => !ids.includes(id) || ids.at(-1) === id);
-  return { ...reachable(isOnTop), accessibilityViewIsModal: isOnTop };
+  return { ...reachable(isOnTop), accessibilityViewIsModal: isOnTop, 'aria-modal': isOnTop };
 }

@@ -14,6 +14,18 @@ export const common = {
   moreActions: 'Actions for {{name}}',
   noMatches: 'Nothing matches “{{query}}”',
   noMatchesHint: 'Check the spelling, or type fewer letters.',
+  noStorage: {
+    needs: {
+      files: 'private file storage',
+      indexedDb: 'IndexedDB',
+      locks: 'Web Locks',
+      secureAddress: 'a secure connection',
+      webAssembly: 'WebAssembly',
+    },
+    title: 'This browser cannot store your work',
+    useAnother: 'It lacks {{lacks}}. Use a current Chrome, Edge or Firefox, in a window that is not private.',
+    useHttps: 'It lacks {{lacks}}. Open the app at an https:// address, or at localhost.',
+  },
   save: 'Save',
   saveFailed: 'Not saved: {{reason}}',
   search: 'Search',

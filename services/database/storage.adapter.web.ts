@@ -34,7 +34,6 @@ async function keepSpareFiles(): Promise<void> {
 /** SQLite's worker keeps every database file open until the page closes, so the lock is held as long. */
 async function claimStorage(): Promise<void> {
   if (claimed) return;
-  if (!window.isSecureContext) throw new Error('This browser stores data only for an HTTPS address or localhost.');
   await new Promise<void>((resolve, reject) => {
     navigator.locks
       .request('planogram-database', { signal: AbortSignal.timeout(LOCK_WAIT_MS) }, () => {

@@ -19,6 +19,11 @@ function backoffAfter(failures: number): number {
   return Math.min(LONGEST_RETRY_MS, FIRST_RETRY_MS * 2 ** failures) * (0.5 + Math.random() / 2);
 }
 
+/** A backoff may be cut short. A wait that the server set, or for a new sign-in, may not. */
+export function mayTryEarly({ waiting }: SyncState): boolean {
+  return waiting?.reason !== 'signIn' && !waiting?.retryAfterMs;
+}
+
 /** Starts a sync after a write, on news from the server, and again after a failure. */
 export class SyncScheduler {
   private timer: ReturnType<typeof setTimeout> | null = null;
@@ -49,10 +54,9 @@ export class SyncScheduler {
     this.listening?.abort();
   }
 
-  /** The network changed or the app came to the front. That ends a backoff, but not a wait that the server set. */
+  /** The network changed or the app came to the front. */
   wake(): void {
-    const { waiting } = this.engine.state.getState();
-    if (waiting?.reason === 'signIn' || waiting?.retryAfterMs) return;
+    if (!mayTryEarly(this.engine.state.getState())) return;
     this.failures = 0;
     void this.engine.sync();
   }

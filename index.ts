@@ -1,0 +1,3 @@
+// Android starts a background task without rendering a route, so the entry has to define it.
+import '@/services/background/background-task.adapter';
+import 'expo-router/entry';
