@@ -55,7 +55,7 @@ export class MediaService {
     this.intake = new Intake(database, folder, files, outbox);
     this.sender = new Sender({ outbox, files, api, engine, firstRetryMs, now: () => database.now() });
     this.mender = new Mender({ database, engine, files, api });
-    this.sweeper = new Sweeper(database, files);
+    this.sweeper = new Sweeper(database, files, outbox);
     const planogramsOf = (counts: (item: OutboxItem) => boolean): (string | null)[] =>
       outbox.items.filter(counts).map(({ planogramId }) => planogramId);
     this.cleanUps = [
@@ -64,7 +64,9 @@ export class MediaService {
       () => closing.abort(),
       () => folder.close?.(),
       database.subscribe((change) => {
-        if (change.topics.has('attachments')) this.sweeper.markDue();
+        if (change.topics.has('attachments') || change.origin === 'reset') this.sweeper.markDue();
+        // Removing a store frees its space at once, with no connection too.
+        if (change.origin === 'reset') this.inBackground(this.sweeper.sweep());
         if (outbox.notice(change)) this.inBackground(this.review());
       }),
       outbox.state.subscribe(({ items }, previous) => items !== previous.items && engine.recount()),
@@ -86,6 +88,7 @@ export class MediaService {
     const closing = new AbortController();
     const media = new MediaService(options, new DeviceFiles(folder, api, closing.signal, names), outbox, closing);
     await media.intake.recover(names);
+    media.inBackground(media.sweeper.sweep());
     return media;
   }
 
@@ -178,6 +181,7 @@ export class MediaService {
   }
 
   private async queueLostFiles(tx: Transaction, upTo: string): Promise<void> {
+    this.sweeper.forgetRows();
     const unsent = (await selectSentAfter(tx, this.database.userId, upTo))
       .filter(({ id }) => this.files.has(id))
       .map((attachment) => ({

@@ -54,6 +54,25 @@ test('the images of placed products are fetched ahead, and another once its prod
   expect(files.has(imageIdOf(unplaced)!)).toBe(true);
 });
 
+test('images that nobody is looking at give way to a sync', async () => {
+  const { server, me, download, files, images, products, syncAndWait } = await setUp(10);
+  server.seed({ attachments: products.map(attachmentOf) });
+  download.mockImplementation(() => new Promise((resolve) => setTimeout(resolve, 1000)));
+  await syncAndWait();
+  const pull = me.api.delayNextReply('pull');
+  void me.sync();
+  await jest.advanceTimersByTimeAsync(MINUTE);
+  expect(files.ids()).toHaveLength(3);
+  const shown = products.map((product) => imageIdOf(product)!).find((id) => !files.has(id))!;
+  images.watch(shown, () => {});
+  await jest.advanceTimersByTimeAsync(MINUTE);
+  expect([files.ids().length, files.has(shown)]).toEqual([4, true]);
+
+  pull.release();
+  await jest.advanceTimersByTimeAsync(MINUTE);
+  expect(files.ids()).toHaveLength(10);
+});
+
 test('an image that its uploader has not sent costs no request, and shows when it comes', async () => {
   const { server, download, images, products, syncAndWait } = await setUp(1);
   const id = imageIdOf(products[0])!;

@@ -431,6 +431,39 @@ it('frees a shelf photo that the server has held for 30 days, but no document, p
   expect(readFileSync((await media.resolve(photo))!)).toEqual(aJpeg());
 });
 
+describe('when the rows of a store leave the device', () => {
+  async function withFiles() {
+    const { me, colleague, start, product } = await setUp();
+    const theirs = await start(colleague, join(root, 'theirs'));
+    const copy = await theirs.attach();
+    await theirs.sendAll();
+    const own = await me.attach();
+    const picture = await me.attach({ parentType: 'product', parentId: product.id });
+    await me.sendAll();
+    await me.media.resolve(copy);
+    await me.goOffline();
+    const unsent = await me.attach();
+    const dropRows = () =>
+      me.driver.exec(`DELETE FROM attachments WHERE id <> '${picture}'; DELETE FROM positions; DELETE FROM fixtures`);
+    return { me, own, picture, unsent, dropRows };
+  }
+
+  it('frees its sent files at once, and no unsent one', async () => {
+    const { me, picture, unsent, dropRows } = await withFiles();
+    await dropRows();
+    me.database.feed.announce('reset', [], ['attachments']);
+    await eventually(() => expect(me.media.files.ids().sort()).toEqual([picture, unsent].sort()));
+  });
+
+  it('does not take a sent file for a recovered one after a kill', async () => {
+    const { me, own, picture, unsent, dropRows } = await withFiles();
+    await dropRows();
+    const { media } = await me.restart();
+    await eventually(() => expect(media.files.ids().sort()).toEqual([own, picture, unsent].sort()));
+    expect(media.outbox.items.map(({ attachment }) => attachment.id)).toEqual([unsent]);
+  });
+});
+
 it('leaves a refused file where it was', async () => {
   const { me, onShelf } = await setUp();
   await expect(me.attach(onShelf, aJpeg(20 * MEGABYTE + 1))).rejects.toMatchObject({ problem: { reason: 'size' } });

@@ -8,6 +8,7 @@ import { idInName, parentInName } from '@/services/media/file-names';
 import { NotQueuedError } from '@/services/media/media-errors';
 import type { MediaFolder, Parent, PickedFile } from '@/services/media/media.types';
 import type { Outbox } from '@/services/media/uploads/outbox.service';
+import { parentRef } from '@/services/media/uploads/uploads.queries';
 
 /** A file's own name is lost with its entry. */
 const RECOVERED_NAME = 'Recovered';
@@ -52,6 +53,9 @@ export class Intake {
     for (const name of unqueued) {
       const [id, parent] = [idInName(name), parentInName(name)];
       if (!parent || sentIds.has(id)) continue;
+      // With no parent either, it was sent, and its store has since left the device.
+      const { table, rowId } = parentRef(parent);
+      if ((await database.read((sql) => selectByIds(sql, table, [rowId]))).length === 0) continue;
       try {
         const { sizeBytes, head } = await folder.measure({ uri: await folder.uriOf(name), name });
         const facts = admitFile({ name: RECOVERED_NAME, mime: contentTypeOf(head, name), sizeBytes });
