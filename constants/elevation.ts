@@ -21,6 +21,7 @@ export const elevation = {
   obstructionStripe: 'rgba(51, 65, 85, 0.45)',
   overflow: 'rgba(220, 38, 38, 0.3)',
   overflowStripe: 'rgba(185, 28, 28, 0.75)',
+  overlapStripe: 'rgba(220, 38, 38, 0.4)',
   labelPlate: 'rgba(255, 255, 255, 0.8)',
   ghost: 'rgba(0, 91, 255, 0.16)',
 } as const;

@@ -1,11 +1,14 @@
+import i18next from 'i18next';
 import type { Browser } from 'playwright-core';
 
 import { launchChromium } from '@/__tests__/support/chromium';
 import { everyFixture } from '@/__tests__/support/every-fixture';
 import { A4_LANDSCAPE, documentOf, listRows, printToPdf, readPdf } from '@/__tests__/support/pdf';
-import { stocked } from '@/__tests__/support/plans';
+import { PEGBOARD, stocked } from '@/__tests__/support/plans';
+import { aFixture } from '@/__tests__/support/rows';
 import { seededPlanogram } from '@/bench/data/planogram';
 import { documentName } from '@/domain/pdf';
+import { lengthTerms } from '@/domain/units';
 import { packShot } from '@/scripts/demo/pack-shot';
 import { RANGES } from '@/scripts/demo/ranges';
 
@@ -50,9 +53,46 @@ test('the list gives the drawn x, and the overflow is marked in both parts', asy
   const [elevation, list] = await printed(stocked('30x2@0 35x2@40').rows);
   expect(elevation!.text).toContain('Over by 10 cm');
   expect(listRows(list!)).toEqual([
-    expect.stringMatching(/^1 Segment 1 · Shelf at 40 cm A Acme \d{13} 0 60 2 1 1$/),
-    expect.stringMatching(/^2 Segment 1 · Shelf at 40 cm B Acme \d{13} 60 70 2 1 1 Over by 10 cm$/),
+    expect.stringMatching(/^1 Segment 1, shelf 1, 1st from left A Acme \d{13} 0 40 60 2 1 1$/),
+    expect.stringMatching(/^2 Segment 1, shelf 1, 2nd from left B Acme \d{13} 60 40 70 2 1 1 Over by 10 cm$/),
   ]);
+});
+
+test('Letter paper takes the same pages', async () => {
+  const rows = seededPlanogram({ storeId: 'store', positions: 45 });
+  const [a4, letter] = [await printed(rows), await printed(rows, { paper: 'Letter' })];
+  expect(letter.map(({ size }) => size)).toEqual(Array(4).fill([792, 612]));
+  expect(letter.map(listRows)).toEqual(a4.map(listRows));
+});
+
+test('an inch workspace prints inches throughout', async () => {
+  const { interpolation } = i18next.options;
+  i18next.options.interpolation = { ...interpolation, defaultVariables: lengthTerms('in') };
+  const { rows } = stocked('5.715x8@0 9.525x9@45.72', { widthCm: 121.92, yCm: 30.48 });
+  const [elevation, list] = await printed(rows).finally(() => (i18next.options.interpolation = interpolation));
+  expect(elevation!.text).toContain('Segment 1 · 48 in');
+  expect(elevation!.text).toContain('Over by 3.75 in');
+  expect(listRows(list!)[1]).toMatch(/ 18 12 33.75 9 1 1 Over by 3.75 in$/);
+  expect(elevation!.text + list!.text).not.toMatch(/\bcm\b|centimetre/);
+});
+
+test('an obstruction is painted over a taller pegboard and its packs', () => {
+  const { rows, segment } = stocked('10x1@0', PEGBOARD);
+  rows.fixtures.push(aFixture({ segmentId: segment.id, type: 'obstruction', yCm: 0, widthCm: 15, heightCm: 180 }));
+  const parts = [...documentOf(rows).matchAll(/<rect class="(board|flagged|obstruction)"/g)].map(([, part]) => part);
+  expect(parts).toEqual(['board', 'flagged', 'obstruction']);
+});
+
+test('a front on its side is a rotated picture, and a side is a labelled box', async () => {
+  const { rows } = stocked('10x1@0 30x1@50');
+  rows.positions[0]!.orientation = 'front90';
+  rows.positions[1]!.orientation = 'side';
+  const images = new Map(rows.products.map(({ id }) => [id, 'data:,']));
+  const drawing = documentOf(rows, { list: false, labels: false }, images);
+  expect(drawing.match(/<use [^>]*matrix\([^,]*/g)).toEqual([expect.stringMatching(/image-0.*matrix\(0$/)]);
+  const [elevation, list] = await printed(rows, { labels: false }, images);
+  expect(elevation!.text).toMatch(/Side:\sB/);
+  expect(list!.text).toMatch(/Side 50 40 8 1 1 1/);
 });
 
 test('markup in names prints as typed', async () => {

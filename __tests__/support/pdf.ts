@@ -7,15 +7,17 @@ import type * as Unpdf from 'unpdf';
 import { planOf } from '@/domain/layout';
 import { pdfDocument, type PdfOptions } from '@/domain/pdf';
 import type { PlanogramRows } from '@/domain/rows';
+import type { LengthTerms } from '@/domain/units';
 import { pdfTexts } from '@/hooks/pdf/pdf-texts';
 
 import { requireOutsideJest } from './outside-jest';
 import { aStore } from './rows';
 
 export function documentOf(rows: PlanogramRows, given: Partial<PdfOptions> = {}, images = new Map<string, string>()) {
+  const { units } = i18next.options.interpolation!.defaultVariables as LengthTerms;
   const plan = planOf(rows);
-  const options = { images: true, labels: true, list: true, ...given };
-  return pdfDocument({ plan, options, images, texts: pdfTexts(i18next, plan, aStore(), new Date()) });
+  const options: PdfOptions = { images: true, labels: true, list: true, paper: 'A4', ...given };
+  return pdfDocument({ plan, options, units, images, texts: pdfTexts(i18next, plan, aStore(), units, new Date()) });
 }
 
 /**

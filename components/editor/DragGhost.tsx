@@ -32,7 +32,7 @@ const styles = StyleSheet.create({
     pointerEvents: 'none',
     backgroundColor: elevation.ghost,
     borderColor: colours.brand.DEFAULT,
-    borderStyle: 'dashed',
+    // Never dashed, which iOS draws as a bitmap of the view's full size.
     borderWidth: 1.5,
   },
   refused: { backgroundColor: elevation.overflow, borderColor: colours.alert.solid },

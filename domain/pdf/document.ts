@@ -4,17 +4,11 @@ import { drawElevation } from './elevation';
 import { placedProducts } from './images';
 import { listTables } from './list';
 import { element, escaped } from './markup';
-import { PAGE, STYLES } from './paper';
+import { pageWidthOn, stylesFor } from './paper';
 import type { Entry, Job, PdfSource } from './types';
 
 function entriesOf(plan: Plan): Map<string, Entry> {
-  const segmentNumbers = new Map(plan.segments.map((segment, at) => [segment, at + 1]));
-  return new Map(
-    walkPositions(plan).map((place, at) => [
-      place.position.position.id,
-      { ...place, number: at + 1, segmentNumber: segmentNumbers.get(place.segment) ?? 0 },
-    ]),
-  );
+  return new Map(walkPositions(plan).map((place, at) => [place.position.position.id, { ...place, number: at + 1 }]));
 }
 
 /** Holds each image once, as a unit square that every facing and row stretches to its own size. */
@@ -33,8 +27,8 @@ function imageLibrary({ plan, options, images }: PdfSource): { markup: string; i
 
 function page({ plan, texts }: Job, body: string, at: number, count: number): string {
   const paragraph = (text: string): string => element('p', {}, escaped(text));
-  return element(
-    'section',
+  const content = element(
+    'article',
     {},
     element(
       'header',
@@ -50,6 +44,7 @@ function page({ plan, texts }: Job, body: string, at: number, count: number): st
       paragraph(texts.page(at + 1, count)),
     ),
   );
+  return element('section', {}, content);
 }
 
 /** A file name, without its ending, that every system takes. 50 letters of four bytes stay within their 255 bytes. */
@@ -63,16 +58,16 @@ export function documentName(...parts: string[]): string {
 
 /** The HTML that becomes the PDF. It breaks its own pages and refers to nothing outside itself. */
 export function pdfDocument(source: PdfSource): string {
-  const { plan, options, texts } = source;
+  const { plan, options, units, texts } = source;
   const { markup, imageIds } = imageLibrary(source);
-  const job: Job = { plan, options, texts, imageIds, entries: entriesOf(plan) };
+  const job: Job = { plan, options, units, texts, imageIds, entries: entriesOf(plan) };
   const bodies = [drawElevation(job), ...(options.list ? listTables(job) : [])];
   const head = element(
     'head',
     {},
-    `<meta charset="utf-8"><meta name="viewport" content="width=${PAGE.width}">`,
+    `<meta charset="utf-8"><meta name="viewport" content="width=${pageWidthOn(options.paper)}">`,
     element('title', {}, escaped(plan.planogram.name)),
-    element('style', {}, STYLES),
+    element('style', {}, stylesFor(options.paper)),
   );
   const pages = bodies.map((body, at) => page(job, body, at, bodies.length));
   return `<!DOCTYPE html>${element('html', { lang: texts.language }, head, element('body', {}, markup, ...pages))}`;

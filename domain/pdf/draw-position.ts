@@ -1,4 +1,5 @@
 import { positionWarnings } from '@/domain/analysis';
+import { faceShown, isPictureRotated } from '@/domain/drawing';
 
 import { element } from './markup';
 import { code, paragraph, rectangle, tag, tagSize, type Area } from './shapes';
@@ -8,11 +9,13 @@ import type { Entry, Job } from './types';
 const SMALLEST_FACING = 3;
 const NUMBER_FONT = 9;
 
-export function embeddedImage(id: string, { x, y, width, height }: Area): string {
-  return element('use', {
-    href: `#${id}`,
-    transform: `matrix(${[width, 0, 0, height, x, y].map((part) => +part.toFixed(2))})`,
-  });
+/** What a facing is drawn as: its picture, a grey box in place of a missing one, or a plain pack. */
+type Look = 'picture' | 'missing' | 'pack';
+
+/** `rotated` gives it a quarter turn to the left. */
+export function embeddedImage(id: string, { x, y, width, height }: Area, rotated = false): string {
+  const matrix = rotated ? [0, -height, width, 0, x, y + height] : [width, 0, 0, height, x, y];
+  return element('use', { href: `#${id}`, transform: `matrix(${matrix.map((part) => +part.toFixed(2))})` });
 }
 
 function facingsOf({ position: { position } }: Entry, area: Area): Area[] {
@@ -43,8 +46,9 @@ function nameAndCode(area: Area): [Area, Area] {
 }
 
 /** The number in the top left corner, and below it the name and, for a missing image, the UPC. */
-function lettering({ options }: Job, entry: Entry, area: Area, pictured: boolean): string {
-  const imageMissing = options.images && !pictured;
+function lettering({ options, texts }: Job, entry: Entry, area: Area, look: Look): string {
+  const [pictured, imageMissing] = [look === 'picture', look === 'missing'];
+  const face = faceShown(entry.position.position.orientation);
   const { name, upc } = entry.position.product;
   const number = String(entry.number);
   const unit = tagSize(number, 1);
@@ -58,7 +62,8 @@ function lettering({ options }: Job, entry: Entry, area: Area, pictured: boolean
   const rest = { ...area, y: area.y + size * unit.height, height: area.height - size * unit.height };
   const [nameArea, codeArea] = imageMissing ? nameAndCode(rest) : [pictured ? lowerHalf(area) : rest, rest];
   const style = { plate: 'plate', mostCutLines: pictured ? 1 : Infinity };
-  const label = options.labels ? paragraph('dark', name, nameArea, 8, style) : '';
+  const text = face === 'front' ? options.labels && name : texts.face(face, name);
+  const label = text ? paragraph('dark', text, nameArea, 8, style) : '';
   return (
     label +
     (imageMissing ? code(upc, label ? codeArea : rest) : '') +
@@ -66,11 +71,18 @@ function lettering({ options }: Job, entry: Entry, area: Area, pictured: boolean
   );
 }
 
+function lookOf({ options, imageIds }: Job, { position: { position, product } }: Entry): Look {
+  if (!options.images || faceShown(position.orientation) !== 'front') return 'pack';
+  return imageIds.has(product.id) ? 'picture' : 'missing';
+}
+
 export function drawPosition(job: Job, entry: Entry, area: Area): string {
-  const imageId = job.imageIds.get(entry.position.product.id);
+  const { position, product } = entry.position;
+  const look = lookOf(job, entry);
+  const imageId = look === 'picture' && job.imageIds.get(product.id);
   const facings = facingsOf(entry, area).map((facing) =>
-    imageId ? embeddedImage(imageId, facing) : rectangle(job.options.images ? 'missing' : 'pack', facing),
+    imageId ? embeddedImage(imageId, facing, isPictureRotated(position.orientation)) : rectangle(look, facing),
   );
   const outline = rectangle(positionWarnings(entry.position).length > 0 ? 'flagged' : 'outline', area);
-  return facings.join('') + outline + lettering(job, entry, area, imageId !== undefined);
+  return facings.join('') + outline + lettering(job, entry, area, look);
 }

@@ -1,5 +1,9 @@
+import { fixtureShapes, type Shape } from '@/domain/drawing';
 import {
   boxInPlan,
+  fixturesBackToFront,
+  segmentsBackToFront,
+  shifted,
   clamp,
   greatest,
   rightOf,
@@ -8,9 +12,10 @@ import {
   type FixturePlace,
   type SegmentLayout,
 } from '@/domain/layout';
-import { formatCm, toCm, toLength } from '@/domain/rows';
+import { toCm, toLength } from '@/domain/rows';
+import { CM_PER_UNIT, type Units } from '@/domain/units';
 
-import { drawFixture } from './draw-fixture';
+import { drawShape } from './draw-fixture';
 import { drawPosition } from './draw-position';
 import { element } from './markup';
 import { BODY } from './paper';
@@ -18,7 +23,10 @@ import { hatched, line, paragraph, path, rectangle, tag, tagSize, type Area } fr
 import { arrange, GUTTER, type Strip } from './strips';
 import type { Job } from './types';
 
-const RULER_STEPS_CM = [10, 20, 50, 100, 200, 500, 1000];
+const RULER_STEPS: Record<Units, number[]> = {
+  cm: [10, 20, 50, 100, 200, 500, 1000],
+  in: [3, 6, 12, 24, 48, 120, 240, 480],
+};
 const CLOSEST_RULER_MARKS = 24;
 
 /** Where one strip lies on the page. */
@@ -27,21 +35,22 @@ interface Frame {
   areaOf: (box: Box) => Area;
 }
 
-function ruler({ extent, segments }: Strip, { scale, areaOf }: Frame): string {
+function ruler({ units }: Job, { extent, segments }: Strip, { scale, areaOf }: Frame): string {
   const height = greatest(segments, topOf);
   const { x, y, height: length } = areaOf({ x: extent.x, y: 0, width: 0, height });
-  const step = RULER_STEPS_CM.find((cm) => toLength(cm) * scale >= CLOSEST_RULER_MARKS) ?? Infinity;
+  const pixels = (amount: number): number => toLength(amount * CM_PER_UNIT[units]) * scale;
+  const step = RULER_STEPS[units].find((amount) => pixels(amount) >= CLOSEST_RULER_MARKS) ?? Infinity;
   let marks = path('ruler', ['M', x - 5, y, 'v', length]);
-  for (let cm = 0; cm <= toCm(height); cm += step) {
-    const at = y + length - toLength(cm) * scale;
-    marks += path('ruler', ['M', x - 8, at, 'h', 3]) + line('caption', String(cm), x - 19, at - 4.5, 8);
+  for (let amount = 0; pixels(amount) <= length; amount += step) {
+    const at = y + length - pixels(amount);
+    marks += path('ruler', ['M', x - 8, at, 'h', 3]) + line('caption', String(amount), x - 19, at - 4.5, 8);
   }
   return marks;
 }
 
 function panel({ plan, texts }: Job, segment: SegmentLayout, { areaOf }: Frame): string {
   const area = areaOf(segment);
-  const name = texts.segment(plan.segments.indexOf(segment) + 1, formatCm(toCm(segment.width)));
+  const name = texts.segment(plan.segments.indexOf(segment) + 1, toCm(segment.width));
   const below = { ...area, y: area.y + area.height + 2, height: GUTTER.bottom - 6 };
   return rectangle('panel', area) + paragraph('caption', name, below, 10);
 }
@@ -60,24 +69,29 @@ function overflowMark({ texts }: Job, place: FixturePlace, { areaOf }: Frame, fo
   return hatched('overflow', area) + tag('alarm', text, x, Math.max(0, area.y - size.height - 1), fontSize);
 }
 
-/** In layers, so that what sticks out of one segment is not hidden by the next. */
+function drawFixture(job: Job, place: FixturePlace, { scale, areaOf }: Frame): string {
+  const origin = boxInPlan(place);
+  const { behind, inFront } = fixtureShapes(place.fixture);
+  const paint = (shape: Shape): string => drawShape(shape, areaOf(shifted(shape, origin)), scale, job.texts);
+  const stock = place.fixture.positions.map(({ position }) => {
+    const entry = job.entries.get(position.id);
+    return entry ? drawPosition(job, entry, areaOf(boxInPlan(entry))) : '';
+  });
+  return [...behind.map(paint), ...stock, ...inFront.map(paint)].join('');
+}
+
+/** In the screen's order. */
 function drawStrip(job: Job, strip: Strip, frame: Frame): string {
-  const { scale, areaOf } = frame;
-  const places = strip.segments.flatMap((segment) => segment.fixtures.map((fixture) => ({ segment, fixture })));
-  const largestFirst = [...places].sort((one, other) => other.fixture.height - one.fixture.height);
-  const positions = places.flatMap(({ fixture }) => fixture.positions);
-  return [
-    ruler(strip, frame),
-    ...strip.segments.map((segment) => panel(job, segment, frame)),
-    ...largestFirst.map((place) => drawFixture(place.fixture.fixture, areaOf(boxInPlan(place)), scale, job.texts)),
-    ...positions.map(({ position }) => {
-      const entry = job.entries.get(position.id);
-      return entry ? drawPosition(job, entry, areaOf(boxInPlan(entry))) : '';
-    }),
-    ...places
-      .filter(({ fixture }) => fixture.overflow > 0)
-      .map((place) => overflowMark(job, place, frame, clamp(scale * toLength(4), 7, 11))),
-  ].join('');
+  const fontSize = clamp(frame.scale * toLength(4), 7, 11);
+  let [drawn, marks] = [ruler(job, strip, frame), ''];
+  for (const segment of segmentsBackToFront(strip.segments)) {
+    drawn += panel(job, segment, frame);
+    for (const fixture of fixturesBackToFront(segment)) {
+      drawn += drawFixture(job, { segment, fixture }, frame);
+      if (fixture.overflow > 0) marks += overflowMark(job, { segment, fixture }, frame, fontSize);
+    }
+  }
+  return drawn + marks;
 }
 
 /** The whole planogram to scale, as one drawing that fills the body of a page. */

@@ -1,4 +1,4 @@
 export * from './document';
 export * from './images';
-export { PAPER } from './paper';
+export { PAPER_NAMES, PAPERS, type PaperName } from './paper';
 export type { PdfOptions, PdfSource, PdfTexts } from './types';

@@ -1,6 +1,7 @@
-import { positionWarnings, type Warning } from '@/domain/analysis';
-import { isPegboard, rightOf, topOf } from '@/domain/layout';
-import { formatCm, toCm, type Length } from '@/domain/rows';
+import { fixtureWarnings, positionWarnings, type Warning } from '@/domain/analysis';
+import { addressOf, isPegboard, rightOf, topOf } from '@/domain/layout';
+import { toCm, type Length } from '@/domain/rows';
+import { formatAmount } from '@/domain/units';
 
 import { embeddedImage } from './draw-position';
 import { element, escaped } from './markup';
@@ -26,17 +27,25 @@ function words(text: string, letters = Infinity): string {
   return element('div', text.length > letters ? { class: 'long' } : {}, escaped(text));
 }
 
-function length(amount: Length): string {
-  return formatCm(toCm(amount));
+function length(amountOf: (entry: Entry) => Length): Column['cell'] {
+  return (entry, { units }) => formatAmount(toCm(amountOf(entry)), units);
 }
 
-function hangsOnPeg({ fixture }: Entry): boolean {
-  return isPegboard(fixture.fixture.type);
+/** Of its peg, or else of the foot of its fixture. */
+function aboveFloor({ fixture, position }: Entry): Length {
+  return fixture.y + (isPegboard(fixture.fixture.type) ? topOf(position) : 0);
 }
 
+function isTurned({ position }: Entry): boolean {
+  return position.position.orientation !== 'front';
+}
+
+/** An overflow goes with what sticks out, and an overlap with the fixture's first row. */
 function warningsOf({ fixture, position }: Entry): Warning[] {
-  const over: Warning[] = rightOf(position) > fixture.width ? [{ code: 'overflow', cm: toCm(fixture.overflow) }] : [];
-  return [...over, ...positionWarnings(position)];
+  const ofFixture = fixtureWarnings(fixture).filter(({ code }) =>
+    code === 'overflow' ? rightOf(position) > fixture.width : position === fixture.positions[0],
+  );
+  return [...ofFixture, ...positionWarnings(position)];
 }
 
 function thumbnail({ position }: Entry, { imageIds }: Job): string {
@@ -53,24 +62,20 @@ function thumbnail({ position }: Entry, { imageIds }: Job): string {
 const COLUMNS: Column[] = [
   { name: 'done', width: LIST.rowHeight, cell: () => '' },
   { name: 'number', width: 38, cell: ({ number }) => String(number) },
-  {
-    name: 'place',
-    width: 172,
-    cell: ({ segmentNumber, fixture }, { texts }) =>
-      words(texts.place(segmentNumber, fixture.fixture.type, length(fixture.y))),
-  },
+  { name: 'place', width: 190, cell: (entry, { plan, texts }) => words(texts.place(addressOf(plan, entry)), 70) },
   { name: 'image', width: LIST.imageSize + 2, cell: thumbnail, needed: (_, { imageIds }) => imageIds.size > 0 },
   { name: 'product', cell: ({ position }) => words(position.product.name, 56) },
   { name: 'brand', width: 92, cell: ({ position }) => words(position.product.brand, 22) },
   { name: 'upc', width: 100, cell: ({ position }) => escaped(position.product.upc) },
-  { name: 'x', width: 58, cell: ({ position }) => length(position.x) },
   {
-    name: 'y',
-    width: 54,
-    cell: (entry) => (hangsOnPeg(entry) ? length(topOf(entry.position)) : ''),
-    needed: hangsOnPeg,
+    name: 'turned',
+    width: 62,
+    needed: isTurned,
+    cell: (entry, { texts }) => escaped(texts.orientation(entry.position.position.orientation)),
   },
-  { name: 'width', width: 50, cell: ({ position }) => length(position.width) },
+  { name: 'x', width: 52, cell: length(({ position }) => position.x) },
+  { name: 'y', width: 52, cell: length(aboveFloor) },
+  { name: 'width', width: 50, cell: length(({ position }) => position.width) },
   { name: 'wide', width: 52, cell: ({ position }) => String(position.position.facingsWide) },
   { name: 'high', width: 36, cell: ({ position }) => String(position.position.facingsHigh) },
   { name: 'deep', width: 38, cell: ({ position }) => String(position.position.facingsDeep) },

@@ -1,15 +1,33 @@
 import type { Warning } from '@/domain/analysis';
-import type { Plan, PositionPlace } from '@/domain/layout';
-import type { FixtureType } from '@/domain/rows';
+import type { Face } from '@/domain/drawing';
+import type { Address, Plan, PositionPlace } from '@/domain/layout';
+import type { Cm, Orientation } from '@/domain/rows';
+import type { Units } from '@/domain/units';
+
+import type { PaperName } from './paper';
 
 export interface PdfOptions {
   images: boolean;
   labels: boolean;
   list: boolean;
+  paper: PaperName;
 }
 
 export type ColumnName =
-  'done' | 'number' | 'place' | 'product' | 'brand' | 'upc' | 'x' | 'y' | 'width' | 'wide' | 'high' | 'deep' | 'notes';
+  | 'done'
+  | 'number'
+  | 'place'
+  | 'product'
+  | 'brand'
+  | 'upc'
+  | 'turned'
+  | 'x'
+  | 'y'
+  | 'width'
+  | 'wide'
+  | 'high'
+  | 'deep'
+  | 'notes';
 
 /** Plain text in the reader's language. The document escapes it. */
 export interface PdfTexts {
@@ -23,24 +41,27 @@ export interface PdfTexts {
   listNote: string;
   columns: Record<ColumnName, string>;
   page: (number: number, count: number) => string;
-  segment: (number: number, widthCm: string) => string;
-  fixtureType: (type: FixtureType) => string;
-  place: (segmentNumber: number, type: FixtureType, heightCm: string) => string;
+  segment: (number: number, width: Cm) => string;
+  /** For a sign with no text of its own. */
+  sign: string;
+  place: (address: Address) => string;
+  face: (face: Exclude<Face, 'front'>, productName: string) => string;
+  orientation: (orientation: Orientation) => string;
   warning: (warning: Warning) => string;
 }
 
 export interface PdfSource {
   plan: Plan;
   options: PdfOptions;
+  units: Units;
   texts: PdfTexts;
   /** Data URIs by product id. */
   images: ReadonlyMap<string, string>;
 }
 
-/** A position with the numbers that the drawing and the list know it by. */
+/** A position with the number that the drawing and the list know it by. */
 export interface Entry extends PositionPlace {
   number: number;
-  segmentNumber: number;
 }
 
 /** What every part of the document is made from. */

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { Plan } from '@/domain/layout';
 import { documentName, pdfDocument, type PdfOptions } from '@/domain/pdf';
 import { useWorkspace } from '@/hooks/session/use-workspace';
+import { useUnits } from '@/hooks/settings/use-units';
 import { reportError } from '@/services/crash/crash-reports.adapter';
 import { findRow } from '@/services/database/rows.queries';
 import { createImageInliner } from '@/services/pdf/pdf-images.service';
@@ -21,6 +22,7 @@ interface PdfExport {
 export function usePdfExport(plan: Plan, onDone: () => void): PdfExport {
   const { t, i18n } = useTranslation();
   const workspace = useWorkspace();
+  const units = useUnits();
   const [state, setState] = useState<Omit<PdfExport, 'start'>>({ busy: false, failure: null });
   const [inlineImages] = useState(() => createImageInliner(workspace.media));
 
@@ -35,9 +37,9 @@ export function usePdfExport(plan: Plan, onDone: () => void): PdfExport {
   async function run(options: PdfOptions): Promise<string | null> {
     const store = await workspace.database.read((sql) => findRow(sql, 'stores', plan.planogram.storeId));
     const images = options.images ? await inlineImages(plan) : new Map<string, string>();
-    const html = pdfDocument({ plan, options, images, texts: pdfTexts(i18n, plan, store, new Date()) });
+    const html = pdfDocument({ plan, options, units, images, texts: pdfTexts(i18n, plan, store, units, new Date()) });
     if (html.length > LONGEST_DOCUMENT) return t('pdf.tooLarge');
-    await deliverPdf(html, documentName(plan.planogram.name, store?.code ?? '') || t('pdf.untitled'));
+    await deliverPdf(html, documentName(plan.planogram.name, store?.code ?? '') || t('pdf.untitled'), options.paper);
     return null;
   }
 

@@ -5,7 +5,7 @@ export const layout = {
     tooTall: 'Too tall by {{cm, length}}',
     obstructed: 'Behind an obstruction',
     clash: 'No room on its pegs',
-    collision: 'Overlaps the products of another fixture',
+    collision: 'Overlaps another product',
     overlap: 'Overlaps another fixture or its products',
   },
   refusals: {

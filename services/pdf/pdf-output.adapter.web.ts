@@ -6,7 +6,7 @@ const PRINT_ONLY = '<style>@media screen { body { display: none } }</style>';
 /** It stays until the next export, since some browsers return from `print` while their dialog still reads it. */
 let lastFrame: HTMLIFrameElement | undefined;
 
-/** Opens the browser's print dialog on `html`, where it can be saved as a PDF called `name`. */
+/** Opens the browser's print dialog on `html`, where it can be saved as a PDF called `name`. The page names its paper. */
 export async function deliverPdf(html: string, name: string): Promise<void> {
   lastFrame?.remove();
   const frame = document.createElement('iframe');

@@ -3,6 +3,7 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { PackColours } from '@/constants/elevation';
+import { faceShown } from '@/domain/drawing';
 import { clamp, type PositionLayout } from '@/domain/layout';
 
 import type { Look } from './drawing';
@@ -20,6 +21,7 @@ function Packs({ item, look, pack }: FacingsProps): ReactElement {
   const { facingsWide, facingsHigh } = item.position;
   const width = (item.width * look.scale) / facingsWide;
   const height = (item.height * look.scale) / facingsHigh;
+  const face = faceShown(item.position.orientation);
   const shape = {
     width,
     height,
@@ -34,9 +36,9 @@ function Packs({ item, look, pack }: FacingsProps): ReactElement {
         const place = { left: Math.floor(at / facingsHigh) * width, bottom: (at % facingsHigh) * height };
         return <View key={at} style={[styles.pack, shape, place]} />;
       })}
-      {look.showLabels && (
+      {(look.showLabels || face !== 'front') && (
         <PositionLabel
-          text={item.product.name}
+          text={face === 'front' ? item.product.name : look.names.ofFace(face, item.product)}
           width={width * facingsWide}
           height={height * facingsHigh}
           scale={look.scale}

@@ -8,7 +8,7 @@ import { selectAndReveal } from '@/hooks/editor/use-editor';
 
 import { activation } from './activation';
 import { frame, type Look } from './drawing';
-import { BinFront, FixtureBack } from './FixtureBody';
+import { Shapes } from './Shapes';
 import { PositionView } from './PositionView';
 
 interface FixtureViewProps {
@@ -37,13 +37,13 @@ export const FixtureView = memo(function FixtureView({
         style={StyleSheet.absoluteFill}
         {...activation(() => selectAndReveal({ kind: 'fixture', id: fixture.id }))}
       >
-        <FixtureBack fixture={fixture} scale={look.scale} />
+        <Shapes layout={layout} layer="behind" scale={look.scale} />
       </View>
       {layout.positions.map((item) => {
         const near = item.x < to && rightOf(item) > from;
         return (near || !look.culls) && <PositionView key={item.position.id} item={item} look={look} near={near} />;
       })}
-      {fixture.type === 'bin' && <BinFront fixture={fixture} scale={look.scale} />}
+      <Shapes layout={layout} layer="inFront" scale={look.scale} />
     </View>
   );
 });

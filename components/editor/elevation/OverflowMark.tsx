@@ -8,7 +8,8 @@ import { colours } from '@/constants/theme';
 import { restingY, rightOf, shifted, type FixtureLayout } from '@/domain/layout';
 import { toCm, type Length } from '@/domain/rows';
 
-import { frame, hatched } from './drawing';
+import { frame } from './drawing';
+import { hatched } from './stripes';
 
 interface OverflowMarkProps {
   layout: FixtureLayout;

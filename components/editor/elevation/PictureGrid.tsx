@@ -13,11 +13,15 @@ export interface PictureGridProps {
   /** Of one facing, in points. */
   width: number;
   height: number;
+  /** A quarter turn to the left. */
+  rotated: boolean;
   opacity: number;
 }
 
 /** Fills its parent with one picture for each facing, at the product's size. */
-export function PictureGrid({ uri, columns, rows, width, height, opacity }: PictureGridProps): ReactElement {
+export function PictureGrid({ uri, columns, rows, width, height, rotated, opacity }: PictureGridProps): ReactElement {
+  // A view turns about its middle, so it is laid out upright around the middle of its facing.
+  const picture = rotated ? { width: height, height: width, transform: [{ rotate: '-90deg' }] } : { width, height };
   return (
     <View testID="facing-images" style={[styles.grid, { opacity }]}>
       {Array.from({ length: columns * rows }, (_, at) => (
@@ -28,10 +32,9 @@ export function PictureGrid({ uri, columns, rows, width, height, opacity }: Pict
           cachePolicy="memory"
           style={{
             position: 'absolute',
-            left: Math.floor(at / rows) * width,
-            bottom: (at % rows) * height,
-            width,
-            height,
+            left: (Math.floor(at / rows) + 0.5) * width - picture.width / 2,
+            bottom: ((at % rows) + 0.5) * height - picture.height / 2,
+            ...picture,
           }}
         />
       ))}

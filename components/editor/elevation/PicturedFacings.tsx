@@ -2,6 +2,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { matchesRule } from '@/domain/analysis';
+import { faceShown, isPictureRotated } from '@/domain/drawing';
 import type { PositionLayout } from '@/domain/layout';
 import { toLength } from '@/domain/rows';
 import { useProductImage } from '@/hooks/catalogue/use-product-image';
@@ -23,9 +24,10 @@ interface PicturedFacingsProps {
   children: ReactElement;
 }
 
-export function showsPicture({ product }: PositionLayout, { showImages, scale }: Look): boolean {
+export function showsPicture({ product, position }: PositionLayout, { showImages, scale }: Look): boolean {
   const longerSide = toLength(Math.max(product.widthCm, product.heightCm)) * scale;
-  return showImages && product.imageUrl !== null && longerSide >= SMALLEST_PICTURE;
+  const hasPicture = product.imageUrl !== null && faceShown(position.orientation) === 'front';
+  return showImages && hasPicture && longerSide >= SMALLEST_PICTURE;
 }
 
 export function PicturedFacings({ item, look, children }: PicturedFacingsProps): ReactElement {
@@ -33,7 +35,7 @@ export function PicturedFacings({ item, look, children }: PicturedFacingsProps):
   if (!uri) return children;
 
   const { scale, rule } = look;
-  const { facingsWide, facingsHigh } = item.position;
+  const { facingsWide, facingsHigh, orientation } = item.position;
   const [width, height] = [item.width * scale, item.height * scale];
   const tint = rule && matchesRule(rule, item) ? rule.colour : null;
   return (
@@ -44,6 +46,7 @@ export function PicturedFacings({ item, look, children }: PicturedFacingsProps):
         rows={facingsHigh}
         width={width / facingsWide}
         height={height / facingsHigh}
+        rotated={isPictureRotated(orientation)}
         opacity={rule && !tint ? UNMATCHED_OPACITY : 1}
       />
       {tint && <View style={[styles.tint, { backgroundColor: tint + TINT_OPACITY, borderColor: tint }]} />}

@@ -8,8 +8,9 @@ import type { PositionLayout } from '@/domain/layout';
 import { selectAndReveal } from '@/hooks/editor/use-editor';
 
 import { activation } from './activation';
-import { frame, hatched, packColoursOf, type Look } from './drawing';
+import { frame, packColoursOf, type Look } from './drawing';
 import { Facings } from './Facings';
+import { hatched } from './stripes';
 
 /** In points: a smaller facing cannot be told from its neighbour. */
 const SMALLEST_FACING = 4;
@@ -39,7 +40,11 @@ export const PositionView = memo(function PositionView({ item, look, near }: Pos
     >
       {detailed && <Facings item={item} look={look} pack={pack} />}
       {crowded && <View style={[styles.cover, styles.clash, CLASH_HATCH]} />}
-      {cautioned && !crowded && <View style={[styles.cover, styles.caution]} />}
+      {cautioned && !crowded && (
+        <View style={[styles.cover, styles.caution]}>
+          <View style={styles.flag} />
+        </View>
+      )}
     </View>
   );
 });
@@ -50,5 +55,14 @@ const styles = StyleSheet.create({
   box: { position: 'absolute', alignItems: 'center', justifyContent: 'center' },
   cover: { position: 'absolute', left: 0, right: 0, top: 0, bottom: 0, pointerEvents: 'none' },
   clash: { backgroundColor: elevation.overflow, borderColor: colours.alert.solid, borderWidth: 2 },
-  caution: { borderColor: colours.caution.DEFAULT, borderStyle: 'dashed', borderWidth: 2 },
+  // Never dashed, which iOS draws as a bitmap of the view's full size.
+  caution: { borderColor: colours.caution.DEFAULT, borderWidth: 2, alignItems: 'flex-end' },
+  flag: {
+    width: 10,
+    height: 10,
+    maxWidth: '100%',
+    maxHeight: '100%',
+    backgroundColor: colours.caution.DEFAULT,
+    borderBottomLeftRadius: 10,
+  },
 });

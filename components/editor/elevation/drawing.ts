@@ -6,7 +6,6 @@ import type { Box, Stock } from '@/domain/layout';
 import type { HighlightRule } from '@/domain/rows';
 
 import type { Names } from './names';
-import { tiled } from './tiles';
 
 /** How everything is drawn. A new one redraws the whole planogram. */
 export interface Look {
@@ -22,17 +21,6 @@ export interface Look {
 
 export function frame(box: Box, scale: number): ViewStyle {
   return { left: box.x * scale, bottom: box.y * scale, width: box.width * scale, height: box.height * scale };
-}
-
-export function hatched(stripe: string): ViewStyle {
-  const stops = [
-    `${stripe} 0% 8%`,
-    'transparent 8% 42%',
-    `${stripe} 42% 58%`,
-    'transparent 58% 92%',
-    `${stripe} 92% 100%`,
-  ];
-  return tiled(`linear-gradient(135deg, ${stops.join(', ')})`, 12);
 }
 
 const HIGHLIGHT_OPACITY = '99';

@@ -1,12 +1,15 @@
 import type { TFunction } from 'i18next';
 
+import type { Face } from '@/domain/drawing';
 import type { Stock } from '@/domain/layout';
-import type { Fixture } from '@/domain/rows';
+import type { Fixture, Product } from '@/domain/rows';
 
-/** What a screen reader calls the drawn items. */
+/** What the drawn items are called, mostly by a screen reader. */
 export interface Names {
   ofFixture: (fixture: Fixture) => string;
   ofStock: (stock: Stock) => string;
+  /** The label of a pack that does not show its front. */
+  ofFace: (face: Exclude<Face, 'front'>, product: Product) => string;
 }
 
 function remembered<Key>(make: (key: Key) => string): (key: Key) => string {
@@ -24,6 +27,7 @@ export function namesIn(t: TFunction): Names {
   const facings = remembered((n: number) => t('editor.facingsSpoken', { n }));
   return {
     ofFixture: ({ text, type }) => text || typeName(type),
+    ofFace: (face, { name }) => t(`layout.faces.${face}`, { name }),
     ofStock: ({ position, product }) => `${product.name}, ${facings(position.facingsWide)}`,
   };
 }

@@ -1,10 +1,13 @@
 import type { ViewStyle } from 'react-native';
 
-/** Fills a view with a square tile, from its bottom left corner. */
-export function tiled(gradient: string, size: number): ViewStyle {
+/** In points, or the whole of the view. */
+export type TileSide = number | '100%';
+
+/** Fills a view with a tile, from its bottom left corner. */
+export function tiled(gradient: string, width: TileSide, height: TileSide): ViewStyle {
   return {
     experimental_backgroundImage: gradient,
-    experimental_backgroundSize: [{ x: size, y: size }],
+    experimental_backgroundSize: [{ x: width, y: height }],
     experimental_backgroundPosition: [{ bottom: 0, left: 0 }],
   };
 }

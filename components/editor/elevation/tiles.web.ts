@@ -1,9 +1,11 @@
 import type { ViewStyle } from 'react-native';
 
-export function tiled(gradient: string, size: number): ViewStyle {
+import type { TileSide } from './tiles';
+
+export function tiled(gradient: string, width: TileSide, height: TileSide): ViewStyle {
   return {
     backgroundImage: gradient,
-    backgroundSize: `${size}px ${size}px`,
+    backgroundSize: [width, height].map((side) => (side === '100%' ? side : `${side}px`)).join(' '),
     backgroundPosition: 'left bottom',
   } as ViewStyle;
 }

@@ -1,0 +1,2 @@
+export * from './fixture-shapes';
+export * from './pack-face';
