@@ -1,6 +1,20 @@
-import { button, seriousAxeViolations, setUpBrowser } from '@/__tests__/support/browser';
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+
+import {
+  appIsCached,
+  button,
+  eventually,
+  seriousAxeViolations,
+  setUpBrowser,
+  shown,
+  signIn as typeSignIn,
+} from '@/__tests__/support/browser';
 import { aProduct, aStore } from '@/__tests__/support/rows';
 import { PASSWORD } from '@/__tests__/support/server';
+import { backUp, restore } from '@/server/backup/backup';
+import { withStorage } from '@/server/storage/storage';
 
 const app = setUpBrowser();
 
@@ -95,4 +109,121 @@ test('a field user has no Team, changes their own password and stays signed in',
   await button(page, /Oat flakes/).waitFor();
   await page.goto('/team');
   await page.getByText('Only managers change the team').waitFor();
+});
+
+test('a manager limits a field user to some of 500 stores, and lifts the limit', async () => {
+  const stores = Array.from({ length: 500 }, (_, at) =>
+    aStore({ name: `Branch ${at}`, code: `B${at}`, city: at % 50 ? 'York' : 'Leeds' }),
+  );
+  await app.server.seed({ stores });
+  const ana = await app.server.addUser({ email: 'ana@example.com', role: 'field', singleStoreId: stores[1].id });
+  const { page } = await app.openDevice({ path: '/team' });
+  const tick = (name: string) => page.getByRole('checkbox', { name }).tap();
+  const search = (text: string) => page.getByLabel('Search by name, code or city').fill(text);
+  const save = async (card: RegExp) => {
+    await button(page, 'Save').tap();
+    await page.getByRole('dialog').waitFor({ state: 'detached' });
+    await button(page, card).tap();
+    return app.server.row('users', ana.id);
+  };
+
+  await button(page, /ana@/).tap();
+  await page.getByRole('radio', { name: 'Chosen stores' }).tap();
+  await search('leeds');
+  await tick('All 10 listed');
+  await search('b499');
+  await tick('Branch 499');
+  await page.getByText('11 of 500 chosen').waitFor();
+  expect(await seriousAxeViolations(page)).toEqual([]);
+  await button(page, 'Done').tap();
+  const storeIds = [...stores.filter(({ city }) => city === 'Leeds'), stores[499]].map(({ id }) => id).sort();
+  expect(await save(/ana@.*11 stores/)).toMatchObject({ storeIds, singleStoreId: null });
+
+  await button(page, 'Change (11 stores)').tap();
+  await tick('Branch 499');
+  await button(page, 'Done').tap();
+  expect((await save(/ana@.*10 stores/)).storeIds).toHaveLength(10);
+
+  await page.getByRole('radio', { name: 'All stores' }).tap();
+  expect((await save(/ana@.*All stores/)).storeIds).toBeNull();
+});
+
+test('a manager sends a pinned user back to their store', async () => {
+  const store = aStore({ name: 'North' });
+  await app.server.seed({ stores: [store] });
+  const ana = await app.server.addUser({ email: 'ana@example.com', role: 'field', singleStoreId: store.id });
+  const { page } = await app.openDevice({ path: '/team' });
+  await button(page, /ana@/).tap();
+  await button(page, 'Send back to North').tap();
+  await page.getByText('to North again').waitFor();
+  expect((await app.server.row('users', ana.id)).pinnedAt).not.toBe(ana.pinnedAt);
+});
+
+test.each([
+  ['at once', false],
+  ['at the next Save, if the connection stays away', true],
+])('a password change whose reply is lost is found out %s', async (_when, staysAway) => {
+  const { page, context, user } = await app.openDevice({ path: '/account' });
+  await context.route('**/auth/password', (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  if (staysAway) await context.route('**/auth/login', (route) => route.abort(), { times: 1 });
+  await button(page, /^Change password/).tap();
+  await page.getByLabel('Current password').fill(PASSWORD);
+  await page.getByLabel('New password', { exact: true }).fill('a new password');
+  await page.getByLabel('New password again').fill('a new password');
+  await button(page, 'Save').tap();
+  if (staysAway) {
+    await page.getByText('your password may have changed').waitFor();
+    await button(page, 'Save').tap();
+  }
+  await page.getByText('Your password is changed').waitFor();
+  expect(await button(page, 'Sign in again').count()).toBe(0);
+  expect((await app.server.anonymous.login(user.email, 'a new password')).user.id).toBe(user.id);
+});
+
+test('Account has a button to sign in again once the session has ended', async () => {
+  const { page, user } = await app.openDevice({ role: 'field', path: '/account' });
+  await (await app.server.signIn()).call('PATCH', `/users/${user.id}`, { password: 'a new password' });
+  await button(page, 'Sign in again').tap();
+  await page.getByLabel('Password', { exact: true }).fill('a new password');
+  await button(page, 'Sign in').tap();
+  await page.waitForURL('/account');
+  expect(await button(page, 'Sign in again').count()).toBe(0);
+});
+
+test('a sign-out out of reach asks to connect after a reload, and ends the token later', async () => {
+  const { page } = await app.openDevice({ path: '/account' });
+  await appIsCached(page);
+  await app.server.stop();
+  await button(page, 'Sign out').tap();
+  await page.waitForURL('/sign-in');
+  await page.reload();
+  await page.getByText('Connect to sign in').waitFor();
+
+  await app.server.start();
+  await page.getByText('Connect to sign in').waitFor({ state: 'detached' });
+  const { db } = await app.server.storageOf();
+  await eventually(async () => expect(await db.selectFrom('sessions').selectAll().execute()).toEqual([]));
+});
+
+test("someone who is added again finds the browser's database that 1.1.0 named", async () => {
+  await app.server.addUser();
+  const folder = mkdtempSync(join(tmpdir(), 'planogram-backup-'));
+  await backUp(await app.server.storageOf(), folder);
+  const { page, user } = await app.openDevice({ path: '/account' });
+  const storageNames = () => page.evaluate(async () => (await indexedDB.databases()).map(({ name }) => name));
+  const names = await storageNames();
+  await button(page, 'Sign out').tap();
+  await page.waitForURL('/sign-in');
+  await page.evaluate(() => localStorage.clear());
+
+  await app.server.stop();
+  rmSync(app.server.dataDir, { recursive: true });
+  await withStorage(app.server, (storage) => restore(storage, folder));
+  rmSync(folder, { recursive: true });
+  await app.server.start();
+  await app.server.addUser({ email: user.email });
+  await page.reload();
+  await typeSignIn(page, user.email);
+  await shown(page.getByTestId('sync-badge')).waitFor();
+  expect(await storageNames()).toEqual(names);
 });

@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { SignInAgain } from '@/components/auth/SignInAgain';
+import { UnitsSetting } from '@/components/settings/UnitsSetting';
 import { TeamMenuRows } from '@/components/team/TeamMenuRows';
 import { Panel, ListCard, MenuRow, Screen, ScreenBody } from '@/components/ui';
 import { useSession } from '@/hooks/session/use-session';
@@ -29,6 +31,8 @@ export function AccountScreen(): ReactElement {
     <Screen title={t('navigation.account')}>
       <ScreenBody>
         <ListCard leading="user" title={user.email} subtitle={t(`account.roles.${user.role}`)} />
+        <SignInAgain />
+        <UnitsSetting />
         <Panel>
           <TeamMenuRows />
           <MenuRow icon="log-out" label={t('account.signOut')} destructive onPress={leave} />

@@ -3,15 +3,15 @@ import { router } from 'expo-router';
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { z } from 'zod';
 
 import logo from '@/assets/logo.png';
-import { Button, Panel, Copy, FormText, Loading, Notice } from '@/components/ui';
+import { Button, Panel, Copy, FormText, KeyboardAvoider, Loading, Notice } from '@/components/ui';
 import type { Credentials } from '@/domain/protocol/wire';
 import { problem } from '@/domain/rows';
 import { email } from '@/domain/rows/values';
-import { useHasNetwork } from '@/hooks/session/use-has-network';
+import { useServerInReach } from '@/hooks/session/use-server-in-reach';
 import { CallError, useSession } from '@/hooks/session/use-session';
 import { useCheckedForm } from '@/hooks/ui/use-checked-form';
 import { useGoBack } from '@/hooks/ui/use-go-back';
@@ -27,11 +27,11 @@ interface SignInFormProps {
 function SignInForm({ knownEmail, onLater }: SignInFormProps): ReactElement {
   const { t } = useTranslation();
   const { signIn } = useSession();
-  const hasNetwork = useHasNetwork();
+  const isInReach = useServerInReach();
   const form = useCheckedForm(credentials, { email: knownEmail ?? '', password: '' });
   const { errors, isSubmitting } = useFormState({ control: form.control });
   const failure = errors.root?.message;
-  const asksToConnect = !hasNetwork && !failure;
+  const asksToConnect = !isInReach && !failure;
 
   async function send(typed: Credentials): Promise<void> {
     try {
@@ -95,7 +95,7 @@ export function SignInScreen(): ReactElement {
 
   if (!asksForPassword) return <Loading />;
   return (
-    <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+    <KeyboardAvoider>
       <ScrollView
         className="bg-page"
         keyboardShouldPersistTaps="handled"
@@ -109,6 +109,6 @@ export function SignInScreen(): ReactElement {
           <SignInForm knownEmail={isRenewing ? session.user.email : undefined} onLater={goBack} />
         </View>
       </ScrollView>
-    </KeyboardAvoidingView>
+    </KeyboardAvoider>
   );
 }

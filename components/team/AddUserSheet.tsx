@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { SignInAgain } from '@/components/auth/SignInAgain';
 import { FormSheet, FormText } from '@/components/ui';
 import { newUserRequest, type NewUserRequest } from '@/domain/accounts/requests';
 import type { Store } from '@/domain/rows';
@@ -11,7 +12,7 @@ import { showToast } from '@/hooks/ui/use-shown-toast';
 import { AccessFields } from './AccessFields';
 import { OTHERS_PASSWORD } from './password-input';
 
-const BLANK = { email: '', password: '', role: 'field', singleStoreId: null } as const;
+const BLANK = { email: '', password: '', role: 'field', singleStoreId: null, storeIds: null } as const;
 
 export function AddUserSheet({ stores, onClose }: { stores: Store[]; onClose: () => void }): ReactElement {
   const { t } = useTranslation();
@@ -20,7 +21,7 @@ export function AddUserSheet({ stores, onClose }: { stores: Store[]; onClose: ()
 
   async function submit(request: NewUserRequest): Promise<void> {
     try {
-      await addUser(request);
+      await addUser({ ...request, storeIds: request.role === 'manager' ? null : request.storeIds });
     } catch (error) {
       if (!isRefusal(error, 'email_taken')) throw error;
       return form.setError('email', { message: error.message }, { shouldFocus: true });
@@ -47,6 +48,7 @@ export function AddUserSheet({ stores, onClose }: { stores: Store[]; onClose: ()
         {...OTHERS_PASSWORD}
       />
       <AccessFields control={form.control} stores={stores} />
+      <SignInAgain onLeave={onClose} />
     </FormSheet>
   );
 }

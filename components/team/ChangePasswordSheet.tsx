@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
+import { SignInAgain } from '@/components/auth/SignInAgain';
 import { FormSheet, FormText } from '@/components/ui';
 import { passwordChangeRequest } from '@/domain/accounts/requests';
 import { isRefusal, useAccountCalls } from '@/hooks/team/use-account-calls';
@@ -55,6 +56,7 @@ export function ChangePasswordSheet({ onClose }: { onClose: () => void }): React
         autoComplete="new-password"
         {...HIDDEN}
       />
+      <SignInAgain onLeave={onClose} />
     </FormSheet>
   );
 }

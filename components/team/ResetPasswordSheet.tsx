@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { SignInAgain } from '@/components/auth/SignInAgain';
 import { FormSheet, FormText } from '@/components/ui';
 import { newUserRequest } from '@/domain/accounts/requests';
 import type { User } from '@/domain/rows';
@@ -39,6 +40,7 @@ export function ResetPasswordSheet({ user, onClose }: { user: User; onClose: () 
         hint={t('team.passwordHint')}
         {...OTHERS_PASSWORD}
       />
+      <SignInAgain onLeave={onClose} />
     </FormSheet>
   );
 }

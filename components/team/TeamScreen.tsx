@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { SignInAgain } from '@/components/auth/SignInAgain';
 import {
   CardList,
   FloatingButton,
@@ -22,12 +23,15 @@ import { useTeam } from '@/hooks/team/use-team';
 import { useGoBack } from '@/hooks/ui/use-go-back';
 
 import { AddUserSheet } from './AddUserSheet';
+import { limitText } from './StoreLimitField';
 import { UserSheet } from './UserSheet';
 
 function UserCard({ user, storeName, onPress }: { user: User; storeName?: string; onPress: () => void }): ReactElement {
   const { t } = useTranslation();
   const isSelf = useCurrentUser().id === user.id;
-  const subtitle = user.singleStoreId ? (storeName ?? t('team.deletedStore')) : t('team.allStores');
+  const limit = user.storeIds && limitText(user.storeIds);
+  const pinned = user.singleStoreId && (storeName ?? t('team.deletedStore'));
+  const subtitle = [pinned, limit].filter(Boolean).join(' · ') || t('team.allStores');
   return (
     <ListCard title={user.email} subtitle={subtitle} leading={user.disabled ? 'user-x' : 'user'} onPress={onPress}>
       <Tag label={t(`team.roles.${user.role}`)} tone={user.role === 'manager' ? 'brand' : 'neutral'} />
@@ -53,7 +57,8 @@ function TeamList(): ReactElement {
   const open = users.find(({ id }) => id === openId);
   return (
     <View className="flex-1" style={{ marginBottom: bottom }}>
-      <View className="px-4 pb-3">
+      <View className="gap-3 px-4 pb-3">
+        <SignInAgain />
         <SearchBar label={t('team.search')} onChange={setQuery} />
       </View>
       <CardList

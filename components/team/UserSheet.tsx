@@ -2,8 +2,10 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { SignInAgain } from '@/components/auth/SignInAgain';
 import { FormSheet, MenuRow } from '@/components/ui';
-import { userFields, type Store, type User } from '@/domain/rows';
+import { accessFields, type Access } from '@/domain/accounts/requests';
+import type { Store, User } from '@/domain/rows';
 import { useCurrentUser } from '@/hooks/session/use-workspace';
 import { useAccountCalls } from '@/hooks/team/use-account-calls';
 import { useCheckedForm } from '@/hooks/ui/use-checked-form';
@@ -13,8 +15,6 @@ import { showToast } from '@/hooks/ui/use-shown-toast';
 import { AccessFields } from './AccessFields';
 import { ResetPasswordSheet } from './ResetPasswordSheet';
 
-const accessFields = userFields.pick({ role: true, singleStoreId: true });
-
 interface UserSheetProps {
   user: User;
   stores: Store[];
@@ -22,15 +22,21 @@ interface UserSheetProps {
 }
 
 export function UserSheet({ user, stores, onClose }: UserSheetProps): ReactElement {
-  const { id, email, role, singleStoreId, disabled } = user;
+  const { id, email, role, singleStoreId, storeIds, disabled } = user;
   const { t } = useTranslation();
   const { changeUser } = useAccountCalls();
   const isSelf = useCurrentUser().id === id;
-  const form = useCheckedForm(accessFields, { role, singleStoreId });
+  const form = useCheckedForm(accessFields, { role, singleStoreId, storeIds });
+  const pinned = stores.find((store) => store.id === singleStoreId);
   const [isResetting, setIsResetting] = useState(false);
 
-  async function save(_: unknown, touched: Partial<User>): Promise<void> {
-    await changeUser(id, touched);
+  async function save(values: Access, touched: Partial<Access>): Promise<void> {
+    // The form's own account of what was touched misses a list that was emptied.
+    const isSameLimit = values.storeIds?.join() === form.formState.defaultValues?.storeIds?.join();
+    await changeUser(id, {
+      ...touched,
+      storeIds: isSameLimit || values.role === 'manager' ? undefined : values.storeIds,
+    });
     showToast({ text: t('team.saved', { email }) });
     onClose();
   }
@@ -48,15 +54,29 @@ export function UserSheet({ user, stores, onClose }: UserSheetProps): ReactEleme
     showToast({ text: t(disabled ? 'team.enable.done' : 'team.disable.done', { email }) });
   }
 
+  async function pinAgain({ id: storeId, name }: Store): Promise<void> {
+    await changeUser(id, { singleStoreId: storeId });
+    showToast({ text: t('team.pinAgain.done', { email, name }) });
+  }
+
+  const showFailure = ({ message }: Error): void => form.setError('root', { message });
   const actions = (
     <View>
+      {pinned && (
+        <MenuRow
+          icon="map-pin"
+          label={t('team.pinAgain.action', { name: pinned.name })}
+          hint={t('team.pinAgain.hint')}
+          onPress={() => void pinAgain(pinned).catch(showFailure)}
+        />
+      )}
       {/* A reset would sign the manager out here; Change password does not. */}
       {!isSelf && <MenuRow icon="key" label={t('team.reset.action')} onPress={() => setIsResetting(true)} />}
       <MenuRow
         icon={disabled ? 'user-check' : 'user-x'}
         label={t(disabled ? 'team.enable.action' : 'team.disable.action')}
         destructive={!disabled}
-        onPress={() => void switchAccount().catch(({ message }: Error) => form.setError('root', { message }))}
+        onPress={() => void switchAccount().catch(showFailure)}
       />
     </View>
   );
@@ -65,6 +85,7 @@ export function UserSheet({ user, stores, onClose }: UserSheetProps): ReactEleme
     <>
       <FormSheet title={email} form={form} onSubmit={save} onClose={onClose} footer={actions}>
         <AccessFields control={form.control} stores={stores} />
+        <SignInAgain onLeave={onClose} />
       </FormSheet>
       {isResetting && <ResetPasswordSheet user={user} onClose={() => setIsResetting(false)} />}
     </>

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
 
-import type { Credentials, LoginReply } from '@/domain/protocol/wire';
+import type { Credentials } from '@/domain/protocol/wire';
 import { appSession } from '@/services/auth/app-session.service';
 import type { SignInState } from '@/services/auth/session.types';
 
@@ -12,8 +12,6 @@ interface SessionActions {
   signIn: (credentials: Credentials) => Promise<void>;
   /** Keeps unsent work for the user's next sign-in. */
   signOut: () => Promise<void>;
-  /** Swaps in the reply to a password change. */
-  adopt: (reply: LoginReply) => Promise<void>;
   /** Tries again after `failed`. */
   retry: () => Promise<void>;
   /** Goes from `failed` to the sign-in, and keeps all that is stored. */
@@ -25,7 +23,6 @@ export type Session = SignInState & SessionActions;
 const ACTIONS: SessionActions = {
   signIn: (credentials) => appSession.signIn(credentials),
   signOut: () => appSession.signOut(),
-  adopt: (reply) => appSession.adopt(reply),
   retry: () => appSession.restore(),
   skipSavedSession: () => appSession.skipSavedSession(),
 };

@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
 import type { NewUserRequest, PasswordChangeRequest, UserChangeRequest } from '@/domain/accounts/requests';
-import { CallError, useSession } from '@/hooks/session/use-session';
-import { useWorkspace } from '@/hooks/session/use-workspace';
-import { addUser, changeOwnPassword, changeUser } from '@/services/team/team.service';
+import { CallError } from '@/hooks/session/use-session';
+import { useCurrentUser, useWorkspace } from '@/hooks/session/use-workspace';
+import { appSession } from '@/services/auth/app-session.service';
+import { addUser, changeOwnPassword, changeUser, NoAnswerError } from '@/services/team/team.service';
 
 interface AccountCalls {
   addUser: (request: NewUserRequest) => Promise<void>;
@@ -20,15 +21,20 @@ export function isRefusal(error: unknown, code: string): error is Error {
 export function useAccountCalls(): AccountCalls {
   const { t } = useTranslation();
   const workspace = useWorkspace();
-  const { adopt } = useSession();
+  const { email } = useCurrentUser();
 
-  function explain(error: unknown): never {
+  function explain(error: unknown, ifUnanswered: string = t('team.unanswered')): never {
+    if (error instanceof NoAnswerError) throw new Error(ifUnanswered);
     throw error instanceof CallError && error.kind === 'offline' ? new Error(t('team.needsConnection')) : error;
   }
 
   return {
     addUser: (request) => addUser(workspace, request).catch(explain),
     changeUser: (id, request) => changeUser(workspace, id, request).catch(explain),
-    changeOwnPassword: (request) => changeOwnPassword(workspace, request).then(adopt, explain),
+    changeOwnPassword: (request) =>
+      changeOwnPassword(workspace, email, request).then(
+        (reply) => appSession.adopt(reply),
+        (error: unknown) => explain(error, t('team.ownPassword.unanswered')),
+      ),
   };
 }

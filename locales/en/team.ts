@@ -4,6 +4,8 @@ export const team = {
   managersOnly: 'Only managers change the team',
   managersOnlyHint: 'Ask a manager to change your role or store.',
   needsConnection: 'This needs a connection. Try again when you are online.',
+  unanswered:
+    'The connection broke before the server answered, so this may have been saved. Check the list, or try again.',
   offline: 'Changes to the team need a connection',
   search: 'Search by e-mail',
   add: 'Add user',
@@ -19,6 +21,26 @@ export const team = {
   roleHint: 'Managers also edit stores, products and the team.',
   singleStore: 'Single store',
   allStores: 'All stores',
+  limit: {
+    label: 'May work in',
+    hint: 'They cannot open the planograms or files of other stores.',
+    count_one: '1 store',
+    count_other: '{{count}} stores',
+    none: 'No store',
+    all: 'All their stores',
+    search: 'Search by name, code or city',
+    chosen: 'Chosen stores',
+    change: 'Change ({{stores}})',
+    progress: '{{count}} of {{total}} chosen',
+    allFound: 'All {{count}} listed',
+    noStores: 'There are no stores yet.',
+    done: 'Done',
+  },
+  pinAgain: {
+    action: 'Send back to {{name}}',
+    hint: 'If they have switched to another store',
+    done: 'Pinned {{email}} to {{name}} again',
+  },
   storeChoice: '{{name}} ({{code}})',
   deletedStore: 'A deleted store',
   reset: {
@@ -43,6 +65,8 @@ export const team = {
     nextHint: 'At least 8 characters',
     again: 'New password again',
     mismatch: 'This differs from the new password',
+    unanswered:
+      'The connection broke before the server answered, so your password may have changed. Save again to be sure.',
     done: 'Your password is changed',
   },
 } as const;

@@ -12,7 +12,8 @@ import { print, printError } from './print';
 
 function printFiles(done: string, { files, missing }: CopyReport): void {
   print(`${done}, with ${files} attached ${files === 1 ? 'file' : 'files'}.`);
-  for (const { fileName, id } of missing) printError(`The file of attachment ${id} (${fileName}) is missing.`);
+  for (const { fileName, id } of missing)
+    printError(`The file of attachment ${id} (${fileName}) is missing or cut short.`);
   if (missing.length > 0) process.exitCode = 1;
 }
 

@@ -9,11 +9,14 @@ import { createSyncApi } from '@/services/http/sync-api.service';
 import { openWorkspace, type DevicePorts, type RunningWorkspace } from '@/services/workspace/workspace.service';
 
 import type { SavedSession, SignInState, SessionVault } from './session.types';
+import { SignOuts } from './sign-outs.service';
 
 export interface SessionPorts extends DevicePorts {
   /** Throws if the app was built without a usable address. */
   serverUrl(): string;
   vault: SessionVault;
+  /** For the sign-outs that have not reached the server. */
+  signOutVault: SessionVault;
 }
 
 type OpenState = Extract<SignInState, { status: 'open' }>;
@@ -22,11 +25,15 @@ export class SessionService {
   readonly state = createStore<SignInState>(() => ({ status: 'restoring' }));
   private workspace: RunningWorkspace | null = null;
   private lastStep: Promise<unknown> = Promise.resolve();
+  private readonly signOuts: SignOuts;
 
-  constructor(private readonly ports: SessionPorts) {}
+  constructor(private readonly ports: SessionPorts) {
+    this.signOuts = new SignOuts(ports.signOutVault, ports.watchWakeSignals);
+  }
 
   /** Opens the saved session, with or without a connection. Call it again to retry after a failure. */
   restore(): Promise<void> {
+    void this.signOuts.send();
     return this.inOrder(async () => {
       if (this.workspace) return;
       this.state.setState({ status: 'restoring' }, true);
@@ -51,8 +58,16 @@ export class SessionService {
 
   /** Rejects with a `CallError` if the server is out of reach or refuses. */
   async signIn(credentials: Credentials): Promise<void> {
-    const api = createSyncApi(new HttpClient({ baseUrl: this.ports.serverUrl() }));
-    await this.adopt(await api.login(credentials));
+    const reply = await createSyncApi(this.anonymous()).login(credentials);
+    void this.signOuts.send();
+    await this.adopt(reply);
+  }
+
+  /** Asks the server itself, since a device can have a network that leads nowhere. */
+  async isServerInReach(): Promise<boolean> {
+    const isInReach = await this.anonymous().isInReach();
+    if (isInReach) void this.signOuts.send();
+    return isInReach;
   }
 
   /** Takes a new token, as after a password change. The same user carries on; another gets their own database. */
@@ -74,17 +89,26 @@ export class SessionService {
   /** Unsent work stays in the user's database, and is sent when they next sign in here. */
   signOut(): Promise<void> {
     return this.inOrder(async () => {
+      const { baseUrl, token } = this.workspace?.http ?? {};
+      if (baseUrl && token) await this.signOuts.add({ baseUrl, token });
       await this.ports.vault.clear();
-      // Offline, the token is forgotten all the same and expires unused.
-      this.workspace?.http.request({ method: 'POST', path: '/auth/logout', body: {} }).catch(() => undefined);
       await this.close({ status: 'signedOut' });
     });
   }
 
+  private anonymous(): HttpClient {
+    return new HttpClient({ baseUrl: this.ports.serverUrl() });
+  }
+
   private async open(saved: SavedSession): Promise<void> {
-    const workspace: RunningWorkspace = await openWorkspace(this.ports, saved, () => {
-      if (this.workspace === workspace) this.update({ needsSignIn: true });
+    // The first sync starts at once, and can be refused before the session shows as open.
+    let needsSignIn = false;
+    let isCurrent = (): boolean => false;
+    const workspace = await openWorkspace(this.ports, saved, () => {
+      needsSignIn = true;
+      if (isCurrent()) this.update({ needsSignIn });
     });
+    isCurrent = () => this.workspace === workspace;
     this.workspace = workspace;
     const { database, engine } = workspace;
     const freshest = async (user: User): Promise<User> => {
@@ -92,14 +116,13 @@ export class SessionService {
       return synced && (synced.updatedAt ?? '') >= (user.updatedAt ?? '') ? synced : user;
     };
     const user = await freshest(saved.user);
-    this.state.setState({ status: 'open', user, needsSignIn: false, workspace }, true);
+    this.state.setState({ status: 'open', user, needsSignIn, workspace }, true);
 
     const refreshUser = async (): Promise<void> => {
-      const latest = await freshest(saved.user);
-      const state = this.state.getState();
-      const isNews =
-        state.status === 'open' && state.workspace === workspace && state.user.updatedAt !== latest.updatedAt;
-      if (isNews) this.update({ user: latest });
+      const before = this.state.getState();
+      if (before.status !== 'open') return;
+      const latest = await freshest(before.user);
+      if (isCurrent() && latest.updatedAt !== before.user.updatedAt) this.update({ user: latest });
     };
     workspace.onClose(database.subscribe(({ topics }) => topics.has('users') && void refreshUser()));
     workspace.onClose(

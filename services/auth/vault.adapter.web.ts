@@ -1,10 +1,11 @@
 import type { SessionVault } from './session.types';
 
-const KEY = 'planogram-session';
-
 /** A browser has no keychain. Its local storage is private to the origin and survives a restart. */
-export const vault: SessionVault = {
-  read: async () => localStorage.getItem(KEY),
-  write: async (value) => localStorage.setItem(KEY, value),
-  clear: async () => localStorage.removeItem(KEY),
-};
+export function vaultFor(name: string): SessionVault {
+  const key = `planogram-${name}`;
+  return {
+    read: async () => localStorage.getItem(key),
+    write: async (value) => localStorage.setItem(key, value),
+    clear: async () => localStorage.removeItem(key),
+  };
+}

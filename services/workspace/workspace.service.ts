@@ -1,7 +1,6 @@
 import type { NewId } from '@/domain/editing/change-set';
 import type { LoginReply } from '@/domain/protocol/wire';
 import { LocalDatabase } from '@/services/database/local-database.service';
-import type { SqlDriver } from '@/services/database/sql.types';
 import { HttpClient } from '@/services/http/http-client.service';
 import { createSyncApi } from '@/services/http/sync-api.service';
 import { createMediaApi } from '@/services/media/media-api.service';
@@ -11,12 +10,11 @@ import { ProductImages } from '@/services/media/product-images/product-images.se
 import { SyncEngine } from '@/services/sync/sync-engine.service';
 import { SyncScheduler } from '@/services/sync/sync-scheduler.service';
 
+import { withStorageName, type StoragePorts } from './storage-name.service';
+
 /** What the workspace needs of the device that it runs on. */
-export interface DevicePorts {
-  openDatabase(name: string): Promise<SqlDriver>;
+export interface DevicePorts extends StoragePorts {
   openMediaFolder(name: string): Promise<MediaFolder>;
-  /** A hash of the text, in hexadecimal. */
-  digest(text: string): Promise<string>;
   newId: NewId;
   watchWakeSignals(wake: () => void): () => void;
 }
@@ -38,16 +36,23 @@ export interface RunningWorkspace extends Workspace {
   close(): Promise<void>;
 }
 
-/** SQLite in the browser takes paths of up to 64 bytes, its journal's suffix included. */
-const DIGEST_LENGTH = 32;
+type SignedIn = LoginReply & { baseUrl: string };
 
 /** Opens the user's own database and starts to sync it. It needs no connection. */
-export async function openWorkspace(
+export function openWorkspace(
   ports: DevicePorts,
-  { baseUrl, token, user }: LoginReply & { baseUrl: string },
+  signedIn: SignedIn,
   onUnauthorized: () => void,
 ): Promise<RunningWorkspace> {
-  const storageName = (await ports.digest(`${baseUrl} ${user.id}`)).slice(0, DIGEST_LENGTH);
+  return withStorageName(ports, signedIn, (storageName) => assemble(ports, storageName, signedIn, onUnauthorized));
+}
+
+async function assemble(
+  ports: DevicePorts,
+  storageName: string,
+  { baseUrl, token, user }: SignedIn,
+  onUnauthorized: () => void,
+): Promise<RunningWorkspace> {
   const folder = await ports.openMediaFolder(storageName);
   const driver = await ports.openDatabase(storageName);
   const database = await LocalDatabase.open({ driver, userId: user.id, newId: ports.newId });

@@ -1,20 +1,27 @@
 import { createHash, randomUUID } from 'node:crypto';
-import { mkdtempSync, rmSync } from 'node:fs';
+import { existsSync, mkdtempSync, readdirSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { setTimeout as delay } from 'node:timers/promises';
 
 import { added, singleChange } from '@/domain/editing/change-set';
+import { backUp, restore } from '@/server/backup/backup';
+import { withStorage } from '@/server/storage/storage';
 import { SessionService, type SessionPorts } from '@/services/auth/session.service';
+import { selectRows } from '@/services/database/rows.queries';
 import { SecondTabError } from '@/services/database/storage-errors';
 
 import { openDiskFolder } from '../../support/media-folder';
 import { aRule } from '../../support/rows';
-import { eventually, PASSWORD, startTestServer, type TestServer } from '../../support/server';
+import { eventually, httpClient, PASSWORD, startTestServer, type TestServer } from '../../support/server';
 import { openNodeSqlite } from '../../support/sqlite';
 
 let server: TestServer;
 let folder: string;
 let saved: string | null;
+let signOuts: string | null;
+const notes = new Map<string, string>();
+const wakes = new Set<() => void>();
 const started: SessionService[] = [];
 
 async function startApp(ports: Partial<SessionPorts> = {}) {
@@ -25,11 +32,24 @@ async function startApp(ports: Partial<SessionPorts> = {}) {
       write: async (value) => void (saved = value),
       clear: async () => void (saved = null),
     },
+    signOutVault: {
+      read: async () => signOuts,
+      write: async (value) => void (signOuts = value),
+      clear: async () => void (signOuts = null),
+    },
+    notes: {
+      getItem: async (key) => notes.get(key) ?? null,
+      setItem: async (key, value) => void notes.set(key, value),
+    },
+    listStorageNames: async () => (existsSync(join(folder, 'documents')) ? readdirSync(join(folder, 'documents')) : []),
     openDatabase: async (name) => openNodeSqlite(join(folder, name)),
     openMediaFolder: (name) => openDiskFolder(folder, name),
     digest: async (text) => createHash('sha256').update(text).digest('hex'),
     newId: randomUUID,
-    watchWakeSignals: () => () => {},
+    watchWakeSignals(wake) {
+      wakes.add(wake);
+      return () => wakes.delete(wake);
+    },
     ...ports,
   });
   started.push(session);
@@ -60,7 +80,9 @@ async function signOutWithUnsentRule(user: { email: string }) {
 beforeEach(async () => {
   server = await startTestServer();
   folder = mkdtempSync(join(tmpdir(), 'planogram-device-'));
-  saved = null;
+  saved = signOuts = null;
+  notes.clear();
+  wakes.clear();
 });
 
 afterEach(async () => {
@@ -98,6 +120,75 @@ it('goes on editing after a 401, and sends the work after the next sign-in', asy
   await app.signIn(user);
   expect(app.open().needsSignIn).toBe(false);
   expect(await server.liveRows('highlightRules')).toHaveLength(1);
+});
+
+it.each<[string, () => unknown]>([
+  ['the connection returns', () => wakes.forEach((wake) => wake())],
+  ['the app starts again', () => startApp()],
+])('ends a token that was signed out offline when %s', async (_when, goOn) => {
+  const app = await startApp();
+  await app.signIn(await server.addUser());
+  const stolen = httpClient(server.url, app.open().workspace.http.token as string);
+  await server.stop();
+  await app.session.signOut();
+  expect(await app.session.isServerInReach()).toBe(false);
+  await server.start();
+  expect((await stolen.call('GET', '/sync/pull')).status).toBe(200);
+  await goOn();
+  await eventually(() => expect(signOuts).toBeNull());
+  expect((await stolen.call('GET', '/sync/pull')).status).toBe(401);
+});
+
+it.each([
+  ['this version', () => {}],
+  ['1.1.0, which left no notes', () => notes.clear()],
+])('opens the database that %s made for someone who is added again after a restore', async (_maker, age) => {
+  const colleague = await server.addUser();
+  await backUp(await server.storageOf(), join(folder, 'backup'));
+  const before = await server.addUser();
+  const app = await startApp();
+  await app.signIn(colleague);
+  await app.signIn(before);
+  const { storageName } = app.open().workspace;
+  await server.stop();
+  await app.addRule();
+  await app.session.signOut();
+  age();
+
+  rmSync(server.dataDir, { recursive: true });
+  await withStorage(server, (storage) => restore(storage, join(folder, 'backup')));
+  await server.start();
+  const again = await server.addUser({ email: before.email });
+  await app.signIn(again);
+  expect(app.open()).toMatchObject({ user: { id: again.id }, workspace: { storageName } });
+  const { conflicts } = app.open().workspace.engine.state.getState();
+  // Sent, or waiting in Sync status to be brought back.
+  expect((await server.liveRows('highlightRules')).length + conflicts.total).toBe(1);
+
+  // The old id's row has gone with the new download.
+  await app.session.signOut();
+  await app.signIn(again);
+  expect(app.open().workspace.storageName).toBe(storageName);
+});
+
+it('gives the same e-mail in another workspace a database of its own', async () => {
+  const before = await server.addUser();
+  const app = await signOutWithUnsentRule(before);
+  notes.clear();
+  await server.stop();
+  rmSync(server.dataDir, { recursive: true });
+  await server.start();
+  await app.signIn(await server.addUser({ email: before.email }));
+  expect(await app.open().workspace.database.read((sql) => selectRows(sql, 'highlightRules', ''))).toEqual([]);
+});
+
+it('asks for a sign-in when the token is refused while the session is still opening', async () => {
+  const app = await startApp();
+  await app.signIn(await server.addUser());
+  await app.open().workspace.http.request({ method: 'POST', path: '/auth/logout', body: {} });
+  const slowNotes = { getItem: async () => null, setItem: () => delay(500) };
+  const restarted = await startApp({ notes: slowNotes });
+  await eventually(() => expect(restarted.open().needsSignIn).toBe(true));
 });
 
 it('follows a change of role', async () => {
