@@ -10,21 +10,20 @@ function isMountedOn(type: FixtureType, back: FixtureType): boolean {
   return (type === 'shelf' || type === 'bar') && isPegboard(back);
 }
 
-function stockWithin(layout: FixtureLayout, area: Box): PositionLayout[] {
+/** `area` is relative to the segment. */
+function hasStockIn(layout: FixtureLayout, area: Box): boolean {
   const onFixture = shifted(area, { x: -layout.x, y: -layout.y });
-  return layout.positions.filter((item) => overlap(item, onFixture));
+  return layout.positions.some((item) => overlap(item, onFixture));
 }
 
 /** Notes what of `one` is in the way of `other`. */
 function noteOverlaps(one: FixtureLayout, other: FixtureLayout, found: Found): void {
   const [type, otherType] = [one.fixture.type, other.fixture.type];
   if (overlap(one, other) && !isMountedOn(type, otherType) && !isMountedOn(otherType, type)) found.add(one);
-  if (type === 'sign' && stockWithin(other, one).length > 0) found.add(one);
-
-  const theirs = stockWithin(other, reachOf(one)).map((item) => shifted(item, other));
-  for (const item of theirs.length > 0 ? stockWithin(one, reachOf(other)) : []) {
-    const box = shifted(item, one);
-    if (theirs.some((their) => overlap(their, box))) found.add(item);
+  if (type === 'sign' && hasStockIn(other, one)) found.add(one);
+  if (!hasStockIn(other, reachOf(one))) return;
+  for (const item of one.positions) {
+    if (!found.has(item) && hasStockIn(other, shifted(item, one))) found.add(item);
   }
 }
 
