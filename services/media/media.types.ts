@@ -57,8 +57,8 @@ export interface UploadTransfer extends Transfer {
   now(): Date;
 }
 
-/** A PATCH whose body is a file's bytes from `start` up to `end`. */
-export interface PieceRequest extends TransferRequest {
+/** A file's bytes from `start` up to `end`. */
+export interface Piece {
   start: number;
   end: number;
 }
@@ -83,8 +83,8 @@ export interface MediaFolder {
   /** Only in a browser, where it is far quicker than fetching the URI. */
   blobOf?(name: string): Promise<Blob>;
   remove(name: string): Promise<void>;
-  /** Resolves with any reply, and rejects if there is none. */
-  upload(name: string, request: PieceRequest): Promise<RawReply>;
+  /** Sends the piece as the body of a PATCH. Resolves with any reply, and rejects if there is none. */
+  upload(name: string, request: TransferRequest & Piece): Promise<RawReply>;
   /** Keeps the reply's body only if it has `sizeBytes`. Otherwise it resolves with the reply's status. */
   download(name: string, sizeBytes: number, request: TransferRequest): Promise<'kept' | number>;
   /** Only in a browser, where it ends the URIs that were handed out. */

@@ -4,14 +4,20 @@ import { MEGABYTE, type Attachment } from '@/domain/rows';
 import { errorForReply, isRecord, type CallError } from '@/services/http/call-error';
 import type { HttpClient } from '@/services/http/http-client.service';
 import { MissingFileError } from '@/services/media/media-errors';
-import type { MediaFolder, RawReply, Transfer, UploadTransfer } from '@/services/media/media.types';
+import type { MediaFolder, Piece, RawReply, Transfer, UploadTransfer } from '@/services/media/media.types';
 import { rawRequest } from '@/services/media/raw-request';
 import { untilStalled } from '@/services/media/until-stalled';
 
 const PATH = '/attachments/uploads';
 
-/** The most that a phone holds in memory, and that a drop loses behind a proxy that passes on only whole requests. */
-const PIECE_BYTES = MEGABYTE;
+/**
+ * A drop can cost a whole piece: a proxy may pass on only whole requests, and a browser sends a broken one again.
+ * So pieces grow only while they go quickly.
+ */
+const FIRST_PIECE_BYTES = MEGABYTE / 4;
+const QUICK_PIECE_MS = 1_500;
+/** The most of a file that a phone holds in memory. */
+const LARGEST_PIECE_BYTES = MEGABYTE;
 
 function parsed(body: string): unknown {
   try {
@@ -52,11 +58,15 @@ export class ResumableUploader {
   ): Promise<UploadReply> {
     const { id, parentType, parentId, fileName, sizeBytes } = attachment;
     let offset = (await this.received(id, signal)) ?? (await this.create(attachment, signal));
+    let pieceBytes = FIRST_PIECE_BYTES;
     while (offset < sizeBytes) {
       const start = offset;
+      const startedAt = performance.now();
       onProgress(start);
       const transfer = { signal, onProgress: (bytes: number) => onProgress(start + bytes) };
-      offset = await this.sendPiece(attachment, name, start, transfer);
+      offset = await this.sendPiece(id, name, { start, end: Math.min(sizeBytes, start + pieceBytes) }, transfer);
+      const wasQuick = performance.now() - startedAt < QUICK_PIECE_MS;
+      pieceBytes = wasQuick ? Math.min(LARGEST_PIECE_BYTES, 2 * pieceBytes) : FIRST_PIECE_BYTES;
     }
     return this.http.request({
       method: 'POST',
@@ -81,23 +91,20 @@ export class ResumableUploader {
     return 0;
   }
 
-  private async sendPiece(
-    { id, sizeBytes }: Attachment,
-    name: string,
-    start: number,
-    transfer: Transfer,
-  ): Promise<number> {
+  private async sendPiece(id: string, name: string, piece: Piece, transfer: Transfer): Promise<number> {
     const request = {
       url: `${this.http.baseUrl}${PATH}/${id}`,
-      headers: this.headers({ 'Upload-Offset': String(start), 'Content-Type': 'application/offset+octet-stream' }),
-      start,
-      end: Math.min(sizeBytes, start + PIECE_BYTES),
+      headers: this.headers({
+        'Upload-Offset': String(piece.start),
+        'Content-Type': 'application/offset+octet-stream',
+      }),
+      ...piece,
     };
     const reply = await untilStalled(transfer, this.stallMs, (watched) =>
       this.folder.upload(name, { ...request, ...watched }),
     );
     // A copy that is shorter than its entry says would otherwise be sent for ever.
-    if (offsetIn(reply) <= start) throw new MissingFileError();
+    if (offsetIn(reply) <= piece.start) throw new MissingFileError();
     return offsetIn(reply);
   }
 
