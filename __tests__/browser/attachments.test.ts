@@ -63,7 +63,7 @@ test('an offline photo outlives its original and a reload, is warned of at sign-
   await button(page, 'Sign out').tap();
   await page.getByText('Sign out with unsent work?').waitFor();
   await page.goto('/sync-status');
-  await fileCard(page, 'shelf.jpg').getByText('North 12 › Breakfast › Shelf').waitFor();
+  await fileCard(page, 'shelf.jpg').getByText('North 12 › Breakfast › Segment 1, shelf 1').waitFor();
   await badgeSays(page, '1 pending');
   await seesPicture(page, 'shelf.jpg');
 
@@ -81,7 +81,7 @@ test("a colleague sees a shelf's files on the planogram, keeps what they opened,
 
   const colleague = (await openEditor(app, rows.planogram.id, { role: 'field' })).page;
   await openPlanogramFiles(colleague);
-  await fileCard(colleague, 'shelf.jpg').getByText('Shelf', { exact: true }).waitFor();
+  await fileCard(colleague, 'shelf.jpg').getByText('Segment 1, shelf 1', { exact: true }).waitFor();
   expect(await button(colleague, /^Delete /).count()).toBe(0);
   await seesPicture(colleague, 'shelf.jpg');
   await appIsCached(colleague);

@@ -16,7 +16,16 @@ import type { OutboxItem, Parent } from '@/services/media/media.types';
 export type { ListedFile, OutboxItem, Parent, PlanogramChoice };
 export { isStranded };
 
-const TOPICS: Topic[] = ['attachments', 'uploads', 'planograms', 'fixtures', 'positions', 'products', 'users'];
+const TOPICS: Topic[] = [
+  'attachments',
+  'uploads',
+  'planograms',
+  'segments',
+  'fixtures',
+  'positions',
+  'products',
+  'users',
+];
 
 export function useAttachments(parent: Parent): LocalQuery<ListedFile[]> {
   return useLocalQuery(selectAttachments, [parent], TOPICS);

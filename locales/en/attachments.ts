@@ -8,6 +8,7 @@ export const attachments = {
   emptyHint: 'Add a photo, a video or a document. Offline, it stays on this device and uploads later.',
   showMore: 'Show more ({{n}})',
   deletedParent: '{{item}} (deleted)',
+  placedParent: '{{place}}: {{name}}',
   camera: {
     title: 'Camera access needed',
     hint: 'Allow it in Settings to take photos and videos. You can still pick from the gallery.',

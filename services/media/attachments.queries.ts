@@ -1,3 +1,4 @@
+import type { Address } from '@/domain/layout';
 import type { Attachment } from '@/domain/rows';
 import { itemOf } from '@/services/conflicts/summarise.service';
 import type { Item } from '@/services/conflicts/summary.types';
@@ -6,6 +7,7 @@ import { selectDocs } from '@/services/database/rows.queries';
 import type { Sql } from '@/services/database/sql.types';
 import { parentRef, selectUploads } from '@/services/media/uploads/uploads.queries';
 
+import { selectAddresses } from './addresses.queries';
 import type { Parent, Upload } from './media.types';
 
 export interface ListedFile {
@@ -14,6 +16,8 @@ export interface ListedFile {
   author: string | null;
   parent: Item;
   parentIsDeleted: boolean;
+  /** Where a live fixture or position stands in its planogram. */
+  address: Address | null;
   /** The names of the store and planogram around it, outermost first. */
   place: string[];
 }
@@ -30,6 +34,11 @@ async function described(sql: Sql, found: Found[]): Promise<ListedFile[]> {
       ...(planogramId ? [planogramRef(planogramId)] : []),
     ]),
   );
+  const addresses = await selectAddresses(
+    sql,
+    cache,
+    found.map(({ attachment }) => parentRef(attachment)),
+  );
   return found.map(({ attachment, planogramId }) => {
     const parent = parentRef(attachment);
     const inside = planogramId ? planogramRef(planogramId) : parent;
@@ -38,6 +47,7 @@ async function described(sql: Sql, found: Found[]): Promise<ListedFile[]> {
       author: cache.known({ table: 'users', rowId: attachment.createdBy })?.email ?? null,
       parent: itemOf(cache, parent),
       parentIsDeleted: cache.held(parent)?.deleted ?? true,
+      address: addresses.get(parent.rowId) ?? null,
       place: [cache.enclosing('stores', inside), cache.enclosing('planograms', inside)].flatMap(
         (row) => row?.name ?? [],
       ),

@@ -365,6 +365,23 @@ it('lists a sent file on its planogram after its parent is deleted, but no pictu
   expect(await listed()).toEqual({ [photo]: true });
 });
 
+it('names the place of each file among its neighbours', async () => {
+  const { me, server, planogram, segment, fixture, position, product } = await setUp();
+  const upper = aFixture({ segmentId: segment.id, yCm: fixture.yCm + 40 });
+  const right = aPosition({ fixtureId: fixture.id, productId: product.id, xCm: position.xCm + 60 });
+  server.seed({ fixtures: [upper], positions: [right] });
+  await me.sync();
+  const onUpper = await me.attach({ parentType: 'fixture', parentId: upper.id });
+  const onRight = await me.attach({ parentType: 'position', parentId: right.id });
+  const files = await me.database.read((sql) =>
+    selectAttachments(sql, { parentType: 'planogram', parentId: planogram.id }),
+  );
+  expect(Object.fromEntries(files.map(({ attachment, address }) => [attachment.id, address]))).toEqual({
+    [onUpper]: { segment: 1, fixture: { kind: 'shelf', number: 2 } },
+    [onRight]: { segment: 1, fixture: { kind: 'shelf', number: 1 }, position: { fromLeft: 2 } },
+  });
+});
+
 describe('deleting', () => {
   it('a file that never left tells the server nothing', async () => {
     const { me } = await setUp();
