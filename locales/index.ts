@@ -11,7 +11,7 @@ const translation = { ...en, lengths, problems: { ...en.problems, ...lengthProbl
 declare module 'i18next' {
   interface CustomTypeOptions {
     resources: { translation: typeof translation };
-    interpolationFormatTypeMap: { length: number | string; amount: number | string };
+    interpolationFormatTypeMap: { length: number; amount: number };
   }
 }
 

@@ -7,24 +7,16 @@ import { Notice, Sheet } from '@/components/ui';
 import { replaceProduct } from '@/domain/building';
 import type { Product } from '@/domain/rows';
 import { closeSheet, editorState, selectedPlace } from '@/hooks/editor/use-editor';
-import { useEdits } from '@/hooks/editor/use-edits';
+import { useSheetEdit } from '@/hooks/editor/use-sheet-edit';
 
 export function ReplaceProductSheet(): ReactElement | null {
   const { t } = useTranslation();
-  const edits = useEdits();
+  const { refusal, attempt } = useSheetEdit();
   const [item] = useState(() => selectedPlace(editorState())?.position);
-  const [refusal, setRefusal] = useState<string | null>(null);
   if (!item) return null;
   const { id } = item.position;
 
-  function replace(product: Product): void {
-    try {
-      edits.submit((plan) => replaceProduct(plan, id, product));
-      closeSheet();
-    } catch (error) {
-      setRefusal((error as Error).message);
-    }
-  }
+  const replace = (product: Product): void => attempt((plan) => replaceProduct(plan, id, product));
 
   return (
     <Sheet tall title={t('editor.replaceProduct')} subtitle={item.product.name} onClose={closeSheet}>

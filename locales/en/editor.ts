@@ -17,7 +17,6 @@ export const editor = {
     chest: 'Chest',
     bar: 'Bar',
   },
-  place: 'Segment {{number}} · {{type}} at {{height, length}}',
   fixturePlace: 'Segment {{number}} · {{width, length}} wide · {{y, length}} up',
 
   addFixture: 'Add fixture',

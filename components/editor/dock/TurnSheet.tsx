@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
@@ -7,7 +7,7 @@ import { turnPosition } from '@/domain/editing';
 import { facingSize, type PositionLayout } from '@/domain/layout';
 import { ORIENTATIONS, toCm, type Orientation } from '@/domain/rows';
 import { closeSheet, useSelectedPlace } from '@/hooks/editor/use-editor';
-import { useEdits } from '@/hooks/editor/use-edits';
+import { useSheetEdit } from '@/hooks/editor/use-sheet-edit';
 import { oncePerTap } from '@/hooks/ui/use-tap-shield';
 
 /** The pack's longest side is drawn this long. */
@@ -50,9 +50,8 @@ function TurnChoice({ item, orientation, onChoose }: TurnChoiceProps): ReactElem
 /** The six ways that the selected position's packs can stand, each drawn to scale. */
 export function TurnSheet(): ReactElement | null {
   const { t } = useTranslation();
-  const edits = useEdits();
+  const { refusal, attempt } = useSheetEdit();
   const item = useSelectedPlace()?.position;
-  const [refusal, setRefusal] = useState<string | null>(null);
   const isGone = !item;
   useEffect(() => {
     if (isGone) closeSheet();
@@ -60,14 +59,7 @@ export function TurnSheet(): ReactElement | null {
   if (!item) return null;
   const { id } = item.position;
 
-  function turn(orientation: Orientation): void {
-    try {
-      edits.submit((plan) => turnPosition(plan, id, orientation));
-      closeSheet();
-    } catch (error) {
-      setRefusal((error as Error).message);
-    }
-  }
+  const turn = (orientation: Orientation): void => attempt((plan) => turnPosition(plan, id, orientation));
 
   return (
     <Sheet title={t('editor.turn')} subtitle={item.product.name} onClose={closeSheet}>
