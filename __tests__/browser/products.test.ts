@@ -100,7 +100,7 @@ test('before a size change the form says what would overflow', async () => {
   await button(page, /Oat flakes/).tap();
   await fill(page, { 'Width (cm)': '10.25' });
   await button(page, 'Save').tap();
-  await page.getByText('Breakfast (North 12): shelf in segment 1, over by 2.5 cm').waitFor();
+  await page.getByText('Breakfast (North 12). Segment 1, shelf 1: Over by 2.5 cm').waitFor();
   await button(page, 'Keep editing').tap();
   expect(await button(page, /Oat flakes/).innerText()).toContain('10 × 20');
 
@@ -119,6 +119,6 @@ test('a field user sees products but cannot change or import them', async () => 
   await page.getByRole('dialog').getByText('10 × 20 × 8 cm').waitFor();
   expect(await button(page, /^(Add product|Import|Save|Delete product)$/).count()).toBe(0);
 
-  await page.goto('/import');
-  await page.getByText('Only managers import products').waitFor();
+  await page.goto('/import?kind=products');
+  await page.getByText('Only managers can import this').waitFor();
 });

@@ -64,6 +64,15 @@ ${same.upc};100;200;80
     expect(await server.liveRows('products')).toEqual([]);
   });
 
+  test('takes an encoding, a depth and missing check digits, shows a sample, and prints no escapes', async () => {
+    const file = Buffer.from('upc,name,w,h\n3600029145,Cr\xe8me,3 in,4 in\n\x1b[2J,x,5,5', 'latin1');
+    const { stdout } = await run(file, '--encoding', 'latin1', '--depth', '2in', '--check-digits', 'missing');
+    expect(stdout).toContain('width from “w” in inches');
+    expect(stdout).toContain('036000291452 Crème, 7.62 × 10.16 × 5.08 cm');
+    expect(stdout).not.toContain('\x1b');
+    expect(await server.liveRows('products')).toMatchObject([{ upc: '036000291452', depthCm: 5.08 }]);
+  });
+
   test('two imports of one file at once add each product once', async () => {
     const file = join(server.dataDir, 'large.csv');
     writeFileSync(file, ['upc,w,h,d', ...Array.from({ length: 11_000 }, () => `${nextUpc()},5,6,7`)].join('\n'));
@@ -74,7 +83,10 @@ ${same.upc};100;200;80
 
   test('says why a file cannot be imported', async () => {
     const failure = (text: string) => ({ code: 1, stderr: expect.stringContaining(text) });
-    expect(await run(Buffer.from('upc,name\n04252614,Crème', 'latin1'))).toMatchObject(failure('CSV UTF-8'));
+    expect(await run(Buffer.from('upc,name\n04252614,Crème', 'latin1'))).toMatchObject(failure('--encoding NAME'));
+    expect(await run('upc,w,h,d\n04252614,66,122,66')).toMatchObject(failure('Use --unit'));
+    expect(await run('upc,w,h,d\n3600029145,6,12,6')).toMatchObject(failure('--check-digits missing'));
+    expect(await run('upc,w,h\n04252614,6,12', '--depth', 'deep')).toMatchObject(failure('--depth takes a length'));
     expect(await run('id,width\n1,2')).toMatchObject(failure('--column FIELD=HEADER. The headers are: id, width.'));
     expect(await run('id,width\n1,2', '--column', 'upc=code')).toMatchObject(failure('No column is headed “code”'));
     expect(await run('id,width\n1,2', '--column', 'price=id')).toMatchObject(failure('FIELD is one of upc'));

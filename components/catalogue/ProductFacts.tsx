@@ -18,6 +18,7 @@ export function ProductFacts({ product }: { product: Product }): ReactElement {
         </View>
       )}
       <FactRow label={t('catalogue.fields.upc')} value={product.upc} />
+      {product.sku !== '' && <FactRow label={t('catalogue.fields.sku')} value={product.sku} />}
       {product.brand !== '' && <FactRow label={t('catalogue.fields.brand')} value={product.brand} />}
       {product.category !== '' && <FactRow label={t('catalogue.fields.category')} value={product.category} />}
       <FactRow label={t('catalogue.fields.size')} value={describeSize(t, product)} />

@@ -17,6 +17,7 @@ export function ProductFields({ control }: { control: Control<ProductValues> }):
         hint={t('catalogue.upcHint')}
         inputMode="numeric"
       />
+      <FormText control={control} name="sku" label={t('catalogue.fields.sku')} autoCapitalize="none" />
       <FieldRow>
         <FormText inRow control={control} name="brand" label={t('catalogue.fields.brand')} />
         <FormText inRow control={control} name="category" label={t('catalogue.fields.category')} />

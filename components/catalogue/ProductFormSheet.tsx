@@ -13,7 +13,7 @@ import { DeleteProductButton } from './DeleteProductButton';
 import { ProductFields } from './ProductFields';
 import { ProductImageField } from './ProductImageField';
 
-const BLANK = { upc: '', name: '', brand: '', category: '', imageUrl: null };
+const BLANK = { upc: '', sku: '', name: '', brand: '', category: '', imageUrl: null };
 
 interface ProductFormSheetProps {
   /** Without one, the form adds a product. */

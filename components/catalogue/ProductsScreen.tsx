@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, FloatingButton, Screen } from '@/components/ui';
+import { Button, FloatingButton, IconButton, Screen } from '@/components/ui';
 import { useMayEditProducts } from '@/hooks/catalogue/use-product';
 import { useSyncNow } from '@/hooks/sync/use-sync-state';
 
@@ -17,11 +17,15 @@ export function ProductsScreen(): ReactElement {
   const [openId, setOpenId] = useState<string | null>(null);
   const [isAdding, setIsAdding] = useState(false);
 
-  const importButton = (
-    <Button label={t('catalogue.import')} kind="tinted" icon="upload" onPress={() => router.push('/import')} />
+  const openFiles = (): void => router.push('/import');
+  const actions = (
+    <>
+      <IconButton label={t('catalogue.export')} icon="download" onPress={openFiles} />
+      {mayEdit && <Button label={t('catalogue.import')} kind="tinted" icon="upload" onPress={openFiles} />}
+    </>
   );
   return (
-    <Screen title={t('catalogue.title')} actions={mayEdit && importButton}>
+    <Screen title={t('catalogue.title')} actions={actions}>
       <ProductSearchList
         onPick={({ id }) => setOpenId(id)}
         emptyHint={t('catalogue.empty.managerHere')}

@@ -1,71 +1,63 @@
 import {
-  CATALOGUE_FIELDS,
+  FileError,
   recogniseColumns,
   sameHeader,
-  SIZE_FIELDS,
-  unitOfHeader,
-  type CatalogueField,
+  tidy,
+  unitWordOf,
   type Columns,
-  type SizeField,
-} from '@/domain/sheets/headers';
-import type { CatalogueTable, SheetRow } from '@/domain/sheets/table';
-import { unitNamed, type Unit } from '@/domain/units';
+  type SheetRow,
+  type Table,
+} from '@/domain/sheets';
 
-import { CatalogueError } from './faults';
-
-/** The units that a whole file can be said to be in. */
-export const FILE_UNITS = ['mm', 'cm', 'm', 'in'] as const satisfies Unit[];
-
-export interface ImportOptions {
-  /** For sizes whose unit the file does not give. Centimetres if left out. */
-  unit?: Unit;
-  /** The index of a field's column, or null to import nothing for it. Other fields are found by their headers. */
-  columns?: Partial<Record<CatalogueField, number | null>>;
-}
+import { fieldsOf, LENGTH_FIELDS, USUAL_HEADERS, type Field, type SheetKind } from './fields';
+import type { ImportOptions } from './job';
 
 /** How a table is read. */
 export interface ColumnPlan {
-  columns: Columns;
-  /** The units that the file gives for whole columns. */
-  units: Partial<Record<SizeField, Unit>>;
+  columns: Columns<Field>;
+  /** What the file says of the unit of whole columns, known or not. */
+  unitWords: Partial<Record<Field, string>>;
   /** The table's rows, less a row of units under the header. */
   rows: SheetRow[];
 }
 
-function chooseColumns(headers: string[], chosen: ImportOptions['columns'] = {}): Columns {
+function chooseColumns(kind: SheetKind, headers: string[], chosen: ImportOptions['columns'] = {}): Columns<Field> {
   const taken = new Set(Object.values(chosen));
-  const usual = recogniseColumns(headers.map((header, index) => (taken.has(index) ? '' : header)));
-  const columns: Columns = {};
-  for (const field of CATALOGUE_FIELDS) {
+  const free = headers.map((header, index) => (taken.has(index) ? '' : header));
+  const usual = recogniseColumns(free, USUAL_HEADERS[kind]);
+  const columns: Columns<Field> = {};
+  for (const field of fieldsOf(kind)) {
     const index = chosen[field] === undefined ? usual[field] : chosen[field];
     if (typeof index === 'number') columns[field] = index;
   }
   return columns;
 }
 
-export function planColumns({ headers, rows }: CatalogueTable, options: ImportOptions): ColumnPlan {
-  const columns = chooseColumns(headers, options.columns);
-  const firstCells = rows[0]?.cells ?? [];
-  const units: ColumnPlan['units'] = {};
-  let hasUnitsRow = false;
-  for (const field of SIZE_FIELDS) {
-    const index = columns[field] ?? -1;
-    const below = unitNamed(firstCells[index] ?? '');
-    hasUnitsRow ||= below !== undefined;
-    units[field] = unitOfHeader(headers[index] ?? '') ?? below;
+export function planColumns(kind: SheetKind, { headers, rows }: Table, options: ImportOptions): ColumnPlan {
+  const columns = chooseColumns(kind, headers, options.columns);
+  const below = (field: Field): string => tidy(rows[0]?.cells[columns[field] ?? -1] ?? '');
+  const hasUnitsRow = LENGTH_FIELDS.some(below) && !/\d/.test([...LENGTH_FIELDS, 'upc' as const].map(below).join());
+  const unitWords: ColumnPlan['unitWords'] = {};
+  for (const field of LENGTH_FIELDS) {
+    unitWords[field] =
+      unitWordOf(headers[columns[field] ?? -1] ?? '') || (hasUnitsRow ? below(field).replace(/^[-–]$/, '') : '');
   }
-  const hasCode = /\d/.test(firstCells[columns.upc ?? -1] ?? '');
-  return { columns, units, rows: hasUnitsRow && !hasCode ? rows.slice(1) : rows };
+  return { columns, unitWords, rows: hasUnitsRow ? rows.slice(1) : rows };
 }
 
-/** Throws unless the plan has a column of codes and took no column by chance. */
-export function checkColumns({ headers }: CatalogueTable, { columns }: ColumnPlan, options: ImportOptions): void {
-  if (columns.upc === undefined) throw new CatalogueError({ key: 'noUpcColumn' });
-  for (const field of CATALOGUE_FIELDS) {
-    const header = headers[columns[field] ?? -1];
-    if (header === undefined || options.columns?.[field] !== undefined) continue;
-    if (headers.filter((other) => sameHeader(header, other)).length > 1) {
-      throw new CatalogueError({ key: 'twoColumns', values: { header } });
-    }
+/** Throws if a column was taken by chance. */
+export function checkColumns({ headers }: Table, { columns }: ColumnPlan, options: ImportOptions): void {
+  for (const [field, index] of Object.entries(columns) as [Field, number][]) {
+    const header = headers[index] ?? '';
+    if (field === 'otherUpc' || options.columns?.[field] !== undefined) continue;
+    if (headers.filter((other) => sameHeader(header, other)).length > 1) throw new FileError('twoColumns', { header });
   }
+}
+
+const SAMPLE_SIZE = 400;
+
+/** Rows from all over a file, enough to tell its habits by. */
+export function sampleOf(rows: SheetRow[]): SheetRow[] {
+  const stride = Math.ceil(rows.length / SAMPLE_SIZE);
+  return rows.filter((_, index) => index % stride === 0);
 }

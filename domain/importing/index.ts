@@ -1,12 +1,17 @@
-export { FILE_UNITS, planColumns, type ColumnPlan, type ImportOptions } from './columns';
-export { CatalogueError, describeFault, FAULT_TEXTS, type Fault } from './faults';
-export {
-  CATALOGUE_FIELDS,
-  sameHeader,
-  SIZE_FIELDS,
-  type CatalogueField,
-  type SizeField,
-} from '@/domain/sheets/headers';
-export * from './import';
-export { checkCatalogueSize, readCatalogueTable, type CatalogueTable } from '@/domain/sheets/table';
-export type { Unit } from '@/domain/units';
+import type { SheetKind } from './fields';
+import type { Importer } from './job';
+import { importPlanograms } from './planograms';
+import { importProducts } from './products';
+import { importStores } from './stores';
+
+export { planColumns } from './columns';
+export * from './fields';
+export * from './job';
+export * from './open-questions';
+export * from './pictures';
+
+export const IMPORTERS: Record<SheetKind, Importer> = {
+  products: importProducts,
+  stores: importStores,
+  planograms: importPlanograms,
+};

@@ -1,10 +1,9 @@
-import { MAX_FACINGS, type Length, type Product } from '@/domain/rows';
+import { MAX_FACINGS, type Length } from '@/domain/rows';
 
-import { findFixture, walkFixtures, type FixturePlace } from './find';
+import { walkFixtures, type FixturePlace } from './find';
 import { isPegboard, rightOf, shareRows, topOf } from './geometry';
 import { hungAround } from './overlaps';
 import { pegGridOf, sideFor, usedInRow } from './pegboard';
-import { withChanges } from './plan';
 import { facingSize } from './size';
 import type { FixtureLayout, Plan, PositionLayout, SegmentLayout } from './types';
 
@@ -55,12 +54,4 @@ export function faultyFixtures(plan: Plan): FixturePlace[] {
 
 export function clashCount(layout: FixtureLayout): number {
   return layout.positions.filter((item) => item.clashes).length;
-}
-
-/** The fixtures, as they would be drawn, that `resized` would overfill or overfill further, or whose pegs would clash. */
-export function overfilledBy(plan: Plan, resized: Product): FixturePlace[] {
-  return walkFixtures(withChanges(plan, [], [resized])).filter(({ fixture: after }) => {
-    const before = findFixture(plan, after.fixture.id)?.fixture ?? after;
-    return after.overflow > before.overflow || clashCount(after) > clashCount(before);
-  });
 }

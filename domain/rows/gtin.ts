@@ -32,6 +32,13 @@ export function isValidGtin(code: string): boolean {
   return GTIN_PATTERN.test(code) && (passesCheckDigit(code) || isUpcE(code));
 }
 
+/** Completes a code that was exported without its check digit, and perhaps padded with zeros. */
+export function withCheckDigit(digits: string): string {
+  const isShort = digits.length < 8;
+  const body = isShort ? digits.padStart(7, '0') : digits.replace(/^0+/, '').padStart(11, '0');
+  return body + checkDigitFor(isShort && body.startsWith('0') ? expandUpcE(body) : body);
+}
+
 /** Codes that differ only in leading zeros, and a UPC-E and its long form, name one product and share this key. */
 export function gtinKey(code: string): string {
   const padded = code.padStart(GTIN_LENGTH, '0');

@@ -27,11 +27,6 @@ export function roundCm(cm: Cm): Cm {
   return toCm(toLength(cm));
 }
 
-/** Up to two decimals, with no trailing zeros. */
-export function formatCm(cm: number): string {
-  return String(Math.round(toLength(cm) / toLength(0.01)) / 100);
-}
-
 /** Reads a typed number with a decimal point or comma. Anything else is NaN, which every schema refuses. */
 export function parseDecimal(typed: string): number {
   const text = typed.trim();

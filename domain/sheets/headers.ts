@@ -1,27 +1,16 @@
 import { foldForSearch } from '@/domain/rows';
-import { unitNamed, type Unit } from '@/domain/units';
+import { unitNamed } from '@/domain/units';
 
-export const TEXT_FIELDS = ['name', 'brand', 'category'] as const;
-export const SIZE_FIELDS = ['width', 'height', 'depth'] as const;
-/** `unit` is a column that gives each row's unit of length. */
-export const CATALOGUE_FIELDS = ['upc', ...TEXT_FIELDS, ...SIZE_FIELDS, 'unit'] as const;
+import { LIMITS, type Cell, type SheetRow } from './rows';
 
-export type CatalogueField = (typeof CATALOGUE_FIELDS)[number];
-export type SizeField = (typeof SIZE_FIELDS)[number];
+/** For each field, what its header may be without case, spacing, unit or a leading "product". Earlier patterns win. */
+export type UsualHeaders<Field extends string = string> = Partial<Record<Field, RegExp[]>>;
 
-/** Matched against a header without its case, spacing, unit or a leading "product". Earlier patterns win. */
-const USUAL_HEADERS: Record<CatalogueField, RegExp[]> = {
-  upc: [/^((upca?|ean|gtin|barcode)(8|12|13|14)?)+(code|number|no)?$/],
-  name: [/^name$/, /^(description|desc)$/, /^(title|product|item)$/],
-  brand: [/^brand(name)?$/],
-  category: [/^category(name)?$/],
-  width: [/^width$/, /^w$/],
-  height: [/^height$/, /^h$/],
-  depth: [/^depth$/, /^d$/],
-  unit: [/^(dimensions?|size|length)(units?|uom)$/, /^(units?|uom|unitofmeasure)$/],
-};
+export type Columns<Field extends string = string> = Partial<Record<Field, number>>;
 
 const LONGEST_HEADER = 80;
+
+export const HEADER_SEARCH_ROWS = 50;
 
 function wordsOf(header: string): string[] {
   const spaced = header
@@ -29,34 +18,37 @@ function wordsOf(header: string): string[] {
     .normalize('NFKC')
     .replace(/([a-z])([A-Z])/g, '$1 $2');
   return foldForSearch(spaced)
-    .replace(/width|height|depth|["”]/g, ' $& ')
+    .replace(/width|height|depth|length|"/g, ' $& ')
     .split(/[\s_\-./,:#*()[\]]+/)
     .filter(Boolean);
 }
 
-/** The unit that ends a header, as in `width_m`, `widthCm` and "Width in mm". */
-export function unitOfHeader(header: string): Unit | undefined {
-  return unitNamed(wordsOf(header).slice(1).pop() ?? '');
+/** What a header says of its unit, known or not, as in `width_m`, "Width in mm" and "Width (hands)". */
+export function unitWordOf(header: string): string {
+  const last = wordsOf(header).slice(1).pop() ?? '';
+  if (unitNamed(last) || /^(dm|dmt|yd|yrd|yards?|px)$/.test(last)) return last;
+  return /[([]([^()[\]]+)[)\]]$/.exec(header)?.[1] ?? '';
 }
 
 function stemOf(header: string): string {
   return wordsOf(header)
     .filter((word, index) => index === 0 || !unitNamed(word))
     .join('')
-    .replace(/^(product|item|article|unit(?=width|height|depth))(?=.)/, '');
+    .replace(/^(product|item|article|variant|unit(?=width|height|depth|length))(?!(id|code|number|no|nr)?$)/, '');
 }
 
-export type Columns = Partial<Record<CatalogueField, number>>;
-
-/** The index of the column that each field is usually in. */
-export function recogniseColumns(headers: readonly string[]): Columns {
+/** The index of the column that each field is usually in. A column goes to the first field that knows it. */
+export function recogniseColumns<Field extends string>(
+  headers: readonly string[],
+  usual: UsualHeaders<Field>,
+): Columns<Field> {
   const stems = headers.map(stemOf);
-  const columns: Columns = {};
-  for (const field of CATALOGUE_FIELDS) {
-    const found = USUAL_HEADERS[field]
-      .map((pattern) => stems.findIndex((stem) => pattern.test(stem)))
-      .find((index) => index >= 0);
-    if (found !== undefined) columns[field] = found;
+  const columns: Columns<Field> = {};
+  for (const [field, patterns] of Object.entries(usual) as [Field, RegExp[]][]) {
+    const found = patterns.map((pattern) => stems.findIndex((stem) => pattern.test(stem))).find((index) => index >= 0);
+    if (found === undefined) continue;
+    columns[field] = found;
+    stems[found] = '';
   }
   return columns;
 }
@@ -64,4 +56,27 @@ export function recogniseColumns(headers: readonly string[]): Columns {
 /** Whether two headers differ only in letter case and spacing. */
 export function sameHeader(one: string, other: string): boolean {
   return wordsOf(one).join('') === wordsOf(other).join('');
+}
+
+/** Known names count most. Where there are none, the header is the first of the rows with the most words. */
+function likenessToHeader(cells: Cell[], usual: UsualHeaders): number {
+  const judged = cells.slice(0, LIMITS.columns).map(String);
+  const known = Object.keys(recogniseColumns(judged, usual)).length;
+  const wordy = judged.filter((cell) => /^[^\d]*[^\d\s.,;|+-]/.test(cell.slice(0, LONGEST_HEADER))).length;
+  return (known > 1 ? known * LIMITS.columns : 0) + wordy;
+}
+
+/** Of several ways to read a file's start, the one with the likeliest header, and that row. */
+export function findHeader<Reading extends { rows: SheetRow[] }>(
+  readings: Reading[],
+  usual: UsualHeaders,
+): { reading: Reading; header: SheetRow } | undefined {
+  let best: { reading: Reading; header: SheetRow; likeness: number } | undefined;
+  for (const reading of readings) {
+    for (const header of reading.rows.slice(0, HEADER_SEARCH_ROWS)) {
+      const likeness = likenessToHeader(header.cells, usual);
+      if (!best || likeness > best.likeness) best = { reading, header, likeness };
+    }
+  }
+  return best;
 }

@@ -2,13 +2,16 @@ import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 
 import { added, singleChange, updated } from '@/domain/editing/change-set';
-import { formatCm, gtinKey, newRow, type Fields, type Product } from '@/domain/rows';
+import { gtinKey, newRow, type Fields, type Product } from '@/domain/rows';
+import { addressText } from '@/hooks/analysis/address-text';
+import { warningText } from '@/hooks/editor/edit-texts';
 import { useWorkspace } from '@/hooks/session/use-workspace';
-import { useSyncState } from '@/hooks/sync/use-sync-state';
 import { ask } from '@/hooks/ui/use-question';
-import { selectOverfills, type Overfill } from '@/services/catalogue/product-uses.queries';
+import { selectMisfits, type PlanogramMisfit } from '@/services/catalogue/product-uses.queries';
 import { selectProductsByUpc } from '@/services/catalogue/products.queries';
 import { findRow } from '@/services/database/rows.queries';
+
+import { useHasCatalogue } from './use-has-catalogue';
 
 export type ProductValues = Fields<'products'>;
 
@@ -17,14 +20,13 @@ export type SaveOutcome =
 
 const MOST_OVERFILLS_NAMED = 30;
 
-function describeOverfills(t: TFunction, overfills: Overfill[]): string {
+function describeOverfills(t: TFunction, overfills: PlanogramMisfit[]): string {
   const lines = overfills.slice(0, MOST_OVERFILLS_NAMED).map((overfill) =>
-    t(overfill.overByCm > 0 ? 'catalogue.overfill.overBy' : 'catalogue.overfill.clash', {
+    t('catalogue.overfill.line', {
       planogram: overfill.planogram.name,
       store: overfill.storeName,
-      fixture: t(`catalogue.overfill.fixtures.${overfill.fixtureType}`),
-      segment: overfill.segmentNumber,
-      length: formatCm(overfill.overByCm),
+      place: addressText(overfill.address),
+      warning: warningText(overfill),
     }),
   );
   const rest = overfills.length - lines.length;
@@ -37,7 +39,7 @@ export function useSaveProduct(
 ): (all: ProductValues, touched: Partial<ProductValues>) => Promise<SaveOutcome> {
   const { t } = useTranslation();
   const { database } = useWorkspace();
-  const hasWholeCatalogue = useSyncState((state) => state.download.finished);
+  const hasWholeCatalogue = useHasCatalogue();
 
   async function current(productId: string): Promise<Product> {
     const product = await database.read((sql) => findRow(sql, 'products', productId));
@@ -52,7 +54,7 @@ export function useSaveProduct(
   }
 
   async function sizeIsAgreed(resized: Product): Promise<boolean> {
-    const overfills = await database.read((sql) => selectOverfills(sql, resized));
+    const overfills = await database.read((sql) => selectMisfits(sql, [resized]));
     if (overfills.length === 0) return true;
     return ask({
       title: t('catalogue.overfill.title', { count: overfills.length }),
@@ -71,7 +73,7 @@ export function useSaveProduct(
       await database.commit(singleChange(added('products', product)));
       return { status: 'saved', product };
     }
-    const isResized = 'widthCm' in touched || 'heightCm' in touched;
+    const isResized = 'widthCm' in touched || 'heightCm' in touched || 'depthCm' in touched;
     if (isResized && !(await sizeIsAgreed({ ...(await current(id)), ...touched }))) return { status: 'kept' };
     // Read again, since a sync may have come while the question was open.
     const before = await current(id);

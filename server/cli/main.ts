@@ -6,7 +6,8 @@ import { Command } from 'commander';
 import { version } from '@/package.json';
 
 import { addBackupCommands } from './backup';
-import { addImportCommand } from './import-products';
+import { addExportCommand } from './export';
+import { addImportCommands } from './import';
 import { printError } from './print';
 import { addServeCommand } from './serve';
 import { addUserCommands } from './user';
@@ -17,7 +18,8 @@ addServeCommand(program, fileURLToPath(new URL('../web', import.meta.url).href))
 addUserCommands(program);
 addWorkspaceCommands(program);
 addBackupCommands(program);
-addImportCommand(program);
+addImportCommands(program);
+addExportCommand(program);
 
 program.parseAsync().catch((error: NodeJS.ErrnoException) => {
   // A refused connection to a name with several addresses has a code but no message.

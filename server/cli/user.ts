@@ -2,8 +2,7 @@ import { text as readAll } from 'node:stream/consumers';
 
 import { Option, type Command } from 'commander';
 
-import { newUserRequest } from '@/domain/protocol/requests';
-import type { UserChangeRequest } from '@/domain/protocol/wire';
+import { newUserRequest, type UserChangeRequest } from '@/domain/accounts/requests';
 import { foldCase, ROLES, type Role } from '@/domain/rows';
 import { randomPassword } from '@/server/accounts/passwords';
 import { accountByEmail } from '@/server/accounts/sessions';

@@ -1,0 +1,34 @@
+import { MEGABYTE } from '@/domain/rows';
+
+import { FileError } from './faults';
+
+export const LIMITS = { megabytes: 50, rows: 200_000, lines: 500_000, columns: 500, cells: 10_000_000 };
+
+/** Only a workbook holds numbers, which need no reading of decimal marks. */
+export type Cell = string | number;
+
+export interface SheetRow {
+  /** Where the row starts in the file, counted as a text editor or a spreadsheet does. */
+  line: number;
+  cells: Cell[];
+  hasStrayQuote?: boolean;
+}
+
+/** Call it before reading a file, so that a huge one is never loaded. */
+export function checkFileSize(bytes: number, limit = LIMITS.megabytes): void {
+  if (bytes > limit * MEGABYTE) throw new FileError('tooLarge', { limit });
+}
+
+export function isBlank(cells: readonly Cell[]): boolean {
+  return cells.every((cell) => typeof cell === 'string' && cell.trim() === '');
+}
+
+/** One line of text, with accents composed and without control characters or stray spaces. */
+export function tidy(cell: Cell): string {
+  const text = String(cell);
+  if (!/[^!-~ ]| {2}/.test(text)) return text.trim();
+  return text
+    .normalize('NFC')
+    .replace(/[\s\0-\x1f\x7f-\x9f\u200b]+/g, ' ')
+    .trim();
+}

@@ -1,0 +1,31 @@
+import { writeFile } from 'node:fs/promises';
+
+import { Argument, type Command } from 'commander';
+
+import { EXPORT_KINDS, exportSheet, type ExportKind } from '@/domain/exporting';
+import { SHEET_FORMATS, unpaced, writeSheet } from '@/domain/sheets';
+
+import { inWorkspace, storeWithCode } from './holdings';
+import { print } from './print';
+
+async function runExport(kind: ExportKind, file: string, flags: { workspace?: string; store?: string }): Promise<void> {
+  const format = SHEET_FORMATS.find((ending) => file.toLowerCase().endsWith(`.${ending}`));
+  if (!format) throw new Error('The name of the file must end in .csv or .xlsx.');
+  const sheet = await inWorkspace(flags.workspace, async ({ holdings, units }) => {
+    const storeIds = flags.store === undefined ? undefined : [(await storeWithCode(holdings, flags.store)).id];
+    return exportSheet({ kind, format, units, holdings, storeIds }, unpaced);
+  });
+  await writeFile(file, await writeSheet(sheet, format, unpaced));
+  print(`Wrote ${sheet.rows.length} ${sheet.rows.length === 1 ? 'row' : 'rows'} to ${file}.`);
+}
+
+export function addExportCommand(program: Command): void {
+  program
+    .command('export')
+    .description('write data to a CSV or XLSX file')
+    .addArgument(new Argument('<what>').choices(EXPORT_KINDS))
+    .argument('<file>', 'its ending chooses the format')
+    .option('--workspace <name>', 'the workspace, if there are several')
+    .option('--store <code>', 'only this store, or the products that stand in it')
+    .action(runExport);
+}

@@ -1,0 +1,29 @@
+import { currentActions, type ImportPlan, type ImportReport } from '@/domain/importing';
+import { FileError, type Pace } from '@/domain/sheets';
+import type { Workspace } from '@/services/workspace/workspace.service';
+
+import { holdingsOf } from './holdings.service';
+
+type Device = Pick<Workspace, 'database' | 'engine'>;
+
+async function save(device: Device, { steps, report }: ImportPlan, pace: Pace): Promise<ImportReport> {
+  for (const [at, step] of steps.entries()) {
+    await pace(at / steps.length);
+    const actions = await currentActions(step, holdingsOf(device));
+    if (!actions) throw new FileError('changedMeanwhile');
+    await device.database.commit(...actions);
+  }
+  return report;
+}
+
+let lastSave: Promise<unknown> = Promise.resolve();
+
+/**
+ * Saves and queues what the preview showed. It stops rather than overwrite what a sync has brought since.
+ * Imports take turns, since two at once could each add the same code.
+ */
+export function saveImport(device: Device, plan: ImportPlan, pace: Pace): Promise<ImportReport> {
+  const report = lastSave.then(() => save(device, plan, pace));
+  lastSave = report.catch(() => undefined);
+  return report;
+}
