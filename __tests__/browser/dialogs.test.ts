@@ -114,3 +114,32 @@ test("closed sheets leave no step behind, for the browser's Back or the app's", 
   await isAt('/stores');
   await shown(button(page, 'Add store')).waitFor();
 });
+
+test('after a reload with a sheet open, one Back leaves the screen and Forward returns to it', async () => {
+  const { page } = await app.openDevice();
+  await page.getByText(store.name).tap();
+  await button(page, `Actions for ${planogram.name}`).tap();
+  await page.getByRole('dialog').waitFor();
+  await page.reload();
+  await page.getByText(planogram.name).waitFor();
+
+  await page.goBack();
+  await shown(button(page, 'Add store')).waitFor();
+  await page.goForward();
+  await shown(page.getByText(planogram.name)).waitFor();
+  expect(pathOf(page)).toBe(LIST);
+});
+
+test('a form that is dismissed before its first keystroke has been drawn still asks', async () => {
+  const { page } = await app.openDevice();
+  await button(page, 'Add store').tap();
+  await page.evaluate(() =>
+    addEventListener('input', () => dispatchEvent(new KeyboardEvent('keydown', { key: 'Escape' })), { once: true }),
+  );
+  await page.getByLabel('Name', { exact: true }).fill('Harbour');
+  await button(page.getByRole('alertdialog'), 'Keep editing').tap();
+
+  await page.getByLabel('Name', { exact: true }).fill('');
+  await button(page, 'Close').tap();
+  await closed(page);
+});

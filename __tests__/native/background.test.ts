@@ -1,11 +1,18 @@
+import { File, Paths } from 'expo-file-system';
 import { activateKeepAwakeAsync } from 'expo-keep-awake';
 import { screen, waitFor } from 'expo-router/testing-library';
+import { defineTask } from 'expo-task-manager';
 
+import { aJpeg } from '@/__tests__/support/files';
 import { layOut, press, setAppState, setUpPhone } from '@/__tests__/support/native';
 import { device } from '@/__tests__/support/native-device';
+import type * as NodeTransfers from '@/__tests__/support/node-transfers';
+import { requireOutsideJest } from '@/__tests__/support/outside-jest';
 import { aStockedShelf } from '@/__tests__/support/rows';
+import { appSession } from '@/services/auth/app-session.service';
 import { SyncScheduler } from '@/services/sync/sync-scheduler.service';
 
+const { postFile } = requireOutsideJest<typeof NodeTransfers>('./node-transfers.ts');
 const phone = setUpPhone();
 const { tables, planogram, position } = aStockedShelf();
 
@@ -67,6 +74,38 @@ test('what could not be sent on leaving goes on coming back', async () => {
   await serverHas(facings + 1);
   await screen.findAllByText(/Synced/);
   timers.mockRestore();
+});
+
+test('the screen stays on through an upload, and the background task ends only once the file has arrived', async () => {
+  const fileSystem = jest.requireActual('../../node_modules/expo-file-system/src/ExpoFileSystem').default;
+  let release!: () => void;
+  const released = new Promise<void>((resolve) => (release = resolve));
+  const upload = jest
+    .spyOn(fileSystem.FileSystemUploadTask.prototype, 'start')
+    .mockImplementation(async (url, file, options) => {
+      await released;
+      return postFile(url, file.name, file.bytesSync(), options);
+    });
+  await phone.open();
+  const session = appSession.state.getState();
+  if (session.status !== 'open') throw new Error('Not signed in.');
+  const { media, engine } = session.workspace;
+  const photo = new File(Paths.cache, 'shelf.jpg');
+  photo.write(new Uint8Array(aJpeg()));
+  await media.attach({ parentType: 'planogram', parentId: planogram.id }, { uri: photo.uri, name: photo.name });
+  await waitFor(() => expect(upload).toHaveBeenCalled());
+  expect(device.wakeLocks.size).toBe(1);
+
+  setAppState('background');
+  const [, runTask] = jest.mocked(defineTask).mock.lastCall!;
+  const filesAtItsEnd = runTask({} as never).then(() => phone.server.liveRows('attachments'));
+  await engine.sync();
+  await engine.sync();
+  release();
+  expect(await filesAtItsEnd).toMatchObject([{ fileName: 'shelf.jpg' }]);
+  setAppState('active');
+  await screen.findAllByText(/Synced/);
+  expect(device.wakeLocks.size).toBe(0);
 });
 
 test('a sign-out ends the background sync', async () => {

@@ -1,3 +1,4 @@
+/* global __dirname */
 const { execFile } = require('node:child_process');
 const { join } = require('node:path');
 const { promisify } = require('node:util');

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -7,7 +7,7 @@ import { SubmitContext } from './enter-key';
 import { Notice } from './Notice';
 import { Sheet, type SheetProps } from './Sheet';
 
-interface FormSheetProps<Values extends FieldValues> extends Omit<SheetProps, 'tall'> {
+interface FormSheetProps<Values extends FieldValues> extends Omit<SheetProps, 'tall' | 'isUnsavedNow'> {
   form: UseFormReturn<Values>;
   submitLabel?: string;
   /**
@@ -69,8 +69,17 @@ export function FormSheet<Values extends FieldValues>({
   ...sheet
 }: FormSheetProps<Values>): ReactElement {
   const { isDirty } = useFormState({ control: form.control });
+  const isDirtyNow = useRef(false);
+  useEffect(
+    () =>
+      form.subscribe({
+        formState: { isDirty: true },
+        callback: (state) => (isDirtyNow.current = state.isDirty === true),
+      }),
+    [form],
+  );
   return (
-    <Sheet {...sheet} unsaved={isDirty || unsaved}>
+    <Sheet {...sheet} unsaved={isDirty || unsaved} isUnsavedNow={() => isDirtyNow.current}>
       {frame(
         <>
           <FormBody form={form} submitLabel={submitLabel} onSubmit={onSubmit}>

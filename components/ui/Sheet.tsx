@@ -27,6 +27,8 @@ export interface SheetProps {
   onClose: () => void;
   /** Holds typed text, so closing asks first. */
   unsaved?: boolean;
+  /** Asked on closing, since `unsaved` reaches a sheet some renders after the first keystroke. */
+  isUnsavedNow?: () => boolean;
   /** Takes the full height and leaves scrolling and padding to the children, for a list. */
   tall?: boolean;
   children: ReactNode;
@@ -50,7 +52,15 @@ function Handle(): ReactElement {
   );
 }
 
-function SheetPanel({ title, subtitle, onClose, unsaved = false, tall = false, children }: SheetProps): ReactElement {
+function SheetPanel({
+  title,
+  subtitle,
+  onClose,
+  unsaved = false,
+  isUnsavedNow,
+  tall = false,
+  children,
+}: SheetProps): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
@@ -61,7 +71,7 @@ function SheetPanel({ title, subtitle, onClose, unsaved = false, tall = false, c
 
   async function close(): Promise<void> {
     const mayClose =
-      !unsaved ||
+      !(unsaved || isUnsavedNow?.()) ||
       (await ask({
         title: t('common.discardTitle'),
         message: t('common.discardMessage'),

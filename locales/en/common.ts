@@ -3,7 +3,6 @@ export const common = {
   cancel: 'Cancel',
   clearSearch: 'Clear search',
   close: 'Close',
-  cm: '{{length}} cm',
   delete: 'Delete',
   discard: 'Discard',
   discardMessage: 'What you typed has not been saved.',
@@ -29,7 +28,6 @@ export const common = {
   save: 'Save',
   saveFailed: 'Not saved: {{reason}}',
   search: 'Search',
-  size: { widthCm: 'Width (cm)', heightCm: 'Height (cm)', depthCm: 'Depth (cm)' },
   tryAgain: 'Try again',
   undo: 'Undo',
 } as const;

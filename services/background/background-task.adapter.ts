@@ -2,6 +2,7 @@ import { BackgroundTaskResult, registerTaskAsync, unregisterTaskAsync } from 'ex
 import { defineTask } from 'expo-task-manager';
 
 import { appSession } from '@/services/auth/app-session.service';
+import { watchSurroundings } from '@/services/media/uploads/surroundings.adapter';
 
 import { catchUp } from './catch-up.service';
 
@@ -13,7 +14,10 @@ const INTERVAL_MINUTES = 15;
 defineTask(TASK, async () => {
   if (appSession.state.getState().status === 'restoring') await appSession.restore();
   const session = appSession.state.getState();
-  const hasCaughtUp = session.status === 'open' && (await catchUp(session.workspace));
+  if (session.status !== 'open') return BackgroundTaskResult.Failed;
+  // With no screen, nothing else tells the uploads that a failure here should use no retry.
+  const stopWatching = watchSurroundings(session.workspace.media);
+  const hasCaughtUp = await catchUp(session.workspace).finally(stopWatching);
   return hasCaughtUp ? BackgroundTaskResult.Success : BackgroundTaskResult.Failed;
 });
 
