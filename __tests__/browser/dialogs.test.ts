@@ -43,7 +43,11 @@ test('a double tap that closes a sheet does not reach the + behind it, and quick
   await centreOf(button(page, 'Close'));
 
   await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 5000);
-  await page.touchscreen.tap(plus.x, plus.y);
+  // Slides off before it lifts, so that it does not matter which row lies over the +.
+  await page.mouse.move(plus.x, plus.y);
+  await page.mouse.down();
+  await page.mouse.move(1, 1);
+  await page.mouse.up();
   await page.keyboard.press('Escape');
   await closed(page);
   await page.touchscreen.tap(plus.x, plus.y);

@@ -38,9 +38,16 @@ function onHistoryStep(event: PopStateEvent): void {
   event.stopImmediatePropagation();
 }
 
+/** An Escape that closes a dialog must not also reach the screen's shortcuts. */
+function onKey(event: KeyboardEvent): void {
+  if (event.key !== 'Escape' || callers.length === 0) return;
+  event.stopImmediatePropagation();
+  callers.at(-1)?.();
+}
+
 // Captured, to come before the router, and because text inputs stop key events from bubbling.
 window.addEventListener('popstate', onHistoryStep, true);
-window.addEventListener('keydown', ({ key }) => key === 'Escape' && callers.at(-1)?.(), true);
+window.addEventListener('keydown', onKey, true);
 
 /** The Escape key and the browser's Back, which reach only the newest caller. */
 export function useDismissKey(onDismiss: () => void): void {
