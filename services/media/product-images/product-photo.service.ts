@@ -1,18 +1,15 @@
 import { singleChange, updated } from '@/domain/editing/change-set';
 import { contentTypeOf, HEIC } from '@/domain/media/content-type';
-import { imageUrlOf, type Product } from '@/domain/rows';
+import { imageUrlOf, PRODUCT_IMAGE_SIDE, type Product } from '@/domain/rows';
 import { findRow } from '@/services/database/rows.queries';
 import type { MediaFolder, PickedFile } from '@/services/media/media.types';
 import { scaleImage, type Size } from '@/services/media/picking/scale-image.adapter';
 import type { Workspace } from '@/services/workspace/workspace.service';
 
-/** In pixels. Every device keeps the image of every placed product, so each must be small. */
-const LONGER_SIDE = 512;
-
 const OPAQUE_TYPES = ['image/jpeg', HEIC];
 
 function withinLimit({ width, height }: Size): Size {
-  const ratio = Math.min(1, LONGER_SIDE / Math.max(width, height));
+  const ratio = Math.min(1, PRODUCT_IMAGE_SIDE / Math.max(width, height));
   return { width: Math.ceil(width * ratio), height: Math.ceil(height * ratio) };
 }
 
