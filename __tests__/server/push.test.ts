@@ -74,7 +74,7 @@ describe.each(ENGINES)('push on %s', (engine) => {
       const change = edit('fixtures', fixture, fields);
       const first = await ana.push([change]);
       expect((await ben.pull({ since: position.updatedAt! })).tables.fixtures).toMatchObject([fields]);
-      expect(await ana.push([change])).toEqual({ results: first.results, head: first.head });
+      expect(await ana.push([change])).toEqual({ ...first, covers: undefined });
     });
 
     test("a planogram's version counts its own edits, and a child's edit does not conflict with them", async () => {

@@ -1,13 +1,18 @@
 import { randomUUID } from 'node:crypto';
 
+import { groupBy } from '@/domain/group-by';
 import { applyPush } from '@/domain/protocol/apply-push';
 import type { Receipt } from '@/domain/protocol/ledger';
 import { loadLedger, type LedgerSource } from '@/domain/protocol/load-ledger';
 import { StampClock, stampRow, type RowTables, type TableRow } from '@/domain/protocol/stamps';
-import type { PulledTables, PullRequest, PushRequest, SyncApi } from '@/domain/protocol/wire';
+import type { PulledTables, PullRequest, PushRequest, SnapshotRequest, SyncApi } from '@/domain/protocol/wire';
 import {
+  byTable,
+  codeKeyOf,
+  enclosingId,
   fieldValue,
   newRow,
+  ROW_FORMAT,
   rowKey,
   TABLE_NAMES,
   type Role,
@@ -25,7 +30,13 @@ export class MemoryServer {
   private readonly receipts = new Map<string, Receipt>();
   private readonly waiters = new Set<() => void>();
   private readonly workspaceId = randomUUID();
-  private readonly clock = new StampClock(0, Date.now());
+  private readonly stamper = {
+    workspaceId: this.workspaceId,
+    clock: new StampClock(0, Date.now()),
+    sign: () => 'seal',
+  };
+  /** Set it to 1 to answer as a server of that format does. */
+  format = ROW_FORMAT;
 
   addUser(role: Role = 'manager', email = `${role}${this.all('users').length + 1}@example.com`) {
     const user = newRow<'users'>(randomUUID(), {
@@ -42,10 +53,9 @@ export class MemoryServer {
 
   /** Writes rows, new or changed. Changing one that a device has edited makes that edit conflict. */
   seed(tables: RowTables, userId: string | null = null) {
-    const writer = { workspaceId: this.workspaceId, userId, clock: this.clock };
     this.save(
       TABLE_NAMES.flatMap((table) =>
-        ((tables[table] ?? []) as Row[]).map((row) => ({ table, row: stampRow(table, row, writer) })),
+        ((tables[table] ?? []) as Row[]).map((row) => ({ table, row: stampRow(this.stamper, table, row, { userId }) })),
       ),
     );
   }
@@ -58,40 +68,72 @@ export class MemoryServer {
     return [...this.rows.values()].filter((entry) => entry.table === table).map(({ row }) => row as StampedRow<T>);
   }
 
-  async push(actor: Row<'users'>, { changes }: PushRequest) {
+  async push(actor: Row<'users'>, request: PushRequest) {
     const live = (table: TableName) => this.all(table).filter((row) => !row.deleted);
     const source: LedgerSource = {
       receipts: async (keys) => keys.flatMap((key) => this.receipts.get(key) ?? []),
       rows: async (table, ids) => ids.flatMap((id) => this.row(table, id) ?? []),
-      liveReferrers: async (table, { field }, ids) =>
+      someReferrers: async (table, { field }, ids) =>
         live(table).filter((row) => ids.includes(fieldValue(row, field) as string)),
-      liveStores: async () => live('stores'),
+      withCodes: async (table, codes) => live(table).filter((row) => codes.includes(codeKeyOf(table, row) ?? '')),
       planogramSizes: async () => new Map(),
     };
-    const push = { actor: this.row('users', actor.id), changes };
+    const push = { actor: this.row('users', actor.id), ...request };
     const ledger = await loadLedger([push], source);
-    const results = applyPush({ ledger, workspaceId: this.workspaceId, clock: this.clock }, push);
+    const results = applyPush({ ledger, ...this.stamper }, push);
     for (const receipt of ledger.newReceipts) this.receipts.set(receipt.key, receipt);
     this.save(ledger.writtenRows());
-    return { results, head: 'head' };
+    return { results, head: 'head', format: this.format };
   }
 
-  pull({ since = '', limit = Infinity }: PullRequest) {
-    const news = this.newerThan(since);
+  pull({ since = '', limit = Infinity, stores, tables, live, placed }: PullRequest) {
+    const news = this.newerThan(since).filter((entry) => {
+      const storeId = entry.table !== 'stores' && this.enclosing('stores', entry);
+      return (
+        (tables?.includes(entry.table) ?? true) &&
+        !(live && entry.row.deleted) &&
+        (!storeId || (stores?.includes(storeId) ?? true))
+      );
+    });
     const page = news.slice(0, limit);
-    const rowsOf = (table: TableName) => page.filter((entry) => entry.table === table).map(({ row }) => row);
+    const hasMore = news.length > page.length;
+    const reply = this.reply(page, placed);
+    const planograms = groupBy(
+      this.all('planograms').filter(({ deleted }) => !deleted),
+      ({ storeId }) => storeId,
+    );
     return {
-      tables: Object.fromEntries(TABLE_NAMES.map((table) => [table, rowsOf(table)])) as PulledTables,
-      cursor: page.at(-1)?.row.updatedAt ?? since,
-      hasMore: news.length > page.length,
-      head: 'head',
+      ...reply,
+      cursor: hasMore ? (page.at(-1) as TableRow).row.updatedAt : reply.newest,
+      hasMore,
       remaining: since ? undefined : news.length - page.length,
+      planogramCounts: since ? undefined : Object.fromEntries([...planograms].map(([id, all]) => [id, all.length])),
     };
+  }
+
+  snapshot({ ids, placed }: SnapshotRequest) {
+    return this.reply(
+      [...this.rows.values()].filter((entry) => ids.includes(this.enclosing('planograms', entry) ?? '')),
+      placed,
+    );
   }
 
   async wait(since: string) {
     if (this.newerThan(since).length === 0) await new Promise<void>((resolve) => this.waiters.add(resolve));
     return { changed: true };
+  }
+
+  private enclosing(around: TableName, { table, row }: TableRow) {
+    return enclosingId(around, { table, rowId: row.id }, (ref) => this.row(ref.table, ref.rowId));
+  }
+
+  private reply(page: TableRow[], placed = false) {
+    const tables = byTable((table) =>
+      page.filter((entry) => entry.table === table).map(({ row }) => row),
+    ) as PulledTables;
+    if (placed)
+      tables.products.push(...tables.positions.flatMap(({ productId }) => this.row('products', productId) ?? []));
+    return { tables, head: 'head', format: this.format, newest: new Date(this.stamper.clock.last).toISOString() };
   }
 
   private newerThan(since: string) {
@@ -121,8 +163,9 @@ export class MemorySyncApi implements SyncApi {
 
   login: SyncApi['login'] = () => this.answer('login', () => ({ token: randomUUID(), user: this.user }));
   pull: SyncApi['pull'] = (request) => this.answer('pull', () => this.server.pull(request));
+  snapshot: SyncApi['snapshot'] = (request) => this.answer('snapshot', () => this.server.snapshot(request));
   push: SyncApi['push'] = (request) => this.answer('push', () => this.server.push(this.user, copy(request)));
-  wait: SyncApi['wait'] = (since) => this.answer('wait', () => this.server.wait(since));
+  wait: SyncApi['wait'] = ({ since = '' }) => this.answer('wait', () => this.server.wait(since));
 
   /** The server handles the next such call at once, but its reply waits for `release`. */
   delayNextReply(call: Call) {

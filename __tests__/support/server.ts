@@ -7,16 +7,26 @@ import { setTimeout as delay } from 'node:timers/promises';
 import pg from 'pg';
 
 import type { RowTables } from '@/domain/protocol/stamps';
-import type { Change, LoginReply, PullReply, PullRequest, PushReply, PushRequest } from '@/domain/protocol/wire';
+import type {
+  Change,
+  LoginReply,
+  PullReply,
+  PullRequest,
+  PushReply,
+  PushRequest,
+  SnapshotReply,
+  SnapshotRequest,
+} from '@/domain/protocol/wire';
 import type { Role, StampedRow, TableName } from '@/domain/rows';
 import { addUser } from '@/server/accounts/team';
 import { findOrCreateWorkspace } from '@/server/accounts/workspaces';
 import { startHttpServer, type RunningServer, type ServerOptions } from '@/server/http-server';
-import { writeRow, withLockedClock, writeRows } from '@/server/storage/locked-clock';
+import { withLockedClock, writeRow, writeRows } from '@/server/storage/locked-clock';
 import { liveRows, rowById } from '@/server/storage/rows';
 import { closeStorage, openStorage, type Storage } from '@/server/storage/storage';
-import { pullJson } from '@/server/sync/pull';
+import { pullJson, type Reader } from '@/server/sync/pull';
 import { push } from '@/server/sync/push';
+import { snapshotJson } from '@/server/sync/snapshot';
 
 export const PASSWORD = 'correct horse battery';
 export const WEB_DIR = join(__dirname, '../../dist/web');
@@ -191,6 +201,8 @@ export async function startTestServer({ engine, web, now, ...options }: TestServ
 export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
 export type TestClient = Awaited<ReturnType<TestServer['signIn']>>;
 
+const UNLIMITED: Reader = { storeIds: null };
+
 /** The real push and pull on SQLite in memory, with no HTTP, timers or password hashing. It throws RequestRefusal. */
 export async function openDirectServer(now?: () => number) {
   const workspace = await findOrCreateWorkspace(await openStorage({ now }), WORKSPACE);
@@ -220,7 +232,10 @@ export async function openDirectServer(now?: () => number) {
     seed: (tables: RowTables) => writeRows(workspace, tables),
     row: async <T extends TableName>(table: T, id: string) => (await rowById(workspace, table, id)) as StampedRow<T>,
     push: (user: StampedRow<'users'>, request: PushRequest) => push(workspace, user, request),
-    pull: async (request: PullRequest = {}) => JSON.parse(await pullJson(workspace, request)) as PullReply,
+    pull: async (request: PullRequest = {}, reader = UNLIMITED) =>
+      JSON.parse(await pullJson(workspace, reader, request)) as PullReply,
+    snapshot: async (request: SnapshotRequest, reader = UNLIMITED) =>
+      JSON.parse(await snapshotJson(workspace, reader, request)) as SnapshotReply,
     close: () => closeStorage(workspace),
   };
 }

@@ -8,23 +8,23 @@ import {
   Button,
   CardList,
   FloatingButton,
-  IconButton,
-  ListCard,
   LoadFailure,
   Loading,
   NoMatches,
   Placeholder,
   Screen,
   SearchBar,
-  Tag,
 } from '@/components/ui';
-import { mayEdit } from '@/domain/rows';
+import { mayEdit, type Store } from '@/domain/rows';
 import { useCurrentUser } from '@/hooks/session/use-workspace';
 import { usePinnedStore } from '@/hooks/stores/use-pinned-store';
 import { useStores, type ListedStore } from '@/hooks/stores/use-stores';
-import { useSyncNow, useSyncState } from '@/hooks/sync/use-sync-state';
+import { useHoldings } from '@/hooks/sync/use-holdings';
+import { useSyncNow } from '@/hooks/sync/use-sync-state';
 
+import { StoreCard } from './StoreCard';
 import { StoreFormSheet } from './StoreFormSheet';
+import { StoreMenu } from './StoreMenu';
 
 export function StoresScreen(): ReactElement {
   const { t } = useTranslation();
@@ -32,10 +32,11 @@ export function StoresScreen(): ReactElement {
   // Choosing a store in single-store mode ends the search, with a fresh search bar.
   const [switches, setSwitches] = useState(0);
   const [editing, setEditing] = useState<{ listed?: ListedStore } | null>(null);
+  const [menuFor, setMenuFor] = useState<Store | null>(null);
   const { data, error, reload } = useStores(typed);
   const { pinnedId, pin } = usePinnedStore();
   const isManager = mayEdit(useCurrentUser(), 'stores');
-  const isDownloaded = useSyncState((state) => state.download.finished);
+  const isDownloaded = useHoldings((holdings) => holdings.hasStoreList);
   const syncNow = useSyncNow();
   const query = typed.trim();
   const stores = (pinnedId && !query ? data?.filter(({ store }) => store.id === pinnedId) : data) ?? [];
@@ -70,22 +71,15 @@ export function StoresScreen(): ReactElement {
   }
 
   function renderCard(listed: ListedStore): ReactElement {
-    const { id, name, code, city } = listed.store;
+    const { id } = listed.store;
     return (
-      <ListCard
-        leading="map-pin"
-        title={name}
-        subtitle={[code, city].filter(Boolean).join(' · ')}
-        onPress={() => open(id)}
-        trailing={
-          isManager && (
-            <IconButton icon="edit-2" label={t('stores.editNamed', { name })} onPress={() => setEditing({ listed })} />
-          )
-        }
-      >
-        <Tag label={t('stores.planograms', { count: listed.planogramCount })} />
-        {id === pinnedId && <Tag tone="brand" icon="bookmark" label={t('stores.pinned')} />}
-      </ListCard>
+      <StoreCard
+        listed={listed}
+        isPinned={id === pinnedId}
+        onOpen={() => open(id)}
+        onEdit={isManager ? () => setEditing({ listed }) : undefined}
+        onMore={() => setMenuFor(listed.store)}
+      />
     );
   }
 
@@ -104,6 +98,7 @@ export function StoresScreen(): ReactElement {
       {isManager && (stores.length > 0 || query !== '') && (
         <FloatingButton label={t('stores.add')} onPress={() => setEditing({})} />
       )}
+      {menuFor && <StoreMenu store={menuFor} onClose={() => setMenuFor(null)} />}
       {editing && <StoreFormSheet listed={editing.listed} onClose={() => setEditing(null)} />}
     </Screen>
   );

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { Copy } from '@/components/ui';
 import type { Conflict, RowDifference } from '@/hooks/sync/use-conflicts';
 
-import { fieldLabel, itemText, valueText } from './words';
+import { fieldLabel, placedItemText, valueText } from './words';
 
 function Line({ label, mine, theirs }: { label: string; mine: string; theirs: string }): ReactElement {
   const { t } = useTranslation();
@@ -29,11 +29,11 @@ function Line({ label, mine, theirs }: { label: string; mine: string; theirs: st
   );
 }
 
-function Difference({ item, mine, theirs, fields }: RowDifference): ReactElement {
+function Difference({ item, mine, theirs, fields, theirEdits }: RowDifference): ReactElement {
   const { t } = useTranslation();
   return (
     <View className="gap-1 border-t border-line pt-2">
-      <Copy variant="label">{itemText(item)}</Copy>
+      <Copy variant="label">{placedItemText(item)}</Copy>
       {mine !== theirs && (
         <Line
           label={t('syncStatus.state')}
@@ -48,6 +48,15 @@ function Difference({ item, mine, theirs, fields }: RowDifference): ReactElement
           mine={valueText(field, values.mine)}
           theirs={valueText(field, values.theirs)}
         />
+      ))}
+      {theirEdits.map(({ field, from, to }) => (
+        <Copy key={field} variant="note" ink="neutral">
+          {t('syncStatus.theirEdit', {
+            field: fieldLabel(field),
+            from: valueText(field, from),
+            to: valueText(field, to),
+          })}
+        </Copy>
       ))}
     </View>
   );

@@ -2,12 +2,12 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button, Panel, Copy, Notice } from '@/components/ui';
+import { Button, Copy, Notice, Panel } from '@/components/ui';
 import type { Conflict } from '@/hooks/sync/use-conflicts';
 
 import { ActionHeading } from './ActionHeading';
 import { Comparison } from './Comparison';
-import { itemText, listText, timeText } from './words';
+import { itemText, listText, placedItemText, timeText } from './words';
 
 interface ConflictCardProps {
   conflict: Conflict;
@@ -17,20 +17,22 @@ interface ConflictCardProps {
 
 function Circumstances({ conflict }: { conflict: Conflict }): ReactElement {
   const { t } = useTranslation();
-  const { reason, message, changedBy, changedAt, createdAt, laterActionCount, differences } = conflict;
-  const wasDeleted = reason === 'stale' && differences[0]?.theirs === 'deleted';
+  const { reason, message, changedBy, changedAt, createdAt, laterActionCount, deleted } = conflict;
   const when = changedAt && timeText(changedAt);
   const notes = [
     when &&
       (changedBy ? t('syncStatus.changedBy', { who: changedBy, when }) : t('syncStatus.changedOnServer', { when })),
-    (reason === 'invalid' || reason === 'forbidden') && message,
+    (reason === 'invalid' || reason === 'forbidden' || (reason === 'in_use' && conflict.item.table === 'products')) &&
+      message,
     t('syncStatus.changedByMe', { when: timeText(createdAt) }),
     laterActionCount > 0 && t('syncStatus.laterActions', { count: laterActionCount }),
   ];
   return (
     <View className="gap-0.5">
       <Copy variant="label" ink="alert">
-        {t(`syncStatus.reasons.${wasDeleted ? 'deleted' : reason}`)}
+        {deleted
+          ? t('syncStatus.reasons.deleted', { item: placedItemText(deleted) })
+          : t(`syncStatus.reasons.${reason}`)}
       </Copy>
       <Copy variant="note" ink="neutral">
         {notes.filter(Boolean).join('\n')}
@@ -42,8 +44,8 @@ function Circumstances({ conflict }: { conflict: Conflict }): ReactElement {
 export function ConflictCard({ conflict, onApplyMine, onKeepTheirs }: ConflictCardProps): ReactElement {
   const { t } = useTranslation();
   const [isChoosing, setIsChoosing] = useState(false);
-  const block = conflict.applyMine.possible ? null : conflict.applyMine;
-  const opensProduct = block?.reason === 'product_in_use';
+  const { possible, blocked, overwrites } = conflict.applyMine;
+  const opensProduct = !possible && blocked?.reason === 'product_in_use';
 
   function choose(choice: ConflictCardProps['onApplyMine']): void {
     setIsChoosing(true);
@@ -55,21 +57,31 @@ export function ConflictCard({ conflict, onApplyMine, onKeepTheirs }: ConflictCa
       <ActionHeading action={conflict} />
       <Circumstances conflict={conflict} />
       <Comparison conflict={conflict} />
-      {block && (
+      {overwrites.length > 0 && (
         <Notice
           tone="caution"
           icon="info"
-          text={t(`syncStatus.blocked.${block.reason}`, {
-            item: itemText(block.item),
-            planograms: listText(block.usedBy.map(({ name }) => name)),
-          })}
+          text={t('syncStatus.overwrites', { items: listText(overwrites.map(placedItemText)) })}
+        />
+      )}
+      {blocked && (
+        <Notice
+          tone="caution"
+          icon="info"
+          text={[
+            t(`syncStatus.blocked.${blocked.reason}`, {
+              item: itemText(blocked.item),
+              planograms: listText(blocked.usedBy.map(({ name }) => name)),
+            }),
+            ...(possible ? [t('syncStatus.partly')] : []),
+          ].join(' ')}
         />
       )}
       <View className="flex-row gap-3">
         <Button
           label={t(opensProduct ? 'syncStatus.openProduct' : 'syncStatus.applyMine')}
           className="flex-1"
-          disabled={isChoosing || block?.form === null}
+          disabled={isChoosing || (!possible && !blocked?.form)}
           onPress={() => choose(onApplyMine)}
         />
         <Button

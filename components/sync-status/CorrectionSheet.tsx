@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { FormNumber, FormSheet, FormText } from '@/components/ui';
-import { fieldValue, descriptorOf } from '@/domain/rows';
+import { FormLength, FormNumber, FormSheet, FormText } from '@/components/ui';
+import { descriptorOf, fieldValue } from '@/domain/rows';
 import type { FormRow } from '@/hooks/sync/use-conflicts';
 import { useCheckedForm } from '@/hooks/ui/use-checked-form';
 
@@ -41,7 +41,7 @@ export function CorrectionSheet({ refused, message, onSubmit, onClose }: Correct
       onClose={onClose}
     >
       {Object.keys(rules).map((field) => {
-        const Field = NUMBER_FIELD.test(field) ? FormNumber : FormText;
+        const Field = field.endsWith('Cm') ? FormLength : NUMBER_FIELD.test(field) ? FormNumber : FormText;
         return <Field key={field} control={form.control} name={field} label={fieldLabel(field)} />;
       })}
     </FormSheet>

@@ -56,20 +56,6 @@ function StateNote({ headline }: { headline: Headline }): ReactElement {
   );
 }
 
-function DownloadProgress({ rows, total }: SyncState['download']): ReactElement {
-  const { t } = useTranslation();
-  return (
-    <View className="gap-2">
-      <Meter label={t('syncStatus.download')} share={total ? rows / total : 0} />
-      <Copy variant="note" ink="neutral">
-        {total
-          ? t('syncStatus.downloaded', { rows: rows.toLocaleString(), total: total.toLocaleString() })
-          : t('syncStatus.downloadStarting')}
-      </Copy>
-    </View>
-  );
-}
-
 export function StateCard(): ReactElement {
   const { t } = useTranslation();
   const state = useSyncState((all) => all);
@@ -98,7 +84,7 @@ export function StateCard(): ReactElement {
         </View>
       </View>
       <StateNote headline={headline} />
-      {!download.finished && <DownloadProgress {...download} />}
+      {!download.finished && <Meter label={t('syncStatus.download')} share={download.share} />}
       <Button label={t('syncStatus.syncNow')} icon="refresh-cw" kind="tinted" busy={isAsked} onPress={sync} />
     </Panel>
   );

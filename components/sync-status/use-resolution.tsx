@@ -2,34 +2,40 @@ import { t } from 'i18next';
 import { useState, type ReactElement } from 'react';
 
 import { ProductFormSheet } from '@/components/catalogue/ProductFormSheet';
-import { Button, Sheet } from '@/components/ui';
-import { ConflictChangedError, type Conflict, type useConflicts } from '@/hooks/sync/use-conflicts';
-import type { ActionSummary, Item } from '@/hooks/sync/use-pending-actions';
+import {
+  ConflictChangedError,
+  useConflictChoices,
+  type ApplyMine,
+  type Conflict,
+  type ConflictGroup,
+} from '@/hooks/sync/use-conflicts';
 import { ask } from '@/hooks/ui/use-question';
 import { showFailure, showToast } from '@/hooks/ui/use-shown-toast';
 
-import { ActionHeading } from './ActionHeading';
 import { CorrectionSheet } from './CorrectionSheet';
-import { itemText, listText } from './words';
+import { DecideAllSheet } from './DecideAllSheet';
+import { listText, placedItemText } from './words';
 
 interface Resolution {
   onApplyMine: (conflict: Conflict) => Promise<void>;
   onKeepTheirs: (conflict: Conflict) => Promise<void>;
+  decideAll: () => void;
   /** What a choice opened. It belongs outside the list, whose cards come and go. */
   sheet: ReactElement | null;
 }
 
-async function agreesTo(restores: Item[], alsoDeletes: Item[]): Promise<boolean> {
+async function agreesTo({ restores, alsoDeletes, overwrites }: ApplyMine): Promise<boolean> {
   const effects = [
-    restores.length > 0 && t('syncStatus.restores', { items: listText(restores.map(itemText)) }),
-    alsoDeletes.length > 0 && t('syncStatus.alsoDeletes', { items: listText(alsoDeletes.map(itemText)) }),
+    restores.length > 0 && t('syncStatus.restores', { items: listText(restores.map(placedItemText)) }),
+    alsoDeletes.length > 0 && t('syncStatus.alsoDeletes', { items: listText(alsoDeletes.map(placedItemText)) }),
+    overwrites.length > 0 && t('syncStatus.overwrites', { items: listText(overwrites.map(placedItemText)) }),
   ].filter(Boolean);
   if (effects.length === 0) return true;
   return ask({
     title: t('syncStatus.confirmTitle'),
     message: effects.join('\n\n'),
     confirmLabel: t('syncStatus.applyMine'),
-    destructive: alsoDeletes.length > 0,
+    destructive: alsoDeletes.length + overwrites.length > 0,
   });
 }
 
@@ -39,7 +45,8 @@ function explain(error: Error): void {
 }
 
 /** The questions, forms and messages around the two choices. */
-export function useResolution({ applyMine, keepTheirs }: ReturnType<typeof useConflicts>): Resolution {
+export function useResolution(): Resolution {
+  const { applyMine, applyAllMine, keepTheirs } = useConflictChoices();
   const [sheet, setSheet] = useState<ReactElement | null>(null);
   const close = (): void => setSheet(null);
 
@@ -56,18 +63,18 @@ export function useResolution({ applyMine, keepTheirs }: ReturnType<typeof useCo
   }
 
   async function apply(conflict: Conflict): Promise<void> {
-    const offer = conflict.applyMine;
-    if (offer.possible) {
-      if (!(await agreesTo(offer.restores, offer.alsoDeletes))) return;
+    const { possible, blocked } = conflict.applyMine;
+    if (possible) {
+      if (!(await agreesTo(conflict.applyMine))) return;
       await applyMine(conflict);
       showToast({ text: t('syncStatus.applied') });
-    } else if (offer.reason === 'product_in_use' && offer.form?.table === 'products') {
+    } else if (blocked?.reason === 'product_in_use' && blocked.form?.table === 'products') {
       // No correction would let the delete through, so the product opens for ordinary editing.
-      setSheet(<ProductFormSheet product={offer.form.row} onClose={close} />);
-    } else if (offer.form) {
+      setSheet(<ProductFormSheet product={blocked.form.row} onClose={close} />);
+    } else if (blocked?.form) {
       setSheet(
         <CorrectionSheet
-          refused={offer.form}
+          refused={blocked.form}
           message={conflict.message}
           onSubmit={(corrected) => correct(conflict, corrected)}
           onClose={close}
@@ -76,26 +83,31 @@ export function useResolution({ applyMine, keepTheirs }: ReturnType<typeof useCo
     }
   }
 
-  function showLapsed(lapsed: ActionSummary[]): void {
-    setSheet(
-      <Sheet title={t('syncStatus.lapsedTitle')} subtitle={t('syncStatus.lapsed')} onClose={close}>
-        {lapsed.map((action) => (
-          <ActionHeading key={action.id} action={action} />
-        ))}
-        <Button label={t('syncStatus.understood')} kind="tinted" onPress={close} />
-      </Sheet>,
-    );
+  async function applyAll(entries: ConflictGroup['entries']): Promise<void> {
+    const count = await applyAllMine(entries);
+    showToast({ text: count > 0 ? t('syncStatus.many.stay', { count }) : t('syncStatus.applied') });
   }
 
-  async function keep(conflict: Conflict): Promise<void> {
-    const lapsed = await keepTheirs(conflict);
-    if (lapsed.length > 0) showLapsed(lapsed);
-    else showToast({ text: t('syncStatus.kept') });
+  async function keep(entries: ConflictGroup['entries']): Promise<void> {
+    const undo = await keepTheirs(entries);
+    showToast({
+      text: t('syncStatus.kept'),
+      action: { label: t('syncStatus.undo'), onPress: () => void undo().catch(explain) },
+    });
+  }
+
+  function decideAll(): void {
+    const closing = (choice: typeof keep) => (entries: ConflictGroup['entries']) => {
+      close();
+      choice(entries).catch(explain);
+    };
+    setSheet(<DecideAllSheet onApplyMine={closing(applyAll)} onKeepTheirs={closing(keep)} onClose={close} />);
   }
 
   return {
     onApplyMine: (conflict) => apply(conflict).catch(explain),
-    onKeepTheirs: (conflict) => keep(conflict).catch(explain),
+    onKeepTheirs: ({ shown }) => keep([shown.entry]).catch(explain),
+    decideAll,
     sheet,
   };
 }

@@ -20,6 +20,13 @@ export function itemText({ table, name, fixtureType }: Item): string {
   return table === 'positions' ? name : t('syncStatus.namedItem', { kind, name });
 }
 
+/** Tells one shelf from another. */
+export function placedItemText(item: Item): string {
+  return item.fixtureYCm === null
+    ? itemText(item)
+    : t('syncStatus.fixtureAt', { item: itemText(item), y: item.fixtureYCm });
+}
+
 export function listText(names: string[]): string {
   const items = names.slice(0, MOST_NAMES_LISTED).join(', ');
   const count = names.length - MOST_NAMES_LISTED;
@@ -41,10 +48,8 @@ export function fieldLabel(field: string): string {
 
 export function valueText(field: string, value: ShownValue): string {
   if (value === null || value === '') return t('syncStatus.none');
-  if (typeof value === 'object') {
-    const item = itemText(value);
-    return value.fixtureYCm === null ? item : t('syncStatus.fixtureAt', { item, y: value.fixtureYCm });
-  }
+  if (typeof value === 'object') return placedItemText(value);
+  if (field.endsWith('Cm')) return t('syncStatus.length', { cm: value });
   switch (field) {
     case 'index':
       return String(Number(value) + 1);

@@ -4,13 +4,16 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
 import { Copy, Tag } from '@/components/ui';
-import { useSyncCounts, useSyncState, useWaitingReason } from '@/hooks/sync/use-sync-state';
+import { useHoldings } from '@/hooks/sync/use-holdings';
+import { useSyncCounts, useWaitingReason } from '@/hooks/sync/use-sync-state';
 
 /** The state of one planogram, or of all the user's work. */
 export function SyncTag({ planogramId, testID }: { planogramId?: string; testID?: string }): ReactElement {
   const { t } = useTranslation();
   const { pending, conflicts } = useSyncCounts(planogramId);
-  const isDownloaded = useSyncState((state) => state.download.finished);
+  const isDownloaded = useHoldings((holdings) =>
+    planogramId ? holdings.hasPlanogram(planogramId) : holdings.isSettled,
+  );
   const waiting = t('badge.pending', { count: pending });
   if (conflicts > 0) {
     const label = [t('badge.conflicts', { count: conflicts }), ...(pending > 0 ? [waiting] : [])].join(', ');

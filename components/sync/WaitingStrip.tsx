@@ -12,14 +12,15 @@ const LOOKS = {
   busy: { icon: 'clock', backgroundColor: colours.brand.navy },
   signIn: { icon: 'log-in', backgroundColor: colours.caution.DEFAULT },
   refused: { icon: 'alert-circle', backgroundColor: colours.alert.DEFAULT },
+  outdated: { icon: 'alert-circle', backgroundColor: colours.caution.DEFAULT },
   device: { icon: 'alert-circle', backgroundColor: colours.alert.DEFAULT },
 } as const satisfies Record<Waiting['reason'] | 'download', { icon: IconName; backgroundColor: string }>;
 
 /** Says what the user is waiting for. It lies in the margin that every header keeps, so it moves and covers nothing. */
 export function WaitingStrip(): ReactElement | null {
   const { t } = useTranslation();
-  const { finished, rows, total } = useSyncState((state) => state.download);
-  const reason = useWaitingReason() ?? (finished ? null : 'download');
+  const percent = useSyncState(({ download }) => (download.finished ? null : Math.floor(99 * download.share)));
+  const reason = useWaitingReason() ?? (percent === null ? null : 'download');
   if (!reason) return null;
   const { icon, backgroundColor } = LOOKS[reason];
   return (
@@ -31,7 +32,7 @@ export function WaitingStrip(): ReactElement | null {
     >
       <Icon name={icon} size={12} ink="inverse" />
       <Copy variant="tag" ink="inverse" numberOfLines={1} maxFontSizeMultiplier={1.2} className="shrink">
-        {t(`badge.strip.${reason}`, { percent: total ? Math.min(99, Math.floor((100 * rows) / total)) : 0 })}
+        {t(`badge.strip.${reason}`, { percent: percent ?? 0 })}
       </Copy>
     </View>
   );

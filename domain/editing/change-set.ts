@@ -1,8 +1,22 @@
 import { sameFields, type Row, type TableName } from '@/domain/rows';
 
+/** Of an edit that is made again: when the user first made it, and the lost version that it brings back. */
+export interface EditOrigin {
+  editedAt?: string;
+  broughtBack?: string;
+  seal?: string;
+}
+
 /** One row before and after an edit. No `before` means that it is added; no `after`, that it is deleted. */
 export type RowChange<T extends TableName = TableName> = {
-  [K in T]: { table: K; id: string; before: Row<K> | null; after: Row<K> | null; incidental?: true };
+  [K in T]: {
+    table: K;
+    id: string;
+    before: Row<K> | null;
+    after: Row<K> | null;
+    incidental?: true;
+    origin?: EditOrigin;
+  };
 }[T];
 
 /** Stored in the queue, so a released verb is never renamed. */

@@ -1,5 +1,5 @@
 import { rowIn, sum, withChanges, type Plan } from '@/domain/layout';
-import { changedFields, sameFields } from '@/domain/rows';
+import { changedFields, descriptorOf } from '@/domain/rows';
 
 import { reversed, type ChangeSet, type RowChange } from './change-set';
 import { accept, refuse, refuseIfFull, type EditResult } from './result';
@@ -21,15 +21,16 @@ export function withStep(history: History, step: ChangeSet): History {
 /** The change as it applies to the row of today, or null if that no longer says what the change expects. */
 function rebased(plan: Plan, change: RowChange): RowChange | null {
   const current = rowIn(plan, change.table, change.id);
-  const { table, before, after } = change;
+  const { table, before, after, incidental } = change;
   if (!current || !before) return current === before ? change : null;
   // Stamps are not compared, since the server's acknowledgement of our own change renews them.
-  if (!sameFields(table, current, before)) return null;
-  return {
-    ...change,
-    before: current,
-    after: after && { ...current, ...changedFields(table, before, after) },
-  } as RowChange;
+  const drifted = Object.keys(changedFields(table, before, current));
+  const set = after ? changedFields(table, before, after) : {};
+  const isInTheWay = (field: string): boolean =>
+    incidental ? field in set || field === descriptorOf(table).parent?.field : !(field in (current.gaveWay ?? {}));
+  return drifted.some(isInTheWay)
+    ? null
+    : ({ ...change, before: current, after: after && { ...current, ...set } } as RowChange);
 }
 
 function orphanCount({ rows }: Plan): number {
@@ -43,12 +44,18 @@ function placesDeletedProduct({ rows }: Plan, change: RowChange): boolean {
   return change.table === 'positions' && !!change.after && !!rows.products.get(change.after.productId)?.deleted;
 }
 
+function deliberateCount(changes: readonly RowChange[]): number {
+  return changes.filter(({ incidental }) => !incidental).length;
+}
+
 function replay(plan: Plan, step: ChangeSet, verb: 'undo' | 'redo'): EditResult {
   const wanted = verb === 'undo' ? reversed(step.changes) : step.changes;
   const changes = wanted.map((change) => rebased(plan, change)).filter((change) => change !== null);
+  // A neighbour that has been moved since stays where it is.
+  const isWhole = deliberateCount(changes) === deliberateCount(wanted);
   // A colleague may also have filled a fixture that this would delete, or deleted one that this would fill.
   const leavesOrphans = orphanCount(withChanges(plan, changes)) > orphanCount(plan);
-  if (changes.length < wanted.length || leavesOrphans || changes.some((change) => placesDeletedProduct(plan, change))) {
+  if (!isWhole || leavesOrphans || changes.some((change) => placesDeletedProduct(plan, change))) {
     return refuse({ code: 'changedSince' });
   }
   const moreRows = sum(changes, ({ before, after }) => (before ? 0 : 1) - (after ? 0 : 1));

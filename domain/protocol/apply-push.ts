@@ -1,23 +1,33 @@
-import { rowKey } from '@/domain/rows';
+import {
+  fieldValue,
+  mayUseStore,
+  rowKey,
+  type FieldValues,
+  type Row,
+  type StampedRow,
+  type TableName,
+} from '@/domain/rows';
 
 import { checkReferences } from './check-references';
+import { editTimeOf } from './edit-time';
 import { receiptKey, type Ledger } from './ledger';
 import type { Push } from './load-ledger';
-import { proposeRow } from './propose-row';
+import { baseOf, proposeRow, type PushContext } from './propose-row';
 import { Rejection } from './rejection';
-import { stampRow, type StampClock } from './stamps';
+import { stampInPassing, stampRow } from './stamps';
+import { differingTwin, withoutTwins } from './twins';
 import type { Change, ChangeResult } from './wire';
 
-export interface PushContext {
-  ledger: Ledger;
-  workspaceId: string;
-  clock: StampClock;
+/** A change that wrote its row, with the version that it replaced. */
+class Written {
+  constructor(readonly before: StampedRow | null) {}
 }
 
-/** A repeated change's first result, a rejection, or whether an accepted change wrote its row. */
-type Verdict = ChangeResult | Rejection | boolean;
+/** A `ChangeResult` is the first result of a repeated change. */
+type Verdict = ChangeResult | Rejection | Written | 'agreed' | 'void';
 
 const WAITS_WITH_GROUP = new Rejection('group', 'Another part of the same action was not applied.');
+const OTHER_STORE = new Rejection('forbidden', 'You do not have access to this store.');
 
 function groupsOf(changes: Change[]): Change[][] {
   const groups: Change[][] = [];
@@ -37,39 +47,91 @@ function checkNoRepeats(group: Change[]): Rejection | null {
   return rows.size < group.length ? new Rejection('invalid', 'A group changes each row at most once.') : null;
 }
 
-function replay({ ledger }: PushContext, actor: Push['actor'], change: Change): ChangeResult | Rejection | null {
+function isOffLimits(ledger: Ledger, { actor }: Push, table: TableName, row: Row | null): boolean {
+  const storeId = actor.storeIds && row && ledger.enclosingId('stores', table, row);
+  return !!storeId && !mayUseStore(actor, storeId);
+}
+
+function replay({ ledger }: PushContext, { actor }: Push, change: Change): ChangeResult | Rejection | null {
   const receipt = change.id ? ledger.receipts.get(receiptKey(actor.id, change.id)) : undefined;
   if (!receipt) return null;
   if (receipt.rowKey === rowKey(change)) return receipt.result;
   return new Rejection('invalid', 'This id was already used for a change to another row.');
 }
 
-function attempt(context: PushContext, actor: Push['actor'], change: Change, groupFailed: boolean): Verdict {
-  const { ledger, workspaceId, clock } = context;
+function stamp(context: PushContext, push: Push, change: Change, before: Row | null, row: Row): StampedRow {
+  if (change.incidental) return stampInPassing(context, row);
+  const { broughtBack } = change;
+  const reported = editTimeOf({ editedAt: change.editedAt, sentAt: push.sentAt }, context.clock.now);
+  // A device's clock may have been set since the edit, which came after the version that it changed and before its stamp.
+  const [earliest, latest] = broughtBack ? ['', broughtBack] : [before?.editedAt ?? '', null];
+  const editedAt = latest && reported > latest ? latest : reported < earliest ? earliest : reported;
+  return stampRow(context, change.table, row, { userId: push.actor.id, editedAt, broughtBack });
+}
+
+function attempt(context: PushContext, push: Push, change: Change, groupFailed: boolean): Verdict {
+  const { ledger } = context;
   const { table, rowId } = change;
-  const proposed = proposeRow(ledger, actor, change, clock.now);
-  if (proposed instanceof Rejection) return proposed;
+  const before = ledger.get(table, rowId);
+  if (isOffLimits(ledger, push, table, before)) return OTHER_STORE;
+  const proposed = proposeRow(context, push.actor, change);
+  if (proposed instanceof Rejection || typeof proposed === 'string') return proposed;
   // After a failure, reference checks would only report its echoes, such as the child of a refused parent.
-  if (proposed === null || groupFailed) return false;
-  const rejection = checkReferences(ledger, table, ledger.get(table, rowId), proposed);
-  if (rejection) return rejection;
-  ledger.write({ table, row: stampRow(table, proposed, { workspaceId, userId: actor.id, clock }) });
-  return true;
+  if (groupFailed) return 'void';
+  if (isOffLimits(ledger, push, table, proposed)) return OTHER_STORE;
+  const row = withoutTwins(ledger, table, before, proposed);
+  const rejection = checkReferences(ledger, table, before, row);
+  if (rejection) return change.incidental ? 'void' : rejection;
+  ledger.write({ table, row: stamp(context, push, change, before, row) });
+  return new Written(before);
 }
 
-function isFailure(verdict: Verdict): boolean {
-  return verdict instanceof Rejection || (typeof verdict === 'object' && verdict.status === 'conflict');
+function isRepeat(verdict: Verdict): verdict is ChangeResult {
+  return typeof verdict === 'object' && 'status' in verdict;
 }
 
-function applyGroup(context: PushContext, actor: Push['actor'], group: Change[]): ChangeResult[] {
+/** What `row` has beyond the version that the device holds with its own payload on top. */
+function beyond(row: StampedRow, before: Row | null, { op, payload }: Change): ChangeResult['set'] {
+  const set: FieldValues = {};
+  for (const field in row) {
+    const known = payload && op === 'upsert' && field in payload ? payload[field] : before && fieldValue(before, field);
+    const value = fieldValue(row, field);
+    if (field !== 'id' && (value !== known || (!before && value === null && !(payload && field in payload))))
+      set[field] = value;
+  }
+  return set as ChangeResult['set'];
+}
+
+function resultOf(
+  { ledger }: PushContext,
+  push: Push,
+  change: Change,
+  verdict: Verdict,
+  failed: boolean,
+): ChangeResult {
+  const { id = null, table, rowId } = change;
+  const held = ledger.get(table, rowId);
+  const row = isOffLimits(ledger, push, table, held) ? null : held;
+  if (failed) {
+    const { reason, message } = verdict instanceof Rejection ? verdict : WAITS_WITH_GROUP;
+    return { id, status: 'conflict', row, reason, message };
+  }
+  if (!row || !(verdict instanceof Written)) return { id, status: 'ok', row };
+  const twin = differingTwin(ledger, row);
+  if (twin) return { id, status: 'ok', row, twin };
+  const isDerivable = push.brief && baseOf(ledger, push.actor, change) === (verdict.before?.updatedAt ?? null);
+  return isDerivable ? { id, status: 'ok', set: beyond(row, verdict.before, change) } : { id, status: 'ok', row };
+}
+
+function applyGroup(context: PushContext, push: Push, group: Change[]): ChangeResult[] {
   const { ledger, clock } = context;
   const rollBack = ledger.savepoint();
   const lastStamp = clock.last;
   const malformed = checkNoRepeats(group);
   let failed = false;
   const judged = group.map((change) => {
-    const verdict = replay(context, actor, change) ?? malformed ?? attempt(context, actor, change, failed);
-    failed ||= isFailure(verdict);
+    const verdict = replay(context, push, change) ?? malformed ?? attempt(context, push, change, failed);
+    failed ||= verdict instanceof Rejection || (isRepeat(verdict) && verdict.status === 'conflict');
     return { change, verdict };
   });
   if (failed) {
@@ -78,13 +140,12 @@ function applyGroup(context: PushContext, actor: Push['actor'], group: Change[])
     clock.last = lastStamp;
   }
 
-  return judged.map(({ change: { id = null, table, rowId }, verdict }) => {
-    if (typeof verdict === 'object' && !(verdict instanceof Rejection)) return verdict;
-    const row = ledger.get(table, rowId);
-    const { reason, message } = verdict instanceof Rejection ? verdict : WAITS_WITH_GROUP;
-    const result: ChangeResult = failed ? { id, status: 'conflict', row, reason, message } : { id, status: 'ok', row };
-    const wrote = !failed && verdict === true;
-    if (id) ledger.addReceipt({ key: receiptKey(actor.id, id), rowKey: rowKey({ table, rowId }), wrote, result });
+  return judged.map(({ change, verdict }) => {
+    if (isRepeat(verdict)) return verdict;
+    const result = resultOf(context, push, change, verdict, failed);
+    const isBase = !failed && (verdict instanceof Written || verdict === 'agreed');
+    if (change.id)
+      ledger.addReceipt({ key: receiptKey(push.actor.id, change.id), rowKey: rowKey(change), isBase, result });
     return result;
   });
 }
@@ -93,6 +154,6 @@ function applyGroup(context: PushContext, actor: Push['actor'], group: Change[])
  * The push rule: one result per change, in order. It changes only the ledger, whose `writtenRows()` and
  * `newReceipts` the caller then stores in one transaction.
  */
-export function applyPush(context: PushContext, { actor, changes }: Push): ChangeResult[] {
-  return groupsOf(changes).flatMap((group) => applyGroup(context, actor, group));
+export function applyPush(context: PushContext, push: Push): ChangeResult[] {
+  return groupsOf(push.changes).flatMap((group) => applyGroup(context, push, group));
 }

@@ -1,9 +1,10 @@
 import {
+  codeKeyOf,
   descriptorOf,
-  fieldValue,
   holdsPositions,
+  isLive,
   MAX_ROWS_PER_PLANOGRAM,
-  referencesOf,
+  referencesIn,
   type Row,
   type TableName,
 } from '@/domain/rows';
@@ -15,28 +16,34 @@ const MOST_PLANOGRAMS_NAMED = 10;
 
 const STORE_DELETED = new Rejection('parent_deleted', 'Its store was deleted.');
 
+function nounOf(table: TableName): string {
+  return descriptorOf(table).noun;
+}
+
+/** A row that is only about another outlives that one's store, too. */
 function isInDeletedStore(ledger: Ledger, table: TableName, row: Row): boolean {
-  const planogram = ledger.planogramOf(table, row);
-  return planogram !== null && ledger.get('stores', planogram.storeId)?.deleted === true;
+  const storeId = descriptorOf(table).parent && ledger.enclosingId('stores', table, row);
+  return !!storeId && ledger.get('stores', storeId)?.deleted === true;
 }
 
 function checkProductUnused(ledger: Ledger, productId: string): Rejection | null {
   const names = new Map<string, string>();
   for (const { table, row } of ledger.liveReferrers('products', productId)) {
-    const planogram = ledger.planogramOf(table, row);
+    const planogram = ledger.get('planograms', ledger.enclosingId('planograms', table, row) ?? '');
     if (planogram && !isInDeletedStore(ledger, 'planograms', planogram)) names.set(planogram.id, planogram.name);
+    if (names.size > MOST_PLANOGRAMS_NAMED) break;
   }
   if (names.size === 0) return null;
   const named = [...names.values()].sort().slice(0, MOST_PLANOGRAMS_NAMED);
-  const rest = names.size > named.length ? ` and ${names.size - named.length} more` : '';
-  return new Rejection('in_use', `This product is used in ${named.join(', ')}${rest}.`);
+  return new Rejection(
+    'in_use',
+    `This product is used in ${named.join(', ')}${names.size > named.length ? ' and more' : ''}.`,
+  );
 }
 
 function checkEmpty(ledger: Ledger, table: TableName, id: string): Rejection | null {
   const [child] = ledger.liveReferrers(table, id);
-  return child
-    ? new Rejection('in_use', `This ${descriptorOf(table).noun} still holds a ${descriptorOf(child.table).noun}.`)
-    : null;
+  return child ? new Rejection('in_use', `This ${nounOf(table)} still holds a ${nounOf(child.table)}.`) : null;
 }
 
 function checkDelete(ledger: Ledger, table: TableName, row: Row): Rejection | null {
@@ -45,36 +52,42 @@ function checkDelete(ledger: Ledger, table: TableName, row: Row): Rejection | nu
 }
 
 function checkParentsLive(ledger: Ledger, table: TableName, row: Row): Rejection | null {
-  for (const to of referencesOf(table)) {
-    const parent = ledger.get(to.table, fieldValue(row, to.field) as string);
-    if (!parent) return new Rejection('parent_deleted', `Its ${descriptorOf(to.table).noun} is not on the server.`);
-    if (parent.deleted) return new Rejection('parent_deleted', `Its ${descriptorOf(to.table).noun} was deleted.`);
+  for (const to of referencesIn(table, row)) {
+    const parent = ledger.get(to.table, to.rowId);
+    if (!parent) return new Rejection('parent_deleted', `Its ${nounOf(to.table)} is not on the server.`);
+    if (parent.deleted) return new Rejection('parent_deleted', `Its ${nounOf(to.table)} was deleted.`);
   }
   return isInDeletedStore(ledger, table, row) ? STORE_DELETED : null;
 }
 
-function checkRoom(ledger: Ledger, table: TableName, before: Row | null, after: Row): Rejection | null {
-  const planogram = isInsidePlanogram(table) ? ledger.planogramOf(table, after) : null;
-  if (!planogram) return null;
-  if (before && !before.deleted) {
-    if (ledger.planogramOf(table, before)?.id === planogram.id) return null;
-    // It would carry its contents past the size limit uncounted.
-    if (table !== 'positions')
-      return new Rejection('invalid', `A ${descriptorOf(table).noun} cannot move to another planogram.`);
+/** Devices get rows by their store and planogram, and those of the old one would never learn of the move. */
+function checkStaysPut(ledger: Ledger, table: TableName, before: Row | null, after: Row): Rejection | null {
+  for (const around of ['planograms', 'stores'] as const) {
+    const [from, to] = [before, after].map((row) => row && ledger.enclosingId(around, table, row));
+    if (from && from !== to)
+      return new Rejection('invalid', `A ${nounOf(table)} cannot move to another ${nounOf(around)}.`);
   }
-  if ((ledger.planogramSizes.get(planogram.id) ?? 0) < MAX_ROWS_PER_PLANOGRAM) return null;
+  return null;
+}
+
+function checkRoom(ledger: Ledger, table: TableName, before: Row | null, after: Row): Rejection | null {
+  const planogramId = isInsidePlanogram(table) && !isLive(before) && ledger.enclosingId('planograms', table, after);
+  if (!planogramId || (ledger.planogramSizes.get(planogramId) ?? 0) < MAX_ROWS_PER_PLANOGRAM) return null;
   return new Rejection(
     'invalid',
     `A planogram holds at most ${MAX_ROWS_PER_PLANOGRAM} segments, fixtures and positions.`,
   );
 }
 
+/** Twins that are stored already can still be edited. */
+function checkCodeFree(ledger: Ledger, table: TableName, before: Row | null, after: Row): Rejection | null {
+  const keepsCode = isLive(before) && codeKeyOf(table, before) === codeKeyOf(table, after);
+  if (keepsCode || !ledger.otherWithCodeOf(table, after)) return null;
+  const code = 'upc' in after ? after.upc : (after as Row<'stores'>).code;
+  return new Rejection('code_taken', `Another ${nounOf(table)} has the code ${code}.`);
+}
+
 function checkTableRule(ledger: Ledger, table: TableName, row: Row): Rejection | null {
-  if (table === 'stores') {
-    const { code } = row as Row<'stores'>;
-    const taken = ledger.liveStoresWithCode(code).some((other) => other.row.id !== row.id);
-    return taken ? new Rejection('code_taken', `Another store has the code ${code}.`) : null;
-  }
   if (table === 'fixtures' && !holdsPositions((row as Row<'fixtures'>).type)) return checkEmpty(ledger, table, row.id);
   if (table === 'positions') {
     const fixture = ledger.get('fixtures', (row as Row<'positions'>).fixtureId);
@@ -90,6 +103,8 @@ export function checkReferences(ledger: Ledger, table: TableName, before: Row | 
   if (after.deleted) return checkDelete(ledger, table, after);
   return (
     checkParentsLive(ledger, table, after) ??
+    checkStaysPut(ledger, table, before, after) ??
+    checkCodeFree(ledger, table, before, after) ??
     checkTableRule(ledger, table, after) ??
     checkRoom(ledger, table, before, after)
   );

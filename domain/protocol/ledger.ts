@@ -1,11 +1,10 @@
 import {
   byTable,
+  codeKeyOf,
   enclosingId,
-  fieldValue,
-  foldCase,
   ownerOf,
   pathUp,
-  referencesOf,
+  referencesIn,
   rowKey,
   TABLE_NAMES,
   type Row,
@@ -21,8 +20,8 @@ export interface Receipt {
   key: string;
   /** From `rowKey`. */
   rowKey: string;
-  /** Whether the change stamped its row, and so can be the base of a chain. */
-  wrote: boolean;
+  /** Whether its row is as the change meant it, and so can be the base of a chain. */
+  isBase: boolean;
   result: ChangeResult;
 }
 
@@ -41,16 +40,10 @@ export function isInsidePlanogram(table: TableName): boolean {
   return INSIDE_PLANOGRAM[table];
 }
 
-function codeKey(code: string): string {
-  return `code/${foldCase(code)}`;
-}
-
-/** What a row can be found by: the rows that it refers to, or a store's code. */
+/** What a row can be found by: its code, or the rows that it refers to. */
 function handlesOf(table: TableName, row: Row): string[] {
-  if (table === 'stores') return [codeKey((row as Row<'stores'>).code)];
-  return referencesOf(table).map((reference) =>
-    rowKey({ table: reference.table, rowId: fieldValue(row, reference.field) as string }),
-  );
+  const code = codeKeyOf(table, row);
+  return code ? [code] : referencesIn(table, row).map(rowKey);
 }
 
 /** The part of a workspace that some pushes touch, in memory, with what they have written to it so far. */
@@ -60,7 +53,7 @@ export class Ledger {
   readonly planogramSizes = new Map<string, number>();
 
   private readonly tables = new Map(TABLE_NAMES.map((table) => [table, new Map<string, TableRow>()]));
-  /** Built when first asked, since plain edits never do. It keeps replaced versions, which readers skip. */
+  /** Built when first asked, since plain edits never do. It keeps replaced versions until a reader meets them. */
   private byHandle: Map<string, Set<TableRow>> | null = null;
   private readonly journal: { before: TableRow | undefined; after: TableRow }[] = [];
 
@@ -112,21 +105,22 @@ export class Ledger {
     this.newReceipts.push(receipt);
   }
 
-  /** A row's live children, or a product's live positions. */
-  liveReferrers(table: TableName, id: string): TableRow[] {
+  /** Some of a row's live children, or of a product's live positions: at least one in each planogram that has any. */
+  liveReferrers(table: TableName, id: string): Iterable<TableRow> {
     return this.liveRowsBy(rowKey({ table, rowId: id }));
   }
 
-  liveStoresWithCode(code: string): TableRow[] {
-    return this.liveRowsBy(codeKey(code));
+  otherWithCodeOf(table: TableName, row: Row): StampedRow | null {
+    const code = codeKeyOf(table, row);
+    const others = [...(code ? this.liveRowsBy(code) : [])].map((other) => other.row).filter(({ id }) => id !== row.id);
+    // Of twins that are stored already, it is the same one in whatever order they were read.
+    return others.sort((one, other) => (one.id < other.id ? -1 : 1))[0] ?? null;
   }
 
-  /** The planogram that a row is, or lies in. */
-  planogramOf(table: TableName, row: Row): Row<'planograms'> | null {
-    if (table === 'planograms') return row as Row<'planograms'>;
+  /** The id of the row of `around` that `row` lies in. */
+  enclosingId(around: TableName, table: TableName, row: Row): string | null {
     const owner = ownerOf(table, row);
-    const id = owner && enclosingId('planograms', owner, (ref) => this.get(ref.table, ref.rowId));
-    return id ? this.get('planograms', id) : null;
+    return owner && enclosingId(around, owner, (ref) => this.get(ref.table, ref.rowId));
   }
 
   private entry(table: TableName, id: string): TableRow | undefined {
@@ -140,17 +134,21 @@ export class Ledger {
     }
   }
 
-  private liveRowsBy(handle: string): TableRow[] {
+  private *liveRowsBy(handle: string): Generator<TableRow> {
     if (!this.byHandle) {
       this.byHandle = new Map();
       for (const entries of this.tables.values()) for (const entry of entries.values()) this.index(entry);
     }
-    return [...(this.byHandle.get(handle) ?? [])].filter((entry) => this.entry(entry.table, entry.row.id) === entry);
+    const entries = this.byHandle.get(handle);
+    for (const entry of entries ?? []) {
+      if (this.entry(entry.table, entry.row.id) === entry) yield entry;
+      else entries?.delete(entry);
+    }
   }
 
   private count(entry: TableRow | undefined, step: number): void {
     if (!entry || entry.row.deleted || !isInsidePlanogram(entry.table)) return;
-    const planogram = this.planogramOf(entry.table, entry.row);
-    if (planogram) this.planogramSizes.set(planogram.id, (this.planogramSizes.get(planogram.id) ?? 0) + step);
+    const id = this.enclosingId('planograms', entry.table, entry.row);
+    if (id) this.planogramSizes.set(id, (this.planogramSizes.get(id) ?? 0) + step);
   }
 }

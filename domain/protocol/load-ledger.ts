@@ -1,42 +1,53 @@
+import { groupBy } from '@/domain/group-by';
 import {
-  fieldValue,
-  holdsPositions,
+  byTable,
+  codeKeyOf,
   descriptorOf,
+  holdsPositions,
+  isLive,
+  mayEdit,
+  ownerOf,
+  referencesIn,
   referencesOf,
   TABLE_NAMES,
   type Actor,
   type FixtureType,
   type Reference,
+  type Row,
+  type RowRef,
   type StampedRow,
   type TableName,
 } from '@/domain/rows';
 import { id as idSchema } from '@/domain/rows/values';
 
 import { isInsidePlanogram, Ledger, receiptKey, type Receipt } from './ledger';
-import type { Change } from './wire';
+import type { Change, PushRequest } from './wire';
 
 /** One workspace's stored state, read in batches. No method is called with an empty list. */
 export interface LedgerSource {
   receipts(keys: string[]): Promise<Receipt[]>;
   /** Tombstones included. */
   rows(table: TableName, ids: string[]): Promise<StampedRow[]>;
-  /** The live rows of `table` whose `reference.field` is one of `ids`. */
-  liveReferrers(table: TableName, reference: Reference, ids: string[]): Promise<StampedRow[]>;
-  liveStores(): Promise<StampedRow[]>;
+  /** Of the live rows of `table` but `except`, one for each of `ids` as its `reference` and each planogram. */
+  someReferrers(table: TableName, reference: Reference, ids: string[], except: string[]): Promise<StampedRow[]>;
+  /** The live rows with these `codeKeyOf`s. */
+  withCodes(table: TableName, codes: string[]): Promise<StampedRow[]>;
   /** How many live segments, fixtures and positions each planogram holds. */
   planogramSizes(ids: string[]): Promise<Map<string, number>>;
 }
 
-export interface Push {
-  actor: Actor;
-  changes: Change[];
+export interface Push extends PushRequest {
+  actor: Actor & { storeIds?: readonly string[] | null };
 }
 
 const CHILDREN_FIRST = [...TABLE_NAMES].reverse();
 
-function idIn(payload: Change['payload'], field: string): string | undefined {
-  const value = payload?.[field];
-  return value === undefined ? undefined : idSchema.safeParse(value).data;
+/** The rows that an unchecked payload names. */
+function linksOf(table: TableName, payload: Change['payload']): RowRef[] {
+  const owner = descriptorOf(table).subject && payload && ownerOf(table, payload);
+  return [...referencesIn(table, payload), ...(owner ? [owner] : [])].filter(
+    (to) => TABLE_NAMES.includes(to.table) && idSchema.safeParse(to.rowId).success,
+  );
 }
 
 function mustBeUnreferenced({ table, op, payload }: Change): boolean {
@@ -55,51 +66,70 @@ function receiptKeysOf(pushes: Push[]): string[] {
   return [...keys];
 }
 
-/** Goes from children to parents, so that each table is read once and names what to read of the next. */
-async function loadRows(ledger: Ledger, changes: Change[], source: LedgerSource): Promise<void> {
-  const wanted = new Map(TABLE_NAMES.map((table) => [table, new Set<string>()]));
+/** The codes that these changes may give their rows. */
+function codesIn(ledger: Ledger, table: TableName, changes: Change[]): string[] {
+  const codes = new Set<string | null>();
+  const latest = new Map<string, object>();
+  for (const { rowId, op, payload } of changes) {
+    const stored = ledger.get(table, rowId);
+    if (stored) codes.add(codeKeyOf(table, stored));
+    const proposed = { ...(latest.get(rowId) ?? stored), ...payload };
+    const fields = op === 'upsert' && descriptorOf(table).fields.safeParse(proposed).data;
+    if (!fields) continue;
+    latest.set(rowId, fields);
+    codes.add(codeKeyOf(table, fields));
+  }
+  return [...codes].filter((code) => code !== null);
+}
+
+/** Goes from children to parents, so that each table names what to read of the next. */
+async function loadRows(ledger: Ledger, pushes: Push[], source: LedgerSource): Promise<void> {
+  const wanted = byTable(() => new Set<string>());
   const hold = (table: TableName, rows: StampedRow[]): void => {
-    const references = referencesOf(table);
     for (const row of rows) {
       ledger.hold({ table, row });
-      for (const to of references) wanted.get(to.table)?.add(fieldValue(row, to.field) as string);
+      for (const to of [ownerOf(table, row), ...referencesIn(table, row)]) if (to) wanted[to.table].add(to.rowId);
+      if ('mergedInto' in row && row.mergedInto) wanted[table].add(row.mergedInto);
     }
   };
 
-  for (const { table, rowId, payload } of changes) {
-    wanted.get(table)?.add(rowId);
-    for (const to of referencesOf(table)) {
-      const id = idIn(payload, to.field);
-      if (id) wanted.get(to.table)?.add(id);
-    }
+  for (const { table, rowId, payload } of pushes.flatMap((push) => push.changes)) {
+    wanted[table].add(rowId);
+    for (const to of linksOf(table, payload)) wanted[to.table].add(to.rowId);
   }
+  // What lies around a row is read only for a change that its author's role allows.
+  const allowed = groupBy(
+    pushes.flatMap(({ actor, changes }) =>
+      changes.filter(({ table, op, seal }) => mayEdit(actor, table) || (seal && op === 'upsert')),
+    ),
+    ({ table }) => table,
+  );
+  const idsOf = (changes: Change[] = []): string[] => [...new Set(changes.map(({ rowId }) => rowId))];
 
-  const emptied = changes.filter(mustBeUnreferenced);
   for (const table of CHILDREN_FIRST) {
+    const changes = allowed.get(table) ?? [];
     for (const to of referencesOf(table)) {
-      const ids = emptied.filter((change) => change.table === to.table).map((change) => change.rowId);
-      if (ids.length > 0) hold(table, await source.liveReferrers(table, to, ids));
+      const emptied = idsOf(allowed.get(to.table)?.filter(mustBeUnreferenced));
+      if (emptied.length > 0) hold(table, await source.someReferrers(table, to, emptied, idsOf(changes)));
     }
-    const ids = [...(wanted.get(table) ?? [])].filter((id) => !ledger.get(table, id));
-    if (ids.length > 0) hold(table, await source.rows(table, ids));
+    while (wanted[table].size > 0) {
+      const ids = [...wanted[table]].filter((id) => !ledger.get(table, id));
+      wanted[table].clear();
+      if (ids.length > 0) hold(table, await source.rows(table, ids));
+    }
+    const codes = descriptorOf(table).code ? codesIn(ledger, table, changes) : [];
+    if (codes.length > 0) hold(table, await source.withCodes(table, codes));
   }
-
-  if (changes.some(({ table, op }) => table === 'stores' && op === 'upsert')) hold('stores', await source.liveStores());
 }
 
 /** Counting a planogram's rows is the one costly read, so plain edits go without it. */
 function planogramsThatMayGrow(ledger: Ledger, changes: Change[]): string[] {
   const ids = new Set<string>();
   for (const { table, rowId, op, payload } of changes) {
-    const to = descriptorOf(table).parent;
-    if (op === 'delete' || !to || !isInsidePlanogram(table)) continue;
     const row = ledger.get(table, rowId);
-    const oldParentId = row ? (fieldValue(row, to.field) as string) : undefined;
-    const parentId = idIn(payload, to.field) ?? oldParentId;
-    if (!parentId || (parentId === oldParentId && !row?.deleted)) continue;
-    const parent = ledger.get(to.table, parentId);
-    const planogram = parent && ledger.planogramOf(to.table, parent);
-    if (planogram) ids.add(planogram.id);
+    if (op === 'delete' || !isInsidePlanogram(table) || isLive(row)) continue;
+    const id = ledger.enclosingId('planograms', table, { ...row, ...payload } as Row);
+    if (id && ledger.get('planograms', id)) ids.add(id);
   }
   return [...ids];
 }
@@ -112,7 +142,7 @@ export async function loadLedger(pushes: Push[], source: LedgerSource): Promise<
   const keys = receiptKeysOf(pushes);
   if (keys.length > 0) for (const receipt of await source.receipts(keys)) ledger.receipts.set(receipt.key, receipt);
 
-  await loadRows(ledger, changes, source);
+  await loadRows(ledger, pushes, source);
 
   const growing = planogramsThatMayGrow(ledger, changes);
   if (growing.length > 0)

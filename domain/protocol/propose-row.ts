@@ -1,18 +1,33 @@
 import {
+  afterGivingWay,
   describeProblems,
   descriptorOf,
+  editStampOf,
   mayDeleteAttachment,
   mayEdit,
+  mergedIntoOf,
   newRow,
   rowKey,
+  sameFields,
+  stillGivingWay,
   type Actor,
   type Attachment,
+  type FieldValues,
   type Row,
+  type TableName,
 } from '@/domain/rows';
 
 import { receiptKey, type Ledger } from './ledger';
 import { Rejection } from './rejection';
+import { sealOf, type Stamper } from './stamps';
 import type { Change } from './wire';
+
+export interface PushContext extends Stamper {
+  ledger: Ledger;
+}
+
+/** `agreed`: a colleague has set the same values. `void`: there is nothing to write. */
+export type Proposal = Row | Rejection | 'agreed' | 'void';
 
 const NIL_ID = '00000000-0000-0000-0000-000000000000';
 
@@ -23,9 +38,9 @@ function unseenAttachment(id: string, actor: Actor, createdAt: string): Attachme
   return { ...row, createdBy: actor.id, createdAt };
 }
 
-function proposeAttachmentDelete(ledger: Ledger, actor: Actor, id: string, now: number): Row | Rejection | null {
-  const attachment = ledger.get('attachments', id) ?? unseenAttachment(id, actor, new Date(now).toISOString());
-  if (attachment.deleted) return null;
+function proposeAttachmentDelete({ ledger, clock }: PushContext, actor: Actor, id: string): Proposal {
+  const attachment = ledger.get('attachments', id) ?? unseenAttachment(id, actor, new Date(clock.now).toISOString());
+  if (attachment.deleted) return 'void';
   if (mayDeleteAttachment(actor, attachment)) return { ...attachment, deleted: true };
   return new Rejection('forbidden', 'Only its uploader or a manager can delete an attachment.');
 }
@@ -37,39 +52,72 @@ function forbidden({ table }: Change): Rejection {
 }
 
 /** The version of the row that the change was made on. */
-function baseOf(ledger: Ledger, actor: Actor, change: Change): string | null | Rejection {
+export function baseOf(ledger: Ledger, actor: Actor, change: Change): string | null | Rejection {
   if (!change.after) return change.baseUpdatedAt;
   const earlier = ledger.receipts.get(receiptKey(actor.id, change.after));
   if (earlier?.result.status !== 'ok' || earlier.rowKey !== rowKey(change)) {
     return new Rejection('chain', `An earlier change to this ${descriptorOf(change.table).noun} was not applied.`);
   }
+  const { row, set } = earlier.result;
   // A delete that found the row gone must not let its undo revive what a colleague deleted.
-  return earlier.wrote && earlier.result.row ? earlier.result.row.updatedAt : change.baseUpdatedAt;
+  return (earlier.isBase && (row ?? set)?.updatedAt) || change.baseUpdatedAt;
 }
 
-/** The row as the change would leave it, judged on that row alone. Null when there is nothing to write. */
-export function proposeRow(ledger: Ledger, actor: Actor, change: Change, now: number): Row | Rejection | null {
-  const { table, rowId, op, payload } = change;
-  if (table === 'attachments' && op === 'delete') return proposeAttachmentDelete(ledger, actor, rowId, now);
-  if (!mayEdit(actor, table)) return forbidden(change);
-
-  const base = baseOf(ledger, actor, change);
-  if (base instanceof Rejection) return base;
-
-  const current = ledger.get(table, rowId);
-  if (op === 'delete' && (!current || current.deleted)) return null;
-  if (current && base !== current.updatedAt && (base === null || Date.parse(current.updatedAt) > Date.parse(base))) {
-    return new Rejection(
-      'stale',
-      `This ${descriptorOf(table).noun} was ${current.deleted ? 'deleted' : 'changed'} in the meantime.`,
-    );
-  }
-  if (op === 'delete') return { ...current, deleted: true } as Row;
-
-  if (!payload) return new Rejection('invalid', 'An upsert needs a payload.');
-  if (payload.deleted === true && !current?.deleted)
-    return new Rejection('invalid', 'To delete a row, send the op "delete".');
+function checked(table: TableName, rowId: string, current: Row | null, payload: FieldValues): Row | Rejection {
   const fields = descriptorOf(table).fields.safeParse({ ...current, ...payload });
   if (!fields.success) return new Rejection('invalid', describeProblems(fields.error));
   return { id: rowId, ...current, ...fields.data, deleted: false } as Row;
+}
+
+function proposeGivingWay(current: Row | null, { table, rowId, payload }: Change, seen: FieldValues): Proposal {
+  const moved = current && afterGivingWay(table, current, payload ?? {}, seen);
+  return moved && moved !== current ? checked(table, rowId, moved, {}) : 'void';
+}
+
+/** Anyone may add a row exactly as this server once held it, or find that someone else has. */
+function proposeSealed(context: PushContext, current: Row | null, change: Change): Proposal {
+  const { table, rowId, op, payload, seal } = change;
+  const row = op === 'upsert' && seal ? checked(table, rowId, null, payload ?? {}) : null;
+  if (!row || row instanceof Rejection || sealOf(context, table, row) !== seal) return forbidden(change);
+  if (!current) return row;
+  return current.deleted && !mergedIntoOf(current) ? forbidden(change) : 'void';
+}
+
+function isStale(current: Row, base: string | null): boolean {
+  const edited = editStampOf(current) ?? '';
+  return base !== edited && (base === null || Date.parse(edited) > Date.parse(base));
+}
+
+function stale(table: TableName, { deleted }: Row): Rejection {
+  return new Rejection(
+    'stale',
+    `This ${descriptorOf(table).noun} was ${deleted ? 'deleted' : 'changed'} in the meantime.`,
+  );
+}
+
+/** The row as the change would leave it, judged on that row alone. */
+export function proposeRow(context: PushContext, actor: Actor, change: Change): Proposal {
+  const { table, rowId, op, payload, incidental } = change;
+  if (table === 'attachments' && op === 'delete') return proposeAttachmentDelete(context, actor, rowId);
+  const current = context.ledger.get(table, rowId);
+  if (!mayEdit(actor, table)) return proposeSealed(context, current, change);
+  if (incidental) return proposeGivingWay(current, change, incidental);
+
+  const base = baseOf(context.ledger, actor, change);
+  if (base instanceof Rejection) return base;
+  if (op === 'delete') {
+    if (!current || current.deleted) return 'void';
+    return isStale(current, base) ? stale(table, current) : { ...current, deleted: true };
+  }
+
+  const row = payload
+    ? checked(table, rowId, current, payload)
+    : new Rejection('invalid', 'An upsert needs a payload.');
+  if (current && isStale(current, base)) {
+    const agrees = !current.deleted && !(row instanceof Rejection) && sameFields(table, current, row);
+    return agrees ? 'agreed' : stale(table, current);
+  }
+  if (payload?.deleted === true && !current?.deleted)
+    return new Rejection('invalid', 'To delete a row, send the op "delete".');
+  return row instanceof Rejection ? row : Object.assign(row, stillGivingWay(row, payload ?? {}));
 }

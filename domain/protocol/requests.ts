@@ -1,9 +1,9 @@
 import { z } from 'zod';
 
-import { attachmentFields, ROLES, TABLE_NAMES } from '@/domain/rows';
-import { email, id, password } from '@/domain/rows/values';
+import { attachmentFields, TABLE_NAMES } from '@/domain/rows';
+import { id } from '@/domain/rows/values';
 
-import { MAX_PULL_LIMIT } from './wire';
+import { MAX_PLANOGRAMS_PER_SNAPSHOT, MAX_PULL_LIMIT } from './wire';
 
 const time = z.iso.datetime({ offset: true, error: 'This must be an ISO time such as 2025-01-31T09:30:00.000Z' });
 
@@ -15,21 +15,42 @@ function optional<S extends z.ZodType>(schema: S): z.ZodType<z.output<S> | undef
   return z.preprocess((value) => (value === null || value === '' ? undefined : value), schema.optional()).optional();
 }
 
+/** In a query a list is joined by commas, and an empty one is written "none". */
+function listOf<S extends z.ZodType>(item: S, most: number): z.ZodType<z.output<S>[]> {
+  const split = (value: unknown): unknown =>
+    typeof value !== 'string' ? value : value === 'none' ? [] : value.split(',');
+  return z.preprocess(split, z.array(item).max(most));
+}
+
+const flag = optional(z.union([z.boolean(), z.stringbool()]));
+
+const fields = z.record(z.string(), z.unknown(), 'This must be an object or null');
+
 const change = z.object({
   // A device's row number is not unique across devices, so a receipt under it could swallow another edit.
   id: z.preprocess((value) => (typeof value === 'number' ? undefined : value), optional(label)).optional(),
   table: z.enum(TABLE_NAMES),
   rowId: id,
   op: z.enum(['upsert', 'delete']),
-  payload: z.record(z.string(), z.unknown(), 'This must be an object or null').nullable().default(null),
+  payload: fields.nullable().default(null),
   baseUpdatedAt: time.nullable().default(null),
   after: optional(label),
   groupId: optional(label),
+  editedAt: time.optional(),
+  incidental: fields.optional(),
+  broughtBack: time.optional(),
+  seal: label.optional(),
 });
 
-export const pushRequest = z.object({ changes: z.array(change), head: optional(label) });
+export const pushRequest = z.object({
+  changes: z.array(change),
+  head: optional(label),
+  sentAt: optional(time),
+  brief: flag,
+});
 
 const LIMIT_PROBLEM = `This must be a whole number from 1 to ${MAX_PULL_LIMIT}`;
+const MOST_STORES = 5000;
 
 export const pullRequest = z.object({
   since: optional(time),
@@ -37,27 +58,19 @@ export const pullRequest = z.object({
     z.coerce.number(LIMIT_PROBLEM).int(LIMIT_PROBLEM).min(1, LIMIT_PROBLEM).max(MAX_PULL_LIMIT, LIMIT_PROBLEM),
   ),
   head: optional(label),
+  stores: optional(listOf(id, MOST_STORES)),
+  tables: optional(listOf(z.enum(TABLE_NAMES), TABLE_NAMES.length)),
+  live: flag,
+  placed: flag,
 });
 
-export const waitRequest = z.object({ since: optional(time) });
+export const snapshotRequest = pullRequest
+  .pick({ head: true, live: true, placed: true })
+  .extend({ ids: listOf(id, MAX_PLANOGRAMS_PER_SNAPSHOT) });
+
+export const waitRequest = pullRequest.pick({ since: true, stores: true });
 
 /** The form fields of an upload. */
 export const uploadRequest = attachmentFields
   .pick({ parentType: true, parentId: true, fileName: true })
   .extend({ id: optional(id), editedAt: optional(time), sentAt: optional(time) });
-
-/** Any text may be tried as a password; only a new one must meet the rules. */
-const triedPassword = z.string().max(1000);
-
-export const credentials = z.object({ email, password: triedPassword });
-
-export const passwordChangeRequest = z.object({ currentPassword: triedPassword, newPassword: password });
-
-export const newUserRequest = z.object({ email, password, role: z.enum(ROLES), singleStoreId: id.nullish() });
-
-export const userChangeRequest = z.strictObject({
-  role: z.enum(ROLES).optional(),
-  singleStoreId: id.nullish(),
-  disabled: z.boolean().optional(),
-  password: password.optional(),
-});

@@ -1,4 +1,12 @@
-import type { Row, RowsByTable, StampedRow, TableName } from '@/domain/rows';
+import {
+  contentOf,
+  descriptorOf,
+  editStampOf,
+  type Row,
+  type RowsByTable,
+  type StampedRow,
+  type TableName,
+} from '@/domain/rows';
 
 export interface TableRow {
   table: TableName;
@@ -20,27 +28,46 @@ export class StampClock {
   }
 }
 
-export interface Writer {
+/** What stamping a row takes of its workspace. */
+export interface Stamper {
   workspaceId: string;
-  /** Null for the command line. */
-  userId: string | null;
   clock: StampClock;
-  /** When the user made the edit, if not just now. */
-  editedAt?: string;
+  /** A digest that only this workspace's server can make. */
+  sign(text: string): string;
 }
 
-const NAMES_ITS_WORKSPACE = new Set<TableName>(['users', 'stores', 'products', 'highlightRules']);
+export interface Edit {
+  /** Null for the command line. */
+  userId: string | null;
+  /** When the user made it, if not just now. */
+  editedAt?: string;
+  broughtBack?: string;
+}
 
-/** The row as the server stores it, with the fields that only the server sets. */
-export function stampRow(table: TableName, row: Row, { workspaceId, userId, clock, editedAt }: Writer): StampedRow {
-  const stamped = {
-    ...row,
-    updatedAt: clock.next(),
-    updatedBy: userId,
-    editedAt: editedAt ?? new Date(clock.now).toISOString(),
-  };
-  if (NAMES_ITS_WORKSPACE.has(table)) return Object.assign(stamped, { workspaceId });
+/** A field user's work needs stores and products, and so may bring back, unchanged, those that a restore lost. */
+export function sealOf({ sign }: Stamper, table: TableName, row: Row): string | null {
+  if (table !== 'stores' && table !== 'products') return null;
+  const content = contentOf(row);
+  const fields = Object.keys(content).sort();
+  return sign(JSON.stringify([table, row.id, fields.map((field) => content[field])]));
+}
+
+/** The row as the server stores it after an edit, with the fields that only the server sets. */
+export function stampRow(stamper: Stamper, table: TableName, row: Row, edit: Edit): StampedRow {
+  const { workspaceId, clock } = stamper;
+  const { parent, subject } = descriptorOf(table);
+  const editedAt = edit.editedAt ?? new Date(clock.now).toISOString();
+  const stamped = { ...row, updatedAt: clock.next(), updatedBy: edit.userId, editedAt };
+  if (row.editStamp) stamped.editStamp = null;
+  if (edit.broughtBack) stamped.broughtBack = edit.broughtBack;
+  const seal = sealOf(stamper, table, row);
+  if (!parent && !subject) return Object.assign(stamped, { workspaceId }, seal && { seal });
   // Only the planogram's own row counts: stamping it for a child's edit would make colleagues conflict.
   if (table === 'planograms') return Object.assign(stamped, { version: ((row as Row<'planograms'>).version ?? 0) + 1 });
   return stamped;
+}
+
+/** For a change that is nobody's edit of the row: devices pull it, and its author and time stay. */
+export function stampInPassing({ clock }: Stamper, row: Row): StampedRow {
+  return { ...row, editStamp: editStampOf(row), updatedAt: clock.next() };
 }

@@ -1,13 +1,14 @@
-import { MEGABYTE, type Attachment, type Role, type StampedRow, type TableName } from '@/domain/rows';
+import { MEGABYTE, type Attachment, type StampedRow, type TableName } from '@/domain/rows';
 
 export const MAX_CHANGES_PER_PUSH = 20_000;
 export const MAX_PUSH_BYTES = 16 * MEGABYTE;
 export const MAX_PULL_LIMIT = 20_000;
 export const MAX_ROWS_IN_UNPAGED_PULL = 200_000;
+export const MAX_PLANOGRAMS_PER_SNAPSHOT = 50;
 export const WAIT_MS = 10_000;
 
 /** Every path that the server answers itself; any other belongs to the browser app. */
-export const API_PREFIXES = ['/auth/', '/sync/', '/attachments', '/users', '/health'];
+export const API_PREFIXES = ['/auth/', '/sync/', '/attachments', '/users', '/catalogue/', '/health'];
 
 export interface Credentials {
   email: string;
@@ -23,18 +24,50 @@ export interface PullRequest {
   since?: string;
   limit?: number;
   head?: string;
+  /** Narrows the rows that lie in a store to these stores. */
+  stores?: string[];
+  tables?: TableName[];
+  /** Leaves out tombstones. */
+  live?: boolean;
+  /** Adds the products that the page's positions place. */
+  placed?: boolean;
+}
+
+export interface SnapshotRequest extends Pick<PullRequest, 'head' | 'live' | 'placed'> {
+  /** Of planograms. */
+  ids: string[];
+}
+
+export type WaitRequest = Pick<PullRequest, 'since' | 'stores'>;
+
+/** What every sync reply says of the server. A server of format 1 sends only the head. */
+export interface ServerState {
+  head: string;
+  /** Its `ROW_FORMAT`. */
+  format?: number;
 }
 
 export type PulledTables = { [T in TableName]: StampedRow<T>[] };
 
-export interface PullReply {
+export interface PullReply extends ServerState {
   tables: PulledTables;
-  /** The last stamp in this page, to send as the next `since`. */
+  /** To send as the next `since`: the last stamp in this page, or the workspace's if no page follows. */
   cursor: string;
   hasMore: boolean;
-  head: string;
-  /** How many rows follow this page. Sent with a first download's first page, for its progress. */
+  /** How many rows follow this page. Sent with a first page, for its progress. */
   remaining?: number;
+  /** The workspace's stamp, and the time, as the page was read. */
+  newest?: string;
+  now?: string;
+  /** For a pull by stores: the counts that have changed, by store, and the stores that the caller may not use. */
+  planogramCounts?: Record<string, number>;
+  denied?: string[];
+}
+
+/** Whole planograms, as they were at the stamp `newest`. */
+export interface SnapshotReply extends ServerState {
+  tables: PulledTables;
+  newest: string;
 }
 
 export interface Change {
@@ -49,11 +82,22 @@ export interface Change {
   after?: string;
   /** Consecutive changes that share it apply together or not at all. */
   groupId?: string;
+  /** When the user made it, by the clock that gives the push's `sentAt`. */
+  editedAt?: string;
+  /** Marks a change that only makes room. It holds what the payload's fields were, and the row's parent. */
+  incidental?: Record<string, unknown>;
+  /** The stamp of the version, lost in a restore, that this change brings back. */
+  broughtBack?: string;
+  /** That version's `seal`, if it has one. */
+  seal?: string;
 }
 
 export interface PushRequest {
   changes: Change[];
   head?: string;
+  sentAt?: string;
+  /** Allows a result to give `set` in place of `row`. */
+  brief?: boolean;
 }
 
 export type ConflictReason =
@@ -63,14 +107,17 @@ export interface ChangeResult {
   id: string | null;
   status: 'ok' | 'conflict';
   /** The server's row, or null if it has none that the caller may see. */
-  row: StampedRow | null;
+  row?: StampedRow | null;
+  /** What makes the server's row of the change's base with its payload on top. */
+  set?: Record<string, unknown> & { updatedAt: string };
+  /** The product that was kept in place of this one, if their values differ. */
+  twin?: StampedRow<'products'>;
   reason?: ConflictReason;
   message?: string;
 }
 
-export interface PushReply {
+export interface PushReply extends ServerState {
   results: ChangeResult[];
-  head: string;
   /** If the push wrote rows: they are all that a pull from `since` would bring up to `cursor`. */
   covers?: { since: string; cursor: string };
 }
@@ -79,33 +126,19 @@ export interface WaitReply {
   changed: boolean;
 }
 
+/** `GET /catalogue/uses/:productId`: the first planograms that place a product. */
+export interface ProductUsesReply {
+  uses: { planogramId: string; planogramName: string; storeId: string; storeName: string }[];
+  hasMore: boolean;
+}
+
 export interface UploadReply {
   remoteId: string;
   row: Attachment & { updatedAt: string };
 }
 
-/** `POST /users`, for managers. */
-export interface NewUserRequest extends Credentials {
-  role: Role;
-  singleStoreId?: string | null;
-}
-
-/** `PATCH /users/:id`, for managers. */
-export interface UserChangeRequest {
-  role?: Role;
-  singleStoreId?: string | null;
-  disabled?: boolean;
-  password?: string;
-}
-
 export interface UserReply {
   user: StampedRow<'users'>;
-}
-
-/** `POST /auth/password`. It ends every session of the user, so the reply is a new `LoginReply`. */
-export interface PasswordChangeRequest {
-  currentPassword: string;
-  newPassword: string;
 }
 
 export interface ErrorReply {
@@ -117,7 +150,8 @@ export interface ErrorReply {
 
 export interface SyncApi {
   login(credentials: Credentials): Promise<LoginReply>;
-  pull(request: PullRequest): Promise<PullReply>;
+  pull(request: PullRequest, signal?: AbortSignal): Promise<PullReply>;
   push(request: PushRequest): Promise<PushReply>;
-  wait(since: string, signal: AbortSignal): Promise<WaitReply>;
+  snapshot(request: SnapshotRequest, signal?: AbortSignal): Promise<SnapshotReply>;
+  wait(request: WaitRequest, signal: AbortSignal): Promise<WaitReply>;
 }

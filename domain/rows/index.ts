@@ -2,6 +2,7 @@ export * from './attachment-limits';
 export * from './descriptor';
 export * from './fold';
 export * from './formats';
+export * from './giving-way';
 export * from './gtin';
 export * from './length';
 export * from './ordered-id';

@@ -20,7 +20,7 @@ export interface RowMeta {
   editStamp?: string | null;
   /** What was last set on purpose, for each field that has since made room. */
   gaveWay?: FieldValues | null;
-  /** If the last edit brought the row back after a restore: the stamp of that lost version. */
+  /** The stamp of the version, lost in a restore, that a device has brought back. */
   broughtBack?: string | null;
 }
 
@@ -125,6 +125,17 @@ export function sameFields(table: TableName, one: object, other: object): boolea
 /** A pending edit or delete leaves the stamp as it was, so that alone does not tell. */
 export function sameVersion(table: TableName, one: Row, other: Row): boolean {
   return one.updatedAt === other.updatedAt && one.deleted === other.deleted && sameFields(table, one, other);
+}
+
+/** Equal for rows that share their table's unique code. Null in a table that has none. */
+export function codeKeyOf(table: TableName, row: object): string | null {
+  const { code } = descriptorOf(table);
+  return code && `${table}/${code.of(row as FieldValues)}`;
+}
+
+/** The product that took the place of a deleted twin. */
+export function mergedIntoOf(row: Row | null): string | null {
+  return (row?.deleted && 'mergedInto' in row && row.mergedInto) || null;
 }
 
 export function isLive<Held extends Row>(row: Held | null | undefined): row is Held & { deleted: false } {

@@ -1,16 +1,19 @@
 import { t } from 'i18next';
 
 import { added, removed, singleChange, updated } from '@/domain/editing/change-set';
-import { newRow, type Fields, type Store } from '@/domain/rows';
+import { mayUseStore, newRow, type Fields, type Store } from '@/domain/rows';
 import { useLocalQuery, type LocalQuery } from '@/hooks/data/use-local-query';
-import { useWorkspace } from '@/hooks/session/use-workspace';
+import { useCurrentUser, useWorkspace } from '@/hooks/session/use-workspace';
 import { findRow } from '@/services/database/rows.queries';
 import { findStoreWithCode, selectStores, type ListedStore } from '@/services/stores/stores.queries';
 
 export type { ListedStore } from '@/services/stores/stores.queries';
 
+/** Those that the user may use. */
 export function useStores(typed: string): LocalQuery<ListedStore[]> {
-  return useLocalQuery(selectStores, [typed], ['stores', 'planograms']);
+  const user = useCurrentUser();
+  const query = useLocalQuery(selectStores, [typed], ['stores', 'planograms', 'holdings']);
+  return { ...query, data: query.data?.filter(({ store }) => mayUseStore(user, store.id)) };
 }
 
 interface StoreActions {

@@ -7,7 +7,7 @@ import type { SyncState, Tally, Waiting } from '@/services/sync/sync.types';
 
 export type { SyncState, Waiting } from '@/services/sync/sync.types';
 
-/** Renders again only when what `select` returns changes: `useSyncState((state) => state.download.finished)`. */
+/** Renders again only when what `select` returns changes: `useSyncState((state) => state.online)`. */
 export function useSyncState<Part>(select: (state: SyncState) => Part): Part {
   return useStore(useWorkspace().engine.state, useShallow(select));
 }

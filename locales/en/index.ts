@@ -10,6 +10,7 @@ import { editor } from './editor';
 import { editorSheets } from './editor-sheets';
 import { highlights } from './highlights';
 import { importing } from './importing';
+import { keeping } from './keeping';
 import { layout } from './layout';
 import { pdf } from './pdf';
 import { badge, navigation } from './shell';
@@ -33,6 +34,7 @@ export const en = {
   editorSheets,
   highlights,
   importing,
+  keeping,
   layout,
   problems: PROBLEM_TEXTS,
   syncStatus,

@@ -6,11 +6,12 @@ export const badge = {
   downloading: 'Downloading',
   pending: '{{count}} pending',
   strip: {
-    download: 'First download {{percent}}%. Then you can edit',
+    download: 'Downloading {{percent}}%. You can work meanwhile',
     offline: 'Offline. Edits are saved on this device',
     busy: 'Sync is delayed. Edits are saved on this device',
     signIn: 'Sign in again to sync your edits',
     refused: 'Sync was refused. Edits are saved on this device',
+    outdated: 'The server needs an update. Edits are saved here',
     device: 'Sync has stopped. See Sync status',
   },
   synced: 'Synced',

@@ -5,7 +5,16 @@ import type { Storage } from './storage';
 
 const RECORDS_PER_STATEMENT = 5000;
 
-const INTEGER_COLUMNS = new Set(['stamp', 'deleted', 'wrote', 'committed_at', 'used_at', 'tried_at']);
+const INTEGER_COLUMNS = new Set([
+  'stamp',
+  'deleted',
+  'wrote',
+  'committed_at',
+  'used_at',
+  'tried_at',
+  'row_format',
+  'planograms',
+]);
 
 /** `column in (…)` with the list as one parameter, however long it is. */
 export function isAnyOf({ engine }: Storage, column: string, values: string[]): RawBuilder<SqlBool> {

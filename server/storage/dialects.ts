@@ -4,8 +4,9 @@ import {
   PostgresDialect,
   SqliteAdapter,
   SqliteDialect,
+  SqliteDriver,
+  type DatabaseConnection,
   type Dialect,
-  type DialectAdapter,
 } from 'kysely';
 import pg from 'pg';
 
@@ -29,12 +30,6 @@ class AtomicMigrationsAdapter extends SqliteAdapter {
   }
 }
 
-class AtomicMigrationsDialect extends SqliteDialect {
-  override createAdapter(): DialectAdapter {
-    return new AtomicMigrationsAdapter();
-  }
-}
-
 export function sqliteDialect(file: string): Dialect {
   const database = new Database(file, { timeout: BUSY_TIMEOUT_MS });
   database.pragma('journal_mode = WAL');
@@ -49,7 +44,18 @@ export function sqliteDialect(file: string): Dialect {
     prepared.set(text, statement);
     return statement;
   };
-  return new AtomicMigrationsDialect({ database: { prepare, close: () => database.close() } });
+  const config = { database: { prepare, close: () => database.close() } };
+
+  class Driver extends SqliteDriver {
+    /** SQLite rolls back by itself on a full disk. A second rollback would fail, and hide that cause. */
+    override async rollbackTransaction(connection: DatabaseConnection): Promise<void> {
+      if (database.inTransaction) await super.rollbackTransaction(connection);
+    }
+  }
+  return Object.assign(new SqliteDialect(config), {
+    createDriver: () => new Driver(config),
+    createAdapter: () => new AtomicMigrationsAdapter(),
+  });
 }
 
 export function postgresDialect(connectionString: string): Dialect {

@@ -1,15 +1,23 @@
+import { createHmac } from 'node:crypto';
+
 import { sql } from 'kysely';
 
-import { StampClock, stampRow, type RowTables, type TableRow } from '@/domain/protocol/stamps';
+import { StampClock, stampRow, type RowTables, type Stamper, type TableRow } from '@/domain/protocol/stamps';
 import { TABLE_NAMES, type Row, type StampedRow, type TableName } from '@/domain/rows';
 
 import { logHead } from './heads';
-import { saveRows, type WorkspaceStorage } from './rows';
+import type { WorkspaceStorage } from './rows';
+import { saveRows } from './save-rows';
 import { inTransaction } from './storage';
+import { inTodaysFormat } from './upgrade-rows';
 
 /** A transaction that holds its workspace's clock. */
-export interface LockedWorkspace extends WorkspaceStorage {
-  clock: StampClock;
+export interface LockedWorkspace extends WorkspaceStorage, Stamper {}
+
+const SEAL_LENGTH = 12;
+
+function signer(secret: string): Stamper['sign'] {
+  return (text) => createHmac('sha256', secret).update(text).digest('base64url').slice(0, SEAL_LENGTH);
 }
 
 /**
@@ -26,14 +34,17 @@ export async function withLockedClock<T>(
     // An update, unlike a select, takes the write lock on both databases.
     const before = await clockRow
       .set({ stamp: sql`stamp` })
-      .returning(['stamp', 'head'])
+      .returning(['stamp', 'head', 'secret'])
       .executeTakeFirstOrThrow();
-    const locked = { ...workspace, db, clock: new StampClock(before.stamp, Math.floor(workspace.now())) };
+    // A workspace is set up by its first commit.
+    const setUp = before.secret ? null : inTodaysFormat();
+    const clock = new StampClock(before.stamp, Math.floor(workspace.now()));
+    const locked = { ...workspace, db, clock, sign: signer(setUp?.secret ?? before.secret) };
     const value = await work(locked);
     if (locked.clock.last === before.stamp) return { value, head: before.head, stamp: null };
 
     const after = { stamp: locked.clock.last, head: await logHead(locked, locked.clock.last) };
-    await clockRow.set(after).execute();
+    await clockRow.set({ ...after, ...setUp }).execute();
     return { value, ...after };
   });
   if (stamp !== null) for (const listener of workspace.commitListeners) listener(workspaceId, stamp);
@@ -47,7 +58,7 @@ export async function writeRow<T extends TableName>(
   userId: string | null,
   editedAt?: string,
 ): Promise<StampedRow<T>> {
-  const stamped = stampRow(table, row as Row, { ...locked, userId, editedAt });
+  const stamped = stampRow(locked, table, row as Row, { userId, editedAt });
   await saveRows(locked, [{ table, row: stamped }]);
   return stamped as StampedRow<T>;
 }
@@ -63,9 +74,8 @@ export async function writeRows(
 ): Promise<TableRow[]> {
   const { value } = await withLockedClock(workspace, async (locked) => {
     const given = typeof tables === 'function' ? await tables(locked) : tables;
-    const writer = { ...locked, userId };
     const rows = TABLE_NAMES.flatMap((table) =>
-      (given[table] ?? []).map((row) => ({ table, row: stampRow(table, row, writer) })),
+      (given[table] ?? []).map((row) => ({ table, row: stampRow(locked, table, row, { userId }) })),
     );
     await saveRows(locked, rows);
     return rows;

@@ -37,6 +37,21 @@ const MIGRATIONS: Record<string, Migration> = {
     'create index attempts_by_address on sign_in_attempts (address)',
     'create index attempts_by_time on sign_in_attempts (tried_at)',
   ),
+  // `upgradeRows` fills the new columns, and the counts.
+  '002-sync-by-store': statements(
+    "alter table workspaces add secret text not null default ''",
+    'alter table workspaces add row_format integer not null default 1',
+    "alter table synced_rows add store_id text not null default ''",
+    'alter table synced_rows add planogram_id text',
+    'alter table synced_rows add code text',
+    'create index rows_by_store on synced_rows (workspace_id, store_id, stamp, table_name)',
+    'create index rows_by_planogram on synced_rows (planogram_id) where planogram_id is not null',
+    'create index rows_by_code on synced_rows (code) where code is not null',
+    `create table planogram_counts (
+      workspace_id text not null, store_id text not null, stamp bigint not null, planograms integer not null,
+      primary key (workspace_id, store_id))`,
+    'create index counts_by_stamp on planogram_counts (workspace_id, stamp)',
+  ),
 };
 
 export async function migrate(db: Kysely<Schema>): Promise<void> {

@@ -13,12 +13,12 @@ export async function receiptsByKey(storage: Storage, keys: string[]): Promise<R
   return found.map(({ id, row_key, wrote, result }) => ({
     key: id,
     rowKey: row_key,
-    wrote: wrote === 1,
+    isBase: wrote === 1,
     result: JSON.parse(result) as ChangeResult,
   }));
 }
 
 export function saveReceipts(storage: Storage, receipts: Receipt[]): Promise<void> {
-  const records = receipts.map(({ key, rowKey, wrote, result }) => [key, rowKey, Number(wrote), result]);
+  const records = receipts.map(({ key, rowKey, isBase, result }) => [key, rowKey, Number(isBase), result]);
   return insertMany(storage, { table: 'receipts', columns: ['id', 'row_key', 'wrote', 'result'] }, records);
 }

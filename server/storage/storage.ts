@@ -6,6 +6,7 @@ import { Kysely } from 'kysely';
 import { postgresDialect, sqliteDialect } from './dialects';
 import { migrate } from './migrations';
 import type { Schema } from './schema';
+import { upgradeRows } from './upgrade-rows';
 
 export interface Storage {
   db: Kysely<Schema>;
@@ -32,13 +33,16 @@ export async function openStorage({ dataDir, databaseUrl, now = Date.now }: Stor
     ? postgresDialect(databaseUrl)
     : sqliteDialect(dataDir ? join(dataDir, SQLITE_FILE) : ':memory:');
   const db = new Kysely<Schema>({ dialect });
+  const engine = databaseUrl ? 'postgres' : 'sqlite';
+  const storage: Storage = { db, engine, dataDir: dataDir ?? null, now, commitListeners: new Set() };
   try {
     await migrate(db);
+    await upgradeRows(storage);
   } catch (error) {
     await db.destroy();
     throw error;
   }
-  return { db, engine: databaseUrl ? 'postgres' : 'sqlite', dataDir: dataDir ?? null, now, commitListeners: new Set() };
+  return storage;
 }
 
 export function closeStorage(storage: Storage): Promise<void> {

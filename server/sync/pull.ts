@@ -1,83 +1,136 @@
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 
 import { pullRequest } from '@/domain/protocol/requests';
-import { MAX_ROWS_IN_UNPAGED_PULL, type PullReply } from '@/domain/protocol/wire';
-import { TABLE_NAMES, type TableName } from '@/domain/rows';
-import { RequestRefusal, parseInput } from '@/server/request-refusal';
+import { MAX_ROWS_IN_UNPAGED_PULL, type PullReply, type PullRequest } from '@/domain/protocol/wire';
+import { mayUseStore, ROW_FORMAT, type User } from '@/domain/rows';
+import { parseInput, RequestRefusal } from '@/server/request-refusal';
+import { isAnyOf } from '@/server/storage/bulk';
 import { checkHead, timesOf } from '@/server/storage/heads';
 import type { WorkspaceStorage } from '@/server/storage/rows';
+import { EVERY_STORE } from '@/server/storage/save-rows';
+
+import { JOINED_BODIES, PLACED_IDS, replyJson, withPlaced, type JoinedTables } from './tables-json';
+
+export type Reader = Pick<User, 'storeIds'>;
+
+interface Selection extends Pick<PullRequest, 'tables' | 'live'> {
+  /** Null for all. */
+  stores: string[] | null;
+}
+
+/** The stores whose rows a caller gets, or null for all. */
+export function storesFor(reader: Reader, asked: string[] | undefined): string[] | null {
+  return asked ? [...new Set(asked)].filter((id) => mayUseStore(reader, id)) : reader.storeIds;
+}
+
+/** The first selected rows after `since`. By store it reads only those stores, however many others have changed. */
+function rowsAfter(
+  workspace: WorkspaceStorage,
+  selection: Selection,
+  since: number,
+  limit: number,
+  columns: string,
+): RawBuilder<unknown> {
+  const { stores, tables, live } = selection;
+  const selected = sql`workspace_id = ${workspace.workspaceId} and stamp > ${since}
+    ${tables ? sql`and ${isAnyOf(workspace, 'table_name', tables)}` : sql``} ${sql.raw(live ? 'and deleted = 0' : '')}`;
+  const select = sql.raw(`select ${columns} from synced_rows`);
+  const first = sql`order by stamp limit ${limit}`;
+  if (!stores) return sql`${select} where ${selected} ${first}`;
+  const places = [EVERY_STORE, ...stores];
+  const stamps =
+    workspace.engine === 'sqlite'
+      ? sql`select stamp from synced_rows indexed by rows_by_store where ${isAnyOf(workspace, 'store_id', places)} and ${selected} ${first}`
+      : sql`select stamp from unnest(cast(${places} as text[])) as place, lateral (
+          select stamp from synced_rows where store_id = place and ${selected} ${first}) as later ${first}`;
+  if (columns === 'stamp') return stamps;
+  const isAmongThem = workspace.engine === 'sqlite' ? sql`in (${stamps})` : sql`= any(array(${stamps}))`;
+  return sql`${select} where workspace_id = ${workspace.workspaceId} and stamp ${isAmongThem}`;
+}
 
 async function countAfter(
-  { db, workspaceId }: WorkspaceStorage,
-  stamp: number,
-  most = Number.MAX_SAFE_INTEGER,
+  workspace: WorkspaceStorage,
+  selection: Selection,
+  since: number,
+  most: number,
 ): Promise<number> {
-  const { rows } = await sql<{ count: number }>`
-    select count(*) as count from (
-      select 1 from synced_rows where workspace_id = ${workspaceId} and stamp > ${stamp} limit ${most}
-    ) as later`.execute(db);
+  const later = rowsAfter(workspace, selection, since, most, 'stamp');
+  const { rows } = await sql<{ count: number }>`select count(*) as count from (${later}) as later`.execute(
+    workspace.db,
+  );
   return rows[0]?.count ?? 0;
 }
 
-async function checkFitsOneReply(workspace: WorkspaceStorage, since: number): Promise<void> {
-  if ((await countAfter(workspace, since, MAX_ROWS_IN_UNPAGED_PULL + 1)) <= MAX_ROWS_IN_UNPAGED_PULL) return;
+async function checkFitsOneReply(workspace: WorkspaceStorage, selection: Selection, since: number): Promise<void> {
+  if ((await countAfter(workspace, selection, since, MAX_ROWS_IN_UNPAGED_PULL + 1)) <= MAX_ROWS_IN_UNPAGED_PULL) return;
   const message = `More than ${MAX_ROWS_IN_UNPAGED_PULL} rows have changed. Pull them in pages, with "limit".`;
   throw new RequestRefusal(400, 'limit_needed', message);
 }
 
-type Page = Record<TableName, string | null> & {
+interface Page extends JoinedTables {
   count: number;
   last: number | null;
+  newest: number;
   head: string;
   seen: string | null;
-};
+  placedIds?: string | null;
+  /** The members of a JSON object. */
+  counts?: string | null;
+}
 
-const JOINED_BODIES = sql.raw(
-  TABLE_NAMES.map((table) => `string_agg(body, ',') filter (where table_name = '${table}') as "${table}"`).join(),
-);
+/** Selects the workspace's `newest` stamp and `head`, and as `seen` its head at the stamp of the caller's. */
+export function vouching({ workspaceId }: WorkspaceStorage, head: string | undefined): RawBuilder<unknown> {
+  return sql`(select stamp from workspaces where id = ${workspaceId}) as newest,
+    (select head from workspaces where id = ${workspaceId}) as head,
+    (select head from heads where workspace_id = ${workspaceId} and stamp = ${timesOf(head).stamp}) as seen`;
+}
 
 /** One statement, so the rows and the head that vouches for them come from one snapshot. */
 async function readPage(
-  { db, workspaceId }: WorkspaceStorage,
+  workspace: WorkspaceStorage,
+  selection: Selection,
+  request: PullRequest,
   since: number,
   limit: number,
-  seenStamp: number,
 ): Promise<Page> {
+  const counts = sql`, (select string_agg('"' || store_id || '":' || planograms, ',') from planogram_counts
+    where workspace_id = ${workspace.workspaceId} and stamp > ${since}) as counts`;
+  const hasCounts = request.stores && (request.tables?.includes('stores') ?? true);
   const { rows } = await sql<Page>`
-    select ${JOINED_BODIES}, count(*) as count, max(stamp) as last,
-      (select head from workspaces where id = ${workspaceId}) as head,
-      (select head from heads where workspace_id = ${workspaceId} and stamp = ${seenStamp}) as seen
-    from (
-      select table_name, stamp, body from synced_rows
-      where workspace_id = ${workspaceId} and stamp > ${since} order by stamp limit ${limit}
-    ) as page`.execute(db);
+    select ${JOINED_BODIES}, count(*) as count, max(stamp) as last, ${vouching(workspace, request.head)}
+      ${request.placed ? sql`, ${PLACED_IDS}` : sql``} ${hasCounts ? counts : sql``}
+    from (${rowsAfter(workspace, selection, since, limit, 'table_name, stamp, product_id, body')}) as page`.execute(
+    workspace.db,
+  );
   return rows[0] as Page;
 }
 
-/** One curly quote would make a device decode the whole page the slow way, and hold it at two bytes a character. */
-function escapedToAscii(json: string): string {
-  return json.replace(/[\u0080-\uffff]/g, (unit) => `\\u${unit.charCodeAt(0).toString(16).padStart(4, '0')}`);
-}
-
-/** A `PullReply` as JSON, which the database joins from the stored texts. No row is parsed. */
-export async function pullJson(workspace: WorkspaceStorage, query: unknown): Promise<string> {
-  const { head, limit, ...request } = parseInput(pullRequest, query);
+/** A `PullReply` as JSON. */
+export async function pullJson(workspace: WorkspaceStorage, reader: Reader, query: unknown): Promise<string> {
+  const request = parseInput(pullRequest, query);
+  const { head, limit = MAX_ROWS_IN_UNPAGED_PULL } = request;
   const since = request.since ? Date.parse(request.since) : 0;
-  if (!limit) await checkFitsOneReply(workspace, since);
+  const selection = { ...request, stores: storesFor(reader, request.stores) };
+  if (!request.limit) await checkFitsOneReply(workspace, selection, since);
 
-  const pageSize = limit ?? MAX_ROWS_IN_UNPAGED_PULL;
-  const page = await readPage(workspace, since, pageSize, timesOf(head).stamp);
+  const page = await readPage(workspace, selection, request, since, limit);
   if (page.seen !== head) await checkHead(workspace, head);
 
-  const cursor = page.last ?? since;
+  const last = page.last ?? since;
   const isFirst = since === 0;
-  const later = page.count < pageSize ? 0 : await countAfter(workspace, cursor, isFirst ? undefined : 1);
+  const later =
+    page.count < limit ? 0 : await countAfter(workspace, selection, last, isFirst ? Number.MAX_SAFE_INTEGER : 1);
+  const denied = request.stores?.filter((id) => !mayUseStore(reader, id));
   const rest: Omit<PullReply, 'tables'> = {
-    cursor: new Date(cursor).toISOString(),
+    cursor: new Date(later > 0 ? last : Math.max(last, page.newest)).toISOString(),
     hasMore: later > 0,
     head: page.head,
+    format: ROW_FORMAT,
+    newest: new Date(page.newest).toISOString(),
+    now: new Date(workspace.now()).toISOString(),
     remaining: isFirst ? later : undefined,
+    planogramCounts: page.counts ? (JSON.parse(`{${page.counts}}`) as Record<string, number>) : undefined,
+    denied: denied?.length ? denied : undefined,
   };
-  const tables = TABLE_NAMES.map((table) => `"${table}":[${escapedToAscii(page[table] ?? '')}]`).join();
-  return `{"tables":{${tables}},${JSON.stringify(rest).slice(1)}`;
+  return replyJson(await withPlaced(workspace, page, page.placedIds ?? null), rest);
 }

@@ -1,12 +1,13 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 
+import type { Push } from '@/domain/protocol/load-ledger';
 import { MAX_CHANGES_PER_PUSH, type PushReply } from '@/domain/protocol/wire';
 import type { WorkspaceStorage } from '@/server/storage/rows';
 
-import { commitPushes, type CheckedPush } from './push';
+import { commitPushes } from './push';
 
 interface Waiting {
-  push: CheckedPush;
+  push: Push;
   resolve(reply: PushReply): void;
   reject(error: unknown): void;
 }
@@ -21,7 +22,7 @@ function takeBatch(line: Waiting[]): Waiting[] {
 export class PushQueue {
   private readonly lines = new Map<string, Waiting[]>();
 
-  add(workspace: WorkspaceStorage, push: CheckedPush): Promise<PushReply> {
+  add(workspace: WorkspaceStorage, push: Push): Promise<PushReply> {
     return new Promise((resolve, reject) => {
       const waiting = { push, resolve, reject };
       const line = this.lines.get(workspace.workspaceId);

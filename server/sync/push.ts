@@ -1,38 +1,29 @@
-import { applyPush, type PushContext } from '@/domain/protocol/apply-push';
-import { loadLedger, type LedgerSource } from '@/domain/protocol/load-ledger';
+import { applyPush } from '@/domain/protocol/apply-push';
+import { loadLedger, type LedgerSource, type Push } from '@/domain/protocol/load-ledger';
+import type { PushContext } from '@/domain/protocol/propose-row';
 import { pushRequest } from '@/domain/protocol/requests';
 import { MAX_CHANGES_PER_PUSH, type PushReply, type PushRequest } from '@/domain/protocol/wire';
-import type { Actor } from '@/domain/rows';
+import { ROW_FORMAT } from '@/domain/rows';
 import { removeFilesOf } from '@/server/media/files';
-import { RequestRefusal, parseInput } from '@/server/request-refusal';
+import { parseInput, RequestRefusal } from '@/server/request-refusal';
 import { checkHead } from '@/server/storage/heads';
 import { withLockedClock } from '@/server/storage/locked-clock';
 import { receiptsByKey, saveReceipts } from '@/server/storage/receipts';
-import {
-  liveReferrers,
-  liveRows,
-  planogramSizes,
-  rowsById,
-  saveRows,
-  type WorkspaceStorage,
-} from '@/server/storage/rows';
-
-export interface CheckedPush extends PushRequest {
-  actor: Actor;
-}
+import { planogramSizes, rowsById, rowsWithCodes, someReferrers, type WorkspaceStorage } from '@/server/storage/rows';
+import { saveRows } from '@/server/storage/save-rows';
 
 function sourceOf(workspace: WorkspaceStorage): LedgerSource {
   return {
     receipts: (keys) => receiptsByKey(workspace, keys),
     rows: (table, ids) => rowsById(workspace, table, ids),
-    liveReferrers: (table, reference, ids) => liveReferrers(workspace, table, reference, ids),
-    liveStores: () => liveRows(workspace, 'stores'),
+    someReferrers: (table, reference, ids, except) => someReferrers(workspace, table, reference, ids, except),
+    withCodes: (table, codes) => rowsWithCodes(workspace, table, codes),
     planogramSizes: (ids) => planogramSizes(workspace, ids),
   };
 }
 
 /** Refuses a malformed request, or one from before a restore, before any lock is taken. */
-export async function checkPush(workspace: WorkspaceStorage, actor: Actor, body: unknown): Promise<CheckedPush> {
+export async function checkPush(workspace: WorkspaceStorage, actor: Push['actor'], body: unknown): Promise<Push> {
   const changes = (body as Partial<PushRequest> | null | undefined)?.changes;
   if (Array.isArray(changes) && changes.length > MAX_CHANGES_PER_PUSH) {
     throw new RequestRefusal(413, 'too_large', `A push holds at most ${MAX_CHANGES_PER_PUSH} changes.`);
@@ -42,7 +33,7 @@ export async function checkPush(workspace: WorkspaceStorage, actor: Actor, body:
   return { ...request, actor };
 }
 
-function answer(context: PushContext, one: CheckedPush): Omit<PushReply, 'head'> {
+function answer(context: PushContext, one: Push): Omit<PushReply, 'head'> {
   const since = new Date(context.clock.last).toISOString();
   const results = applyPush(context, one);
   const cursor = new Date(context.clock.last).toISOString();
@@ -50,7 +41,7 @@ function answer(context: PushContext, one: CheckedPush): Omit<PushReply, 'head'>
 }
 
 /** Applies pushes to one workspace, in order and in one commit. */
-export async function commitPushes(workspace: WorkspaceStorage, pushes: CheckedPush[]): Promise<PushReply[]> {
+export async function commitPushes(workspace: WorkspaceStorage, pushes: Push[]): Promise<PushReply[]> {
   const { value, head } = await withLockedClock(workspace, async (locked) => {
     const ledger = await loadLedger(pushes, sourceOf(locked));
     const replies = pushes.map((one) => answer({ ...locked, ledger }, one));
@@ -60,10 +51,10 @@ export async function commitPushes(workspace: WorkspaceStorage, pushes: CheckedP
     return { replies, written };
   });
   await removeFilesOf(workspace, value.written);
-  return value.replies.map((reply) => ({ ...reply, head }));
+  return value.replies.map((reply) => ({ ...reply, head, format: ROW_FORMAT }));
 }
 
-export async function push(workspace: WorkspaceStorage, actor: Actor, body: unknown): Promise<PushReply> {
+export async function push(workspace: WorkspaceStorage, actor: Push['actor'], body: unknown): Promise<PushReply> {
   const [reply] = await commitPushes(workspace, [await checkPush(workspace, actor, body)]);
   return reply as PushReply;
 }

@@ -2,6 +2,8 @@ import { WAIT_MS } from '@/domain/protocol/wire';
 import { isAnyOf } from '@/server/storage/bulk';
 import type { Storage } from '@/server/storage/storage';
 
+import { StoreStamps } from './store-stamps';
+
 /** How often to look for commits of other processes: a second server, or the command line. */
 const POLL_MS = 100;
 
@@ -16,15 +18,17 @@ const MOST_TURNS = 20;
 interface Waiter {
   workspaceId: string;
   since: number;
+  /** Null for all. */
+  stores: readonly string[] | null;
   answer(changed: boolean): void;
 }
 
-/** Holds `/sync/wait` calls until their workspace has a stamp newer than theirs. */
+/** Holds `/sync/wait` calls until a row that the caller would pull has a stamp newer than theirs. */
 export class WaitingRoom {
   private readonly waiters = new Set<Waiter>();
   /** The workspaces that were waited on since the last poll. */
   private readonly watched = new Set<string>();
-  private readonly stamps = new Map<string, number>();
+  private readonly stamps = new Map<string, StoreStamps>();
   private readonly poller = setInterval(() => void this.poll(), POLL_MS).unref();
   private turn: NodeJS.Timeout | null = null;
   private wokenThisTurn = 0;
@@ -36,7 +40,7 @@ export class WaitingRoom {
   }
 
   /** `onHangUp` takes a function to call if the caller stops listening. */
-  wait(workspaceId: string, since: number, onHangUp: (stop: () => void) => void): Promise<boolean> {
+  wait(wish: Omit<Waiter, 'answer'>, onHangUp: (stop: () => void) => void): Promise<boolean> {
     return new Promise((resolve) => {
       if (this.closed) return resolve(false);
       const answer = (changed: boolean): void => {
@@ -44,10 +48,10 @@ export class WaitingRoom {
         this.waiters.delete(waiter);
         resolve(changed);
       };
-      const waiter = { workspaceId, since, answer };
+      const waiter = { ...wish, answer };
       const timeout = setTimeout(() => answer(this.hasNews(waiter)), WAIT_MS);
       this.waiters.add(waiter);
-      this.watched.add(workspaceId);
+      this.watched.add(wish.workspaceId);
       onHangUp(() => answer(false));
       if (this.hasNews(waiter)) this.wake();
     });
@@ -60,14 +64,14 @@ export class WaitingRoom {
     for (const waiter of this.waiters) waiter.answer(false);
   }
 
-  private hasNews({ workspaceId, since }: Waiter): boolean {
-    return (this.stamps.get(workspaceId) ?? 0) > since;
+  private hasNews({ workspaceId, since, stores }: Waiter): boolean {
+    return this.stamps.get(workspaceId)?.hasNews(since, stores) ?? false;
   }
 
   private readonly learn = (workspaceId: string, stamp: number): void => {
-    // A lower stamp counts too: after a restore, the old one would wake every waiter for nothing, for good.
-    if (stamp === this.stamps.get(workspaceId)) return;
-    this.stamps.set(workspaceId, stamp);
+    const known = this.stamps.get(workspaceId);
+    if (known) return known.advanceTo(stamp);
+    this.stamps.set(workspaceId, new StoreStamps({ ...this.storage, workspaceId }, stamp, () => this.wake()));
     this.wake();
   };
 

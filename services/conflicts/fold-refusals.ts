@@ -1,4 +1,5 @@
 import { referencesIn, rowKey, type Row, type RowRef } from '@/domain/rows';
+import { isDeliberate } from '@/services/queue/overlay';
 import type { Cause, ConflictEntry, PendingChange, QueuedAction, RefusedAction } from '@/services/queue/queue.types';
 
 export interface FailedAction {
@@ -17,7 +18,7 @@ export function dependentsOf(
   isUnknownToServer: (change: PendingChange) => boolean,
 ): FailedAction[] {
   if (refused.length === 0) return [];
-  const changes = refused.flatMap(({ action }) => action.changes);
+  const changes = refused.flatMap(({ action }) => action.changes).filter(isDeliberate);
   const failedIds = new Set(changes.map(({ id }) => id));
   const neverAdded = new Set(changes.filter(isUnknownToServer).map(rowKey));
 
@@ -31,7 +32,7 @@ export function dependentsOf(
     const causes = answered.has(action) ? [] : action.changes.flatMap(causeOf);
     if (causes.length === 0) continue;
     dependents.push({ action, causes });
-    for (const change of action.changes) {
+    for (const change of action.changes.filter(isDeliberate)) {
       failedIds.add(change.id);
       if (change.op === 'upsert' && !change.baseUpdatedAt && !change.after) neverAdded.add(rowKey(change));
     }
@@ -40,12 +41,13 @@ export function dependentsOf(
 }
 
 export function toRefusedAction(queued: QueuedAction, localRow: (ref: RowRef) => Row | null): RefusedAction {
-  const { id, action, planogramId, createdAt, changes } = queued;
+  const { id, action, planogramId, createdAt, seenUpTo, changes } = queued;
   return {
     id,
     action,
     planogramId,
     createdAt,
+    seenUpTo,
     changes: changes.map((change) => ({ ...change, row: localRow(change) })),
   };
 }
@@ -59,7 +61,7 @@ class EntryIndex {
   private readonly byVacated = new Map<string, ConflictEntry>();
 
   add(entry: ConflictEntry, { changes }: RefusedAction): void {
-    for (const change of changes) {
+    for (const change of changes.filter(isDeliberate)) {
       this.byRow.set(rowKey(change), entry);
       if (change.op === 'upsert' && !change.was) this.byAdded.set(rowKey(change), entry);
       const left = referencesIn(change.table, change.op === 'delete' ? change.row : (change.was ?? null));

@@ -5,8 +5,10 @@ import {
   updated,
   type Action,
   type ChangeSet,
+  type EditOrigin,
   type RowChange,
 } from '@/domain/editing/change-set';
+import { MAX_CHANGES_PER_PUSH } from '@/domain/protocol/wire';
 import { isLive, rowKey, type FieldValues, type Row, type RowRef } from '@/domain/rows';
 import type { RowCache } from '@/services/database/row-cache.service';
 import { withPatch } from '@/services/queue/overlay';
@@ -16,7 +18,8 @@ import type { RefusedChange } from '@/services/queue/queue.types';
 export class Replay {
   readonly changeSets: ChangeSet[] = [];
   private readonly written = new Map<string, Row>();
-  private changes = new Map<string, RowChange>();
+  private readonly changes = new Map<string, RowChange>();
+  private undoSteps: (() => void)[] = [];
 
   constructor(private readonly cache: RowCache) {}
 
@@ -26,32 +29,61 @@ export class Replay {
 
   /** The row once the change has set its fields, and no others. */
   outcomeOf(change: RefusedChange, corrections?: FieldValues): Row {
-    // A row that the server never had starts without a stamp, whichever it carried here.
-    const start = this.current(change) ?? (change.row && { ...change.row, updatedAt: null });
+    const start = this.current(change) ?? change.row;
     return withPatch(start, { ...change, op: 'upsert', payload: { ...change.payload, ...corrections } }) as Row;
   }
 
   /** Sets a row, which restores it if it is deleted. */
-  put({ table, rowId }: RowRef, row: Row): void {
-    const key = rowKey({ table, rowId });
-    const earlier = this.changes.get(key);
-    const before = earlier ? earlier.before : this.current({ table, rowId });
-    this.changes.set(key, isLive(before) ? updated(table, before, row) : added(table, row));
-    this.written.set(key, row);
+  put(ref: RowRef, row: Row, marks: Pick<RowChange, 'incidental' | 'origin'> = {}): void {
+    const earlier = this.changes.get(rowKey(ref));
+    const current = this.current(ref);
+    const before = earlier ? earlier.before : current;
+    // A row is set on the server's version, whichever stamp it carried here.
+    const after = { ...row, updatedAt: current?.updatedAt ?? null, editStamp: current?.editStamp };
+    const change = isLive(before) ? updated(ref.table, before, after) : added(ref.table, after);
+    this.record(ref, after, {
+      ...change,
+      ...(earlier && marks.incidental ? { incidental: earlier.incidental, origin: earlier.origin } : marks),
+    });
   }
 
-  delete({ table, rowId }: RowRef): void {
-    const row = this.current({ table, rowId });
-    if (!isLive(row)) return;
-    const key = rowKey({ table, rowId });
-    this.changes.set(key, removed(table, row));
-    this.written.set(key, { ...row, deleted: true });
+  /** Lets a row make room again, if it still stands where the change saw it. */
+  giveWay(change: RefusedChange): void {
+    const current = this.current(change);
+    const moved = withPatch(current, change);
+    if (moved && moved !== current) this.put(change, moved, { incidental: true });
   }
 
-  /** Closes the action. One that changes nothing any more is left out. */
+  delete(ref: RowRef, origin?: EditOrigin): void {
+    const row = this.current(ref);
+    if (isLive(row)) this.record(ref, { ...row, deleted: true }, { ...removed(ref.table, row), origin });
+  }
+
+  /** Runs `work`, and takes back all that it did if it returns an obstacle. */
+  attempt<Obstacle>(work: () => Obstacle | null): Obstacle | null {
+    this.undoSteps = [];
+    const obstacle = work();
+    if (obstacle) this.undoSteps.reverse().forEach((undo) => undo());
+    return obstacle;
+  }
+
+  /** Closes the action. One that changes nothing any more is left out, and one too large for a push is cut up. */
   finish(action: Action): void {
-    const finished = changeSet(action, [...this.changes.values()]);
-    if (finished.changes.length > 0) this.changeSets.push(finished);
-    this.changes = new Map();
+    const { changes } = changeSet(action, [...this.changes.values()]);
+    for (let from = 0; from < changes.length; from += MAX_CHANGES_PER_PUSH) {
+      this.changeSets.push({ action, changes: changes.slice(from, from + MAX_CHANGES_PER_PUSH) });
+    }
+    this.changes.clear();
+  }
+
+  private record(ref: RowRef, row: Row, change: RowChange): void {
+    const key = rowKey(ref);
+    const set = <Value>(map: Map<string, Value>, value: Value): void => {
+      const old = map.get(key);
+      this.undoSteps.push(() => (old ? map.set(key, old) : map.delete(key)));
+      map.set(key, value);
+    };
+    set(this.written, row);
+    set(this.changes, change);
   }
 }

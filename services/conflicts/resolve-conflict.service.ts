@@ -6,11 +6,10 @@ import { InvalidEditError } from '@/services/database/storage-errors';
 import { enqueue } from '@/services/queue/enqueue.service';
 import type { ConflictEntry } from '@/services/queue/queue.types';
 
-import { loadEntryRows } from './entry-rows.service';
-import { planApplyMine } from './plan-apply-mine.service';
-import { planKeepTheirs } from './plan-keep-theirs';
-import { summarise } from './summarise.service';
-import type { ActionSummary, Conflict } from './summary.types';
+import { EntryRows, isDecidable } from './entry-rows.service';
+import { planApplyMine, remainderOf } from './plan-apply-mine.service';
+import { Replay } from './replay';
+import type { Conflict } from './summary.types';
 
 /** The entry took in more work, or was resolved, after it was shown. Nothing was changed. */
 export class ConflictChangedError extends Error {
@@ -19,21 +18,40 @@ export class ConflictChangedError extends Error {
   }
 }
 
-function resolving<Result>(
+/** Puts `after` in the place of `before`, and queues what has left the entries. */
+export async function replaceEntries(
+  tx: Transaction,
   database: LocalDatabase,
-  { shown: { entry } }: Conflict,
-  work: (tx: Transaction, entry: ConflictEntry) => Promise<Result>,
-): Promise<Result> {
-  return database.connection.transaction('edit', async (tx) => {
-    if (database.journal.conflicts.get(entry.id) !== entry) throw new ConflictChangedError();
-    await database.journal.dropConflict(tx, entry.id);
-    return work(tx, entry);
+  before: ConflictEntry[],
+  after: ConflictEntry[],
+  changeSets: ChangeSet[] = [],
+): Promise<void> {
+  const { journal, lineage, feed } = database;
+  const keptIds = new Set(after.map(({ id }) => id));
+  const dropped = before.filter(({ id }) => !keptIds.has(id));
+  const changed = after.filter((entry) => journal.conflicts.get(entry.id) !== entry);
+  if (dropped.length + changed.length + changeSets.length === 0) return;
+  await journal.dropConflicts(
+    tx,
+    dropped.map(({ id }) => id),
+  );
+  await journal.saveConflicts(tx, changed);
+  const rows = await enqueue(tx, database, changeSets);
+  tx.afterCommit(() => {
+    changed.forEach((entry) => lineage.refused(entry));
+    feed.announce('conflict', rows, ['queue', 'conflicts']);
   });
 }
 
-async function queueAgain(tx: Transaction, database: LocalDatabase, changeSets: ChangeSet[]): Promise<void> {
-  const rows = await enqueue(tx, database, changeSets);
-  tx.afterCommit(() => database.feed.announce('conflict', rows, ['queue', 'conflicts']));
+function deciding<Result>(
+  database: LocalDatabase,
+  shown: ConflictEntry[],
+  work: (tx: Transaction) => Promise<Result>,
+): Promise<Result> {
+  return database.connection.transaction('edit', (tx) => {
+    if (shown.some((entry) => database.journal.conflicts.get(entry.id) !== entry)) throw new ConflictChangedError();
+    return work(tx);
+  });
 }
 
 /**
@@ -41,25 +59,41 @@ async function queueAgain(tx: Transaction, database: LocalDatabase, changeSets: 
  * it conflicts anew. `corrected` are the fields from the form of a blocked entry.
  */
 export function applyMine(database: LocalDatabase, conflict: Conflict, corrected?: FieldValues): Promise<void> {
-  const offer = conflict.applyMine;
-  return resolving(database, conflict, async (tx, entry) => {
-    if (offer.possible) return queueAgain(tx, database, conflict.shown.changeSets);
-    if (offer.form && corrected) {
-      const correction = { table: offer.form.table, rowId: offer.form.row.id, fields: corrected };
-      const plan = await planApplyMine(tx, await loadEntryRows(tx, entry, database.userId), correction);
-      if (plan.applyMine.possible) return queueAgain(tx, database, plan.changeSets);
+  const { applyMine: offer, shown } = conflict;
+  const { entry } = shown;
+  return deciding(database, [entry], async (tx) => {
+    if (offer.possible) return replaceEntries(tx, database, [entry], remainderOf(entry, shown), shown.changeSets);
+    const form = offer.blocked?.form;
+    if (form && corrected) {
+      const rows = await EntryRows.load(tx, database, [entry]);
+      const replay = new Replay(rows.cache);
+      const plan = await planApplyMine(tx, rows, replay, entry, {
+        table: form.table,
+        rowId: form.row.id,
+        fields: corrected,
+      });
+      if (plan.block?.ref.rowId !== form.row.id)
+        return replaceEntries(tx, database, [entry], remainderOf(entry, plan), replay.changeSets);
     }
     throw new InvalidEditError(conflict.message ?? 'This change cannot be applied.');
   });
 }
 
-/** Returns the later actions that could not stand without the dropped one, to tell the user. */
-export function keepTheirs(database: LocalDatabase, conflict: Conflict): Promise<ActionSummary[]> {
-  return resolving(database, conflict, async (tx, entry) => {
-    const rows = await loadEntryRows(tx, entry, database.userId);
-    const { changeSets, lapsed, remaining } = planKeepTheirs(rows, database.userId);
-    await database.journal.saveConflicts(tx, remaining ? [remaining] : []);
-    await queueAgain(tx, database, changeSets);
-    return lapsed.map((action) => summarise(rows.cache, action));
+/** Applies all that can be of these entries, on the rows as they are. Returns how many entries stay. */
+export function applyAllMine(database: LocalDatabase, shown: ConflictEntry[]): Promise<number> {
+  return deciding(database, shown, async (tx) => {
+    const entries = shown.filter((entry) => isDecidable(database, entry));
+    const rows = await EntryRows.load(tx, database, entries);
+    const replay = new Replay(rows.cache);
+    const remainders: ConflictEntry[] = [];
+    for (const entry of entries) remainders.push(...remainderOf(entry, await planApplyMine(tx, rows, replay, entry)));
+    await replaceEntries(tx, database, entries, remainders, replay.changeSets);
+    return shown.length - entries.length + remainders.length;
   });
+}
+
+/** Drops all that the entries hold. Returns the function that brings them back. */
+export async function keepTheirs(database: LocalDatabase, shown: ConflictEntry[]): Promise<() => Promise<void>> {
+  await deciding(database, shown, (tx) => replaceEntries(tx, database, shown, []));
+  return () => deciding(database, [], (tx) => replaceEntries(tx, database, [], shown));
 }

@@ -2,6 +2,7 @@ import { fieldValue, referencesIn, referencesOf, type Row, type RowRef, type Tab
 import { RowCache } from '@/services/database/row-cache.service';
 import type { Sql } from '@/services/database/sql.types';
 import type { Journal } from '@/services/queue/journal.service';
+import { isDeliberate } from '@/services/queue/overlay';
 import type { ActionHeader, PendingChange } from '@/services/queue/queue.types';
 
 import type { ActionSummary, Item, Named, PendingAction, ShownValue } from './summary.types';
@@ -53,11 +54,11 @@ export function mentionedIn(changes: readonly PendingChange[]): RowRef[] {
   return changes.flatMap((change) => [
     change,
     ...referencesIn(change.table, change.payload),
-    ...referencesIn(change.table, change.was ?? null),
+    ...referencesIn(change.table, change.seen ?? change.was),
   ]);
 }
 
-export function summarise(cache: RowCache, header: ActionHeader & { changes: unknown[] }): ActionSummary {
+export function summarise(cache: RowCache, header: ActionHeader & { changes: PendingChange[] }): ActionSummary {
   const { id, action, createdAt, changes } = header;
   return {
     id,
@@ -66,7 +67,7 @@ export function summarise(cache: RowCache, header: ActionHeader & { changes: unk
     planogram: named(cache.enclosing('planograms', action)),
     store: named(cache.enclosing('stores', action)),
     createdAt,
-    rowCount: changes.length,
+    rowCount: changes.filter(isDeliberate).length,
   };
 }
 

@@ -1,6 +1,6 @@
 import type { ActionVerb, ChangeSet } from '@/domain/editing/change-set';
 import type { FixtureType, Row, TableName } from '@/domain/rows';
-import type { CauseReason, ConflictEntry } from '@/services/queue/queue.types';
+import type { CauseReason, ConflictEntry, RefusedAction } from '@/services/queue/queue.types';
 
 export interface Named {
   id: string;
@@ -31,10 +31,16 @@ export interface ActionSummary {
   rowCount: number;
 }
 
+export interface FieldEdit {
+  field: string;
+  from: ShownValue;
+  to: ShownValue;
+}
+
 export interface PendingAction extends ActionSummary {
   attempts: number;
   /** What it changes on its own item. Empty for an add or a delete. */
-  fields: { field: string; from: ShownValue; to: ShownValue }[];
+  fields: FieldEdit[];
 }
 
 export interface RowDifference {
@@ -44,6 +50,8 @@ export interface RowDifference {
   theirs: 'present' | 'deleted' | 'absent';
   /** Filled where both are present. */
   fields: { field: string; mine: ShownValue; theirs: ShownValue }[];
+  /** What the colleague changed in it. */
+  theirEdits: FieldEdit[];
 }
 
 export type BlockReason =
@@ -51,17 +59,32 @@ export type BlockReason =
 
 export type FormRow = { [T in TableName]: { table: T; row: Row<T> } }[TableName];
 
-export type ApplyMine =
-  /** Ask first if it `restores` deleted parents or `alsoDeletes` items that the user had not seen. */
-  | { possible: true; restores: Item[]; alsoDeletes: Item[] }
-  /** With a `form`, open it on that row and pass what the user corrected to `applyMine`. */
-  | { possible: false; reason: BlockReason; item: Item; usedBy: Named[]; form: FormRow | null };
+/** With a `form`, open it on that row and pass what the user corrected to `applyMine`. */
+export interface Blocked {
+  reason: BlockReason;
+  item: Item;
+  usedBy: Named[];
+  form: FormRow | null;
+}
+
+export interface ApplyMine {
+  /** Whether any of it can be applied. */
+  possible: boolean;
+  /** Why the rest cannot. */
+  blocked: Blocked | null;
+  /** Ask first if it brings back what was deleted, deletes what the user had not seen, or undoes a newer edit. */
+  restores: Item[];
+  alsoDeletes: Item[];
+  overwrites: Item[];
+}
 
 /** Its summary is that of the action that conflicted. */
 export interface Conflict extends ActionSummary {
   reason: CauseReason;
   /** The server's own words, in English. */
   message: string | null;
+  /** What a colleague deleted, if the actions lie in it. */
+  deleted: Item | null;
   /** Who changed the contested row, by e-mail address, and when. Null if the conflict is not about a newer version. */
   changedBy: string | null;
   changedAt: string | null;
@@ -72,5 +95,12 @@ export interface Conflict extends ActionSummary {
   differenceCount: number;
   applyMine: ApplyMine;
   /** What the user was shown, for `applyMine` and `keepTheirs` to build on. */
-  shown: { entry: ConflictEntry; changeSets: ChangeSet[] };
+  shown: { entry: ConflictEntry; changeSets: ChangeSet[]; rest: RefusedAction[] };
+}
+
+/** The entries of one planogram, or those outside any. */
+export interface ConflictGroup {
+  planogram: Named | null;
+  store: Named | null;
+  entries: ConflictEntry[];
 }

@@ -1,19 +1,20 @@
 import type { ChangeSet, RowChange } from '@/domain/editing/change-set';
 import { groupBy } from '@/domain/group-by';
-import { changedFields, contentOf, rowKey, type Row, type TableName } from '@/domain/rows';
+import { changedFields, contentOf, isLive, rowKey, type Row, type TableName } from '@/domain/rows';
 import { withPatch } from '@/services/queue/overlay';
 
 /** What a query can depend on. */
-export type Topic = TableName | 'queue' | 'conflicts' | 'uploads';
+export type Topic = TableName | 'queue' | 'conflicts' | 'uploads' | 'holdings';
 
 /**
  * - `local`: a commit on this device became durable.
  * - `acknowledged`: the server accepted one, so the row has a new stamp.
  * - `remote`: someone else changed the row.
  * - `conflict`: the server refused a change, or the user resolved a conflict.
+ * - `download`: rows of what the device did not have yet. `rows` is empty.
  * - `reset`: too much changed to list. `rows` is empty; read again.
  */
-export type ChangeOrigin = 'local' | 'acknowledged' | 'remote' | 'conflict' | 'reset';
+export type ChangeOrigin = 'local' | 'acknowledged' | 'remote' | 'conflict' | 'download' | 'reset';
 
 /** `row` is what the user should now see, or null if it is deleted or gone. */
 export type ChangedRow<T extends TableName = TableName> = {
@@ -33,9 +34,10 @@ export interface VisibleRow {
   visible: Row | null;
 }
 
-function withEdit(row: Row | null, { table, id, before, after }: RowChange): Row | null {
-  if (!after) return null;
+function withEdit(row: Row | null, { table, id, before, after, incidental }: RowChange): Row | null {
+  if (!after || (incidental && !isLive(row))) return null;
   return withPatch(row ?? after, {
+    table,
     rowId: id,
     op: 'upsert',
     payload: before ? changedFields(table, before, after) : contentOf(after),

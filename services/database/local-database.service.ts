@@ -4,10 +4,12 @@ import { selectPlanogramRows } from '@/services/planograms/planogram-rows.querie
 import { enqueue } from '@/services/queue/enqueue.service';
 import { Journal } from '@/services/queue/journal.service';
 import { Lineage } from '@/services/queue/lineage.service';
+import { Holdings } from '@/services/sync/holdings.service';
 
 import { ChangeFeed, type DataChange, type Topic } from './change-feed.service';
 import { Connection } from './connection.service';
 import { migrate } from './migrations';
+import { selectRows } from './rows.queries';
 import type { Sql, SqlDriver, Transaction } from './sql.types';
 
 /** FULL flushes every commit to disk. The cache, in KiB, holds the indexes that an import writes all over. */
@@ -16,6 +18,8 @@ const SETTINGS = 'PRAGMA synchronous = FULL; PRAGMA cache_size = -32000; PRAGMA 
 export interface LocalDatabaseOptions {
   driver: SqlDriver;
   userId: string;
+  /** Finds the ids that the user had before a restore lost their account. */
+  email?: string;
   newId: NewId;
   now?: () => Date;
 }
@@ -28,6 +32,7 @@ export class LocalDatabase {
   private constructor(
     readonly connection: Connection,
     readonly journal: Journal,
+    readonly holdings: Holdings,
     readonly userId: string,
     readonly newId: NewId,
     readonly now: () => Date,
@@ -35,15 +40,40 @@ export class LocalDatabase {
     this.lineage = new Lineage(userId, journal);
   }
 
-  static async open({ driver, userId, newId, now = () => new Date() }: LocalDatabaseOptions): Promise<LocalDatabase> {
+  static async open({
+    driver,
+    userId,
+    email,
+    newId,
+    now = () => new Date(),
+  }: LocalDatabaseOptions): Promise<LocalDatabase> {
     try {
       await driver.exec(SETTINGS);
       await migrate(driver);
-      return new LocalDatabase(new Connection(driver), await Journal.load(driver), userId, newId, now);
+      const journal = await Journal.load(driver);
+      const database = new LocalDatabase(
+        new Connection(driver),
+        journal,
+        await Holdings.load(driver, journal),
+        userId,
+        newId,
+        now,
+      );
+      if (!database.isMe(userId)) await database.noteUserIds(email);
+      return database;
     } catch (error) {
       await driver.close();
       throw error;
     }
+  }
+
+  /** The time by the server's clock, as far as the device knows it. */
+  serverNow(): Date {
+    return new Date(this.now().getTime() + this.journal.checkpoint.clockOffsetMs);
+  }
+
+  isMe(userId: string | null): boolean {
+    return userId !== null && this.journal.checkpoint.userIds.includes(userId);
   }
 
   /** Resolves once the rows and their pending changes are on disk. If it rejects, nothing was written. */
@@ -90,5 +120,13 @@ export class LocalDatabase {
 
   close(): Promise<void> {
     return this.connection.close();
+  }
+
+  private noteUserIds(email = ''): Promise<void> {
+    return this.connection.transaction('edit', async (tx) => {
+      const former = await selectRows(tx, 'users', `WHERE doc ->> 'email' = ?`, [email]);
+      const userIds = new Set([...this.journal.checkpoint.userIds, ...former.map(({ id }) => id), this.userId]);
+      await this.journal.advance(tx, { userIds: [...userIds] });
+    });
   }
 }

@@ -51,7 +51,22 @@ export const MIGRATIONS = [
   `,
   'CREATE TABLE uploads (id TEXT PRIMARY KEY NOT NULL, doc TEXT NOT NULL)',
   '/* Changes no table. It keeps out earlier versions, which would take `server` for a whole row. */',
-  rowTable('settings'),
+  // A device that has finished its download keeps all that it has. Any other begins again, by store.
+  `
+  ${rowTable('settings')}
+  CREATE TABLE keptStores (id TEXT PRIMARY KEY NOT NULL, isChosen INTEGER NOT NULL, isListed INTEGER NOT NULL);
+  CREATE TABLE wholePlanograms (id TEXT PRIMARY KEY NOT NULL);
+  CREATE TABLE planogramCounts (id TEXT PRIMARY KEY NOT NULL, total INTEGER NOT NULL);
+
+  DELETE FROM checkpoint WHERE NOT doc ->> '$.download.finished';
+  ${['users', 'stores', 'products', 'planograms', 'segments', 'fixtures', 'positions', 'highlightRules', 'attachments']
+    .map((table) => `DELETE FROM ${table} WHERE NOT EXISTS (SELECT 1 FROM checkpoint) AND server IS NULL;`)
+    .join(' ')}
+  INSERT INTO keptStores SELECT stores.id, 1, 1 FROM checkpoint, stores;
+  INSERT INTO wholePlanograms SELECT planograms.id FROM checkpoint, planograms;
+  INSERT INTO planogramCounts SELECT storeId, count(*) FROM planograms WHERE deleted = 0 GROUP BY storeId;
+  UPDATE checkpoint SET doc = json_patch(doc, '{"download":null,"format":1,"owed":[],"isFirstDownload":false}');
+  `,
 ];
 
 /** A release may search and sort by other text than the one that stored the rows. */

@@ -58,21 +58,29 @@ export async function readStoredRows(sql: Sql, refs: Iterable<RowRef>): Promise<
   return stored;
 }
 
+export async function deleteRows(sql: Sql, refs: RowRef[]): Promise<void> {
+  for (const [table, gone] of groupBy(refs, (ref) => ref.table)) {
+    await sql.run(`DELETE FROM ${table} WHERE id IN (SELECT value FROM json_each(?))`, [
+      JSON.stringify(gone.map(({ rowId }) => rowId)),
+    ]);
+  }
+}
+
 export async function writeStoredRows(sql: Sql, rows: Iterable<StoredRow>): Promise<void> {
   for (const [table, stored] of groupBy(rows, (row) => row.table)) {
     const upsert = UPSERTS[table];
     const inPlace: SqlRecord[] = [];
     const moved: SqlRecord[] = [];
-    const gone: string[] = [];
-    for (const { rowId, visible, server, written } of stored) {
-      if (!visible) gone.push(rowId);
-      else (written && upsert.indexesAlike(written, visible) ? inPlace : moved).push(upsert.toRecord(visible, server));
+    for (const { visible, server, written } of stored) {
+      if (visible)
+        (written && upsert.indexesAlike(written, visible) ? inPlace : moved).push(upsert.toRecord(visible, server));
     }
     await upsert.leavingIndexes.run(sql, inPlace);
     await upsert.always.run(sql, moved);
-    if (gone.length > 0) {
-      await sql.run(`DELETE FROM ${table} WHERE id IN (SELECT value FROM json_each(?))`, [JSON.stringify(gone)]);
-    }
+    await deleteRows(
+      sql,
+      stored.filter(({ visible }) => !visible),
+    );
   }
 }
 

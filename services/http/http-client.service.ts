@@ -38,8 +38,6 @@ export interface HttpRequest {
   compress?: boolean;
   /** Called when a whole reply has come, whatever its status. */
   onMeasured?: (transfer: Transfer) => void;
-  /** Has no effect: every call is patient. */
-  patient?: boolean;
 }
 
 function parsedOrNothing(text: string): unknown {

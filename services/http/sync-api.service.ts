@@ -1,15 +1,18 @@
-import type { Change, SyncApi } from '@/domain/protocol/wire';
+import type { Change, PullRequest, SnapshotRequest, SyncApi } from '@/domain/protocol/wire';
 
 import { isRecord } from './call-error';
-import type { HttpClient } from './http-client.service';
+import type { HttpClient, HttpRequest } from './http-client.service';
 
 export function isLoginReply({ token, user }: Record<string, unknown>): boolean {
   return typeof token === 'string' && isRecord(user) && typeof user.id === 'string';
 }
 
-function isPullReply({ tables, cursor, hasMore, head }: Record<string, unknown>): boolean {
-  const hasTables = isRecord(tables) && Object.values(tables).every(Array.isArray);
-  return hasTables && typeof cursor === 'string' && typeof hasMore === 'boolean' && typeof head === 'string';
+function hasTables({ tables, head }: Record<string, unknown>): boolean {
+  return isRecord(tables) && Object.values(tables).every(Array.isArray) && typeof head === 'string';
+}
+
+function isPullReply(reply: Record<string, unknown>): boolean {
+  return hasTables(reply) && typeof reply.cursor === 'string' && typeof reply.hasMore === 'boolean';
 }
 
 function answersEach(changes: Change[], { results, head, covers }: Record<string, unknown>): boolean {
@@ -21,28 +24,40 @@ function answersEach(changes: Change[], { results, head, covers }: Record<string
   });
 }
 
-function isLoneGroup(changes: Change[]): boolean {
-  const groupId = changes[0]?.groupId;
-  return groupId === undefined ? changes.length === 1 : groupId === changes.at(-1)?.groupId;
+/** More would not fit in the address that proxies allow. */
+const MOST_STORES_IN_QUERY = 150;
+
+function reading(
+  path: string,
+  request: PullRequest | SnapshotRequest,
+): Pick<HttpRequest, 'method' | 'path' | 'query' | 'body' | 'compress'> {
+  if ('stores' in request && (request.stores?.length ?? 0) > MOST_STORES_IN_QUERY)
+    return { method: 'POST', path, body: request, compress: true };
+  const given = Object.entries(request).filter(([, value]) => value !== false);
+  const query = Object.fromEntries(
+    given.map(([name, value]) => [name, Array.isArray(value) ? value.join() || 'none' : value]),
+  );
+  return { method: 'GET', path, query };
 }
 
 export function createSyncApi(http: HttpClient): SyncApi {
   return {
     login: (body) => http.request({ method: 'POST', path: '/auth/login', body, expects: isLoginReply }),
-    pull: (query) => http.request({ method: 'GET', path: '/sync/pull', query, expects: isPullReply }),
+    pull: (request, signal) => http.request({ ...reading('/sync/pull', request), signal, expects: isPullReply }),
+    snapshot: (request, signal) =>
+      http.request({ ...reading('/sync/planograms', request), signal, expects: hasTables }),
     push: (body) =>
       http.request({
         method: 'POST',
         path: '/sync/push',
         body,
+        // The servers that give brief replies also take compressed bodies.
+        compress: body.brief,
         expects: (reply) => answersEach(body.changes, reply),
-        patient: isLoneGroup(body.changes),
       }),
-    wait: (since, signal) =>
+    wait: (request, signal) =>
       http.request({
-        method: 'GET',
-        path: '/sync/wait',
-        query: { since },
+        ...reading('/sync/wait', request),
         signal,
         expects: ({ changed }) => typeof changed === 'boolean',
       }),

@@ -53,7 +53,7 @@ export function selectPlanogramsPlacing(sql: Sql, productId: string, except: str
   return selectRows(
     sql,
     'planograms',
-    `WHERE deleted = 0
+    `WHERE deleted = 0 AND id IN wholePlanograms
       AND storeId NOT IN (SELECT id FROM stores WHERE deleted = 1)
       AND id IN (
         SELECT planogramId FROM positions p

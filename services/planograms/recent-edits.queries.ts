@@ -27,15 +27,15 @@ export function selectRecentEdits(sql: Sql, planogramId: string): Promise<Recent
         UNION ALL SELECT 'fixtures', id, updatedAt, doc, NULL FROM f
         UNION ALL SELECT 'positions', id, updatedAt, doc, productId FROM positions WHERE fixtureId IN (SELECT id FROM f)
       ),
-      queued AS (SELECT change ->> 'rowId' AS id, max(seq) AS seq FROM pendingChanges GROUP BY 1),
-      latest AS (SELECT * FROM items LEFT JOIN queued USING (id) ORDER BY seq DESC, updatedAt DESC LIMIT ?)
+      queued AS (SELECT change ->> 'rowId' AS id, max(seq) AS seq FROM pendingChanges WHERE change ->> 'incidental' IS NULL GROUP BY 1),
+      latest AS (SELECT * FROM items LEFT JOIN queued USING (id) ORDER BY seq DESC, coalesce(doc ->> 'editStamp', updatedAt) DESC LIMIT ?)
     SELECT json_object(
       'table', source,
       'row', json(doc),
       'productName', (SELECT products.doc ->> 'name' FROM products WHERE products.id = latest.productId),
       'author', (SELECT users.doc ->> 'email' FROM users WHERE users.id = latest.doc ->> 'updatedBy'),
       'queuedAs', seq
-    ) AS doc FROM latest ORDER BY seq DESC, updatedAt DESC LIMIT -1`,
+    ) AS doc FROM latest ORDER BY seq DESC, coalesce(doc ->> 'editStamp', updatedAt) DESC LIMIT -1`,
     [planogramId, planogramId, MOST_EDITS],
   );
 }

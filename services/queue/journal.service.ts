@@ -3,7 +3,7 @@ import type { Sql, Transaction } from '@/services/database/sql.types';
 
 import {
   deleteActions,
-  deleteConflict,
+  deleteConflicts,
   insertActions,
   raiseAttempts,
   selectCheckpoint,
@@ -45,6 +45,11 @@ export class Journal {
     return this.queue;
   }
 
+  /** Rises with each action that is queued. */
+  get lastSeq(): number {
+    return this.nextSeq - 1;
+  }
+
   get actionsPerPlanogram(): ReadonlyMap<string, number> {
     return this.pendingByPlanogram;
   }
@@ -84,13 +89,16 @@ export class Journal {
     tx.afterCommit(() => entries.forEach((entry) => this.entries.set(entry.id, entry)));
   }
 
-  async dropConflict(tx: Transaction, id: string): Promise<void> {
-    await deleteConflict(tx, id);
-    tx.afterCommit(() => this.entries.delete(id));
+  async dropConflicts(tx: Transaction, ids: string[]): Promise<void> {
+    if (ids.length === 0) return;
+    await deleteConflicts(tx, ids);
+    tx.afterCommit(() => ids.forEach((id) => this.entries.delete(id)));
   }
 
   async advance(tx: Transaction, progress: Partial<Checkpoint>): Promise<void> {
     const checkpoint = { ...this.reached, ...progress };
+    // A push and a pull may cross, and the newer head vouches for both.
+    if (checkpoint.head !== null && checkpoint.head < (this.reached.head ?? '')) checkpoint.head = this.reached.head;
     await upsertCheckpoint(tx, checkpoint);
     tx.afterCommit(() => (this.reached = checkpoint));
   }

@@ -1,7 +1,8 @@
 import type { RowChange } from '@/domain/editing/change-set';
-import { isLive, rowKey, sameFields, type Row } from '@/domain/rows';
+import { editStampOf, isLive, rowKey, sameFields, type Row } from '@/domain/rows';
 
 import type { Journal } from './journal.service';
+import { isDeliberate } from './overlay';
 import type { ConflictEntry, PendingChange } from './queue.types';
 
 export type Basis = Pick<PendingChange, 'baseUpdatedAt' | 'after'>;
@@ -28,18 +29,19 @@ export class Lineage {
 
   acknowledged(change: PendingChange, row: Row | null): void {
     // Deleting what a colleague had already deleted is accepted, but the tombstone is theirs.
-    if (row?.updatedBy !== this.userId) return;
+    if (change.incidental || row?.updatedBy !== this.userId) return;
     const run = this.runs.get(rowKey(change));
     const continues = run && (change.after !== undefined || run.until === change.baseUpdatedAt);
     this.runs.set(rowKey(change), {
       since: continues ? run.since : (change.baseUpdatedAt ?? ''),
-      until: row.updatedAt,
+      until: editStampOf(row),
     });
   }
 
   refused({ id: entryId, actions }: ConflictEntry): void {
     for (const { changes } of actions) {
-      for (const change of changes) this.refusals.set(rowKey(change), { entryId, changeId: change.id });
+      for (const change of changes.filter(isDeliberate))
+        this.refusals.set(rowKey(change), { entryId, changeId: change.id });
     }
   }
 
@@ -48,15 +50,15 @@ export class Lineage {
     this.runs.clear();
   }
 
-  /** `previous` is the row's last pending change. */
+  /** `previous` is the row's last pending change that was made on purpose. */
   basisOf(edit: RowChange, visible: Row | null, previous: PendingChange | undefined): Basis {
     if (edit.table === 'attachments') return { baseUpdatedAt: null };
-    const current = { baseUpdatedAt: visible?.updatedAt ?? null, after: previous?.id };
+    const current = { baseUpdatedAt: visible && editStampOf(visible), after: previous?.id };
     const { table, before, after } = edit;
     const seen = before ?? after;
     if (!seen || (isLive(visible) && sameFields(table, seen, visible))) return current;
 
-    const asSeen = { baseUpdatedAt: visible ? seen.updatedAt : null };
+    const asSeen = { baseUpdatedAt: visible && editStampOf(seen) };
     if (!before && !isLive(visible)) return previous || visible?.updatedBy === this.userId ? current : asSeen;
 
     const key = rowKey({ table, rowId: edit.id });
@@ -64,7 +66,7 @@ export class Lineage {
     // A tap on top of a change that was refused a moment ago shares its fate.
     if (!previous && refusal && this.journal.conflicts.has(refusal.entryId))
       return { ...asSeen, after: refusal.changeId };
-    return this.onlyOwnChangesSince(key, seen.updatedAt, current.baseUpdatedAt) ? current : asSeen;
+    return this.onlyOwnChangesSince(key, editStampOf(seen), current.baseUpdatedAt) ? current : asSeen;
   }
 
   private onlyOwnChangesSince(key: string, seen: string | null, held: string | null): boolean {

@@ -1,3 +1,4 @@
+import { bringUpToDate, descriptorOf, ROW_FORMAT, TABLE_NAMES } from '@/domain/rows';
 import { RecordInsert } from '@/services/database/record-insert';
 import { selectDocs } from '@/services/database/rows.queries';
 import type { Sql } from '@/services/database/sql.types';
@@ -8,7 +9,14 @@ export const NO_CHECKPOINT: Checkpoint = {
   cursor: null,
   head: null,
   lastSyncAt: null,
-  download: { finished: false, rows: 0, total: null },
+  clockOffsetMs: 0,
+  userIds: [],
+  format: ROW_FORMAT,
+  // A file of a product lies in no store.
+  owed: TABLE_NAMES.filter((table) => descriptorOf(table).reach === 'everyone' || table === 'attachments'),
+  owedFrom: null,
+  removedStores: [],
+  isFirstDownload: true,
 };
 
 export async function selectQueue(sql: Sql): Promise<QueuedAction[]> {
@@ -28,8 +36,12 @@ const QUEUE_INSERT = new RecordInsert('pendingChanges', ['seq', 'action', 'chang
 
 /** One record per change. The first of an action also holds the action's header. */
 export function insertActions(sql: Sql, actions: QueuedAction[]): Promise<void> {
-  const records = actions.flatMap(({ seq, id, action, planogramId, createdAt, changes }) =>
-    changes.map((change, index) => [seq + index, index === 0 ? { id, action, planogramId, createdAt } : null, change]),
+  const records = actions.flatMap(({ seq, id, action, planogramId, createdAt, seenUpTo, changes }) =>
+    changes.map((change, index) => [
+      seq + index,
+      index === 0 ? { id, action, planogramId, createdAt, seenUpTo } : null,
+      change,
+    ]),
   );
   return QUEUE_INSERT.run(sql, records);
 }
@@ -48,8 +60,14 @@ export function raiseAttempts(sql: Sql, actions: readonly QueuedAction[]): Promi
   ]);
 }
 
-export function selectConflicts(sql: Sql): Promise<ConflictEntry[]> {
-  return selectDocs(sql, 'SELECT entry AS doc FROM conflicts ORDER BY rowid');
+export async function selectConflicts(sql: Sql): Promise<ConflictEntry[]> {
+  const entries = await selectDocs<ConflictEntry>(sql, 'SELECT entry AS doc FROM conflicts ORDER BY rowid');
+  for (const { actions, restored } of entries) {
+    for (const { table, row } of [...actions.flatMap(({ changes }) => changes), ...(restored?.around ?? [])]) {
+      if (row) bringUpToDate(table, row);
+    }
+  }
+  return entries;
 }
 
 export function upsertConflicts(sql: Sql, entries: ConflictEntry[]): Promise<void> {
@@ -60,13 +78,16 @@ export function upsertConflicts(sql: Sql, entries: ConflictEntry[]): Promise<voi
   );
 }
 
-export function deleteConflict(sql: Sql, id: string): Promise<void> {
-  return sql.run('DELETE FROM conflicts WHERE id = ?', [id]);
+export function deleteConflicts(sql: Sql, ids: string[]): Promise<void> {
+  return sql.run('DELETE FROM conflicts WHERE id IN (SELECT value FROM json_each(?))', [JSON.stringify(ids)]);
 }
 
 export async function selectCheckpoint(sql: Sql): Promise<Checkpoint> {
   const [checkpoint] = await selectDocs<Checkpoint>(sql, 'SELECT doc FROM checkpoint');
-  return checkpoint ?? NO_CHECKPOINT;
+  const { format, owed, ...rest } = { ...NO_CHECKPOINT, ...checkpoint };
+  // An earlier app skipped the rows of the tables that it did not know.
+  const skipped = TABLE_NAMES.filter((table) => descriptorOf(table).since > format);
+  return { ...rest, format: ROW_FORMAT, owed: [...owed, ...skipped] };
 }
 
 export function upsertCheckpoint(sql: Sql, checkpoint: Checkpoint): Promise<void> {

@@ -1,10 +1,10 @@
-import type { Action } from '@/domain/editing/change-set';
+import type { Action, EditOrigin } from '@/domain/editing/change-set';
 import type { ConflictReason } from '@/domain/protocol/wire';
-import type { FieldValues, Row, RowRef } from '@/domain/rows';
+import type { FieldValues, Row, RowRef, TableName } from '@/domain/rows';
 
 /* These shapes are stored as JSON. Changing one after a release takes a migration. */
 
-export interface PendingChange extends RowRef {
+export interface PendingChange extends RowRef, EditOrigin {
   id: string;
   op: 'upsert' | 'delete';
   payload: FieldValues | null;
@@ -13,14 +13,20 @@ export interface PendingChange extends RowRef {
   after?: string;
   /** What the payload's fields held before. Absent on an add or a delete. */
   was?: FieldValues;
+  /** The whole of the row that the user acted on, to tell later what a colleague has changed in it. */
+  seen?: FieldValues;
+  /** Set if it only makes room: what the payload's fields held before, and the row's parent. */
+  incidental?: FieldValues;
 }
 
 export interface ActionHeader {
   id: string;
   action: Action;
   planogramId: string | null;
-  /** By the device's clock, so only for showing. */
+  /** By the server's clock, as far as the device knew it. */
   createdAt: string;
+  /** The pull's cursor at that time. */
+  seenUpTo?: string | null;
 }
 
 export interface QueuedAction extends ActionHeader {
@@ -39,7 +45,7 @@ export interface RefusedAction extends ActionHeader {
   changes: RefusedChange[];
 }
 
-export type CauseReason = Exclude<ConflictReason, 'group'> | 'too_large' | 'restored';
+export type CauseReason = Exclude<ConflictReason, 'group'> | 'too_large' | 'restored' | 'twin';
 
 /** A contested row, and why. */
 export interface Cause extends RowRef {
@@ -52,6 +58,10 @@ export interface ConflictEntry {
   causes: Cause[];
   /** The action that conflicted, then those that failed because of it. */
   actions: RefusedAction[];
+  /** Rows that the user deleted and found deleted already. They do not come back with what they lay in. */
+  deletedToo?: string[];
+  /** After a restore: the backup's last stamp, and other rows of before that the actions may need. */
+  restored?: { upTo: string; around: { table: TableName; row: Row }[] };
 }
 
 /** How far the device has come with the server. */
@@ -59,5 +69,17 @@ export interface Checkpoint {
   cursor: string | null;
   head: string | null;
   lastSyncAt: string | null;
-  download: { finished: boolean; rows: number; total: number | null };
+  /** What to add to the device's clock to get the server's. */
+  clockOffsetMs: number;
+  /** Every id that this user has had. An account that a restore lost gets a new one. */
+  userIds: string[];
+  /** The `ROW_FORMAT` of the app that last ran, whose tables the pull has covered. */
+  format: number;
+  /** The tables whose rows from before the pull began are still to come, and how far some of them are. */
+  owed: TableName[];
+  owedFrom: { tables: TableName[]; since: string; rowsLeft: number } | null;
+  /** Stores that the user has taken off the device, which a small workspace does not bring back. */
+  removedStores: string[];
+  /** Until all that the device keeps has arrived once, since the first start or the last restore. */
+  isFirstDownload: boolean;
 }

@@ -1,4 +1,5 @@
-import { foldCase, type Planogram, type Store } from '@/domain/rows';
+import { compareText } from '@/domain/layout';
+import { foldCase, sortKey, type Planogram, type Store } from '@/domain/rows';
 import { findRow, searchCondition, selectRows } from '@/services/database/rows.queries';
 import type { Sql } from '@/services/database/sql.types';
 
@@ -11,8 +12,10 @@ export async function selectStores(sql: Sql, typed: string): Promise<ListedStore
   const { where, params } = searchCondition('stores', typed);
   const stores = await selectRows(sql, 'stores', `WHERE ${where} ORDER BY search`, params);
   const counts = await sql.all<{ storeId: string; total: number }>(
-    'SELECT storeId, count(*) AS total FROM planograms WHERE deleted = 0 GROUP BY storeId',
+    `SELECT id AS storeId, total FROM planogramCounts
+     UNION ALL SELECT id, (SELECT count(*) FROM planograms WHERE storeId = keptStores.id AND deleted = 0) FROM keptStores WHERE isListed`,
   );
+  // The device's own count, which has its unsent work, comes last and so replaces the server's.
   const countOf = new Map(counts.map(({ storeId, total }) => [storeId, total]));
   return stores.map((store) => ({ store, planogramCount: countOf.get(store.id) ?? 0 }));
 }
@@ -24,7 +27,7 @@ export async function findStoreWithCode(sql: Sql, code: string): Promise<Store |
 
 export interface ListedPlanogram {
   planogram: Planogram;
-  /** The newest stamp of any row in it, or null if the server has none of them yet. */
+  /** When any row in it was last edited. Null until its rows are on the device. */
   lastEdit: string | null;
 }
 
@@ -35,19 +38,17 @@ export interface StoreContents {
 
 export async function selectStoreContents(sql: Sql, storeId: string): Promise<StoreContents> {
   const store = await findRow(sql, 'stores', storeId);
-  const planograms = await selectRows(
-    sql,
-    'planograms',
-    "WHERE deleted = 0 AND storeId = ? ORDER BY doc ->> 'name' COLLATE NOCASE",
-    [storeId],
-  );
+  const planograms = await selectRows(sql, 'planograms', 'WHERE deleted = 0 AND storeId = ?', [storeId]);
+  const keyOf = new Map(planograms.map(({ id, name }) => [id, sortKey(name)]));
+  planograms.sort((one, other) => compareText(keyOf.get(one.id) ?? '', keyOf.get(other.id) ?? ''));
+  const edited = ['g', 's', 'f', 'p'].map((row) => `coalesce(${row}.doc ->> 'editedAt', ${row}.updatedAt, '')`);
   const stamps = await sql.all<{ id: string; stamp: string }>(
-    `SELECT g.id, max(max(ifnull(g.updatedAt, ''), ifnull(s.updatedAt, ''), ifnull(f.updatedAt, ''), ifnull(p.updatedAt, ''))) AS stamp
+    `SELECT g.id, max(max(${edited.join()})) AS stamp
     FROM planograms g
       LEFT JOIN segments s ON s.planogramId = g.id
       LEFT JOIN fixtures f ON f.segmentId = s.id
       LEFT JOIN positions p ON p.fixtureId = f.id
-    WHERE g.deleted = 0 AND g.storeId = ? GROUP BY g.id`,
+    WHERE g.deleted = 0 AND g.storeId = ? AND g.id IN wholePlanograms GROUP BY g.id`,
     [storeId],
   );
   const stampOf = new Map(stamps.map(({ id, stamp }) => [id, stamp]));

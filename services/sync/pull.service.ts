@@ -1,55 +1,73 @@
-import type { PullReply, SyncApi } from '@/domain/protocol/wire';
+import type { PulledTables, PullReply } from '@/domain/protocol/wire';
+import { TABLE_NAMES } from '@/domain/rows';
 import type { LocalDatabase } from '@/services/database/local-database.service';
-import { CallError } from '@/services/http/call-error';
-import type { Checkpoint } from '@/services/queue/queue.types';
+import type { Transaction } from '@/services/database/sql.types';
 
-import { RequestSize } from './request-size';
-import { savePage } from './save-page.service';
+import { keepDueStores, loseStores } from './kept-stores.service';
+import { readAhead } from './read-ahead';
+import { saveCounts, saveTables } from './save-tables.service';
+import type { ServerLink } from './server-link.service';
 
-const ROWS_PER_PAGE = 5_000;
-
-/** Lets the request for the next page leave, and a waiting tap be answered, between reading a page and storing it. */
-function pause(): Promise<void> {
-  return new Promise((resolve) => setTimeout(resolve));
+/** Saves, oldest first, the pages that waited for this one. Returns whether there were any. */
+async function releaseHeldPages(tx: Transaction, database: LocalDatabase): Promise<boolean> {
+  const held = await tx.all<{ seq: number }>('SELECT seq FROM heldPages ORDER BY seq');
+  for (const { seq } of held) {
+    const [page] = await tx.all<{ tables: string }>('DELETE FROM heldPages WHERE seq = ? RETURNING tables', [seq]);
+    if (page) await saveTables(tx, database, JSON.parse(page.tables) as PulledTables);
+  }
+  return held.length > 0;
 }
 
-/** Fetches the server's news, asking for the next page while the last one is stored. */
-export class Puller {
-  private readonly size: RequestSize;
+/** Commits a page with its cursor. Pages are held back until the last, as one may end in the middle of an action. */
+function savePage(database: LocalDatabase, page: PullReply): Promise<void> {
+  const { journal, holdings, feed } = database;
+  const { tables, cursor, head, hasMore, planogramCounts } = page;
+  return database.connection.transaction('sync', async (tx) => {
+    const clockOffsetMs = page.now ? Date.parse(page.now) - database.now().getTime() : 0;
+    const lastSyncAt = new Date(database.now().getTime() + clockOffsetMs).toISOString();
+    await journal.advance(tx, { cursor, head, clockOffsetMs, ...(!hasMore && { lastSyncAt }) });
+    await saveCounts(tx, planogramCounts);
+    await loseStores(tx, database, page.denied ?? []);
+    if (hasMore) return tx.run('INSERT INTO heldPages (tables) VALUES (?)', [JSON.stringify(tables)]);
 
-  constructor(
-    private readonly database: LocalDatabase,
-    private readonly api: SyncApi,
-    rowsPerPage = ROWS_PER_PAGE,
-  ) {
-    this.size = new RequestSize(rowsPerPage);
-  }
-
-  async pull(): Promise<void> {
-    let page: PullReply | null = await this.fetchAfter(this.database.journal.checkpoint);
-    while (page) page = await this.saveAndFetchNext(page);
-  }
-
-  private async saveAndFetchNext(page: PullReply): Promise<PullReply | null> {
-    // Both must end before a failure is reported, or the next sync would run beside them.
-    const [next, stored] = await Promise.allSettled([
-      page.hasMore ? this.fetchAfter(page) : null,
-      page.hasMore ? pause().then(() => savePage(this.database, page)) : savePage(this.database, page),
-    ]);
-    if (stored.status === 'rejected') throw stored.reason;
-    if (next.status === 'rejected') throw next.reason;
-    return next.value;
-  }
-
-  private async fetchAfter({ cursor, head }: Pick<Checkpoint, 'cursor' | 'head'>): Promise<PullReply> {
-    const limit = this.size.current;
-    try {
-      const page = await this.api.pull({ since: cursor ?? undefined, head: head ?? undefined, limit });
-      this.size.succeeded();
-      return page;
-    } catch (error) {
-      if (error instanceof CallError && error.kind === 'timeout') this.size.lost(limit);
-      throw error;
+    const isBulk = await releaseHeldPages(tx, database);
+    const news = await saveTables(tx, database, tables, !isBulk);
+    const reshapes =
+      isBulk || planogramCounts || [tables.users, tables.stores, tables.planograms].some((rows) => rows.length > 0);
+    if (reshapes) {
+      await holdings.refresh(tx);
+      if (!journal.checkpoint.owed.includes('users')) await keepDueStores(tx, database);
     }
-  }
+    tx.afterCommit(() =>
+      isBulk
+        ? feed.announce('reset', [], TABLE_NAMES)
+        : feed.announce('remote', news, reshapes || page.denied ? ['holdings'] : []),
+    );
+  });
+}
+
+/** Fetches what has changed in the kept part of the workspace. Returns false if `shouldYield` cut it short. */
+export async function pullNews(
+  database: LocalDatabase,
+  link: ServerLink,
+  shouldYield: () => boolean,
+): Promise<boolean> {
+  const { journal, holdings } = database;
+  const fetchAfter = (since: string | null, head?: string): Promise<PullReply> =>
+    link.pull({
+      since: since ?? undefined,
+      stores: holdings.storeIds,
+      placed: !holdings.hasCatalogue,
+      ...(head && { head }),
+    });
+  let isDone = false;
+  await readAhead(
+    fetchAfter(journal.checkpoint.cursor),
+    (page) => {
+      isDone = !page.hasMore;
+      return isDone || shouldYield() ? null : fetchAfter(page.cursor, page.head);
+    },
+    (page) => savePage(database, page),
+  );
+  return isDone;
 }

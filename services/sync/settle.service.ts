@@ -1,6 +1,7 @@
 import type { ChangeResult, PushReply } from '@/domain/protocol/wire';
-import { rowKey } from '@/domain/rows';
+import { bringUpToDate, rowKey, type Row } from '@/domain/rows';
 import { dependentsOf, foldRefusals, type FailedAction } from '@/services/conflicts/fold-refusals';
+import { entryForTwins } from '@/services/conflicts/twin-entry';
 import type { LocalDatabase } from '@/services/database/local-database.service';
 import type { Transaction } from '@/services/database/sql.types';
 import { readStoredRows, writeStoredRows, type StoredRow } from '@/services/database/stored-rows.queries';
@@ -12,6 +13,16 @@ function causesOf(action: QueuedAction, results: Map<string, ChangeResult>): Cau
     const { status, reason = 'stale', message = null } = results.get(id) ?? {};
     return status === 'conflict' && reason !== 'group' ? [{ table, rowId, reason, message }] : [];
   });
+}
+
+/** The server's row after a change. `held` is the version on the device: the change's base, or a newer one. */
+function rowIn(
+  result: ChangeResult | undefined,
+  { table, rowId, payload }: PendingChange,
+  held: Row | null,
+): Row | null {
+  const row = result?.set ? ({ id: rowId, ...held, ...payload, ...result.set } as Row) : result?.row;
+  return row ? bringUpToDate(table, row) : null;
 }
 
 /** Takes actions out of the queue: the accepted ones for good, the refused ones into conflict entries. */
@@ -27,7 +38,7 @@ async function settle(
   const answered = [...accepted, ...refused.map(({ action }) => action)];
   const rows = await readStoredRows(tx, changesOf(answered));
   const isUnknownToServer = (change: PendingChange): boolean =>
-    !rows.get(rowKey(change))?.server && !results.get(change.id)?.row;
+    !rows.get(rowKey(change))?.server && !results.get(change.id)?.row && !results.get(change.id)?.set;
 
   const dependents = dependentsOf(refused, journal.actions, new Set(answered), isUnknownToServer);
   const unread = changesOf(dependents.map(({ action }) => action)).filter((change) => !rows.has(rowKey(change)));
@@ -37,10 +48,20 @@ async function settle(
 
   const leaving = [...accepted, ...refusals.map(({ action }) => action)];
   const settled = new Set(changesOf(leaving));
+  const answers = new Map<PendingChange, Row | null>();
   for (const change of settled) {
     const row = rows.get(rowKey(change));
-    if (row) row.server = newerOf(row.server, results.get(change.id)?.row ?? null);
+    if (!row) continue;
+    answers.set(change, rowIn(results.get(change.id), change, row.server));
+    row.server = newerOf(row.server, answers.get(change) ?? null);
   }
+  const deletedToo = changesOf(accepted).filter(
+    (change) => change.op === 'delete' && !database.isMe(answers.get(change)?.updatedBy ?? null),
+  );
+  if (deletedToo.length > 0)
+    for (const entry of entries)
+      entry.deletedToo = [...(entry.deletedToo ?? []), ...deletedToo.map(({ rowId }) => rowId)];
+  entries.push(...accepted.flatMap((action) => entryForTwins(action, results, database.newId) ?? []));
   for (const row of rows.values()) {
     const remaining = journal.pendingChangesOf(row).filter((change) => !settled.has(change));
     row.visible = withPatches(row.server, remaining);
@@ -50,13 +71,13 @@ async function settle(
   await journal.saveConflicts(tx, entries);
 
   tx.afterCommit(() => {
-    for (const change of changesOf(accepted)) lineage.acknowledged(change, results.get(change.id)?.row ?? null);
+    for (const change of changesOf(accepted)) lineage.acknowledged(change, answers.get(change) ?? null);
     entries.forEach((entry) => lineage.refused(entry));
     const takenBack = new Set(changesOf(refusals.map(({ action }) => action)).map(rowKey));
     const rowsWhere = (wasRefused: boolean): StoredRow[] =>
       [...rows].filter(([key]) => takenBack.has(key) === wasRefused).map(([, row]) => row);
     if (accepted.length > 0) feed.announce('acknowledged', rowsWhere(false), ['queue']);
-    if (refusals.length > 0) feed.announce('conflict', rowsWhere(true), ['queue', 'conflicts']);
+    if (entries.length > 0) feed.announce('conflict', rowsWhere(true), ['queue', 'conflicts']);
   });
 }
 

@@ -2,12 +2,21 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { SyncApi } from '@/domain/protocol/wire';
 import { startOver } from '@/services/conflicts/restore.service';
+import { ConflictSorter } from '@/services/conflicts/sort-conflicts.service';
 import type { LocalDatabase } from '@/services/database/local-database.service';
 import { CallError, type CallErrorKind } from '@/services/http/call-error';
 
-import { Puller } from './pull.service';
+import { Downloader } from './downloader.service';
+import { keepStores } from './kept-stores.service';
+import { lineUpSegments } from './line-up.service';
+import { pullNews } from './pull.service';
 import { Pusher } from './push.service';
+import { OutdatedServerError, ServerLink } from './server-link.service';
 import type { SyncCompanion, SyncState, Tally, Waiting } from './sync.types';
+
+/** A long download stops this often for a push and a pull, and a long push lets a pull by. */
+const TURN_MS = 10_000;
+const SLOW_PUSH_MS = 2_000;
 
 const WAITING_REASONS: Partial<Record<CallErrorKind, Waiting['reason']>> = {
   offline: 'offline',
@@ -17,9 +26,22 @@ const WAITING_REASONS: Partial<Record<CallErrorKind, Waiting['reason']>> = {
 };
 
 function waitingFor(error: unknown): Waiting {
+  if (error instanceof OutdatedServerError) return { reason: 'outdated', message: '' };
   if (!(error instanceof CallError)) return { reason: 'device', message: error instanceof Error ? error.message : '' };
   const { kind, message, details } = error;
   return { reason: WAITING_REASONS[kind] ?? 'refused', message, retryAfterMs: details.retryAfterMs };
+}
+
+/** Whether a pull would meet the same as the push that failed so. */
+function stopsAll(error: unknown): boolean {
+  if (!(error instanceof CallError)) return !(error instanceof OutdatedServerError);
+  return error.kind === 'unauthorized' || error.kind === 'restored' || !!error.details.retryAfterMs;
+}
+
+async function endsWithin(work: Promise<unknown>, ms: number): Promise<boolean> {
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  const overdue = new Promise<false>((resolve) => (timer = setTimeout(resolve, ms, false)));
+  return Promise.race([work.then(() => true), overdue]).finally(() => clearTimeout(timer));
 }
 
 function tallyOf(planogramIds: (string | null)[], total = 0, counted: ReadonlyMap<string, number> = new Map()): Tally {
@@ -34,20 +56,24 @@ export interface SyncEngineOptions {
   rowsPerPage?: number;
 }
 
-/** Runs one sync at a time: push, then pull. `SyncScheduler` decides when. */
+/** Runs one sync at a time: push, pull, then whatever is still to be downloaded. `SyncScheduler` decides when. */
 export class SyncEngine {
   readonly state: StoreApi<SyncState>;
   private readonly database: LocalDatabase;
+  private readonly link: ServerLink;
   private readonly pusher: Pusher;
-  private readonly puller: Puller;
+  private readonly downloader: Downloader;
+  private readonly sorter: ConflictSorter;
   private readonly companions = new Set<SyncCompanion>();
   private running: Promise<void> | null = null;
   private next: Promise<void> | null = null;
 
   constructor({ database, api, rowsPerPage }: SyncEngineOptions) {
     this.database = database;
-    this.pusher = new Pusher(database, api);
-    this.puller = new Puller(database, api, rowsPerPage);
+    this.link = new ServerLink(database, api, rowsPerPage);
+    this.pusher = new Pusher(database, this.link);
+    this.downloader = new Downloader(database, this.link);
+    this.sorter = new ConflictSorter(database);
     this.state = createStore<SyncState>(() => ({ online: true, syncing: false, waiting: null, ...this.figures() }));
     database.subscribe(() => this.recount());
   }
@@ -66,6 +92,37 @@ export class SyncEngine {
     return this.next;
   }
 
+  /** Fetches a planogram ahead of all else, and keeps its store. */
+  openPlanogram(planogramId: string): void {
+    if (this.database.holdings.hasPlanogram(planogramId)) return;
+    this.downloader.hurry({ planogramId });
+    this.database.feed.announce('download', [], ['holdings']);
+    void this.sync();
+  }
+
+  /** Whether an opened planogram has neither arrived nor turned out to be unknown. */
+  isAwaiting(planogramId: string): boolean {
+    return this.downloader.isAwaiting(planogramId);
+  }
+
+  /** Keeps a store from now on, and fetches it ahead of the others. */
+  async openStore(storeId: string): Promise<void> {
+    const { holdings } = this.database;
+    if (!holdings.stores.get(storeId)?.isChosen) await keepStores(this.database, [storeId]);
+    this.downloader.hurry({ storeId });
+    if (!holdings.hasStore(storeId)) void this.sync();
+  }
+
+  /** Resolves once the stores are on the device, where they then stay. Rejects with a `CallError` if they cannot come. */
+  async ensureStores(storeIds: string[]): Promise<void> {
+    const { holdings } = this.database;
+    const isAbsent = (id: string): boolean => !holdings.hasStore(id);
+    if (!storeIds.some(isAbsent)) return;
+    await keepStores(this.database, storeIds.filter(isAbsent));
+    await this.sync();
+    if (storeIds.some(isAbsent)) throw new CallError(this.state.getState().online ? 'busy' : 'offline');
+  }
+
   /** Returns the function that removes it again. */
   addCompanion(companion: SyncCompanion): () => void {
     this.companions.add(companion);
@@ -81,9 +138,11 @@ export class SyncEngine {
   }
 
   private figures(): Omit<SyncState, 'online' | 'syncing' | 'waiting'> {
-    const { actions, actionsPerPlanogram, conflicts, checkpoint } = this.database.journal;
+    const { journal, holdings } = this.database;
+    const { actions, actionsPerPlanogram, conflicts, checkpoint } = journal;
     const beside = [...this.companions].flatMap((companion) => companion.outstanding?.() ?? []);
     const contested = [...conflicts.values()].map((entry) => entry.actions[0]?.planogramId ?? null);
+    const finished = holdings.isSettled;
     return {
       pending: tallyOf(
         beside.flatMap((items) => items.pending),
@@ -92,7 +151,7 @@ export class SyncEngine {
       ),
       conflicts: tallyOf([...contested, ...beside.flatMap((items) => items.conflicts)]),
       lastSyncAt: checkpoint.lastSyncAt,
-      download: checkpoint.download,
+      download: { finished, share: finished ? 1 : this.downloader.share },
     };
   }
 
@@ -108,15 +167,61 @@ export class SyncEngine {
 
   private async exchange(): Promise<void> {
     try {
-      await this.pusher.push();
-      await this.puller.pull();
+      await this.takeTurns();
     } catch (error) {
       if (!(error instanceof CallError) || error.kind !== 'restored') throw error;
       const upTo = error.details.reply?.upTo ?? '';
       await startOver(this.database, upTo, async (tx) => {
         for (const companion of this.companions) await companion.beforeRestore?.(tx, upTo);
       });
-      await this.puller.pull();
+      await this.takeTurns();
     }
+  }
+
+  private async takeTurns(): Promise<void> {
+    const { journal } = this.database;
+    for (;;) {
+      await this.downloader.fetchUrgent();
+      const { lastSeq } = journal;
+      const pushed = await this.pushBesidePulls();
+      if (pushed.status === 'rejected' && stopsAll(pushed.reason)) throw pushed.reason;
+      await this.pull();
+      const endsAt = performance.now() + TURN_MS;
+      const hasMore = await this.downloader.fetchRest(() => journal.lastSeq > lastSeq || performance.now() > endsAt);
+      const hasRequeued = await this.tidyUp();
+      if (pushed.status === 'rejected' && !hasMore) throw pushed.reason;
+      if (!hasMore && !hasRequeued) return;
+      if (pushed.status === 'rejected') continue;
+      this.state.setState({ waiting: null, online: true });
+      this.companions.forEach((companion) => companion.afterSync?.());
+    }
+  }
+
+  /** What the news has made necessary. Returns whether that queued anything. */
+  private async tidyUp(): Promise<boolean> {
+    let hasQueued = await this.sorter.sort();
+    for (const planogramId of this.pusher.restacked) {
+      hasQueued = (await lineUpSegments(this.database, planogramId)) || hasQueued;
+      this.pusher.restacked.delete(planogramId);
+    }
+    return hasQueued;
+  }
+
+  private async pull(): Promise<void> {
+    const { database, link, downloader } = this;
+    while (!(await pullNews(database, link, () => downloader.isUrgent))) await downloader.fetchUrgent();
+  }
+
+  /** A push that is slow or stuck holds up neither a colleague's news nor a planogram that the user opens. */
+  private async pushBesidePulls(): Promise<PromiseSettledResult<void>> {
+    const pushing = Promise.allSettled([this.pusher.push()]);
+    while (!(await endsWithin(pushing, SLOW_PUSH_MS))) {
+      // The pull that follows the push reports any failure.
+      await this.downloader
+        .fetchUrgent()
+        .then(() => this.pull())
+        .catch(() => undefined);
+    }
+    return (await pushing)[0];
   }
 }

@@ -109,7 +109,7 @@ export class SyncScheduler {
     const { journal } = this.database;
     const since = journal.checkpoint.cursor ?? '';
     const pause = new Promise((resolve) => setTimeout(resolve, SHORTEST_WAIT_MS));
-    const { changed } = await this.api.wait(since, signal);
+    const { changed } = await this.api.wait({ since, stores: this.database.holdings.storeIds }, signal);
     this.failedWaits = 0;
     // News of this device's own push is fetched by the sync that made it; asking again shows whether more came.
     const isCovered = this.engine.state.getState().syncing || journal.checkpoint.cursor !== since;

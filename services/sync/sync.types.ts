@@ -1,10 +1,9 @@
 import type { Transaction } from '@/services/database/sql.types';
-import type { Checkpoint } from '@/services/queue/queue.types';
 
 /** Why the last sync did not finish. */
 export interface Waiting {
-  /** `busy` is a slow or failing server, `refused` any other 4xx, and `device` a failure to store the reply. */
-  reason: 'offline' | 'signIn' | 'busy' | 'refused' | 'device';
+  /** `busy` is a slow or failing server, `refused` any other 4xx, `outdated` a server older than the app, and `device` a failure to store the reply. */
+  reason: 'offline' | 'signIn' | 'busy' | 'refused' | 'outdated' | 'device';
   message: string;
   /** How long the server asked to be left alone. */
   retryAfterMs?: number;
@@ -26,8 +25,8 @@ export interface SyncState extends Tallies {
   syncing: boolean;
   waiting: Waiting | null;
   lastSyncAt: string | null;
-  /** The first download. Planograms are read-only until it has finished. */
-  download: Checkpoint['download'];
+  /** Of all that the device keeps. To learn whether one thing is here, ask `holdings`. */
+  download: { finished: boolean; share: number };
 }
 
 /** Work that travels beside the queue, such as uploads. */

@@ -55,7 +55,7 @@ async function assemble(
 ): Promise<RunningWorkspace> {
   const folder = await ports.openMediaFolder(storageName);
   const driver = await ports.openDatabase(storageName);
-  const database = await LocalDatabase.open({ driver, userId: user.id, newId: ports.newId });
+  const database = await LocalDatabase.open({ driver, userId: user.id, email: user.email, newId: ports.newId });
   const http = new HttpClient({ baseUrl, token, onUnauthorized });
   const api = createSyncApi(http);
   const engine = new SyncEngine({ database, api });

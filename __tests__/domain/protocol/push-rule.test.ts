@@ -58,8 +58,13 @@ async function play(pushes: Change[][]) {
   for (const changes of pushes) results.push(...(await server.push(user, { changes })).results);
   const { tables } = await server.pull();
   await server.close();
-  // Each run has a workspace id of its own.
-  return JSON.parse(JSON.stringify({ results, tables }).replaceAll(server.workspace.workspaceId, '')) as {
+  // Each run has a workspace id and seals of its own.
+  return JSON.parse(
+    JSON.stringify({ results, tables }, (key, value) => (key === 'seal' ? undefined : value)).replaceAll(
+      server.workspace.workspaceId,
+      '',
+    ),
+  ) as {
     results: ChangeResult[];
     tables: typeof tables;
   };

@@ -16,7 +16,7 @@ describe('commit', () => {
     const restarted = await me.reopen();
     expect(restarted.state().pending).toEqual({ total: 1, byPlanogram: new Map([[planogram.id, 1]]) });
     const rows = await restarted.database.loadPlanogram(planogram.id);
-    expect(rows?.positions).toContainEqual(position);
+    expect(rows?.positions).toContainEqual({ ...position, editedAt: expect.any(String) });
     expect(rows?.products.map(({ id }) => id)).toEqual([product.id]);
     expect([...restarted.database.journal.actions]).toEqual([...me.database.journal.actions]);
   });

@@ -1,6 +1,7 @@
 import { createServer, type ServerResponse } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { text } from 'node:stream/consumers';
+import { createGunzip } from 'node:zlib';
 
 import { HttpClient } from '@/services/http/http-client.service';
 import { createSyncApi } from '@/services/http/sync-api.service';
@@ -20,7 +21,7 @@ let client: Awaited<ReturnType<TestServer['signIn']>>;
 let meddle: Meddler;
 
 const proxy = createServer(async (request, response) => {
-  const body = await text(request);
+  const body = await text(request.headers['content-encoding'] ? request.pipe(createGunzip()) : request);
   if (meddle(response, body)) return;
   const reply = await client.call(request.method ?? '', request.url ?? '', body ? JSON.parse(body) : undefined);
   answer(response, reply.status, JSON.stringify(reply.body));

@@ -1,178 +1,178 @@
 import assert from 'node:assert/strict';
 
-import { reversed, type RowChange } from '@/domain/editing/change-set';
 import type { Change } from '@/domain/protocol/wire';
-import { TABLE_NAMES, type PlanogramRows, type StampedRow } from '@/domain/rows';
-import { applyMine, ConflictChangedError, keepTheirs } from '@/services/conflicts/resolve-conflict.service';
-import { selectRows } from '@/services/database/rows.queries';
-import type { QueuedAction } from '@/services/queue/queue.types';
+import { copyDatabase } from '@/server/backup/copy-database';
+import { closeStorage, openStorage } from '@/server/storage/storage';
+import { applyMine, keepTheirs } from '@/services/conflicts/resolve-conflict.service';
 
-import { Dice, Life, Network, randomAction } from './world';
-import { openDevice } from '../device';
-import { aStockedShelf } from '../rows';
+import {
+  checkAppliedOnce,
+  checkBroughtBack,
+  checkConverged,
+  checkNoInventedConflict,
+  checkNothingLost,
+} from './checks';
+import { Phone } from './phone';
+import { Dice, Network, type DirectServer } from './world';
+import { aPosition, aStockedShelf } from '../rows';
 import { openDirectServer } from '../server';
-import { openNodeSqlite } from '../sqlite';
 
-const STEPS_PER_RUN = 60;
-const YEAR_MS = 365 * 86_400_000;
+const STEPS_PER_RUN = 70;
+const HOUR_MS = 3_600_000;
 
-class Phone {
-  readonly disk = openNodeSqlite();
-  /** Every action that was ever counted as pending. */
-  readonly counted = new Map<string, QueuedAction>();
-  /** The actions that were in a conflict entry at some time. */
-  readonly contested = new Set<string>();
-  life!: Life;
-  app!: Awaited<ReturnType<typeof openDevice>>;
-  /** Possibly out of date, as a screen is. */
-  screen: PlanogramRows | null = null;
-  lastEdit: RowChange[] = [];
-  private work: Promise<unknown>[] = [];
+type Shelf = ReturnType<typeof aStockedShelf>;
 
-  constructor(
-    readonly user: StampedRow<'users'>,
-    private readonly network: Network,
-    private readonly dice: Dice,
-  ) {}
+class World {
+  readonly dice: Dice;
+  readonly phones: Phone[] = [];
+  readonly shelves: Shelf[] = [aStockedShelf(), aStockedShelf()];
+  server!: DirectServer;
+  network!: Network;
+  wasRestored = false;
+  private backup!: Awaited<ReturnType<typeof openStorage>>;
+  private time = Date.UTC(2030, 0, 1);
 
-  async start() {
-    this.life = new Life(this.disk);
-    const now = () => new Date(Date.now() + (this.dice.below(3) - 1) * YEAR_MS);
-    const api = this.network.apiFor(this.user, this.life);
-    this.app = await openDevice(api, this.user.id, { driver: this.life.driver, now, rowsPerPage: 3 });
-    this.screen = null;
-    this.lastEdit = [];
-    const { journal } = this.app.database;
-    this.app.database.subscribe(() => {
-      for (const action of journal.actions) this.counted.set(action.id, action);
-      for (const { actions } of journal.conflicts.values()) actions.forEach(({ id }) => this.contested.add(id));
-    });
+  constructor(seed: number) {
+    this.dice = new Dice(seed);
   }
 
-  inBackground(task: Promise<unknown>) {
-    const expected = (error: Error) => error.message === 'killed' || error instanceof ConflictChangedError;
-    this.work.push(
-      task.then(
-        () => null,
-        (error) => (expected(error) ? null : error),
-      ),
-    );
-  }
-
-  async idle() {
-    for (const error of await Promise.all(this.work.splice(0))) if (error) throw error;
-    const { waiting } = this.app.state();
-    assert(waiting?.reason !== 'device' || waiting.message === 'killed', waiting?.message);
-  }
-
-  async killAndRestart() {
-    this.life.fuse = this.dice.below(25);
-    this.inBackground(this.app.sync());
-    await this.idle();
-    // SQLite drops the open transaction of a process that died.
-    await this.disk.exec('ROLLBACK').catch(() => undefined);
-    await this.start();
-  }
-
-  async edit(planogramId: string, productId: string) {
-    const { dice, app } = this;
-    if (this.lastEdit.length > 0 && dice.chance(0.2)) {
-      this.lastEdit = reversed(this.lastEdit);
-      return this.inBackground(app.act('undo', this.lastEdit));
+  async open(tamper: (change: Change, isRepeat: boolean) => Change) {
+    this.server = await openDirectServer(() => (this.time += this.dice.below(2000) - 900));
+    this.backup = await openStorage();
+    this.network = new Network(this.server, this.dice, tamper);
+    for (const role of ['field', 'field', 'manager'] as const) {
+      this.phones.push(new Phone((await this.server.addUser(role)).id, this.network, this.dice));
     }
-    if (!this.screen || dice.chance(0.7)) this.screen = await app.database.loadPlanogram(planogramId);
-    if (!this.screen || !app.state().download.finished) return;
-    const [verb, changes] = randomAction(dice, this.screen, productId);
-    this.lastEdit = changes;
-    this.inBackground(app.act(verb, changes));
-    // The screen shows its own edit at once, and keeps the stamps that it had.
-    for (const { table, id, after } of changes) {
-      const rows = this.screen[table as 'positions'].filter((row) => row.id !== id);
-      this.screen = { ...this.screen, [table]: after ? [...rows, after] : rows };
-    }
+    for (const { tables } of this.shelves) await this.server.seed(tables);
+    await this.backUp();
+    for (const phone of this.phones) await phone.start().then(() => phone.app.sync());
   }
 
-  async resolveOne() {
-    const [conflict] = await this.app.conflicts();
-    if (!conflict) return;
-    const mine = conflict.applyMine.possible && this.dice.chance(0.6);
-    this.inBackground((mine ? applyMine : keepTheirs)(this.app.database, conflict));
+  backUp() {
+    this.time += HOUR_MS;
+    return copyDatabase(this.server.workspace, this.backup);
   }
-}
 
-function checkPromise(phone: Phone, { outcomes }: Network) {
-  for (const { id, changes } of phone.counted.values()) {
-    const answers = changes.map((change) => outcomes.filter((outcome) => outcome.change.id === change.id));
-    const applied = answers.filter((ofChange) => ofChange.some(({ ok }) => ok));
-    assert(applied.length === 0 || applied.length === changes.length, 'half applied');
-    assert(applied.length > 0 || phone.contested.has(id), 'lost');
-    assert(applied.length === 0 || !phone.contested.has(id), 'doubled: both applied and in conflict');
-    for (const ofChange of applied) assert(new Set(ofChange.map(({ row }) => row?.updatedAt)).size === 1, 'doubled');
+  async restore() {
+    // A restore is made with the server stopped, so no request is half way.
+    for (const phone of this.phones) await phone.idle();
+    await copyDatabase(this.backup, this.server.workspace);
+    this.time += HOUR_MS;
+    this.wasRestored = true;
   }
-  for (const { userId, change, reason, row } of outcomes) {
-    if (userId !== phone.user.id || reason !== 'stale') continue;
-    // An action that was bound to fail may reach the server late, when its other rows have moved on too.
-    const isInSameAction = (other: Change) => change.groupId !== undefined && other.groupId === change.groupId;
-    if (outcomes.some((other) => other.reason === 'chain' && isInSameAction(other.change))) continue;
-    const overtookIt = outcomes.some(
-      (other) =>
-        other.ok &&
-        other.row?.id === change.rowId &&
-        other.row.updatedBy !== userId &&
-        other.row.updatedAt > (change.baseUpdatedAt ?? '') &&
-        other.row.updatedAt <= (row?.updatedAt ?? ''),
-    );
-    assert(overtookIt, 'in conflict with its own author');
-  }
-}
 
-/** Three devices edit one planogram through a storm, which then calms. Throws if the promise was broken. */
-export async function simulate(seed: number, tamper: (change: Change, isRepeat: boolean) => Change = (same) => same) {
-  const dice = new Dice(seed);
-  let serverTime = Date.UTC(2030, 0, 1);
-  const server = await openDirectServer(() => (serverTime += dice.below(2000) - 900));
-  const network = new Network(server, dice, tamper);
-  const phones: Phone[] = [];
-  try {
-    const { tables, planogram, product } = aStockedShelf();
-    for (let count = 0; count < 3; count++) phones.push(new Phone(await server.addUser('field'), network, dice));
-    await server.seed(tables);
-    network.stormy = false;
-    for (const phone of phones) await phone.start().then(() => phone.app.sync());
+  /** By command, so that no device has it as its user's work. */
+  async importShelf() {
+    const shelf = aStockedShelf();
+    await this.server.seed({ stores: [shelf.store], products: [shelf.product] });
+    const [, , manager] = this.phones;
+    await manager.idle();
+    await this.calmly(() => manager.app.sync());
+    for (const table of ['planograms', 'segments', 'fixtures', 'positions'] as const)
+      await manager.app.add(table, shelf.tables[table][0] as never);
+    this.shelves.push(shelf);
+  }
+
+  async limit(phone: Phone, storeIds: string[] | null) {
+    const user = await this.server.row('users', phone.userId);
+    if (user.role === 'field') await this.server.seed({ users: [{ ...user, storeIds }] });
+  }
+
+  async calmly<Result>(work: () => Promise<Result>) {
+    const { stormy } = this.network;
+    this.network.stormy = false;
+    return work().finally(() => (this.network.stormy = stormy));
+  }
+
+  async storm(restores: boolean) {
+    const { dice, network, shelves } = this;
+    const backupAt = dice.below(STEPS_PER_RUN / 2);
     network.stormy = true;
-
     for (let step = 0; step < STEPS_PER_RUN; step++) {
-      const phone = dice.pick(phones);
-      const roll = dice.below(20);
-      if (roll < 10) await phone.edit(planogram.id, product.id);
-      else if (roll < 15) phone.inBackground(phone.app.sync());
-      else if (roll < 17) await phone.resolveOne();
-      else if (roll < 18) await phone.killAndRestart();
-      else await network.strays.splice(dice.below(network.strays.length), 1)[0]?.();
+      const phone = dice.pick(this.phones);
+      const shelf = dice.chance(0.7) ? (shelves.at(-1) as Shelf) : dice.pick(shelves);
+      const roll = dice.below(44);
+      if (step === backupAt) await this.backUp().then(() => (dice.chance(0.5) ? this.importShelf() : null));
+      else if (roll < 21) await phone.edit(shelf.planogram.id, shelf.product.id);
+      else if (roll < 31) phone.inBackground(phone.app.sync());
+      else if (roll < 35) await phone.resolveOne();
+      else if (roll < 37) await phone.killAndRestart();
+      else if (roll < 40) await network.strays.splice(dice.below(network.strays.length), 1)[0]?.();
+      else if (roll < 42) await phone.remove(dice.pick(shelves).store.id);
+      else if (roll < 43) await this.limit(phone, dice.chance(0.5) ? [dice.pick(shelves).store.id] : null);
+      else if (restores) await this.restore();
       await (dice.chance(0.3) ? phone.idle() : dice.dawdle(200));
     }
-
     network.stormy = false;
-    for (const phone of phones) await phone.idle().then(() => phone.app.sync());
-    for (const stray of network.strays) await stray();
-    const truth = (await server.pull()).tables;
+    for (const phone of this.phones) await phone.idle().then(() => phone.app.sync());
+    for (const stray of network.strays.splice(0)) await stray();
+  }
+
+  /** With one more edit waiting on each phone, the server goes back to its backup and everyone chooses Apply mine. */
+  async loseAndBringBack() {
+    const { dice, phones, server } = this;
+    for (const phone of phones) await this.limit(phone, null);
     for (const phone of phones) {
       await phone.app.sync();
-      checkPromise(phone, network);
-      const restarted = await phone.app.reopen();
-      assert.equal(restarted.state().pending.total, 0, 'a queue did not drain');
-      assert.equal(restarted.state().conflicts.total, phone.app.state().conflicts.total, 'a conflict entry was lost');
-      for (const table of TABLE_NAMES) {
-        const held = await restarted.database.read((sql) => selectRows(sql, table, 'ORDER BY updatedAt'));
-        assert.deepEqual(held, truth[table], `${table} did not converge`);
+      const { database } = phone.app;
+      await keepTheirs(database, [...database.journal.conflicts.values()]);
+    }
+    const expected = (await server.pull()).tables;
+    for (const phone of phones) {
+      const { planogram, product } = dice.pick(this.shelves);
+      const rows =
+        phone.app.database.holdings.hasPlanogram(planogram.id) &&
+        (await phone.app.database.loadPlanogram(planogram.id));
+      if (!rows || rows.fixtures.length === 0) continue;
+      const position = aPosition({ fixtureId: dice.pick(rows.fixtures).id, productId: product.id });
+      await phone.app.add('positions', position);
+      expected.positions.push({ ...position, updatedAt: '' });
+    }
+
+    await this.restore();
+    for (const phone of phones) await this.limit(phone, null);
+    for (let round = 0; round < 6; round++) {
+      for (const { app } of dice.chance(0.5) ? phones : [...phones].reverse()) {
+        if (round === 0 || dice.chance(0.7)) await app.sync();
+        for (const conflict of await app.conflicts())
+          if (conflict.applyMine.possible) await applyMine(app.database, conflict);
+        await app.sync();
       }
     }
-    return {
+    for (const { app } of phones) assert.deepEqual(app.counts(), [0, 0], 'work could not be brought back');
+    checkBroughtBack(expected, (await server.pull()).tables);
+  }
+
+  async close() {
+    await Promise.all([this.server.close(), closeStorage(this.backup), ...this.phones.map(({ disk }) => disk.close())]);
+  }
+}
+
+/**
+ * Three devices edit, keep, drop and lose several stores through a storm, which then calms. In a quarter of the runs
+ * the server is restored in the storm, and in the others after it. Throws if the promise was broken.
+ */
+export async function simulate(seed: number, tamper: (change: Change, isRepeat: boolean) => Change = (same) => same) {
+  const world = new World(seed);
+  const { phones } = world;
+  try {
+    await world.open(tamper);
+    await world.storm(seed % 4 === 0);
+    for (const phone of phones) await phone.app.sync();
+    for (const phone of phones) {
+      await phone.app.sync();
+      checkNothingLost(phone, world.network);
+      if (!world.wasRestored) checkAppliedOnce(phone, world.network);
+      if (!world.wasRestored) checkNoInventedConflict(phone, world.network);
+      await checkConverged(phone, world.server);
+    }
+    const totals = {
       actions: phones.flatMap(({ counted }) => [...counted]).length,
       contested: phones.flatMap(({ contested }) => [...contested]).length,
     };
+    if (!world.wasRestored) await world.loseAndBringBack();
+    return totals;
   } finally {
-    await server.close();
-    for (const { disk } of phones) await disk.close();
+    await world.close();
   }
 }

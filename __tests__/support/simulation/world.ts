@@ -1,8 +1,9 @@
-import { added, removed, updated, type ActionVerb, type RowChange } from '@/domain/editing/change-set';
+import { added, gaveWay, removed, updated, type ActionVerb, type RowChange } from '@/domain/editing/change-set';
 import type { Change, SyncApi } from '@/domain/protocol/wire';
-import type { PlanogramRows, StampedRow } from '@/domain/rows';
+import type { PlanogramRows } from '@/domain/rows';
+import { RequestRefusal } from '@/server/request-refusal';
 import type { SqlDriver } from '@/services/database/sql.types';
-import { CallError } from '@/services/http/call-error';
+import { CallError, errorForReply } from '@/services/http/call-error';
 
 import { copy } from '../memory-sync-api';
 import { aFixture, aPosition } from '../rows';
@@ -53,12 +54,17 @@ export class Life {
   }
 }
 
+function asCallError(error: unknown): never {
+  if (!(error instanceof RequestRefusal)) throw error;
+  throw errorForReply(error.status, { error: error.code, message: error.message, ...error.details });
+}
+
 /** Loses, delays, repeats and refuses messages while `stormy`, and records what the server did. */
 export class Network {
-  stormy = true;
+  stormy = false;
   /** Pushes that will reach the server again, or for the first time, much later. */
   readonly strays: (() => Promise<unknown>)[] = [];
-  readonly outcomes: { userId: string; change: Change; ok: boolean; reason?: string; row: StampedRow | null }[] = [];
+  readonly outcomes: { userId: string; change: Change; ok: boolean; reason?: string; stamp: string }[] = [];
 
   constructor(
     private readonly server: DirectServer,
@@ -66,27 +72,35 @@ export class Network {
     private readonly tamper: (change: Change, isRepeat: boolean) => Change,
   ) {}
 
-  apiFor(user: StampedRow<'users'>, life: Life): SyncApi {
+  apiFor(userId: string, life: Life): SyncApi {
+    const { server } = this;
+    const user = () => server.row('users', userId);
     const unused = () => Promise.reject(new Error('The simulation decides when to sync.'));
     return {
       login: unused,
       wait: unused,
-      pull: (request) => this.carry(life, () => this.server.pull(request)),
+      pull: (request) => this.carry(life, async () => server.pull(request, await user())),
+      snapshot: (request) => this.carry(life, async () => server.snapshot(request, await user())),
       push: (request) => {
         const sent = copy(request);
         const deliver = async () => {
           const seen = new Set(this.outcomes.map(({ change }) => change.id));
           const changes = sent.changes.map((change) => this.tamper(change, seen.has(change.id)));
-          const reply = await this.server.push(user, { ...sent, changes });
+          const reply = await server.push(await user(), { ...sent, changes });
           const results = reply.results.map((result, index) => {
             const change = sent.changes[index];
-            const { status, reason, row } = result;
-            this.outcomes.push({ userId: user.id, change, ok: status === 'ok', reason, row });
+            const { status, reason, row, set } = result;
+            this.outcomes.push({ userId, change, ok: status === 'ok', reason, stamp: (row ?? set)?.updatedAt ?? '' });
             return { ...result, id: change.id ?? null };
           });
           return { ...reply, results };
         };
-        if (this.stormy && life.fuse > 0 && this.dice.chance(0.2)) this.strays.push(deliver);
+        if (this.stormy && life.fuse > 0 && this.dice.chance(0.2))
+          this.strays.push(() =>
+            deliver()
+              .catch(asCallError)
+              .catch(() => undefined),
+          );
         return this.carry(life, deliver);
       },
     };
@@ -97,7 +111,7 @@ export class Network {
     life.check();
     await dice.dawdle(40);
     if (this.stormy && dice.chance(0.15)) throw new CallError(dice.pick(['offline', 'unauthorized', 'busy'] as const));
-    const reply = copy(await deliver());
+    const reply = copy(await deliver().catch(asCallError));
     await dice.dawdle(80);
     if (this.stormy && dice.chance(0.2)) throw new CallError('timeout');
     return reply;
@@ -111,16 +125,19 @@ export function randomAction(dice: Dice, rows: PlanogramRows, productId: string)
   const position = dice.pick(inOrder(rows.positions));
   const id = () => `00000000-0000-4000-8000-${String(dice.below(2 ** 32)).padStart(12, '0')}`;
   const roll = dice.below(12);
+  const others = rows.positions.filter((row) => row.fixtureId === fixture?.id && row !== position && dice.chance(0.7));
+  const neighbours = others.map((row) => gaveWay('positions', row, { xCm: row.xCm + 1 + dice.below(3) }));
   if (!fixture || roll === 0)
     return ['add', [added('fixtures', aFixture({ id: id(), segmentId: rows.segments[0].id }))]];
   if (!position || roll < 3)
-    return ['add', [added('positions', aPosition({ id: id(), fixtureId: fixture.id, productId }))]];
-  if (roll === 3) return ['delete', [removed('positions', position)]];
+    return ['add', [...neighbours, added('positions', aPosition({ id: id(), fixtureId: fixture.id, productId }))]];
+  if (roll === 3) return ['delete', [...neighbours, removed('positions', position)]];
   if (roll === 4) {
     const inside = rows.positions.filter(({ fixtureId }) => fixtureId === fixture.id);
     return ['delete', [...inside.map((row) => removed('positions', row)), removed('fixtures', fixture)]];
   }
   if (roll === 5) return ['mirror', rows.positions.map((row) => updated('positions', row, { xCm: 111 - row.xCm }))];
-  if (roll === 6) return ['move', [updated('positions', position, { fixtureId: fixture.id, xCm: position.xCm + 1 })]];
+  if (roll === 6)
+    return ['move', [...neighbours, updated('positions', position, { fixtureId: fixture.id, xCm: position.xCm + 1 })]];
   return ['facings', [updated('positions', position, { facingsWide: (position.facingsWide % 99) + 1 })]];
 }

@@ -52,7 +52,7 @@ export class Sweeper {
     const { database, files, outbox, hadRows } = this;
     const ids = files.ids();
     this.hadRows = new Set(await selectKnownIds(sql, ids));
-    const isSettled = database.journal.checkpoint.download.finished;
+    const isSettled = database.holdings.isSettled;
     const isSpare = (id: string): boolean => hadRows.has(id) || (isSettled && !parentInName(files.nameOf(id) ?? ''));
     return ids.filter((id) => !this.hadRows.has(id) && !outbox.get(id) && isSpare(id));
   }

@@ -45,7 +45,7 @@ export class Intake {
   async recover(names: string[]): Promise<void> {
     const { database, folder, outbox } = this;
     // Until the first download ends, a sent file's row may simply not have come yet.
-    if (!database.journal.checkpoint.download.finished) return;
+    if (!database.holdings.isSettled) return;
     const unqueued = names.filter((name) => parentInName(name) && !outbox.get(idInName(name)));
     if (unqueued.length === 0) return;
     const sent = await database.read((sql) => selectByIds(sql, 'attachments', unqueued.map(idInName)));

@@ -129,10 +129,12 @@ export class Outbox {
     if (judgesAll) this.consulted.clear();
     consulted.forEach((key) => this.consulted.add(key));
     this.consultedChanged = false;
-    // Until the first download ends, a missing parent may simply not have come yet.
-    const isComplete = this.database.journal.checkpoint.download.finished;
+    const { holdings } = this.database;
     const changed = attachments.flatMap(({ id }, index) => {
       const item = this.get(id);
+      // While a download is under way, a missing parent may simply not have come yet.
+      const isComplete =
+        holdings.isSettled || states[index] === 'ready' || holdings.hasPlanogram(item?.planogramId ?? '');
       const parent = (isComplete && !settled.has(id) && states[index]) || 'waiting';
       return item && item.parent !== parent ? [{ ...item, parent }] : [];
     });

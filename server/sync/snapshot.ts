@@ -1,0 +1,60 @@
+import { sql } from 'kysely';
+
+import { groupBy } from '@/domain/group-by';
+import { snapshotRequest } from '@/domain/protocol/requests';
+import type { SnapshotReply } from '@/domain/protocol/wire';
+import { ownerOf, readAncestry, ROW_FORMAT, rowKey, type Attachment, type Row } from '@/domain/rows';
+import { parseInput } from '@/server/request-refusal';
+import { isAnyOf } from '@/server/storage/bulk';
+import { checkHead } from '@/server/storage/heads';
+import { isOf, rowsById, type WorkspaceStorage } from '@/server/storage/rows';
+
+import { vouching, type Reader } from './pull';
+import { JOINED_BODIES, PLACED_IDS, replyJson, withPlaced, withRows, type JoinedTables } from './tables-json';
+
+interface Snapshot extends JoinedTables {
+  newest: number;
+  head: string;
+  seen: string | null;
+  placedIds: string | null;
+}
+
+/** A file outlives what it is attached to, and is found through that row's tombstone. */
+async function withDeletedOwners(workspace: WorkspaceStorage, live: JoinedTables): Promise<JoinedTables> {
+  let tables = live;
+  const files = JSON.parse(`[${live.attachments ?? ''}]`) as Attachment[];
+  const deleted = new Map<string, Row>();
+  await readAncestry(
+    files.flatMap((file) => ownerOf('attachments', file) ?? []),
+    async (level) => {
+      for (const [table, refs] of groupBy(level, (ref) => ref.table)) {
+        const ids = refs.filter((ref) => !deleted.has(rowKey(ref))).map(({ rowId }) => rowId);
+        const rows = (await rowsById(workspace, table, ids)).filter((row) => row.deleted);
+        for (const row of rows) deleted.set(rowKey({ table, rowId: row.id }), row);
+        tables = withRows(tables, table, rows);
+      }
+      return (ref) => deleted.get(rowKey(ref));
+    },
+  );
+  return tables;
+}
+
+/** A `SnapshotReply` as JSON. It leaves out planograms that are unknown, or that the caller may not see. */
+export async function snapshotJson(workspace: WorkspaceStorage, { storeIds }: Reader, query: unknown): Promise<string> {
+  const { ids, head, live, placed } = parseInput(snapshotRequest, query);
+  const { rows } = await sql<Snapshot>`
+    select ${JOINED_BODIES}, ${vouching(workspace, head)}, ${placed ? PLACED_IDS : sql`null as "placedIds"`}
+    from synced_rows where ${isAnyOf(workspace, 'planogram_id', ids)} and ${isOf(workspace)}
+      ${storeIds ? sql`and ${isAnyOf(workspace, 'store_id', storeIds)}` : sql``}
+      ${sql.raw(live ? "and (deleted = 0 or table_name = 'planograms')" : '')}`.execute(workspace.db);
+  const snapshot = rows[0] as Snapshot;
+  if (snapshot.seen !== head) await checkHead(workspace, head);
+
+  const tables = live ? await withDeletedOwners(workspace, snapshot) : snapshot;
+  const rest: Omit<SnapshotReply, 'tables'> = {
+    head: snapshot.head,
+    format: ROW_FORMAT,
+    newest: new Date(snapshot.newest).toISOString(),
+  };
+  return replyJson(await withPlaced(workspace, tables, snapshot.placedIds), rest);
+}

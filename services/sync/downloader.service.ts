@@ -1,0 +1,203 @@
+import {
+  MAX_PLANOGRAMS_PER_SNAPSHOT,
+  type PullReply,
+  type PullRequest,
+  type SnapshotReply,
+} from '@/domain/protocol/wire';
+import { descriptorOf, ROW_FORMAT, TABLE_NAMES, type TableName } from '@/domain/rows';
+import type { LocalDatabase } from '@/services/database/local-database.service';
+
+import { readAhead } from './read-ahead';
+import { finishDownloads, saveListPage, saveOwedPage, saveSnapshot } from './save-download.service';
+import { rowCountOf } from './save-tables.service';
+import { OutdatedServerError, type ServerLink } from './server-link.service';
+
+const USUAL_PLANOGRAM_ROWS = 300;
+
+/** What grows with a chain, and so comes after the stores. The catalogue brings its pictures' rows. */
+const LARGE_TABLES: TableName[][] = [['users'], ['products', 'attachments']];
+
+const LISTED_TABLES = TABLE_NAMES.filter((table) => {
+  const { parent, subject, reach } = descriptorOf(table);
+  return reach === 'store' && (parent?.table === 'stores' || subject?.field === 'storeId');
+});
+
+type Job = (signal?: AbortSignal) => Promise<void>;
+
+/** Fetches what the device keeps and does not have yet, first what the user is waiting for. */
+export class Downloader {
+  /** Planograms that the user has opened. */
+  private readonly opened = new Set<string>();
+  private openStoreId: string | null = null;
+  private background: AbortController | null = null;
+  private shouldYield = (): boolean => false;
+  private rowsFetched = 0;
+  private hasFinished = false;
+
+  constructor(
+    private readonly database: LocalDatabase,
+    private readonly link: ServerLink,
+  ) {}
+
+  get isUrgent(): boolean {
+    return this.urgentJob() !== null;
+  }
+
+  /** From 0 to 1, by an estimate of the rows to come. */
+  get share(): number {
+    const { owed, owedFrom } = this.database.journal.checkpoint;
+    const unsized = owed.length > 0 && !owedFrom ? this.rowsFetched + 1 : 0;
+    const left = this.missingIds().length * USUAL_PLANOGRAM_ROWS + (owedFrom?.rowsLeft ?? unsized);
+    return this.rowsFetched / Math.max(1, this.rowsFetched + left);
+  }
+
+  isAwaiting(planogramId: string): boolean {
+    return this.opened.has(planogramId);
+  }
+
+  /** Whatever else is on its way gives the link up. */
+  hurry(wanted: { planogramId: string } | { storeId: string }): void {
+    if ('storeId' in wanted) this.openStoreId = wanted.storeId;
+    else this.opened.add(wanted.planogramId);
+    if (this.isUrgent) this.background?.abort();
+  }
+
+  async fetchUrgent(): Promise<void> {
+    this.shouldYield = () => false;
+    for (let job = this.urgentJob(); job; job = this.urgentJob()) await job();
+  }
+
+  /** Returns whether more is to come, once `shouldYield` has let it stop. */
+  async fetchRest(shouldYield: () => boolean): Promise<boolean> {
+    for (;;) {
+      await this.fetchUrgent();
+      const job = this.nextJob();
+      if (!job) break;
+      this.hasFinished = false;
+      if (shouldYield()) return true;
+      this.shouldYield = shouldYield;
+      const { signal } = (this.background = new AbortController());
+      await job(signal).catch((error: unknown) => {
+        if (!signal.aborted) throw error;
+      });
+    }
+    if (!this.hasFinished) await finishDownloads(this.database);
+    this.hasFinished = true;
+    this.rowsFetched = 0;
+    return false;
+  }
+
+  private urgentJob(): Job | null {
+    const { holdings, journal } = this.database;
+    if (!holdings.hasStoreList)
+      return this.owedJob(journal.checkpoint.owed.filter((table) => !LARGE_TABLES.flat().includes(table)));
+    const [planogramId] = this.opened;
+    if (planogramId) return () => this.fetchOpened(planogramId);
+    const storeId = this.openStoreId;
+    return storeId && holdings.stores.get(storeId)?.isListed === false ? this.listJob([storeId]) : null;
+  }
+
+  private nextJob(): Job | null {
+    const { holdings, journal } = this.database;
+    const { owed, owedFrom } = journal.checkpoint;
+    const unlisted = holdings.storeIds.filter((id) => !holdings.stores.get(id)?.isListed);
+    if (unlisted.length > 0) return this.listJob(unlisted);
+    const missing = this.missingIds();
+    // Until the catalogue is here, each planogram brings its products along. It goes first if that would be more.
+    if (missing.length > 0 && (owed.length === 0 || this.isCatalogueLarger()))
+      return (signal) => this.fetchPlanograms(missing, signal);
+    const tables =
+      owedFrom?.tables ?? LARGE_TABLES.find((group) => group.every((table) => owed.includes(table))) ?? owed;
+    return tables.length > 0 ? this.owedJob(tables) : null;
+  }
+
+  private isCatalogueLarger(): boolean {
+    const { owedFrom } = this.database.journal.checkpoint;
+    const missing = this.missingIds().length * USUAL_PLANOGRAM_ROWS;
+    return missing > 0 && !!owedFrom?.tables.includes('products') && owedFrom.rowsLeft > missing;
+  }
+
+  /** Those of the open store first. */
+  private missingIds(): string[] {
+    const { missing } = this.database.holdings;
+    const first = missing.get(this.openStoreId ?? '') ?? [];
+    return [...new Set([first, ...missing.values()])].flat().map(({ id }) => id);
+  }
+
+  /** After a restore, what was deleted tells which of the user's lost rows a colleague has since removed. */
+  private get leavesOutDeleted(): boolean {
+    const { checkpoint, conflicts } = this.database.journal;
+    return !checkpoint.isFirstDownload || conflicts.size === 0;
+  }
+
+  private pages(
+    request: PullRequest,
+    save: (page: PullReply) => Promise<void>,
+    goesOn: () => boolean,
+    signal?: AbortSignal,
+  ): Promise<void> {
+    const fetchPage = async (since?: string): Promise<PullReply> => {
+      const page = await this.link.pull({ ...request, since, live: this.leavesOutDeleted }, signal);
+      if ((page.format ?? 1) < ROW_FORMAT) throw new OutdatedServerError();
+      this.rowsFetched += rowCountOf(page.tables);
+      return page;
+    };
+    return readAhead(
+      fetchPage(request.since),
+      (page) => (page.hasMore && goesOn() ? fetchPage(page.cursor) : null),
+      save,
+    );
+  }
+
+  private owedJob(tables: TableName[]): Job {
+    return (signal) => {
+      const { database } = this;
+      const { owedFrom, isFirstDownload } = database.journal.checkpoint;
+      // On a first download, the rows in stores come with their planograms.
+      const stores = isFirstDownload ? [] : database.holdings.storeIds;
+      const since = owedFrom?.tables.join() === tables.join() ? owedFrom.since : undefined;
+      const goesOn = (): boolean => !this.shouldYield() && !this.isCatalogueLarger();
+      return this.pages({ tables, stores, since }, (page) => saveOwedPage(database, tables, page), goesOn, signal);
+    };
+  }
+
+  private listJob(stores: string[]): Job {
+    return (signal) =>
+      this.pages(
+        { tables: LISTED_TABLES, stores },
+        (page) => saveListPage(this.database, stores, page),
+        () => true,
+        signal,
+      );
+  }
+
+  private async snapshot(ids: string[], signal?: AbortSignal): Promise<{ ids: string[]; reply: SnapshotReply }> {
+    const placed = !this.database.holdings.hasCatalogue;
+    const reply = await this.link.snapshot({ ids, placed, live: this.leavesOutDeleted }, signal);
+    this.rowsFetched += rowCountOf(reply.tables);
+    return { ids, reply };
+  }
+
+  private async fetchOpened(id: string): Promise<void> {
+    if (!this.database.holdings.hasPlanogram(id))
+      await saveSnapshot(this.database, [id], (await this.snapshot([id])).reply, true);
+    this.opened.delete(id);
+    this.database.feed.announce('download', [], ['holdings']);
+  }
+
+  private fetchPlanograms(missing: string[], signal?: AbortSignal): Promise<void> {
+    let rowsEach = USUAL_PLANOGRAM_ROWS;
+    const fetchSome = (): ReturnType<Downloader['snapshot']> => {
+      const count = Math.min(MAX_PLANOGRAMS_PER_SNAPSHOT, Math.max(1, Math.floor(this.link.rowsPerPage / rowsEach)));
+      return this.snapshot(missing.splice(0, count), signal);
+    };
+    return readAhead(
+      fetchSome(),
+      ({ ids, reply }) => {
+        rowsEach = Math.max(1, rowCountOf(reply.tables) / ids.length);
+        return missing.length > 0 && !this.shouldYield() ? fetchSome() : null;
+      },
+      ({ ids, reply }) => saveSnapshot(this.database, ids, reply, false),
+    );
+  }
+}
