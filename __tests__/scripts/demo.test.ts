@@ -75,7 +75,7 @@ test('the demo fills a folder of its own once, and keeps it', async () => {
     return { logins, tables };
   });
 
-  for (const table of TABLE_NAMES.filter((name) => name !== 'settings')) {
+  for (const table of TABLE_NAMES.filter((name) => descriptorOf(name).since === 1)) {
     expect(tables[table].length).toBeGreaterThan(1);
     for (const row of tables[table]) expect(row).toMatchObject(descriptorOf(table).fields.parse(row));
   }

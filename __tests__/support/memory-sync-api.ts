@@ -113,7 +113,7 @@ export class MemoryServer {
 
   snapshot({ ids, placed }: SnapshotRequest) {
     return this.reply(
-      [...this.rows.values()].filter((entry) => ids.includes(this.enclosing('planograms', entry) ?? '')),
+      [...this.rows.values()].filter((entry) => ids.includes(this.enclosing('planograms', entry) ?? entry.row.id)),
       placed,
     );
   }

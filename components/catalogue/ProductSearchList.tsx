@@ -6,7 +6,7 @@ import { CardList, LoadFailure, Loading, NoMatches, Placeholder, SearchBar } fro
 import type { Product } from '@/domain/rows';
 import { useMayEditProducts } from '@/hooks/catalogue/use-product';
 import { useProductSearch } from '@/hooks/catalogue/use-product-search';
-import { useSyncState } from '@/hooks/sync/use-sync-state';
+import { useHoldings } from '@/hooks/sync/use-holdings';
 
 import { PRODUCT_CARD_HEIGHT, ProductCard } from './ProductCard';
 
@@ -20,7 +20,7 @@ interface ProductSearchListProps {
 function EmptyCatalogue({ hint }: { hint?: string }): ReactElement {
   const { t } = useTranslation();
   const mayEdit = useMayEditProducts();
-  const isDownloading = useSyncState(({ download }) => !download.finished);
+  const isDownloading = useHoldings((holdings) => !holdings.hasCatalogue);
   if (isDownloading) {
     return (
       <Placeholder

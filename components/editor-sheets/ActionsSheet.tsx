@@ -29,7 +29,6 @@ export function ActionsSheet(): ReactElement | null {
   const { fill } = useBuilding();
   const { copy } = useClipboard();
   const plan = useEditor((state) => state.plan);
-  const readOnly = useEditor((state) => state.readOnly);
   const place = useSelectedPlace();
   const isGone = !place;
   useEffect(() => {
@@ -74,7 +73,7 @@ export function ActionsSheet(): ReactElement | null {
       label={t(fixture ? 'editorSheets.deleteFixture' : 'editorSheets.deleteSegment')}
       hint={isOnlySegment ? t('layout.refusals.lastSegment') : undefined}
       destructive
-      disabled={readOnly || isOnlySegment}
+      disabled={isOnlySegment}
       onPress={remove}
     />
   );
@@ -93,20 +92,14 @@ export function ActionsSheet(): ReactElement | null {
             icon="align-left"
             label={t('editorSheets.closeGaps')}
             hint={t('editorSheets.closeGapsHint')}
-            disabled={readOnly}
             onPress={() => run((current) => closeGaps(current, fixture.fixture.id))}
           />
         )}
         {count > 0 && (
-          <MenuRow
-            icon="layers"
-            label={t('editor.fillDepth')}
-            disabled={readOnly}
-            onPress={() => fill(editorState().selection)}
-          />
+          <MenuRow icon="layers" label={t('editor.fillDepth')} onPress={() => fill(editorState().selection)} />
         )}
         {fixture && <MenuRow icon="copy" label={t('editorSheets.copyFixture')} onPress={copy} />}
-        <PasteRow disabled={readOnly} />
+        <PasteRow />
         {fixture && (
           <>
             {deleteRow}
@@ -114,7 +107,7 @@ export function ActionsSheet(): ReactElement | null {
             <MenuRow icon="maximize" label={t('editorSheets.selectSegment')} onPress={selectSegment} />
           </>
         )}
-        <SegmentActions plan={plan} segment={segment} disabled={readOnly} run={run} />
+        <SegmentActions plan={plan} segment={segment} run={run} />
         {!fixture && deleteRow}
       </View>
     </Sheet>

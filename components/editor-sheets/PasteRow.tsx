@@ -5,10 +5,8 @@ import { MenuRow } from '@/components/ui';
 import { useClipboard } from '@/hooks/editor/use-clipboard';
 
 /** Shown once something has been copied. */
-export function PasteRow({ disabled }: { disabled: boolean }): ReactElement | null {
+export function PasteRow(): ReactElement | null {
   const { t } = useTranslation();
   const { held, paste } = useClipboard();
-  return held ? (
-    <MenuRow icon="clipboard" label={t('editor.paste')} hint={held} disabled={disabled} onPress={paste} />
-  ) : null;
+  return held ? <MenuRow icon="clipboard" label={t('editor.paste')} hint={held} onPress={paste} /> : null;
 }

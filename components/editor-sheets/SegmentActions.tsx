@@ -11,12 +11,11 @@ import type { PlanEdit } from '@/hooks/editor/use-edits';
 interface SegmentActionsProps {
   plan: Plan;
   segment: SegmentLayout;
-  disabled: boolean;
   run: (edit: PlanEdit) => void;
 }
 
 /** What can be done to the selected segment, or to that of the selected fixture. */
-export function SegmentActions({ plan, segment, disabled, run }: SegmentActionsProps): ReactElement {
+export function SegmentActions({ plan, segment, run }: SegmentActionsProps): ReactElement {
   const { t } = useTranslation();
   const { space, copyFixtures } = useBuilding();
   const { id } = segment.segment;
@@ -29,7 +28,6 @@ export function SegmentActions({ plan, segment, disabled, run }: SegmentActionsP
           icon="align-justify"
           label={t('editorSheets.spaceEvenly')}
           hint={t('editorSheets.spaceEvenlyHint')}
-          disabled={disabled}
           onPress={() => space(id)}
         />
       )}
@@ -38,27 +36,24 @@ export function SegmentActions({ plan, segment, disabled, run }: SegmentActionsP
           icon="chevrons-right"
           label={t('editorSheets.copyFixtures')}
           hint={t('editorSheets.copyFixturesHint', { count: others - unstocked })}
-          disabled={disabled || unstocked === 0}
+          disabled={unstocked === 0}
           onPress={() => copyFixtures(id)}
         />
       )}
       <MenuRow
         icon="repeat"
         label={t('editor.mirrorSegment')}
-        disabled={disabled}
         onPress={() => run((current) => mirrorSegment(current, id))}
       />
       <MenuRow
         icon="copy"
         label={t('editorSheets.duplicateSegment')}
-        disabled={disabled}
         onPress={() => run((current, newId) => duplicateSegment(current, id, newId))}
       />
       <MenuRow
         icon="columns"
         label={t('editorSheets.addSegment')}
         hint={t('editorSheets.addSegmentHint')}
-        disabled={disabled}
         onPress={() => run(addSegment)}
       />
     </>

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { NotHereYet } from '@/components/sync/NotHereYet';
 import { SyncBadge } from '@/components/sync/SyncBadge';
 import { Button, LoadFailure, Loading, Placeholder, ScreenHeader } from '@/components/ui';
 import { editorState, useEditor } from '@/hooks/editor/use-editor';
@@ -35,6 +36,7 @@ export function EditorScreen({ planogramId, itemId }: EditorScreenProps): ReactE
       />
       {status === 'ready' && <Workbench />}
       {status === 'loading' && <Loading />}
+      {status === 'absent' && <NotHereYet title={t('keeping.planogramAbsent')} />}
       {status === 'failed' && loadError && (
         <LoadFailure error={loadError} onRetry={() => editorState().session?.refresh()} />
       )}

@@ -16,20 +16,18 @@ interface ToolProps {
   /** Given for a tool that is switched on and off. */
   checked?: boolean;
   lit?: boolean;
-  disabled?: boolean;
   onPress: () => void;
 }
 
-function Tool({ icon, caption, label = caption, checked, lit = checked, disabled, onPress }: ToolProps): ReactElement {
+function Tool({ icon, caption, label = caption, checked, lit = checked, onPress }: ToolProps): ReactElement {
   const ink = lit ? 'brand' : 'neutral';
   return (
     <Pressable
       role={checked === undefined ? 'button' : 'switch'}
       aria-checked={checked}
       aria-label={label}
-      disabled={disabled}
       onPress={onPress}
-      className={`min-h-14 min-w-11 max-w-24 grow items-center justify-center gap-0.5 rounded-input active:bg-fill ${disabled ? 'opacity-40' : ''}`}
+      className="min-h-14 min-w-11 max-w-24 grow items-center justify-center gap-0.5 rounded-input active:bg-fill"
     >
       <View className={`h-7 w-11 items-center justify-center rounded-full ${lit ? 'bg-brand-tint' : 'bg-transparent'}`}>
         <Icon name={icon} ink={ink} />
@@ -43,7 +41,6 @@ function Tool({ icon, caption, label = caption, checked, lit = checked, disabled
 
 export function Toolbar(): ReactElement {
   const { t } = useTranslation();
-  const readOnly = useEditor((state) => state.readOnly);
   const isPicking = useEditor((state) => state.isPicking);
   const showImages = useViewSettings((settings) => settings.showImages);
   const showLabels = useViewSettings((settings) => settings.showLabels);
@@ -54,14 +51,12 @@ export function Toolbar(): ReactElement {
         icon="layout"
         caption={t('editor.tools.fixture')}
         label={t('editor.addFixture')}
-        disabled={readOnly}
         onPress={() => openSheet('addFixture')}
       />
       <Tool
         icon="package"
         caption={t('editor.tools.product')}
         label={t('editor.addProduct')}
-        disabled={readOnly}
         lit={isPicking}
         onPress={openPicker}
       />

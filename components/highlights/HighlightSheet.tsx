@@ -5,7 +5,7 @@ import { Pressable, View } from 'react-native';
 import { Button, Copy, Icon, IconButton, LoadFailure, Loading, Sheet } from '@/components/ui';
 import { mutedPack } from '@/constants/elevation';
 import type { HighlightRule } from '@/domain/rows';
-import { closeSheet, useEditor } from '@/hooks/editor/use-editor';
+import { closeSheet } from '@/hooks/editor/use-editor';
 import { changeViewSettings, useViewSettings } from '@/hooks/editor/use-view-settings';
 import { useRuleText } from '@/hooks/highlights/use-rule-text';
 import { useRules } from '@/hooks/highlights/use-rules';
@@ -54,7 +54,6 @@ export function HighlightSheet(): ReactElement {
   const { t } = useTranslation();
   const { data: rules, error, reload } = useRules();
   const activeId = useViewSettings((settings) => settings.activeRuleId);
-  const readOnly = useEditor((state) => state.readOnly);
   const [editing, setEditing] = useState<{ rule: HighlightRule | null } | null>(null);
   if (editing) return <RuleFormSheet rule={editing.rule} onClose={() => setEditing(null)} />;
 
@@ -79,20 +78,13 @@ export function HighlightSheet(): ReactElement {
               <IconButton
                 icon="edit-2"
                 label={t('highlights.editNamed', { name: rule.name })}
-                disabled={readOnly}
                 onPress={() => setEditing({ rule })}
               />
             </View>
           ))}
         </View>
       )}
-      <Button
-        kind="tinted"
-        icon="plus"
-        label={t('highlights.add')}
-        disabled={readOnly}
-        onPress={() => setEditing({ rule: null })}
-      />
+      <Button kind="tinted" icon="plus" label={t('highlights.add')} onPress={() => setEditing({ rule: null })} />
     </Sheet>
   );
 }

@@ -2,8 +2,9 @@ import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { timeText } from '@/components/sync-status/words';
+import { NotHereYet } from '@/components/sync/NotHereYet';
 import { SyncBadge, SyncTag } from '@/components/sync/SyncBadge';
+import { timeText } from '@/components/sync-status/words';
 import {
   Button,
   CardList,
@@ -16,9 +17,12 @@ import {
   Screen,
   Tag,
 } from '@/components/ui';
-import type { Planogram } from '@/domain/rows';
+import { mayUseStore, type Planogram } from '@/domain/rows';
 import { useImageIdsByPlanogram } from '@/hooks/catalogue/use-missing-images';
 import { useStoreContents, type ListedPlanogram } from '@/hooks/planograms/use-planograms';
+import { useCurrentUser } from '@/hooks/session/use-workspace';
+import { useOpenStore } from '@/hooks/stores/use-kept-store';
+import { useHoldings } from '@/hooks/sync/use-holdings';
 import { useSyncNow } from '@/hooks/sync/use-sync-state';
 import { useGoBack } from '@/hooks/ui/use-go-back';
 
@@ -34,12 +38,15 @@ export function PlanogramsScreen({ storeId }: { storeId: string }): ReactElement
   const [menuFor, setMenuFor] = useState<Planogram | null>(null);
   const goBack = useGoBack('/stores');
   const syncNow = useSyncNow();
-  const store = data?.store;
-  const planograms = data?.store ? data.planograms : [];
+  const store = mayUseStore(useCurrentUser(), storeId) ? data?.store : null;
+  const hasStoreList = useHoldings((holdings) => holdings.hasStoreList);
+  const isListed = useOpenStore(storeId, !!store);
+  const planograms = store && isListed && data ? data.planograms : [];
 
   function renderEmpty(): ReactElement {
     if (error) return <LoadFailure error={error} onRetry={reload} />;
     if (!data) return <Loading />;
+    if (store ? !isListed : !hasStoreList) return <NotHereYet title={t('keeping.storeAbsent')} />;
     if (!store) return <Placeholder icon="map-pin" title={t('stores.missing')} message={t('stores.missingHint')} />;
     return (
       <Placeholder icon="layout" title={t('planograms.empty')} message={t('planograms.emptyHint')}>
@@ -67,7 +74,7 @@ export function PlanogramsScreen({ storeId }: { storeId: string }): ReactElement
       >
         <Tag label={t(`planograms.statuses.${status}`)} tone={status === 'active' ? 'brand' : 'neutral'} />
         <SyncTag planogramId={id} />
-        {imageIds && <OfflineTag imageIds={imageIds.get(id)} />}
+        {imageIds && <OfflineTag planogramId={id} imageIds={imageIds.get(id)} />}
       </ListCard>
     );
   }

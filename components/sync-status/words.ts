@@ -49,7 +49,7 @@ export function fieldLabel(field: string): string {
 export function valueText(field: string, value: ShownValue): string {
   if (value === null || value === '') return t('syncStatus.none');
   if (typeof value === 'object') return placedItemText(value);
-  if (field.endsWith('Cm')) return t('syncStatus.length', { cm: value });
+  if (field.endsWith('Cm')) return t('syncStatus.length', { cm: Number(value) });
   switch (field) {
     case 'index':
       return String(Number(value) + 1);
@@ -61,6 +61,15 @@ export function valueText(field: string, value: ShownValue): string {
       return fieldLabel(String(value));
     case 'op':
       return t(`syncStatus.operators.${value as HighlightRule['op']}`);
+    case 'withdrawn':
+      return t(value ? 'syncStatus.yes' : 'syncStatus.no');
+    case 'startedAt':
+    case 'finishedAt':
+      return timeText(String(value));
+    case 'layout':
+    case 'steps':
+    case 'differences':
+      return t('syncStatus.recorded');
     case 'imageUrl':
       return t('syncStatus.picture');
     default:

@@ -15,6 +15,7 @@ export type RowChange<T extends TableName = TableName> = {
     before: Row<K> | null;
     after: Row<K> | null;
     incidental?: true;
+    /** Part of an action that a colleague may also take: the server skips it where it would conflict. */ optional?: true;
     origin?: EditOrigin;
   };
 }[T];
@@ -31,6 +32,9 @@ export type ActionVerb =
   | 'duplicate'
   | 'closeGaps'
   | 'import'
+  | 'publish'
+  | 'reset'
+  | 'takeBack'
   | 'undo'
   | 'redo';
 

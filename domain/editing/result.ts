@@ -23,7 +23,7 @@ export type Refusal =
   | { code: 'inTheWay' | 'noFreePeg'; params: { name: string } }
   | { code: 'tooManyRows'; params: { most: number } }
   | {
-      code: 'gone' | 'holdsNothing' | 'pastBoardSide' | 'pegsWouldClash' | 'lastSegment' | 'changedSince' | 'readOnly';
+      code: 'gone' | 'holdsNothing' | 'pastBoardSide' | 'pegsWouldClash' | 'lastSegment' | 'changedSince';
       params?: undefined;
     };
 

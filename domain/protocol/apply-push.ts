@@ -69,19 +69,26 @@ function stamp(context: PushContext, push: Push, change: Change, before: Row | n
   return stampRow(context, change.table, row, { userId: push.actor.id, editedAt, broughtBack });
 }
 
+function unlessSkipped({ incidental, optional }: Change, rejection: Rejection): Verdict {
+  return (incidental ?? optional) && ['stale', 'parent_deleted', 'in_use'].includes(rejection.reason)
+    ? 'void'
+    : rejection;
+}
+
 function attempt(context: PushContext, push: Push, change: Change, groupFailed: boolean): Verdict {
   const { ledger } = context;
   const { table, rowId } = change;
   const before = ledger.get(table, rowId);
   if (isOffLimits(ledger, push, table, before)) return OTHER_STORE;
   const proposed = proposeRow(context, push.actor, change);
-  if (proposed instanceof Rejection || typeof proposed === 'string') return proposed;
+  if (proposed instanceof Rejection) return unlessSkipped(change, proposed);
+  if (typeof proposed === 'string') return proposed;
   // After a failure, reference checks would only report its echoes, such as the child of a refused parent.
   if (groupFailed) return 'void';
   if (isOffLimits(ledger, push, table, proposed)) return OTHER_STORE;
   const row = withoutTwins(ledger, table, before, proposed);
   const rejection = checkReferences(ledger, table, before, row);
-  if (rejection) return change.incidental ? 'void' : rejection;
+  if (rejection) return unlessSkipped(change, rejection);
   ledger.write({ table, row: stamp(context, push, change, before, row) });
   return new Written(before);
 }
@@ -138,6 +145,8 @@ function applyGroup(context: PushContext, push: Push, group: Change[]): ChangeRe
     rollBack();
     // A clock past the newest row would announce news that no pull ever brings.
     clock.last = lastStamp;
+  } else {
+    ledger.closeAction(push.actor.id);
   }
 
   return judged.map(({ change, verdict }) => {

@@ -30,6 +30,12 @@ export interface WrittenRow extends TableRow {
   stored?: StampedRow;
 }
 
+/** What one accepted group wrote, in order. */
+export interface AcceptedAction {
+  userId: string;
+  written: WrittenRow[];
+}
+
 export function receiptKey(userId: string, changeId: string): string {
   return `${userId}/${changeId}`;
 }
@@ -50,12 +56,14 @@ function handlesOf(table: TableName, row: Row): string[] {
 export class Ledger {
   readonly receipts = new Map<string, Receipt>();
   readonly newReceipts: Receipt[] = [];
+  readonly actions: AcceptedAction[] = [];
   readonly planogramSizes = new Map<string, number>();
 
   private readonly tables = new Map(TABLE_NAMES.map((table) => [table, new Map<string, TableRow>()]));
   /** Built when first asked, since plain edits never do. It keeps replaced versions until a reader meets them. */
   private byHandle: Map<string, Set<TableRow>> | null = null;
   private readonly journal: { before: TableRow | undefined; after: TableRow }[] = [];
+  private closedUpTo = 0;
 
   get<T extends TableName>(table: T, id: string): StampedRow<T> | null {
     return (this.entry(table, id)?.row as StampedRow<T> | undefined) ?? null;
@@ -86,6 +94,13 @@ export class Ledger {
         this.count(before, 1);
       }
     };
+  }
+
+  /** The writes since the last call are one action. */
+  closeAction(userId: string): void {
+    const written = this.journal.slice(this.closedUpTo).map(({ before, after }) => ({ ...after, stored: before?.row }));
+    this.closedUpTo = this.journal.length;
+    if (written.length > 0) this.actions.push({ userId, written });
   }
 
   /** The last version of each written row. */

@@ -95,6 +95,14 @@ function stale(table: TableName, { deleted }: Row): Rejection {
   );
 }
 
+function refuseIfClosed(actor: Actor, table: TableName, current: Row): Rejection | null {
+  const { editing, noun } = descriptorOf(table);
+  if (editing === 'final') return new Rejection('forbidden', `This ${noun} cannot be changed.`);
+  return editing === 'own' && current.updatedBy !== actor.id
+    ? new Rejection('forbidden', `Only its author can change this ${noun}.`)
+    : null;
+}
+
 /** The row as the change would leave it, judged on that row alone. */
 export function proposeRow(context: PushContext, actor: Actor, change: Change): Proposal {
   const { table, rowId, op, payload, incidental } = change;
@@ -105,9 +113,10 @@ export function proposeRow(context: PushContext, actor: Actor, change: Change): 
 
   const base = baseOf(context.ledger, actor, change);
   if (base instanceof Rejection) return base;
+  const closed = current && refuseIfClosed(actor, table, current);
   if (op === 'delete') {
     if (!current || current.deleted) return 'void';
-    return isStale(current, base) ? stale(table, current) : { ...current, deleted: true };
+    return closed ?? (isStale(current, base) ? stale(table, current) : { ...current, deleted: true });
   }
 
   const row = payload
@@ -115,8 +124,9 @@ export function proposeRow(context: PushContext, actor: Actor, change: Change): 
     : new Rejection('invalid', 'An upsert needs a payload.');
   if (current && isStale(current, base)) {
     const agrees = !current.deleted && !(row instanceof Rejection) && sameFields(table, current, row);
-    return agrees ? 'agreed' : stale(table, current);
+    return agrees ? 'agreed' : (closed ?? stale(table, current));
   }
+  if (closed) return closed;
   if (payload?.deleted === true && !current?.deleted)
     return new Rejection('invalid', 'To delete a row, send the op "delete".');
   return row instanceof Rejection ? row : Object.assign(row, stillGivingWay(row, payload ?? {}));

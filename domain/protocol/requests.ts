@@ -38,6 +38,7 @@ const change = z.object({
   groupId: optional(label),
   editedAt: time.optional(),
   incidental: fields.optional(),
+  optional: z.boolean().optional(),
   broughtBack: time.optional(),
   seal: label.optional(),
 });

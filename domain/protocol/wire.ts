@@ -8,7 +8,16 @@ export const MAX_PLANOGRAMS_PER_SNAPSHOT = 50;
 export const WAIT_MS = 10_000;
 
 /** Every path that the server answers itself; any other belongs to the browser app. */
-export const API_PREFIXES = ['/auth/', '/sync/', '/attachments', '/users', '/catalogue/', '/health'];
+export const API_PREFIXES = [
+  '/auth/',
+  '/sync/',
+  '/attachments',
+  '/users',
+  '/catalogue/',
+  '/history',
+  '/reports/',
+  '/health',
+];
 
 export interface Credentials {
   email: string;
@@ -86,6 +95,8 @@ export interface Change {
   editedAt?: string;
   /** Marks a change that only makes room. It holds what the payload's fields were, and the row's parent. */
   incidental?: Record<string, unknown>;
+  /** Where it would be `stale`, `parent_deleted` or `in_use`, it is `ok` and writes nothing. */
+  optional?: boolean;
   /** The stamp of the version, lost in a restore, that this change brings back. */
   broughtBack?: string;
   /** That version's `seal`, if it has one. */

@@ -12,6 +12,12 @@ export const TABLE_NAMES = [
   'positions',
   'highlightRules',
   'attachments',
+  'publishedPlans',
+  'publishedLayouts',
+  'assignments',
+  'visits',
+  'findings',
+  'verdicts',
 ] as const;
 
 export type TableName = (typeof TABLE_NAMES)[number];
@@ -40,15 +46,17 @@ export interface Descriptor<Schema extends z.ZodObject = z.ZodObject, Fields = z
   /** What it lies in. That must be live for it to be written, and cannot be deleted before it. */
   parent: Reference | null;
   /** Other rows that bind it as its parent does. */
-  uses: Reference[];
+  uses: readonly Reference[];
   /** What it is about, if it has no parent. It outlives that row and never blocks its delete. */
   subject: { field: string; tableOf(row: Fields): TableName } | null;
   /** The roles that may push it. */
   writers?: readonly Role[];
-  /** `store`: only devices that keep the store in which it lies, if it lies in one. */
-  reach: 'everyone' | 'store';
+  /** `store`: only devices that keep the store in which it lies, if it lies in one. `demand`: only those that ask for it. */
+  reach: 'everyone' | 'store' | 'demand';
+  /** Once it is added, `own`: only its author changes it. `final`: nobody does. */
+  editing?: 'own' | 'final';
   /** The fields that change when it makes room for another row's edit. */
-  givesWay: (keyof Fields & string)[];
+  givesWay: readonly (keyof Fields & string)[];
   /** What no two live rows share. */
   code: { of(row: Fields): string } | null;
   /** What a search on the device looks through. Lists are sorted by it. */

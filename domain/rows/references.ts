@@ -10,7 +10,7 @@ const REFERENCES = byTable((table) => {
 });
 
 /** The rows that must be live for a row of `table` to be written, its parent first. */
-export function referencesOf(table: TableName): Reference[] {
+export function referencesOf(table: TableName): readonly Reference[] {
   return REFERENCES[table];
 }
 

@@ -57,6 +57,11 @@ export type Fixture = Row<'fixtures'>;
 export type Position = Row<'positions'>;
 export type HighlightRule = Row<'highlightRules'>;
 export type Attachment = Row<'attachments'>;
+export type PublishedPlan = Row<'publishedPlans'>;
+export type Assignment = Row<'assignments'>;
+export type Visit = Row<'visits'>;
+export type Finding = Row<'findings'>;
+export type Verdict = Row<'verdicts'>;
 
 /** The live rows of one planogram, with the products that it places. */
 export interface PlanogramRows {

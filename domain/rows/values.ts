@@ -10,7 +10,7 @@ const MAX_OFFSET_CM = 1e10;
 // PostgreSQL can store neither a NUL nor half of a surrogate pair.
 const UNSTORABLE = /[\0\ud800-\udfff]/u;
 
-type TextLimit = 20 | 80 | 200 | 255;
+type TextLimit = 20 | 80 | 200 | 255 | 2000;
 
 export function text(limit: TextLimit): z.ZodString {
   return z
@@ -27,6 +27,15 @@ export function requiredText(limit: TextLimit): z.ZodString {
 export function count(most: number, key: ProblemKey): z.ZodNumber {
   return z.number(problem(key)).int(problem(key)).min(1, problem(key)).max(most, problem(key));
 }
+
+/** Holds a planogram of the largest size with its products, and fits in a push. */
+const MAX_JSON_LENGTH = 6_000_000;
+
+/** Structured data, kept as text. Whoever reads it checks its shape. */
+export const jsonText = z
+  .string(problem('text'))
+  .max(MAX_JSON_LENGTH, problem('tooLarge'))
+  .refine((value) => !UNSTORABLE.test(value), problem('text'));
 
 export const id = z.guid(problem('id'));
 

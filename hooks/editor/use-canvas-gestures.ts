@@ -53,7 +53,7 @@ function useTargets(zoom: number): SharedValue<{ grips: Grip[]; extent: Box }> {
   const targets = useSharedValue({ grips: [] as Grip[], extent: NOWHERE });
   useEffect(() => {
     function update(state: EditorState): void {
-      const place = !state.readOnly && selectedPlace(state);
+      const place = selectedPlace(state);
       targets.set({
         grips: place ? gripsOf(place, scaleAt(zoom)) : [],
         extent: state.plan ? extentOf(state.plan) : NOWHERE,

@@ -14,8 +14,7 @@ import { editorState, selectAndReveal } from './use-editor';
 export type PlanEdit = (plan: Plan, newId: NewId) => EditResult;
 
 function attempt(act: (session: PlanSession) => EditResult | null): EditResult | null {
-  const { session, readOnly } = editorState();
-  if (readOnly) return { ok: false, refusal: { code: 'readOnly' } };
+  const { session } = editorState();
   return session && act(session);
 }
 

@@ -4,9 +4,9 @@ import { useEffect, useRef } from 'react';
 
 import { itemWithId } from '@/domain/layout';
 import { useWorkspace } from '@/hooks/session/use-workspace';
-import { useSyncState } from '@/hooks/sync/use-sync-state';
+import { useHoldings } from '@/hooks/sync/use-holdings';
 import { showToast } from '@/hooks/ui/use-shown-toast';
-import { currentEditor, openEditor, type EditorState } from '@/services/editor/editor.state';
+import { openEditor, type EditorState } from '@/services/editor/editor.state';
 
 import { editorState, selectAndReveal, useEditor } from './use-editor';
 
@@ -14,28 +14,30 @@ function sayNotSaved({ message }: Error): void {
   showToast({ kind: 'error', text: t('common.saveFailed', { reason: message }) });
 }
 
-/** Keeps the planogram in the editor store while its screen is mounted, and goes to `itemId` once it is drawn. */
-export function useOpenPlanogram(planogramId: string, itemId?: string): EditorState['status'] {
-  const { database } = useWorkspace();
+/** Keeps the planogram open while its screen is mounted, and goes to `itemId` once it is drawn. */
+export function useOpenPlanogram(planogramId: string, itemId?: string): EditorState['status'] | 'absent' {
+  const { database, engine } = useWorkspace();
   const isFocused = useIsFocused();
   const close = useRef<() => void>(null);
 
+  const isHere = useHoldings((holdings) => holdings.hasPlanogram(planogramId));
+  const isUnknown = useHoldings(() => engine.isUnknown(planogramId));
+  // A restore, or the loss of its store, can take it away again.
+  useEffect(() => engine.openPlanogram(planogramId), [engine, planogramId, isHere]);
+
   // Under another screen it stays open, with its undo history, unless that screen opens a planogram too.
   useEffect(() => {
-    if (!isFocused || (close.current && editorState().planogramId === planogramId)) return;
+    if (!isFocused || !isHere || (close.current && editorState().planogramId === planogramId)) return;
     close.current?.();
     close.current = openEditor(planogramId, database, sayNotSaved);
-  }, [isFocused, planogramId, database]);
+  }, [isFocused, isHere, planogramId, database]);
   useEffect(
     () => () => {
       close.current?.();
       close.current = null;
     },
-    [],
+    [isHere],
   );
-
-  const readOnly = useSyncState(({ download }) => !download.finished);
-  useEffect(() => currentEditor.setState({ readOnly }), [readOnly]);
 
   const status = useEditor((state) => (state.planogramId === planogramId ? state.status : 'loading'));
   useEffect(() => {
@@ -44,5 +46,6 @@ export function useOpenPlanogram(planogramId: string, itemId?: string): EditorSt
     if (item) selectAndReveal(item);
   }, [status, itemId]);
 
-  return status === 'missing' && readOnly ? 'loading' : status;
+  if (isHere) return status;
+  return isUnknown ? 'missing' : 'absent';
 }

@@ -14,7 +14,7 @@ import { selectStoreContents, type StoreContents } from '@/services/stores/store
 
 export type { ListedPlanogram } from '@/services/stores/stores.queries';
 
-const TOPICS = ['stores', 'planograms', 'segments', 'fixtures', 'positions'] as const;
+const TOPICS = ['stores', 'planograms', 'segments', 'fixtures', 'positions', 'holdings'] as const;
 
 export function useStoreContents(storeId: string): LocalQuery<StoreContents> {
   return useScreenQuery(selectStoreContents, [storeId], TOPICS);
@@ -43,7 +43,7 @@ export function usePlanogramActions(): PlanogramActions {
   return {
     create: (fields, shelving) => save(createShelving(fields, shelving, database.newId, units)),
     async change(id, edit) {
-      if (!engine.state.getState().download.finished) throw new Error(refusalText({ code: 'readOnly' }));
+      await engine.ensurePlanogram(id).catch(() => Promise.reject(new Error(t('keeping.planogramAbsent'))));
       const rows = await database.loadPlanogram(id);
       if (!rows) throw new Error(t('editor.missing'));
       await save(edit(planOf(rows), database.newId));

@@ -24,7 +24,6 @@ export const layout = {
     pegsWouldClash: 'The products would no longer fit on their pegs',
     lastSegment: 'A planogram needs at least one segment',
     changedSince: 'Someone else has changed this since, so that step was dropped',
-    readOnly: 'You can edit once the first download ends',
   },
   notices: {
     depthLowered: 'Now {{count}} deep, to fit the depth of the fixture',

@@ -23,6 +23,9 @@ import { isIn, isOf, type WorkspaceStorage } from './rows';
 /** The `store_id` of rows that every device gets. */
 export const EVERY_STORE = '';
 
+/** That of rows which no pull by store brings. They are fetched as planograms are, by their own id. */
+export const ON_DEMAND = '-';
+
 const KEYS = ['workspace_id', 'table_name', 'id'];
 const CONTENT = ['stamp', 'body'];
 const LINKS = ['deleted', 'parent_id', 'product_id', 'code'];
@@ -54,7 +57,8 @@ async function placesOf(workspace: WorkspaceStorage, rows: TableRow[]): Promise<
   const places = new Map<string, Place>();
   const tables = groupBy(rows, ({ table }) => table);
   for (const table of TABLE_NAMES) {
-    const isScoped = descriptorOf(table).reach === 'store';
+    const { reach } = descriptorOf(table);
+    const isScoped = reach === 'store';
     const owned = (tables.get(table) ?? []).map(({ row }) => ({
       id: row.id,
       owner: isScoped ? ownerOf(table, row) : null,
@@ -75,6 +79,7 @@ async function placesOf(workspace: WorkspaceStorage, rows: TableRow[]): Promise<
       for (const place of found.rows) places.set(rowKey(place), place);
     }
     for (const { id, owner } of owned) {
+      if (reach === 'demand') places.set(rowKey({ table, rowId: id }), { store_id: ON_DEMAND, planogram_id: id });
       const around =
         owner?.table === 'stores' ? { ...NOWHERE, store_id: owner.rowId } : owner && places.get(rowKey(owner));
       if (around)

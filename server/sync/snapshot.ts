@@ -8,6 +8,7 @@ import { parseInput } from '@/server/request-refusal';
 import { isAnyOf } from '@/server/storage/bulk';
 import { checkHead } from '@/server/storage/heads';
 import { isOf, rowsById, type WorkspaceStorage } from '@/server/storage/rows';
+import { ON_DEMAND } from '@/server/storage/save-rows';
 
 import { vouching, type Reader } from './pull';
 import { JOINED_BODIES, PLACED_IDS, replyJson, withPlaced, withRows, type JoinedTables } from './tables-json';
@@ -45,7 +46,7 @@ export async function snapshotJson(workspace: WorkspaceStorage, { storeIds }: Re
   const { rows } = await sql<Snapshot>`
     select ${JOINED_BODIES}, ${vouching(workspace, head)}, ${placed ? PLACED_IDS : sql`null as "placedIds"`}
     from synced_rows where ${isAnyOf(workspace, 'planogram_id', ids)} and ${isOf(workspace)}
-      ${storeIds ? sql`and ${isAnyOf(workspace, 'store_id', storeIds)}` : sql``}
+      ${storeIds ? sql`and ${isAnyOf(workspace, 'store_id', [...storeIds, ON_DEMAND])}` : sql``}
       ${sql.raw(live ? "and (deleted = 0 or table_name = 'planograms')" : '')}`.execute(workspace.db);
   const snapshot = rows[0] as Snapshot;
   if (snapshot.seen !== head) await checkHead(workspace, head);

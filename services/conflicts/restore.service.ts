@@ -26,6 +26,7 @@ import { toRefusedAction } from './fold-refusals';
 import { originOf } from './reapplication';
 
 const EDITABLE_TABLES = TABLE_NAMES.filter((table) => table !== 'users');
+const PUBLISHING: TableName[] = ['publishedPlans', 'publishedLayouts', 'assignments', 'verdicts'];
 
 /**
  * The versions that the server has lost of this user's rows, and of those beneath the user's queue: adds and edits
@@ -54,9 +55,17 @@ async function lostChanges(sql: Sql, database: LocalDatabase, upTo: string): Pro
   return [...changes.filter(({ op }) => op === 'upsert'), ...changes.filter(({ op }) => op === 'delete').reverse()];
 }
 
-/** The user decides once per planogram, store and rule, and once for the whole catalogue with its files. */
-function topicOf(ref: RowRef, planogramId: string | null): string {
-  return planogramId ?? (ref.table === 'products' || ref.table === 'attachments' ? 'catalogue' : rowKey(ref));
+/** The user decides once per planogram, store and rule, once for the catalogue and once for all that was published. */
+function topicOf(cache: RowCache, ref: RowRef): string {
+  if (PUBLISHING.includes(ref.table)) return 'publishing';
+  const isInCatalogue = ref.table === 'products' || ref.table === 'attachments';
+  return (
+    planogramIdOf(cache, ref) ?? (isInCatalogue ? 'catalogue' : (cache.enclosing('stores', ref)?.id ?? rowKey(ref)))
+  );
+}
+
+function planogramIdOf(cache: RowCache, ref: RowRef): string | null {
+  return cache.enclosing('planograms', ref)?.id ?? cache.enclosing('visits', ref)?.planogramId ?? null;
 }
 
 function toActions(database: LocalDatabase, changes: RefusedChange[], planogramId: string | null): RefusedAction[] {
@@ -77,20 +86,21 @@ async function entriesForLostWork(sql: Sql, database: LocalDatabase, upTo: strin
   const lost = await lostChanges(sql, database, upTo);
   const queue = [...database.journal.actions];
   const cache = new RowCache(sql);
-  await cache.load([...lost, ...queue.flatMap(({ changes }) => changes)]);
-  const planogramOf = (ref: RowRef): string | null => cache.enclosing('planograms', ref)?.id ?? null;
+  await cache.load([...lost, ...queue.map(({ action }) => action), ...queue.flatMap(({ changes }) => changes)]);
 
   const actions = [
-    ...[...groupBy(lost, (change) => topicOf(change, planogramOf(change))).values()].flatMap((changes) =>
-      toActions(database, changes, planogramOf(changes[0] as RefusedChange)),
+    ...[...groupBy(lost, (change) => topicOf(cache, change)).values()].flatMap((changes) =>
+      toActions(database, changes, planogramIdOf(cache, changes[0] as RefusedChange)),
     ),
     ...queue.map((action) => toRefusedAction(action, (ref) => cache.held(ref))),
   ];
-  return [...groupBy(actions, ({ action, planogramId }) => topicOf(action, planogramId)).values()].map((onTopic) => {
-    const { table, rowId } = (onTopic[0] as RefusedAction).action;
-    const cause: Cause = { table, rowId, reason: 'restored', message: null };
-    return { id: database.newId(), causes: [cause], actions: onTopic };
-  });
+  return [...groupBy(actions, ({ action, planogramId }) => planogramId ?? topicOf(cache, action)).values()].map(
+    (onTopic) => {
+      const { table, rowId } = (onTopic[0] as RefusedAction).action;
+      const cause: Cause = { table, rowId, reason: 'restored', message: null };
+      return { id: database.newId(), causes: [cause], actions: onTopic };
+    },
+  );
 }
 
 /** Gives an entry the server's old version of its planogram and of all that its rows refer to, whoever wrote them. */
@@ -141,7 +151,10 @@ export function startOver(
     await journal.advance(tx, { ...NO_CHECKPOINT, lastSyncAt, clockOffsetMs, userIds, removedStores });
     for (const table of [...TABLE_NAMES, 'heldPages']) await tx.run(`DELETE FROM ${table}`);
     // The work may lie in a store that the user has removed from the device since.
-    const named = entries.flatMap(({ restored }) => restored?.around ?? []).filter(({ table }) => table === 'stores');
+    const inPlanograms = entries.filter(({ actions }) => actions[0]?.planogramId);
+    const named = inPlanograms
+      .flatMap(({ restored }) => restored?.around ?? [])
+      .filter(({ table }) => table === 'stores');
     await holdings.keep(
       tx,
       named.map(({ row }) => row.id),

@@ -27,6 +27,11 @@ function nameOf(cache: RowCache, { table, rowId }: RowRef): string | null {
     case 'users':
       return cache.known({ table, rowId })?.email ?? null;
     case 'settings':
+    case 'publishedLayouts':
+    case 'assignments':
+    case 'visits':
+    case 'findings':
+    case 'verdicts':
       return null;
     default:
       return cache.known({ table, rowId })?.name ?? null;

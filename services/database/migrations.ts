@@ -54,6 +54,16 @@ export const MIGRATIONS = [
   // A device that has finished its download keeps all that it has. Any other begins again, by store.
   `
   ${rowTable('settings')}
+  ${rowTable('publishedPlans')}
+  ${rowTable('publishedLayouts')}
+  ${rowTable('assignments', 'planId', 'storeId')}
+  ${rowTable('visits', 'storeId')}
+  ${rowTable('findings', 'visitId')}
+  ${rowTable('verdicts', 'storeId')}
+  CREATE INDEX assignments_by_store ON assignments (storeId);
+  CREATE INDEX visits_by_store ON visits (storeId);
+  CREATE INDEX findings_by_visit ON findings (visitId);
+  CREATE INDEX verdicts_by_store ON verdicts (storeId);
   CREATE TABLE keptStores (id TEXT PRIMARY KEY NOT NULL, isChosen INTEGER NOT NULL, isListed INTEGER NOT NULL);
   CREATE TABLE wholePlanograms (id TEXT PRIMARY KEY NOT NULL);
   CREATE TABLE planogramCounts (id TEXT PRIMARY KEY NOT NULL, total INTEGER NOT NULL);

@@ -21,8 +21,6 @@ export type SheetName =
 export interface EditorState extends OpenPlanState {
   planogramId: string | null;
   session: PlanSession | null;
-  /** Until the first download ends, the planogram may be incomplete. */
-  readOnly: boolean;
   selection: ItemRef | null;
   /** Each new object asks the canvas to bring that item into view. */
   reveal: ItemRef | null;
@@ -44,7 +42,7 @@ const CLOSED = {
 };
 
 /** The one planogram that is open. */
-export const currentEditor = createStore<EditorState>(() => ({ ...CLOSED, readOnly: true }));
+export const currentEditor = createStore<EditorState>(() => CLOSED);
 
 /** A position that is gone leaves its fixture selected, so that the next product takes its place. */
 function kept(selection: ItemRef, before: Plan | null, after: Plan): ItemRef | null {

@@ -113,6 +113,7 @@ export async function enqueue(tx: Transaction, context: QueueContext, changeSets
       payload,
       was,
       seen,
+      optional: edit.optional,
       editedAt: now,
       ...edit.origin,
       ...lineage.basisOf(edit, visible, previous),

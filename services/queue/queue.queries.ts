@@ -86,7 +86,9 @@ export async function selectCheckpoint(sql: Sql): Promise<Checkpoint> {
   const [checkpoint] = await selectDocs<Checkpoint>(sql, 'SELECT doc FROM checkpoint');
   const { format, owed, ...rest } = { ...NO_CHECKPOINT, ...checkpoint };
   // An earlier app skipped the rows of the tables that it did not know.
-  const skipped = TABLE_NAMES.filter((table) => descriptorOf(table).since > format);
+  const skipped = TABLE_NAMES.filter(
+    (table) => descriptorOf(table).since > format && descriptorOf(table).reach !== 'demand',
+  );
   return { ...rest, format: ROW_FORMAT, owed: [...owed, ...skipped] };
 }
 

@@ -17,6 +17,7 @@ export interface PendingChange extends RowRef, EditOrigin {
   seen?: FieldValues;
   /** Set if it only makes room: what the payload's fields held before, and the row's parent. */
   incidental?: FieldValues;
+  optional?: true;
 }
 
 export interface ActionHeader {

@@ -8,7 +8,7 @@ import { descriptorOf, ROW_FORMAT, TABLE_NAMES, type TableName } from '@/domain/
 import type { LocalDatabase } from '@/services/database/local-database.service';
 
 import { readAhead } from './read-ahead';
-import { finishDownloads, saveListPage, saveOwedPage, saveSnapshot } from './save-download.service';
+import { finishDownloads, saveLayouts, saveListPage, saveOwedPage, saveSnapshot } from './save-download.service';
 import { rowCountOf } from './save-tables.service';
 import { OutdatedServerError, type ServerLink } from './server-link.service';
 
@@ -28,6 +28,7 @@ type Job = (signal?: AbortSignal) => Promise<void>;
 export class Downloader {
   /** Planograms that the user has opened. */
   private readonly opened = new Set<string>();
+  private readonly unknown = new Set<string>();
   private openStoreId: string | null = null;
   private background: AbortController | null = null;
   private shouldYield = (): boolean => false;
@@ -51,8 +52,8 @@ export class Downloader {
     return this.rowsFetched / Math.max(1, this.rowsFetched + left);
   }
 
-  isAwaiting(planogramId: string): boolean {
-    return this.opened.has(planogramId);
+  isUnknown(planogramId: string): boolean {
+    return this.unknown.has(planogramId) && !this.opened.has(planogramId);
   }
 
   /** Whatever else is on its way gives the link up. */
@@ -60,6 +61,11 @@ export class Downloader {
     if ('storeId' in wanted) this.openStoreId = wanted.storeId;
     else this.opened.add(wanted.planogramId);
     if (this.isUrgent) this.background?.abort();
+  }
+
+  /** A layout never changes, so it can be fetched beside a sync. */
+  async fetchLayouts(ids: string[], signal?: AbortSignal): Promise<void> {
+    await saveLayouts(this.database, ids, await this.link.snapshot({ ids }, signal));
   }
 
   async fetchUrgent(): Promise<void> {
@@ -103,6 +109,8 @@ export class Downloader {
     const unlisted = holdings.storeIds.filter((id) => !holdings.stores.get(id)?.isListed);
     if (unlisted.length > 0) return this.listJob(unlisted);
     const missing = this.missingIds();
+    const layouts = holdings.missingLayouts.slice(0, Math.ceil(this.link.rowsPerPage / USUAL_PLANOGRAM_ROWS / 2));
+    if (missing.length === 0 && layouts.length > 0) return (signal) => this.fetchLayouts(layouts, signal);
     // Until the catalogue is here, each planogram brings its products along. It goes first if that would be more.
     if (missing.length > 0 && (owed.length === 0 || this.isCatalogueLarger()))
       return (signal) => this.fetchPlanograms(missing, signal);
@@ -181,6 +189,8 @@ export class Downloader {
   private async fetchOpened(id: string): Promise<void> {
     if (!this.database.holdings.hasPlanogram(id))
       await saveSnapshot(this.database, [id], (await this.snapshot([id])).reply, true);
+    if (this.database.holdings.hasPlanogram(id)) this.unknown.delete(id);
+    else this.unknown.add(id);
     this.opened.delete(id);
     this.database.feed.announce('download', [], ['holdings']);
   }

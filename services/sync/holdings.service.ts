@@ -24,6 +24,7 @@ export class Holdings {
   private kept: ReadonlyMap<string, KeptStore> = new Map();
   private whole: ReadonlySet<string> = new Set();
   private lacking: ReadonlyMap<string, Planned[]> = new Map();
+  private lackingLayouts: string[] = [];
 
   private constructor(private readonly journal: Journal) {}
 
@@ -46,6 +47,11 @@ export class Holdings {
     return this.lacking;
   }
 
+  /** The newest published plans that kept stores are to set, and whose layouts are still to come. */
+  get missingLayouts(): readonly string[] {
+    return this.lackingLayouts;
+  }
+
   get hasStoreList(): boolean {
     return !this.journal.checkpoint.owed.includes('stores');
   }
@@ -56,7 +62,10 @@ export class Holdings {
 
   /** Nothing that this device keeps is still to be downloaded. */
   get isSettled(): boolean {
-    return this.journal.checkpoint.owed.length === 0 && this.storeIds.every((id) => this.hasStore(id));
+    return (
+      this.journal.checkpoint.owed.length + this.lackingLayouts.length === 0 &&
+      this.storeIds.every((id) => this.hasStore(id))
+    );
   }
 
   /** Whether all its rows are here and kept up to date, so that it can be edited or copied. */
@@ -94,6 +103,12 @@ export class Holdings {
     await this.keep(tx, newStores, { isChosen: true, isListed: false });
   }
 
+  /** Notes that the server has been asked for these layouts, so that one which it lacks is not waited for. */
+  async holdLayouts(tx: Transaction, ids: string[]): Promise<void> {
+    await tx.run('INSERT OR IGNORE INTO wholePlanograms SELECT value FROM json_each(?)', [JSON.stringify(ids)]);
+    await this.refresh(tx);
+  }
+
   /** The same stores stay kept, and all of them is to be downloaded again. */
   async startOver(tx: Transaction): Promise<void> {
     await tx.run('DELETE FROM wholePlanograms');
@@ -102,7 +117,7 @@ export class Holdings {
     await this.refresh(tx);
   }
 
-  /** To be called when planograms or stores may have come or gone. */
+  /** To be called when planograms, stores or assignments may have come or gone. */
   async refresh(tx: Transaction): Promise<void> {
     tx.afterCommit(await this.read(tx));
   }
@@ -115,7 +130,14 @@ export class Holdings {
       `SELECT id, storeId FROM planograms WHERE deleted = 0 AND id NOT IN wholePlanograms
         AND storeId IN (SELECT id FROM keptStores EXCEPT SELECT id FROM stores WHERE deleted = 1)`,
     );
+    const layouts = await sql.all<{ id: string }>(
+      `SELECT DISTINCT id FROM (
+        SELECT p.id, max(p.doc ->> 'number') FROM assignments a JOIN publishedPlans p ON p.id = a.planId
+        WHERE a.storeId IN (SELECT id FROM keptStores) AND NOT p.doc ->> 'withdrawn' GROUP BY a.storeId, p.doc ->> 'sourceId'
+      ) WHERE id NOT IN (SELECT id FROM publishedLayouts) AND id NOT IN wholePlanograms`,
+    );
     return () => {
+      this.lackingLayouts = layouts.map(({ id }) => id);
       this.kept = new Map(
         kept.map(({ id, isChosen, isListed }) => [id, { isChosen: !!isChosen, isListed: !!isListed }]),
       );

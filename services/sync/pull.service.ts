@@ -8,6 +8,9 @@ import { readAhead } from './read-ahead';
 import { saveCounts, saveTables } from './save-tables.service';
 import type { ServerLink } from './server-link.service';
 
+/** The tables that decide what the device keeps. */
+const RESHAPING = ['users', 'stores', 'planograms', 'publishedPlans', 'assignments'] as const;
+
 /** Saves, oldest first, the pages that waited for this one. Returns whether there were any. */
 async function releaseHeldPages(tx: Transaction, database: LocalDatabase): Promise<boolean> {
   const held = await tx.all<{ seq: number }>('SELECT seq FROM heldPages ORDER BY seq');
@@ -32,8 +35,7 @@ function savePage(database: LocalDatabase, page: PullReply): Promise<void> {
 
     const isBulk = await releaseHeldPages(tx, database);
     const news = await saveTables(tx, database, tables, !isBulk);
-    const reshapes =
-      isBulk || planogramCounts || [tables.users, tables.stores, tables.planograms].some((rows) => rows.length > 0);
+    const reshapes = isBulk || planogramCounts || RESHAPING.some((table) => tables[table]?.length);
     if (reshapes) {
       await holdings.refresh(tx);
       if (!journal.checkpoint.owed.includes('users')) await keepDueStores(tx, database);

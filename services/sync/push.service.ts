@@ -12,7 +12,7 @@ import { setAside, settlePush } from './settle.service';
 const CHANGES_PER_PUSH = 2_000;
 /** From here on it is worth a round trip to learn whether the server takes a compressed push. */
 const MANY_CHANGES = 50;
-/** The format that brought incidental changes, compressed pushes and brief replies. */
+/** The format that brought incidental and optional changes, compressed pushes and brief replies. */
 const BRIEF_FORMAT = 2;
 
 function toWire({ id: actionId, createdAt, changes }: QueuedAction): Change[] {
@@ -22,8 +22,8 @@ function toWire({ id: actionId, createdAt, changes }: QueuedAction): Change[] {
 
 function formatOf({ changes }: QueuedAction): number {
   return changes.reduce(
-    (format, { table, payload, incidental }) =>
-      Math.max(format, incidental ? BRIEF_FORMAT : formatNeeded(table, payload)),
+    (format, { table, payload, incidental, optional }) =>
+      Math.max(format, (incidental ?? optional) ? BRIEF_FORMAT : formatNeeded(table, payload)),
     1,
   );
 }

@@ -31,6 +31,7 @@ export function saveOwedPage(database: LocalDatabase, tables: TableName[], page:
     });
     await saveCounts(tx, page.planogramCounts);
     await saveTables(tx, database, page.tables);
+    await database.holdings.refresh(tx);
     if (!page.hasMore && tables.includes('users')) await keepDueStores(tx, database);
     announce(tx, database, page);
   });
@@ -81,6 +82,14 @@ export function saveSnapshot(
     // The user may have removed a store while its rows were on their way.
     const wanted = snapshot.tables.planograms.filter(({ storeId }) => keepsStores || holdings.stores.has(storeId));
     await holdings.hold(tx, wanted);
+    announce(tx, database, snapshot);
+  });
+}
+
+export function saveLayouts(database: LocalDatabase, ids: string[], snapshot: SnapshotReply): Promise<void> {
+  return database.connection.transaction('sync', async (tx) => {
+    await saveTables(tx, database, snapshot.tables);
+    await database.holdings.holdLayouts(tx, ids);
     announce(tx, database, snapshot);
   });
 }

@@ -100,9 +100,20 @@ export class SyncEngine {
     void this.sync();
   }
 
-  /** Whether an opened planogram has neither arrived nor turned out to be unknown. */
-  isAwaiting(planogramId: string): boolean {
-    return this.downloader.isAwaiting(planogramId);
+  /** Resolves once a planogram is on the device. Rejects with a `CallError` if it cannot come. */
+  async ensurePlanogram(planogramId: string): Promise<void> {
+    this.openPlanogram(planogramId);
+    const hasAnswer = (): boolean => this.database.holdings.hasPlanogram(planogramId) || this.isUnknown(planogramId);
+    if (hasAnswer()) return;
+    let stop = (): void => undefined;
+    const answered = new Promise<void>((resolve) => (stop = this.database.subscribe(() => hasAnswer() && resolve())));
+    await Promise.race([answered, this.sync()]).finally(stop);
+    if (!hasAnswer()) throw this.failure();
+  }
+
+  /** Whether the server has said, of a planogram that was opened, that it has none for this user. */
+  isUnknown(planogramId: string): boolean {
+    return this.downloader.isUnknown(planogramId);
   }
 
   /** Keeps a store from now on, and fetches it ahead of the others. */
@@ -120,7 +131,12 @@ export class SyncEngine {
     if (!storeIds.some(isAbsent)) return;
     await keepStores(this.database, storeIds.filter(isAbsent));
     await this.sync();
-    if (storeIds.some(isAbsent)) throw new CallError(this.state.getState().online ? 'busy' : 'offline');
+    if (storeIds.some(isAbsent)) throw this.failure();
+  }
+
+  /** Downloads a published plan's layout that no kept store is waiting for. Rejects with a `CallError`. */
+  fetchLayout(planId: string): Promise<void> {
+    return this.downloader.fetchLayouts([planId]);
   }
 
   /** Returns the function that removes it again. */
@@ -135,6 +151,10 @@ export class SyncEngine {
 
   recount(): void {
     this.state.setState(this.figures());
+  }
+
+  private failure(): CallError {
+    return new CallError(this.state.getState().online ? 'busy' : 'offline');
   }
 
   private figures(): Omit<SyncState, 'online' | 'syncing' | 'waiting'> {

@@ -22,7 +22,7 @@ interface DetailsFormProps<Values extends FieldValues> {
 
 /** The one touched field that a refusal can be about. With several, it is shown for the whole form. */
 function fieldAtFault<Name extends string>({ code }: Refusal, touched: Name[]): Name | undefined {
-  if (code === 'gone' || code === 'readOnly') return undefined;
+  if (code === 'gone') return undefined;
   const [name, another] = code === 'outsideFixture' ? touched.filter((one) => one === 'xCm' || one === 'yCm') : touched;
   return another ? undefined : name;
 }

@@ -56,14 +56,13 @@ function Room(): ReactElement | null {
   );
 }
 
-function Count({ disabled }: { disabled: boolean }): ReactElement {
+function Count(): ReactElement {
   const { t } = useTranslation();
   const count = useEditor((state) => selectedCount(state, 'facingsWide'));
   return (
     <Pressable
       role="button"
       aria-label={t('editor.typeCount', { name: t('editor.facings.facingsWide.name'), n: count })}
-      disabled={disabled}
       onPress={() => openSheet('count')}
       className="h-14 w-16 items-center justify-center rounded-input border border-line-firm active:bg-fill"
     >
@@ -82,7 +81,6 @@ interface FacingsBarProps {
 /** All that changing the selected position's facings takes, under one thumb. */
 export function FacingsBar({ expanded }: FacingsBarProps): ReactElement {
   const { t } = useTranslation();
-  const readOnly = useEditor((state) => state.readOnly);
   const { step } = useFacings('facingsWide');
   const { previous, next, remove } = usePositionActions();
   useShortcuts({
@@ -112,16 +110,10 @@ export function FacingsBar({ expanded }: FacingsBarProps): ReactElement {
       <Room />
       <View className="flex-row items-center gap-2">
         {!expanded && (
-          <IconButton
-            icon="rotate-cw"
-            label={t('editor.turn')}
-            disabled={readOnly}
-            style={TARGET}
-            onPress={() => openSheet('turn')}
-          />
+          <IconButton icon="rotate-cw" label={t('editor.turn')} style={TARGET} onPress={() => openSheet('turn')} />
         )}
         <Stepper field="facingsWide">
-          <Count disabled={readOnly} />
+          <Count />
         </Stepper>
         {!expanded && (
           <IconButton

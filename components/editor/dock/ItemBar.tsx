@@ -12,7 +12,7 @@ interface ItemBarProps {
   /** Takes the subtitle's place, so that the bar keeps its height. */
   warning?: string;
   /** Stands beside the button that opens all the item's actions. */
-  mainAction: { icon: IconName; label: string; disabled?: boolean; onPress: () => void };
+  mainAction: { icon: IconName; label: string; onPress: () => void };
   children: ReactNode;
 }
 

@@ -14,7 +14,6 @@ const TOTALS = ['segments', 'fixtures', 'positions', 'facings'] as const;
 export function PlanSummary(): ReactElement | null {
   const { t } = useTranslation();
   const plan = useEditor((state) => state.plan);
-  const readOnly = useEditor((state) => state.readOnly);
   if (!plan) return null;
 
   const fixtures = walkFixtures(plan).map((place) => place.fixture);
@@ -40,8 +39,8 @@ export function PlanSummary(): ReactElement | null {
           </View>
         ))}
       </View>
-      <Copy variant="note" ink={readOnly ? 'caution' : 'neutral'} className="text-center">
-        {readOnly ? t('layout.refusals.readOnly') : t(`editor.hints.${hint}`)}
+      <Copy variant="note" ink="neutral" className="text-center">
+        {t(`editor.hints.${hint}`)}
       </Copy>
       {first ? (
         <Button
@@ -54,7 +53,6 @@ export function PlanSummary(): ReactElement | null {
         <Button
           icon="plus"
           label={t(canStock ? 'editor.firstProduct' : 'editor.firstFixture')}
-          disabled={readOnly}
           onPress={canStock ? openPicker : () => openSheet('addFixture')}
         />
       )}

@@ -5,14 +5,14 @@ import { Pressable, View } from 'react-native';
 import { Copy, Icon, MenuRow, type IconName } from '@/components/ui';
 import { useBuilding } from '@/hooks/editor/use-building';
 import { useClipboard } from '@/hooks/editor/use-clipboard';
-import { editorState, openSheet, useEditor } from '@/hooks/editor/use-editor';
+import { editorState, openSheet } from '@/hooks/editor/use-editor';
 import { usePositionActions } from '@/hooks/editor/use-position-actions';
 import { oncePerTap } from '@/hooks/ui/use-tap-shield';
 
 interface TileProps {
   icon: IconName;
   label: string;
-  disabled: boolean;
+  disabled?: boolean;
   onPress: () => void;
 }
 
@@ -36,24 +36,18 @@ function Tile({ icon, label, disabled, onPress }: TileProps): ReactElement {
 /** It reads nothing that a change of facings alters, and so is not drawn again with one. */
 export function PositionActions(): ReactElement {
   const { t } = useTranslation();
-  const readOnly = useEditor((state) => state.readOnly);
   const { mirror, remove } = usePositionActions();
   const { fill } = useBuilding();
   const { held, copy, paste } = useClipboard();
   return (
     <View className="gap-2">
       <View className="flex-row flex-wrap gap-2">
-        <Tile icon="rotate-cw" label={t('editor.turn')} disabled={readOnly} onPress={() => openSheet('turn')} />
-        <Tile
-          icon="layers"
-          label={t('editor.fillDepth')}
-          disabled={readOnly}
-          onPress={() => fill(editorState().selection)}
-        />
-        <Tile icon="repeat" label={t('editor.mirrorPosition')} disabled={readOnly} onPress={mirror} />
-        <Tile icon="refresh-cw" label={t('editor.replace')} disabled={readOnly} onPress={() => openSheet('replace')} />
-        <Tile icon="copy" label={t('editor.copy')} disabled={readOnly} onPress={copy} />
-        <Tile icon="clipboard" label={t('editor.paste')} disabled={readOnly || !held} onPress={paste} />
+        <Tile icon="rotate-cw" label={t('editor.turn')} onPress={() => openSheet('turn')} />
+        <Tile icon="layers" label={t('editor.fillDepth')} onPress={() => fill(editorState().selection)} />
+        <Tile icon="repeat" label={t('editor.mirrorPosition')} onPress={mirror} />
+        <Tile icon="refresh-cw" label={t('editor.replace')} onPress={() => openSheet('replace')} />
+        <Tile icon="copy" label={t('editor.copy')} onPress={copy} />
+        <Tile icon="clipboard" label={t('editor.paste')} disabled={!held} onPress={paste} />
       </View>
       <View>
         <MenuRow
@@ -62,7 +56,7 @@ export function PositionActions(): ReactElement {
           hint={t('editor.menuHints.details')}
           onPress={() => openSheet('details')}
         />
-        <MenuRow icon="trash-2" label={t('editor.deletePosition')} destructive disabled={readOnly} onPress={remove} />
+        <MenuRow icon="trash-2" label={t('editor.deletePosition')} destructive onPress={remove} />
       </View>
     </View>
   );

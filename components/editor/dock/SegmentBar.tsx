@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { Copy } from '@/components/ui';
 import { mirrorSegment } from '@/domain/editing';
 import type { Segment } from '@/domain/rows';
-import { useEditor } from '@/hooks/editor/use-editor';
 import { useEdits } from '@/hooks/editor/use-edits';
 
 import { ItemBar } from './ItemBar';
@@ -12,7 +11,6 @@ import { ItemBar } from './ItemBar';
 export function SegmentBar({ segment, number }: { segment: Segment; number: number }): ReactElement {
   const { t } = useTranslation();
   const edits = useEdits();
-  const readOnly = useEditor((state) => state.readOnly);
   return (
     <ItemBar
       title={t('editor.segment', { number })}
@@ -20,7 +18,6 @@ export function SegmentBar({ segment, number }: { segment: Segment; number: numb
       mainAction={{
         icon: 'repeat',
         label: t('editor.mirrorSegment'),
-        disabled: readOnly,
         onPress: () => edits.run((plan) => mirrorSegment(plan, segment.id)),
       }}
     >

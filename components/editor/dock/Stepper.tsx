@@ -57,7 +57,6 @@ interface StepperProps {
 export function Stepper({ field, children }: StepperProps): ReactElement {
   const { t } = useTranslation();
   const controls = useFacings(field);
-  const readOnly = useEditor((state) => state.readOnly);
   const isAtLeast = useEditor((state) => selectedCount(state, field) <= 1);
   const isAtMost = useEditor((state) => selectedCount(state, field) >= MAX_FACINGS[field]);
   const prominent = field === 'facingsWide';
@@ -66,7 +65,7 @@ export function Stepper({ field, children }: StepperProps): ReactElement {
       <StepButton
         by={-1}
         label={t(`editor.facings.${field}.fewer`)}
-        disabled={readOnly || isAtLeast}
+        disabled={isAtLeast}
         prominent={prominent}
         controls={controls}
       />
@@ -74,7 +73,7 @@ export function Stepper({ field, children }: StepperProps): ReactElement {
       <StepButton
         by={1}
         label={t(`editor.facings.${field}.more`)}
-        disabled={readOnly || isAtMost}
+        disabled={isAtMost}
         prominent={prominent}
         controls={controls}
       />

@@ -1,12 +1,10 @@
 /** @jsxImportSource react */
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-
 import { colours } from '@/constants/theme';
 import { handleCentre, handlesOf } from '@/domain/editing';
 import { boxInPlan } from '@/domain/layout';
-import { useEditor, useSelectedPlace } from '@/hooks/editor/use-editor';
-
+import { useSelectedPlace } from '@/hooks/editor/use-editor';
 import { frame } from './drawing';
 
 const HANDLE = 18;
@@ -14,13 +12,12 @@ const HANDLE = 18;
 /** The outline and resize handles of the selected item. */
 export function SelectionFrame({ scale }: { scale: number }): ReactElement | null {
   const place = useSelectedPlace();
-  const readOnly = useEditor((state) => state.readOnly);
   if (!place) return null;
   const box = boxInPlan(place);
   return (
     <>
       <View testID="selection" style={[styles.outline, frame(box, scale)]} />
-      {(readOnly ? [] : handlesOf(place)).map((edge) => {
+      {handlesOf(place).map((edge) => {
         const { x, y } = handleCentre(box, edge, scale);
         const at = { left: x * scale - HANDLE / 2, bottom: y * scale - HANDLE / 2 };
         return <View key={edge} testID={`handle-${edge}`} style={[styles.handle, at]} />;

@@ -6,10 +6,12 @@ import { highlightRules } from './highlight-rules';
 import { planograms } from './planograms';
 import { positions } from './positions';
 import { products } from './products';
+import { assignments, publishedLayouts, publishedPlans, verdicts } from './publishing';
 import { segments } from './segments';
 import { settings } from './settings';
 import { stores } from './stores';
 import { users } from './users';
+import { findings, visits } from './visits';
 
 export * from './attachments';
 export * from './fixtures';
@@ -17,10 +19,12 @@ export * from './highlight-rules';
 export * from './planograms';
 export * from './positions';
 export * from './products';
+export * from './publishing';
 export * from './segments';
 export * from './settings';
 export * from './stores';
 export * from './users';
+export * from './visits';
 
 export const TABLES = {
   users,
@@ -33,6 +37,12 @@ export const TABLES = {
   positions,
   highlightRules,
   attachments,
+  publishedPlans,
+  publishedLayouts,
+  assignments,
+  visits,
+  findings,
+  verdicts,
 } satisfies Record<TableName, unknown>;
 
 /** For code that treats every table alike. */
