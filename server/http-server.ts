@@ -4,6 +4,9 @@ import { join } from 'node:path';
 
 import fastify, { type FastifyInstance } from 'fastify';
 
+import { historyRoutes } from '@/server/routes/history';
+import { reviewRoutes } from '@/server/routes/review';
+
 import { isLoopback } from './addresses';
 import { lockForServing } from './backup/serving-lock';
 import { readJsonBodies } from './bodies/json-bodies';
@@ -42,6 +45,8 @@ async function apiRoutes(api: FastifyInstance, storage: Storage): Promise<void> 
   await api.register(async (signedIn) => {
     requireSignIn(signedIn, storage);
     teamRoutes(signedIn);
+    historyRoutes(signedIn);
+    reviewRoutes(signedIn);
     await syncRoutes(signedIn, storage);
     await signedIn.register((files) => attachmentRoutes(files, storage));
   });

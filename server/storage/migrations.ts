@@ -1,5 +1,8 @@
 import { Migrator, sql, type Kysely, type Migration } from 'kysely';
 
+import { HISTORY_TABLES } from '@/server/history/migration';
+import { REVIEW_TABLES } from '@/server/review/migration';
+
 import type { Schema } from './schema';
 
 function statements(...texts: string[]): Migration {
@@ -52,6 +55,8 @@ const MIGRATIONS: Record<string, Migration> = {
       primary key (workspace_id, store_id))`,
     'create index counts_by_stamp on planogram_counts (workspace_id, stamp)',
   ),
+  '003-history': statements(...HISTORY_TABLES),
+  '004-review': statements(...REVIEW_TABLES),
 };
 
 export async function migrate(db: Kysely<Schema>): Promise<void> {
