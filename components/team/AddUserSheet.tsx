@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { SignInAgain } from '@/components/auth/SignInAgain';
 import { FormSheet, FormText } from '@/components/ui';
 import { newUserRequest, type NewUserRequest } from '@/domain/accounts/requests';
-import type { Store } from '@/domain/rows';
+import { displayName, type Store } from '@/domain/rows';
 import { isRefusal, useAccountCalls } from '@/hooks/team/use-account-calls';
 import { useCheckedForm } from '@/hooks/ui/use-checked-form';
 import { showToast } from '@/hooks/ui/use-shown-toast';
@@ -12,7 +12,7 @@ import { showToast } from '@/hooks/ui/use-shown-toast';
 import { AccessFields } from './AccessFields';
 import { OTHERS_PASSWORD } from './password-input';
 
-const BLANK = { email: '', password: '', role: 'field', singleStoreId: null, storeIds: null } as const;
+const BLANK = { name: '', email: '', password: '', role: 'field', singleStoreId: null, storeIds: null } as const;
 
 export function AddUserSheet({ stores, onClose }: { stores: Store[]; onClose: () => void }): ReactElement {
   const { t } = useTranslation();
@@ -26,12 +26,13 @@ export function AddUserSheet({ stores, onClose }: { stores: Store[]; onClose: ()
       if (!isRefusal(error, 'email_taken')) throw error;
       return form.setError('email', { message: error.message }, { shouldFocus: true });
     }
-    showToast({ text: t('team.added', { email: request.email }) });
+    showToast({ text: t('team.added', { user: displayName(request) }) });
     onClose();
   }
 
   return (
     <FormSheet title={t('team.add')} form={form} onSubmit={submit} onClose={onClose}>
+      <FormText control={form.control} name="name" label={t('team.name')} autoCapitalize="words" />
       <FormText
         control={form.control}
         name="email"

@@ -16,7 +16,7 @@ import {
   SearchBar,
   Tag,
 } from '@/components/ui';
-import { foldForSearch, type User } from '@/domain/rows';
+import { displayName, foldForSearch, type User } from '@/domain/rows';
 import { useCurrentUser } from '@/hooks/session/use-workspace';
 import { useSyncNow, useSyncState } from '@/hooks/sync/use-sync-state';
 import { useTeam } from '@/hooks/team/use-team';
@@ -33,7 +33,12 @@ function UserCard({ user, storeName, onPress }: { user: User; storeName?: string
   const pinned = user.singleStoreId && (storeName ?? t('team.deletedStore'));
   const subtitle = [pinned, limit].filter(Boolean).join(' · ') || t('team.allStores');
   return (
-    <ListCard title={user.email} subtitle={subtitle} leading={user.disabled ? 'user-x' : 'user'} onPress={onPress}>
+    <ListCard
+      title={displayName(user)}
+      subtitle={subtitle}
+      leading={user.disabled ? 'user-x' : 'user'}
+      onPress={onPress}
+    >
       <Tag label={t(`team.roles.${user.role}`)} tone={user.role === 'manager' ? 'brand' : 'neutral'} />
       {isSelf && <Tag label={t('team.you')} tone="good" />}
       {user.disabled && <Tag label={t('team.disabled')} tone="alert" />}
@@ -62,7 +67,7 @@ function TeamList(): ReactElement {
         <SearchBar label={t('team.search')} onChange={setQuery} />
       </View>
       <CardList
-        data={users.filter(({ email }) => foldForSearch(email).includes(wanted))}
+        data={users.filter(({ name = '', email }) => foldForSearch(`${name} ${email}`).includes(wanted))}
         keyExtractor={({ id }) => id}
         renderCard={(user) => (
           <UserCard user={user} storeName={storeNames.get(user.singleStoreId)} onPress={() => setOpenId(user.id)} />

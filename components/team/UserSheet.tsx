@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { SignInAgain } from '@/components/auth/SignInAgain';
-import { FormSheet, MenuRow } from '@/components/ui';
-import { accessFields, type Access } from '@/domain/accounts/requests';
-import type { Store, User } from '@/domain/rows';
+import { FormSheet, FormText, MenuRow } from '@/components/ui';
+import { profileFields, type Profile } from '@/domain/accounts/requests';
+import { displayName, type Store, type User } from '@/domain/rows';
 import { useCurrentUser } from '@/hooks/session/use-workspace';
 import { useAccountCalls } from '@/hooks/team/use-account-calls';
 import { useCheckedForm } from '@/hooks/ui/use-checked-form';
@@ -26,18 +26,18 @@ export function UserSheet({ user, stores, onClose }: UserSheetProps): ReactEleme
   const { t } = useTranslation();
   const { changeUser } = useAccountCalls();
   const isSelf = useCurrentUser().id === id;
-  const form = useCheckedForm(accessFields, { role, singleStoreId, storeIds });
+  const form = useCheckedForm(profileFields, { name: user.name ?? '', role, singleStoreId, storeIds });
   const pinned = stores.find((store) => store.id === singleStoreId);
   const [isResetting, setIsResetting] = useState(false);
 
-  async function save(values: Access, touched: Partial<Access>): Promise<void> {
+  async function save(values: Profile, touched: Partial<Profile>): Promise<void> {
     // The form's own account of what was touched misses a list that was emptied.
     const isSameLimit = values.storeIds?.join() === form.formState.defaultValues?.storeIds?.join();
     await changeUser(id, {
       ...touched,
       storeIds: isSameLimit || values.role === 'manager' ? undefined : values.storeIds,
     });
-    showToast({ text: t('team.saved', { email }) });
+    showToast({ text: t('team.saved', { user: displayName({ ...values, email }) }) });
     onClose();
   }
 
@@ -84,6 +84,7 @@ export function UserSheet({ user, stores, onClose }: UserSheetProps): ReactEleme
   return (
     <>
       <FormSheet title={email} form={form} onSubmit={save} onClose={onClose} footer={actions}>
+        <FormText control={form.control} name="name" label={t('team.name')} autoCapitalize="words" />
         <AccessFields control={form.control} stores={stores} />
         <SignInAgain onLeave={onClose} />
       </FormSheet>

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { ROLES } from '@/domain/rows';
-import { email, id, password } from '@/domain/rows/values';
+import { email, id, password, text } from '@/domain/rows/values';
 
 export const MAX_STORES_PER_USER = 2000;
 
@@ -19,13 +19,16 @@ export const accessFields = z.object({
   storeIds: z.array(id).max(MAX_STORES_PER_USER).nullish(),
 });
 
+export const profileFields = accessFields.extend({ name: text(80).optional() });
+
 /** `POST /users`, for managers. */
-export const newUserRequest = accessFields.extend({ email, password });
+export const newUserRequest = profileFields.extend({ email, password });
 
 /** `PATCH /users/:id`, for managers. */
-export const userChangeRequest = accessFields.extend({ disabled: z.boolean(), password }).partial().strict();
+export const userChangeRequest = profileFields.extend({ disabled: z.boolean(), password }).partial().strict();
 
 export type Access = z.output<typeof accessFields>;
+export type Profile = z.output<typeof profileFields>;
 export type PasswordChangeRequest = z.output<typeof passwordChangeRequest>;
 export type NewUserRequest = z.output<typeof newUserRequest>;
 export type UserChangeRequest = z.output<typeof userChangeRequest>;

@@ -28,14 +28,15 @@ export async function addUser(
   request: unknown,
   by: string | null = null,
 ): Promise<StampedRow<'users'>> {
-  const { email, password, ...access } = parseInput(newUserRequest, request);
+  const { email, name, password, ...access } = parseInput(newUserRequest, request);
   const { workspaceId } = workspace;
   const id = randomUUID();
   const account = { user_id: id, workspace_id: workspaceId, email, password_hash: await hashPassword(password) };
 
   const { value } = await withLockedClock(workspace, async (locked) => {
     const stores = await changeStoreAccess(locked, ALL_STORES, access);
-    const user = { ...newRow<'users'>(id, { email, role: access.role, ...stores, disabled: false }), workspaceId };
+    const fields = { email, name, role: access.role, ...stores, disabled: false };
+    const user = { ...newRow<'users'>(id, fields), workspaceId };
     const inserted = await locked.db
       .insertInto('accounts')
       .values(account)
@@ -62,9 +63,9 @@ export async function changeUser(
     const stored = await rowById(locked, 'users', userId);
     if (!stored) throw new RequestRefusal(404, 'not_found', 'There is no such user.');
     const before = bringUpToDate('users', stored);
-    const { role = before.role, disabled = before.disabled } = fields;
+    const { name = before.name, role = before.role, disabled = before.disabled } = fields;
     const stores = await changeStoreAccess(locked, before, { ...fields, role });
-    const after = { ...before, ...stores, role, disabled };
+    const after = { ...before, ...stores, name, role, disabled };
     await checkManagerRemains(locked, before, after);
 
     if (passwordHash) {

@@ -21,6 +21,7 @@ interface PasswordOptions {
 
 interface AddOptions extends PasswordOptions {
   role: Role;
+  name?: string;
   workspace?: string;
   store?: string;
 }
@@ -42,11 +43,11 @@ async function storeIdOf(workspace: WorkspaceStorage, code: string): Promise<str
 }
 
 async function add(storage: Storage, email: string, password: string, options: AddOptions): Promise<void> {
-  const { role, workspace: name, store } = options;
+  const { role, name, workspace: workspaceName, store } = options;
   // Checked first, so that a refused user leaves no empty workspace behind.
-  const request = parseInput(newUserRequest, { email, password, role });
+  const request = parseInput(newUserRequest, { email, name, password, role });
   if (await accountByEmail(storage, request.email)) throw new Error(`${request.email} already has an account.`);
-  const workspace = await (store ? findWorkspace : findOrCreateWorkspace)(storage, name);
+  const workspace = await (store ? findWorkspace : findOrCreateWorkspace)(storage, workspaceName);
   await addUser(workspace, { ...request, singleStoreId: store ? await storeIdOf(workspace, store) : null });
   print(`Added ${request.email} as ${role}.`);
 }
@@ -96,6 +97,7 @@ export function addUserCommands(program: Command): void {
     .command('add <email>')
     .description('add a user')
     .addOption(new Option('--role <role>', 'what they may do').choices(ROLES).makeOptionMandatory())
+    .option('--name <name>', 'what lists call them, in place of their e-mail')
     .option('--workspace <name>', 'their workspace, created if it is new')
     .option('--store <code>', 'put them in single-store mode, with this store')
     .addOption(passwordStdin)

@@ -2,6 +2,8 @@ import type { Store, User } from '@/domain/rows';
 import { selectRows } from '@/services/database/rows.queries';
 import type { Sql } from '@/services/database/sql.types';
 
+const SHOWN_NAME = `coalesce(nullif(doc ->> 'name', ''), doc ->> 'email')`;
+
 export interface Team {
   /** Disabled users come last. */
   users: User[];
@@ -11,7 +13,11 @@ export interface Team {
 
 export async function selectTeam(sql: Sql): Promise<Team> {
   return {
-    users: await selectRows(sql, 'users', `WHERE deleted = 0 ORDER BY doc ->> 'disabled', doc ->> 'email'`),
+    users: await selectRows(
+      sql,
+      'users',
+      `WHERE deleted = 0 ORDER BY doc ->> 'disabled', ${SHOWN_NAME} COLLATE NOCASE`,
+    ),
     stores: await selectRows(sql, 'stores', 'WHERE deleted = 0 AND updatedAt IS NOT NULL ORDER BY search'),
   };
 }

@@ -2,10 +2,11 @@ import { z } from 'zod';
 
 import { describeTable, ROLES } from '@/domain/rows/descriptor';
 import { problem } from '@/domain/rows/problems';
-import { email, id } from '@/domain/rows/values';
+import { email, id, text } from '@/domain/rows/values';
 
 export const userFields = z.object({
   email,
+  name: text(80).optional(),
   role: z.enum(ROLES, problem('choice')),
   singleStoreId: id.nullable(),
   /** When a manager last pinned the user to a store. Each time replaces the store that the user switched to. */
@@ -19,11 +20,16 @@ export function mayUseStore({ storeIds }: { storeIds?: readonly string[] | null 
   return storeIds?.includes(storeId) ?? true;
 }
 
+/** What lists call a user: their name, or their e-mail where they have none. */
+export function displayName({ name, email }: { name?: string | null; email: string }): string {
+  return name || email;
+}
+
 export const users = describeTable({
   noun: 'user',
   fields: userFields,
   since: 1,
-  laterFields: { pinnedAt: 2, storeIds: 2 },
+  laterFields: { name: 2, pinnedAt: 2, storeIds: 2 },
   parent: null,
   uses: [],
   subject: null,
