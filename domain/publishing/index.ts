@@ -1,0 +1,5 @@
+export * from './layout-text';
+export * from './numbers';
+export * from './publish';
+export * from './standing';
+export * from './target';
