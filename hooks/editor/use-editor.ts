@@ -26,11 +26,12 @@ export function useSelectedPlace(): Place | null {
 }
 
 export function select(selection: ItemRef | null): void {
-  currentEditor.setState({ selection });
+  currentEditor.setState({ selection, step: null });
 }
 
+/** A walk always looks closely. */
 export function selectAndReveal(item: ItemRef): void {
-  currentEditor.setState({ selection: item, reveal: { ...item } });
+  currentEditor.setState(({ isWalking }) => ({ selection: item, step: null, reveal: { ...item, isClose: isWalking } }));
 }
 
 export function openSheet(sheet: SheetName): void {

@@ -16,18 +16,30 @@ export type SheetName =
   | 'recentEdits'
   | 'menu'
   | 'position'
-  | 'count';
+  | 'count'
+  | 'steps'
+  | 'visitNote'
+  | 'finish'
+  | 'differences';
+
+/** With `isClose`, near enough to read its shelf. */
+export type Reveal = ItemRef & { isClose?: boolean };
 
 export interface EditorState extends OpenPlanState {
   planogramId: string | null;
   session: PlanSession | null;
   selection: ItemRef | null;
   /** Each new object asks the canvas to bring that item into view. */
-  reveal: ItemRef | null;
+  reveal: Reveal | null;
   sheet: SheetName | null;
   /** Whether the product picker is open. Sheets open over it. */
   isPicking: boolean;
   pickerQuery: string;
+  /** A walk becomes a visit with its first mark. */
+  isWalking: boolean;
+  /** The step of a reset that the dock shows, until something else is selected. */
+  step: number | null;
+  showsDifferences: boolean;
 }
 
 const CLOSED = {
@@ -39,6 +51,9 @@ const CLOSED = {
   sheet: null,
   isPicking: false,
   pickerQuery: '',
+  isWalking: false,
+  step: null,
+  showsDifferences: false,
 };
 
 /** The one planogram that is open. */

@@ -28,7 +28,8 @@ export const visits = describeTable({
   noun: 'visit',
   fields: z.object({
     storeId: id,
-    planogramId: id,
+    /** Null for what was found in a store at large. */
+    planogramId: id.nullable(),
     /** What the shelf is held against, if anything. */
     assignmentId: id.nullable().default(null),
     kind: z.enum(VISIT_KINDS, problem('choice')),
@@ -44,7 +45,7 @@ export const visits = describeTable({
   subject: OF_STORE,
 });
 
-export const FINDING_KINDS = ['done', 'outOfStock', 'missing', 'unknownCode', 'note'] as const;
+export const FINDING_KINDS = ['done', 'outOfStock', 'missing', 'unknownCode', 'note', 'photo'] as const;
 
 /** One mark in a visit. It never changes the layout. */
 export const findings = describeTable({
@@ -57,9 +58,11 @@ export const findings = describeTable({
     productId: id.nullable().default(null),
     /** Which of the visit's steps it ticks off, from 0. */
     step: z.int(problem('index')).min(0, problem('index')).nullable().default(null),
+    /** The product's or the file's name, since either may go. */
+    name: text(255).default(''),
     /** The place in words as it was then, since the position may move or go. */
     place: text(200).default(''),
-    /** The note, or the unknown code. */
+    /** The note, the unknown code, or the id of a photo's attachment. */
     text: text(2000).default(''),
   }),
   parent: { field: 'visitId', table: 'visits' },
