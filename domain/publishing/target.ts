@@ -31,7 +31,7 @@ export function withPlanograms(
   return standings.map((standing) => {
     const { sourceId, name } = standing.plan;
     const ofSource = standings.flatMap(({ plan, resets }) => (plan.sourceId === sourceId ? resets : []));
-    const used = [...standing.resets, ...lastStartedFirst(ofSource)].map(({ planogramId }) => planogramId);
+    const used = [...standing.resets, ...lastStartedFirst(ofSource)].flatMap(({ planogramId }) => planogramId ?? []);
     const planogramId = [...used, sourceId].find((id) => live.has(id)) ?? named.get(nameKey(name)) ?? null;
     return { ...standing, planogramId };
   });
