@@ -1,12 +1,12 @@
-import type { FixtureType } from '@/domain/rows';
-
 import type { Place } from './find';
 import { compareText, isPegboard, topOf } from './geometry';
 import { nearestPeg, pegGridOf } from './pegboard';
 import type { FixtureLayout, Plan, PositionLayout, SegmentLayout } from './types';
 
 /** Both sorts of pegboard are counted together. */
-export type FixtureKind = Exclude<FixtureType, `pegboard_${string}`> | 'pegboard';
+export const FIXTURE_KINDS = ['shelf', 'pegboard', 'obstruction', 'sign', 'bin', 'chest', 'bar'] as const;
+
+export type FixtureKind = (typeof FIXTURE_KINDS)[number];
 
 /** A place as someone in the aisle counts it. Every number starts at 1. */
 export interface Address {

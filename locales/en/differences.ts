@@ -1,1 +1,48 @@
-export const differences = {} as const;
+export const differences = {
+  count_one: '{{count}} difference',
+  count_other: '{{count}} differences',
+  none: 'No differences',
+  /** What is so in the second plan. */
+  finding: {
+    added: 'Added, {{facings}}',
+    removed: 'Removed',
+    moved: 'Moved from {{was}}',
+    facings: '{{now}} instead of {{was}}',
+    turned: 'Shows its {{now}} instead of its {{was}}',
+    built: 'Added: {{now}}',
+    dismantled: 'Removed',
+    rebuilt: 'Changed: {{now}}',
+  },
+  /** What to do to get there. */
+  instruction: {
+    added: 'Add, {{facings}}',
+    removed: 'Remove',
+    moved: 'Move here from {{was}}',
+    facings: 'Set to {{now}} (was {{was}})',
+    turned: 'Turn to show its {{now}}',
+    built: 'Put in: {{now}}',
+    dismantled: 'Take out',
+    rebuilt: 'Change to {{now}}',
+  },
+  facings: { facingsWide: '{{count}} wide', facingsHigh: '{{count}} high', facingsDeep: '{{count}} deep' },
+  faces: {
+    front: 'front',
+    front90: 'front, lying down',
+    side: 'side',
+    side90: 'side, lying down',
+    top: 'top',
+    top90: 'top, turned 90°',
+  },
+  measures: {
+    yCm: '{{cm, length}} above the floor',
+    xCm: '{{cm, length}} from the left',
+    widthCm: '{{cm, length}} wide',
+    heightCm: '{{cm, length}} high',
+    depthCm: '{{cm, length}} deep',
+    pegPitchCm: 'pegs {{cm, length}} apart',
+  },
+  text: 'the text “{{text}}”',
+  noText: 'no text',
+  was: '{{now}} (was {{cm, length}})',
+  segment: 'Segment',
+} as const;
