@@ -1,8 +1,9 @@
-import { useEffect, useRef, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View, type FlatList } from 'react-native';
 
-import { CardList, LoadFailure, Loading, NoMatches, Placeholder, SearchBar } from '@/components/ui';
+import { ScanSearchBar } from '@/components/scanning/ScanSearchBar';
+import { CardList, LoadFailure, Loading, NoMatches, Placeholder } from '@/components/ui';
 import type { Product } from '@/domain/rows';
 import { useMayEditProducts } from '@/hooks/catalogue/use-product';
 import { useProductSearch } from '@/hooks/catalogue/use-product-search';
@@ -79,10 +80,17 @@ export function ProductResults({
 export function ProductSearchList(props: ProductSearchListProps): ReactElement {
   const { t } = useTranslation();
   const results = useProductSearch();
+  const [typed, setTyped] = useState('');
+
+  function search(text: string): void {
+    setTyped(text);
+    results.search(text);
+  }
+
   return (
     <View className="flex-1 gap-3">
       <View className="px-4">
-        <SearchBar label={t('catalogue.search')} onChange={results.search} />
+        <ScanSearchBar label={t('catalogue.search')} value={typed} onChange={search} onCode={search} />
       </View>
       <ProductResults results={results} {...props} />
     </View>

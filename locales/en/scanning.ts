@@ -1,1 +1,38 @@
-export const scanning = {} as const;
+export const scanning = {
+  scan: 'Scan barcode',
+  aim: 'Hold the barcode in the frame',
+  typeInstead: 'Or type the code',
+  useCode: 'Use code',
+  camera: {
+    allowOnPhone: 'Allow it in Settings to scan barcodes. You can still type the code.',
+    allowInBrowser: 'Allow it in this site’s settings, beside the address bar. You can still type the code.',
+    failed: 'The camera could not be started',
+    failedHint: 'There may be none, or another app may be using it. You can still type the code.',
+  },
+
+  find: 'Find product',
+  field: 'Barcode or name',
+  prompt: 'Where does it go?',
+  promptHint: 'Scan a pack, or type its name, brand or code.',
+  notInStore: 'Not placed in this store',
+  notInPart: 'Not placed in the planograms on this device',
+  partOfStore: 'Part of this store is not on this device yet, so places may be missing.',
+  partOfCatalogue: 'The catalogue is still downloading, so products may be missing.',
+  unknownCode: 'No product has the code {{code}}',
+  unknownCodeHint: 'Try its name. A manager can add it under Products.',
+  facings_one: '1 facing',
+  facings_other: '{{count}} facings',
+
+  places: 'Places',
+  placesHint: 'In the stores on this device',
+  noPlaces: 'Not placed in any store on this device',
+  allPlaces: 'Show all {{count}} places',
+
+  placeOf: 'Place {{n}} of {{of}}. Scan again for the next.',
+  notInPlanogram: 'Not in this planogram',
+  add: 'Add it',
+  replace: 'Put it in place of the selection',
+  unknown: 'Unknown code',
+  keep: 'Keep as a finding',
+  kept: 'Kept {{code}} as a finding',
+} as const;

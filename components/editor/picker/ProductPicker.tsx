@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { Platform, View, type TextInput } from 'react-native';
 
 import { ProductResults } from '@/components/catalogue/ProductSearchList';
-import { Button, Copy, Notice, Pills, Placeholder, SearchBar } from '@/components/ui';
+import { ScanSearchBar } from '@/components/scanning/ScanSearchBar';
+import { Button, Copy, Notice, Pills, Placeholder } from '@/components/ui';
 import type { Product } from '@/domain/rows';
 import { useProductSearch } from '@/hooks/catalogue/use-product-search';
 import { openSheet, useEditor } from '@/hooks/editor/use-editor';
@@ -58,13 +59,18 @@ export function ProductPicker({ docked, className }: ProductPickerProps): ReactE
     };
   }
 
+  function addScanned(code: string): void {
+    setPickerQuery(code);
+    void enter();
+  }
+
   return (
     <View role="dialog" aria-label={t('editor.addProduct')} className={`border-t border-line bg-page ${className}`}>
       <PickerTarget onWalk={keepingFocus(walk)} />
       {hasTarget ? (
         <View className="flex-1 gap-2">
           <View className="gap-2 px-4">
-            <SearchBar
+            <ScanSearchBar
               ref={(input: unknown) => void (field.current = input as TextInput | null)}
               label={t('catalogue.search')}
               value={query}
@@ -72,6 +78,7 @@ export function ProductPicker({ docked, className }: ProductPickerProps): ReactE
               onSubmitEditing={enter}
               blurOnSubmit={Platform.OS !== 'web' && !docked}
               autoFocus={docked}
+              onCode={keepingFocus(addScanned)}
             />
             <View className="flex-row items-center justify-between gap-2">
               <Copy variant="label" ink="neutral" className="shrink" aria-hidden>

@@ -1,0 +1,19 @@
+import type { ReactElement } from 'react';
+
+import { useEditorScan } from '@/hooks/scanning/use-editor-scan';
+
+import { ScanButton } from './ScanButton';
+import { UnknownCodeSheet } from './UnknownCodeSheet';
+import { UnplacedSheet } from './UnplacedSheet';
+
+/** The editor's scan button, with what follows a scan. `onKeepCode` is given during a visit, and makes a finding. */
+export function EditorScan({ onKeepCode }: { onKeepCode?: (code: string) => unknown }): ReactElement {
+  const { scan, unplaced, dismiss } = useEditorScan();
+  return (
+    <>
+      <ScanButton quiet onCode={scan} />
+      {unplaced?.product && <UnplacedSheet key={unplaced.code} product={unplaced.product} onClose={dismiss} />}
+      {unplaced?.product === null && <UnknownCodeSheet code={unplaced.code} onKeep={onKeepCode} onClose={dismiss} />}
+    </>
+  );
+}

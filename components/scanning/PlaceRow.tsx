@@ -1,0 +1,44 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+
+import { Copy, Icon, Tag } from '@/components/ui';
+import { addressText } from '@/hooks/analysis/address-text';
+import type { ProductPlace } from '@/hooks/scanning/use-find';
+import { oncePerTap } from '@/hooks/ui/use-tap-shield';
+
+interface PlaceRowProps {
+  place: ProductPlace;
+  withStore?: boolean;
+  /** Asked before the editor opens, which it does unless the answer is false. */
+  mayLeave?: () => boolean | Promise<boolean>;
+}
+
+/** One place of a product. A tap opens the editor there. */
+export function PlaceRow({ place, withStore = false, mayLeave = () => true }: PlaceRowProps): ReactElement {
+  const { t } = useTranslation();
+  const { position, address, planogram, storeName } = place;
+
+  async function open(): Promise<void> {
+    if (await mayLeave()) router.push(`/planograms/${planogram.id}?item=${position.id}`);
+  }
+
+  return (
+    <Pressable
+      role="button"
+      testID={`place-${position.id}`}
+      onPress={oncePerTap(open)}
+      className="min-h-14 flex-row items-center gap-2 border-t border-line py-2 pl-4 pr-2 active:bg-fill"
+    >
+      <View className="flex-1">
+        <Copy variant="label">{withStore ? `${storeName} · ${planogram.name}` : planogram.name}</Copy>
+        <Copy variant="note" ink="neutral">
+          {addressText(address)}
+        </Copy>
+      </View>
+      <Tag tone="brand" label={t('scanning.facings', { count: position.facingsWide })} />
+      <Icon name="chevron-right" ink="neutral" />
+    </Pressable>
+  );
+}

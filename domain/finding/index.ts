@@ -1,0 +1,3 @@
+export * from './codes';
+export * from './key-burst';
+export * from './places';
