@@ -8,27 +8,15 @@ import { addressText } from '@/hooks/analysis/address-text';
 import type { ProductPlace } from '@/hooks/scanning/use-find';
 import { oncePerTap } from '@/hooks/ui/use-tap-shield';
 
-interface PlaceRowProps {
-  place: ProductPlace;
-  withStore?: boolean;
-  /** Asked before the editor opens, which it does unless the answer is false. */
-  mayLeave?: () => boolean | Promise<boolean>;
-}
-
-/** One place of a product. A tap opens the editor there. */
-export function PlaceRow({ place, withStore = false, mayLeave = () => true }: PlaceRowProps): ReactElement {
+/** One place of a product. A tap opens the editor there, so the sheet around it hides while its screen is covered. */
+export function PlaceRow({ place, withStore = false }: { place: ProductPlace; withStore?: boolean }): ReactElement {
   const { t } = useTranslation();
   const { position, address, planogram, storeName } = place;
-
-  async function open(): Promise<void> {
-    if (await mayLeave()) router.push(`/planograms/${planogram.id}?item=${position.id}`);
-  }
-
   return (
     <Pressable
       role="button"
       testID={`place-${position.id}`}
-      onPress={oncePerTap(open)}
+      onPress={oncePerTap(() => router.push(`/planograms/${planogram.id}?item=${position.id}`))}
       className="min-h-14 flex-row items-center gap-2 border-t border-line py-2 pl-4 pr-2 active:bg-fill"
     >
       <View className="flex-1">

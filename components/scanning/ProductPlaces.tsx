@@ -9,13 +9,7 @@ import { PlaceRow } from './PlaceRow';
 
 const SHOWN_AT_FIRST = 4;
 
-interface ProductPlacesProps {
-  productId: string;
-  /** Closes the sheet that this stands in, and says whether it did. */
-  mayLeave: () => boolean | Promise<boolean>;
-}
-
-export function ProductPlaces({ productId, mayLeave }: ProductPlacesProps): ReactElement | null {
+export function ProductPlaces({ productId }: { productId: string }): ReactElement | null {
   const { t } = useTranslation();
   const { data: places, error } = useProductPlaces(productId);
   const [showsAll, setShowsAll] = useState(false);
@@ -33,7 +27,7 @@ export function ProductPlaces({ productId, mayLeave }: ProductPlacesProps): Reac
         </Copy>
       </View>
       {shown.map((place) => (
-        <PlaceRow key={place.position.id} withStore place={place} mayLeave={mayLeave} />
+        <PlaceRow key={place.position.id} withStore place={place} />
       ))}
       {shown.length < places.length && (
         <Button
