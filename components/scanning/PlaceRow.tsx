@@ -5,6 +5,7 @@ import { Pressable, View } from 'react-native';
 
 import { Copy, Icon, Tag } from '@/components/ui';
 import { addressText } from '@/hooks/analysis/address-text';
+import { useEditor } from '@/hooks/editor/use-editor';
 import type { ProductPlace } from '@/hooks/scanning/use-find';
 import { oncePerTap } from '@/hooks/ui/use-tap-shield';
 
@@ -12,9 +13,12 @@ import { oncePerTap } from '@/hooks/ui/use-tap-shield';
 export function PlaceRow({ place, withStore = false }: { place: ProductPlace; withStore?: boolean }): ReactElement {
   const { t } = useTranslation();
   const { position, address, planogram, storeName } = place;
+  // From a sheet in the editor it leads nowhere: a second editor would drop the first one's undo steps and typed text.
+  const isLink = useEditor(({ planogramId }) => planogramId === null);
   return (
     <Pressable
-      role="button"
+      role={isLink ? 'button' : undefined}
+      disabled={!isLink}
       testID={`place-${position.id}`}
       onPress={oncePerTap(() => router.push(`/planograms/${planogram.id}?item=${position.id}`))}
       className="min-h-14 flex-row items-center gap-2 border-t border-line py-2 pl-4 pr-2 active:bg-fill"
@@ -26,7 +30,7 @@ export function PlaceRow({ place, withStore = false }: { place: ProductPlace; wi
         </Copy>
       </View>
       <Tag tone="brand" label={t('scanning.facings', { count: position.facingsWide })} />
-      <Icon name="chevron-right" ink="neutral" />
+      {isLink && <Icon name="chevron-right" ink="neutral" />}
     </Pressable>
   );
 }
