@@ -29,9 +29,13 @@ export function select(selection: ItemRef | null): void {
   currentEditor.setState({ selection, step: null });
 }
 
-/** A walk always looks closely. */
+/** A visit always looks closely. */
 export function selectAndReveal(item: ItemRef): void {
-  currentEditor.setState(({ isWalking }) => ({ selection: item, step: null, reveal: { ...item, isClose: isWalking } }));
+  currentEditor.setState(({ isVisiting }) => ({
+    selection: item,
+    step: null,
+    reveal: { ...item, isClose: isVisiting },
+  }));
 }
 
 export function openSheet(sheet: SheetName): void {

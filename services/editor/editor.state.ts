@@ -35,8 +35,8 @@ export interface EditorState extends OpenPlanState {
   /** Whether the product picker is open. Sheets open over it. */
   isPicking: boolean;
   pickerQuery: string;
-  /** A walk becomes a visit with its first mark. */
-  isWalking: boolean;
+  /** The controls of a visit are shown. A walk has them before its first mark makes it one. */
+  isVisiting: boolean;
   /** The step of a reset that the dock shows, until something else is selected. */
   step: number | null;
   showsDifferences: boolean;
@@ -51,7 +51,7 @@ const CLOSED = {
   sheet: null,
   isPicking: false,
   pickerQuery: '',
-  isWalking: false,
+  isVisiting: false,
   step: null,
   showsDifferences: false,
 };

@@ -1,0 +1,4 @@
+export * from './findings';
+export * from './progress';
+export * from './reset';
+export * from './visit';

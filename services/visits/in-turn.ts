@@ -1,0 +1,8 @@
+const lastTurns = new WeakMap<object, Promise<unknown>>();
+
+/** Runs after the earlier work of `owner`, so that two quick taps never both find that no visit or mark exists. */
+export function inTurn<Result>(owner: object, work: () => Promise<Result>): Promise<Result> {
+  const turn = (lastTurns.get(owner) ?? Promise.resolve()).then(work, work);
+  lastTurns.set(owner, turn);
+  return turn;
+}

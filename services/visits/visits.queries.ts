@@ -1,0 +1,56 @@
+import type { VisitHead } from '@/domain/publishing';
+import { mergedIntoOf, type Finding, type Product } from '@/domain/rows';
+import type { Catalogue } from '@/domain/visits';
+import type { LocalDatabase } from '@/services/database/local-database.service';
+import { selectByIds, selectDocs, selectRows } from '@/services/database/rows.queries';
+import type { Sql } from '@/services/database/sql.types';
+
+/** Without a planogram, the store at large. */
+export interface Site {
+  storeId: string;
+  planogramId?: string;
+}
+
+/** The visit that the user began there last, unless it is finished. One that the server has not seen is theirs. */
+export async function findOpenVisit(
+  sql: Sql,
+  user: Pick<LocalDatabase, 'isMe'>,
+  { storeId, planogramId }: Site,
+): Promise<VisitHead | null> {
+  const heads = await selectDocs<VisitHead>(
+    sql,
+    `SELECT json_remove(doc, '$.steps', '$.differences') AS doc FROM visits
+     WHERE deleted = 0 AND storeId = ? AND doc ->> 'planogramId' = coalesce(?, doc ->> 'planogramId')
+     ORDER BY visits.doc ->> 'startedAt' DESC, rowid DESC`,
+    [storeId, planogramId ?? null],
+  );
+  const last = heads.find(({ updatedBy }) => updatedBy === null || user.isMe(updatedBy));
+  return last && !last.finishedAt ? last : null;
+}
+
+/** A deleted planogram's too, since its visit goes on. */
+export async function findSite(sql: Sql, planogramId: string): Promise<Required<Site> | null> {
+  const [found] = await sql.all<{ storeId: string }>(
+    `SELECT storeId FROM planograms WHERE id = ? UNION ALL SELECT storeId FROM visits WHERE doc ->> 'planogramId' = ? LIMIT 1`,
+    [planogramId, planogramId],
+  );
+  return found ? { storeId: found.storeId, planogramId } : null;
+}
+
+/** In the order in which they were made. */
+export function selectFindings(sql: Sql, visitId: string): Promise<Finding[]> {
+  return selectRows(sql, 'findings', `WHERE deleted = 0 AND visitId = ? ORDER BY doc ->> 'editedAt', rowid`, [visitId]);
+}
+
+/** A product that was merged into its twin is stood for by that twin. */
+export async function selectCatalogue(sql: Sql, productIds: Iterable<string>): Promise<Catalogue> {
+  const rows = await selectByIds(sql, 'products', productIds);
+  const twinIds = rows.flatMap((row) => mergedIntoOf(row) ?? []);
+  const twins = twinIds.length > 0 ? await selectCatalogue(sql, twinIds) : new Map<string, Product>();
+  return new Map(
+    rows.flatMap((row) => {
+      const product = row.deleted ? twins.get(mergedIntoOf(row) ?? '') : row;
+      return product ? [[row.id, product] as const] : [];
+    }),
+  );
+}
