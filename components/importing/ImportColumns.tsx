@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button, ChoiceField, FieldRow, Panel, SectionTitle } from '@/components/ui';
+import { Button, ChoiceField, Copy, FieldRow, Panel, SectionTitle } from '@/components/ui';
 import { fieldsOf, type Field, type ImportOptions, type SheetKind } from '@/domain/importing';
 import { inPiecesOf, type Columns } from '@/domain/sheets';
 
@@ -17,11 +17,14 @@ interface ImportColumnsProps {
   kind: SheetKind;
   headers: string[];
   columns: Columns<Field>;
+  /** The file cannot be imported with the columns as they are. */
+  areWanted: boolean;
   onChange: (change: ImportOptions) => void;
 }
 
-export function ImportColumns({ kind, headers, columns, onChange }: ImportColumnsProps): ReactElement {
+export function ImportColumns({ kind, headers, columns, areWanted, onChange }: ImportColumnsProps): ReactElement {
   const { t } = useTranslation();
+  const [isOpen, setIsOpen] = useState(false);
   const [showsAll, setShowsAll] = useState(false);
   const all = fieldsOf(kind);
   const shown = all.filter((field) => showsAll || MAIN_FIELDS[kind].includes(field) || columns[field] !== undefined);
@@ -32,6 +35,22 @@ export function ImportColumns({ kind, headers, columns, onChange }: ImportColumn
       label: header || t('importing.unnamedColumn', { number: index + 1 }),
     })),
   ];
+
+  if (areWanted && !isOpen) setIsOpen(true);
+  if (!isOpen) {
+    const matches = all.flatMap((field) => {
+      const header = headers[columns[field] ?? -1];
+      return header === undefined ? [] : t('importing.match', { field: t(`importing.fields.${field}`), header });
+    });
+    return (
+      <Panel>
+        <Copy variant="note" ink="neutral">
+          {matches.join(' · ')}
+        </Copy>
+        <Button label={t('importing.changeColumns')} kind="tinted" onPress={() => setIsOpen(true)} />
+      </Panel>
+    );
+  }
   return (
     <>
       <SectionTitle>{t('importing.columns')}</SectionTitle>

@@ -1,7 +1,7 @@
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 
 import { openQuestionsOf, planColumns, type ImportPlan, type SheetKind, type SourceFile } from '@/domain/importing';
-import { FileError, type ReadOptions, type Table } from '@/domain/sheets';
+import { FileError, type Fault, type ReadOptions, type Table } from '@/domain/sheets';
 import { useImportOptions, useImportPlan, useTable } from '@/hooks/importing/use-sheet-import';
 
 import { ImportAnswers } from './ImportAnswers';
@@ -9,6 +9,8 @@ import { ImportColumns } from './ImportColumns';
 import { PlannedChanges } from './PlannedChanges';
 import { PreviewFrame } from './PreviewFrame';
 import { ReadChoices } from './ReadChoices';
+
+const ABOUT_COLUMNS = new Set<Fault['key'] | undefined>(['noUpcColumn', 'noColumn', 'twoColumns', 'noSize']);
 
 interface SheetPreviewProps {
   kind: SheetKind;
@@ -44,7 +46,13 @@ function TablePreview({
     >
       {children}
       <ImportAnswers open={open} options={options} stoppedBy={stoppedBy} onChange={change} />
-      <ImportColumns kind={kind} headers={table.headers} columns={columnPlan.columns} onChange={change} />
+      <ImportColumns
+        kind={kind}
+        headers={table.headers}
+        columns={columnPlan.columns}
+        areWanted={[stoppedBy, plan?.report.refused[0]?.fault.key].some((key) => ABOUT_COLUMNS.has(key))}
+        onChange={change}
+      />
       {plan && <PlannedChanges plan={plan} />}
     </PreviewFrame>
   );

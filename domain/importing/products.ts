@@ -29,7 +29,7 @@ export function readProduct(cells: Cells, row: SheetRow, upc: string, note: (fau
     if (cm === undefined) continue;
     if (cm <= 0 || cm > MAX_DIMENSION_CM || !isAPack) throw cells.outOfRange(row, field, cm);
     if (cm < MIN_DIMENSION_CM) {
-      note({ key: 'thinSide', values: { field, cell: cells.text(row, field), cm: MIN_DIMENSION_CM } });
+      note({ key: 'thinSide', values: { field, given: cm, cm: MIN_DIMENSION_CM } });
     }
     entry[`${field}Cm`] = Math.max(cm, MIN_DIMENSION_CM);
   }

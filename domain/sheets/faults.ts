@@ -54,7 +54,8 @@ export const FAULT_TEXTS = {
   unknownProduct: 'UPC {{cell}} is not in the catalogue. Ask a manager to add it',
   unknownStore: 'No store has the code {{cell}}',
   holdsNothing: 'A sign or an obstruction holds no products',
-  planogramTooLarge: '“{{name}}” is left out: it is wider or taller than {{mostLength}} {{units}}, or has more than {{limit}} items',
+  planogramTooLarge:
+    '“{{name}}” is left out: it is wider or taller than {{mostLength}} {{units}}, or has more than {{limit}} items',
   noMatch: 'No product has this barcode or article number',
   manyMatches: 'Several products have this article number. Name the picture by its barcode',
   secondPicture: 'Its product already gets {{name}}',
@@ -62,7 +63,7 @@ export const FAULT_TEXTS = {
   pictureTooLarge: 'It is larger than {{limit}} MB',
 
   // Rows that are saved, but not quite as they stand
-  thinSide: '{{field}} “{{cell}}” is less than the least size, and is saved as {{cm, length}}',
+  thinSide: '{{field}} is {{given, length}}, and is saved as the least size, {{cm, length}}',
   otherCodes: 'Saved under {{upc}}. The other code, {{cell}}, is not kept',
 } as const;
 

@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ImportKind, ImportPlan, ImportReport, PicturePlan, PictureSource } from '@/domain/importing';
@@ -21,13 +21,19 @@ export interface ImportRun extends Paced<ImportReport> {
   savePictures: (source: PictureSource, plan: PicturePlan) => void;
 }
 
-/** An import goes on if the user leaves its screen, so a toast tells how it ended. */
+/** An import goes on if the user leaves its screen, and a toast then tells how it ended. */
 export function useImportRun(kind: ImportKind): ImportRun {
   const { t } = useTranslation();
   const faultText = useFaultText();
   const workspace = useWorkspace();
   const [state, setState] = useState<Paced<ImportReport>>({});
   const isRunning = useRef(false);
+  const isLeft = useRef(false);
+
+  useEffect(() => {
+    isLeft.current = false;
+    return () => void (isLeft.current = true);
+  }, []);
 
   function run(save: (pace: Pace) => Promise<ImportReport>): void {
     if (isRunning.current) return;
@@ -36,12 +42,13 @@ export function useImportRun(kind: ImportKind): ImportRun {
     save(screenPace((percent) => setState({ percent }))).then(
       (result) => {
         setState({ result });
-        showToast({ text: t(`importing.kinds.${kind}.done`, { count: result.added + result.updated }) });
+        if (isLeft.current)
+          showToast({ text: t(`importing.kinds.${kind}.done`, { count: result.added + result.updated }) });
       },
       (error: Error) => {
         isRunning.current = false;
         setState({ error });
-        showToast({ kind: 'error', text: t('importing.stopped', { reason: faultText(error) }) });
+        if (isLeft.current) showToast({ kind: 'error', text: t('importing.stopped', { reason: faultText(error) }) });
       },
     );
   }

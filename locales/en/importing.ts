@@ -114,6 +114,8 @@ export const importing = {
   },
   readsAs: 'It then reads “{{cell}}”. If that looks wrong, choose another.',
   columns: 'Columns',
+  match: '{{field}} from “{{header}}”',
+  changeColumns: 'Change columns',
   moreColumns: 'More columns',
   noColumn: 'Not imported',
   unnamedColumn: 'Column {{number}}',

@@ -1,6 +1,6 @@
 import type { Holdings } from '@/domain/holdings';
 import {
-  gtinKey,
+  codeKeyOf,
   descriptorOf,
   foldCase,
   SETTINGS_ID,
@@ -12,7 +12,14 @@ import {
 import type { Units } from '@/domain/units';
 import { findWorkspace } from '@/server/accounts/workspaces';
 import { readSettings } from '@/server/settings';
-import { liveReferrers, liveRows, rowById, rowsById, type WorkspaceStorage } from '@/server/storage/rows';
+import {
+  liveReferrers,
+  liveRows,
+  rowById,
+  rowsById,
+  rowsWithCodes,
+  type WorkspaceStorage,
+} from '@/server/storage/rows';
 import { withStorage } from '@/server/storage/storage';
 
 function distinct<Item>(rows: Item[], idOf: (row: Item) => string): string[] {
@@ -26,15 +33,17 @@ export function holdingsOf(workspace: WorkspaceStorage): Holdings {
       table,
       descriptorOf(table).parent as Reference,
       distinct(parents, ({ id }) => id),
-    ) as Promise<Row<T>[]>;
+    );
 
   return {
     stores: () => liveRows(workspace, 'stores'),
     products: () => liveRows(workspace, 'products'),
-    async productsWithKeys(keys) {
-      const wanted = new Set(keys);
-      return (await liveRows(workspace, 'products')).filter(({ upc }) => wanted.has(gtinKey(upc)));
-    },
+    productsWithKeys: (keys) =>
+      rowsWithCodes(
+        workspace,
+        'products',
+        keys.flatMap((upc) => codeKeyOf('products', { upc }) ?? []),
+      ),
     productsWithIds: (ids) => rowsById(workspace, 'products', ids),
     planogramsOf: (id) => childrenOf('planograms', [{ id }]),
     async planogramIdsPlacing(productIds) {
@@ -47,7 +56,7 @@ export function holdingsOf(workspace: WorkspaceStorage): Holdings {
       const fixtures = await rowsById(
         workspace,
         'fixtures',
-        distinct(positions as Row<'positions'>[], ({ fixtureId }) => fixtureId),
+        distinct(positions, ({ fixtureId }) => fixtureId),
       );
       const segments = await rowsById(
         workspace,

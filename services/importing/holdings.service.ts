@@ -10,7 +10,7 @@ const PLANOGRAMS_PLACING = `SELECT DISTINCT planogramId FROM positions p
   JOIN fixtures f ON f.id = p.fixtureId JOIN segments s ON s.id = f.segmentId
   WHERE p.deleted = 0 AND p.productId IN (SELECT value FROM json_each(?))`;
 
-export function holdingsOf({ database }: Pick<Workspace, 'database' | 'engine'>): Holdings {
+export function holdingsOf({ database, engine }: Pick<Workspace, 'database' | 'engine'>): Holdings {
   return {
     stores: () => database.read((sql) => selectRows(sql, 'stores', 'WHERE deleted = 0')),
     async products() {
@@ -25,6 +25,7 @@ export function holdingsOf({ database }: Pick<Workspace, 'database' | 'engine'>)
     productsWithKeys: (keys) => database.read((sql) => selectProductsByUpc(sql, keys)),
     productsWithIds: (ids) => database.read((sql) => selectByIds(sql, 'products', ids)),
     async planogramsOf(storeId) {
+      await engine.ensureStores([storeId]);
       return database.read((sql) => selectRows(sql, 'planograms', 'WHERE deleted = 0 AND storeId = ?', [storeId]));
     },
     async planogramIdsPlacing(productIds) {

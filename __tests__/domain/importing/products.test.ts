@@ -143,7 +143,7 @@ describe('sizes', () => {
   test('a thin side is saved as 1 cm and listed, but a speck is refused', async () => {
     expect(await run('upc,w,h,d\n04252614,8,12,0.3\n96385074,0.2,0.2,0.2\n012345678905,9,9,9')).toMatchObject({
       written: [{ depthCm: 1 }, { depthCm: 9 }],
-      adjusted: ['2: depth “0.3” is less than the least size, and is saved as 1 cm'],
+      adjusted: ['2: depth is 0.3 cm, and is saved as the least size, 1 cm'],
       refused: [expect.stringContaining('3: width “0.2” is 0.2 cm')],
     });
   });
