@@ -8,8 +8,8 @@ import { IMPORTERS, USUAL_HEADERS, type ImportOptions, type Remark, type SheetKi
 import type { RowTables } from '@/domain/protocol/stamps';
 import { describeFault, readTable, unpaced, writeSheet, type ReadOptions, type SheetFormat } from '@/domain/sheets';
 import type { Units } from '@/domain/units';
-import { holdingsOf } from '@/services/importing/holdings.service';
 import { saveImport } from '@/services/importing/save-import.service';
+import { readerOf } from '@/services/importing/workspace-reader.service';
 
 import { openDevice } from './device';
 import { MemoryServer, MemorySyncApi } from './memory-sync-api';
@@ -36,12 +36,12 @@ export async function importingDevice(tables: RowTables = {}) {
     return device;
   }
   const me = await openOne('me@example.com');
-  const holdings = holdingsOf(me);
+  const reader = readerOf(me);
 
   async function preview(kind: SheetKind, file: string | Uint8Array, given: Given = {}) {
     const { units = 'cm', mayAddProducts = true } = given;
     const table = await readTable(Buffer.from(file), given, USUAL_HEADERS[kind], unpaced);
-    const job = { fileName: 'Combs.csv', table, options: given, units, holdings, mayAddProducts, newId: randomUUID };
+    const job = { fileName: 'Combs.csv', table, options: given, units, reader, mayAddProducts, newId: randomUUID };
     const plan = await IMPORTERS[kind](job, unpaced);
     const { refused, adjusted } = plan.report;
     const save = () => saveImport(me, plan, unpaced);
@@ -50,7 +50,7 @@ export async function importingDevice(tables: RowTables = {}) {
 
   return {
     me,
-    holdings,
+    reader,
     preview,
     openColleague: () => openOne('colleague@example.com'),
     async run(...request: Parameters<typeof preview>) {
@@ -59,7 +59,7 @@ export async function importingDevice(tables: RowTables = {}) {
       return plan;
     },
     async exported(kind: ExportKind, format: SheetFormat, units: Units = 'cm', scope: ExportScope = {}) {
-      return writeSheet(await exportSheet({ ...scope, kind, format, units, holdings }, unpaced), format, unpaced);
+      return writeSheet(await exportSheet({ ...scope, kind, format, units, reader }, unpaced), format, unpaced);
     },
   };
 }

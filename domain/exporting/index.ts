@@ -1,4 +1,3 @@
-import type { Holdings } from '@/domain/holdings';
 import type { PlanogramRows, Product, Store } from '@/domain/rows';
 import {
   FileError,
@@ -10,6 +9,7 @@ import {
   type SheetFormat,
 } from '@/domain/sheets';
 import type { Units } from '@/domain/units';
+import type { WorkspaceReader } from '@/domain/workspace-reader';
 
 import { byName, productsSheet, storesSheet } from './lists';
 import { positionHeaders, positionRows } from './positions';
@@ -28,11 +28,11 @@ export interface ExportJob extends ExportScope {
   kind: ExportKind;
   format: SheetFormat;
   units: Units;
-  holdings: Holdings;
+  reader: WorkspaceReader;
 }
 
-async function storesIn({ holdings, storeIds }: ExportJob): Promise<Store[]> {
-  const stores = (await holdings.stores()).filter(({ id }) => storeIds?.includes(id) ?? true);
+async function storesIn({ reader, storeIds }: ExportJob): Promise<Store[]> {
+  const stores = (await reader.stores()).filter(({ id }) => storeIds?.includes(id) ?? true);
   return byName(stores, ({ name }) => name);
 }
 
@@ -41,13 +41,13 @@ async function eachPlanogram(
   pace: Pace,
   take: (rows: PlanogramRows, store: Store) => void,
 ): Promise<void> {
-  const { holdings, planogramId } = job;
+  const { reader, planogramId } = job;
   const stores = await storesIn(job);
   for (const [at, store] of stores.entries()) {
-    const planograms = (await holdings.planogramsOf(store.id)).filter(({ id }) => !planogramId || id === planogramId);
+    const planograms = (await reader.planogramsOf(store.id)).filter(({ id }) => !planogramId || id === planogramId);
     for (const [index, { id }] of byName(planograms, ({ name }) => name).entries()) {
       await pace((at + index / planograms.length) / stores.length);
-      const rows = await holdings.planogramRows(id);
+      const rows = await reader.planogramRows(id);
       if (rows) take(rows, store);
     }
   }
@@ -55,7 +55,7 @@ async function eachPlanogram(
 
 /** The whole catalogue, or for less than the workspace the products that stand there. */
 async function productsIn(job: ExportJob, pace: Pace): Promise<Product[]> {
-  if (!job.storeIds) return job.holdings.products();
+  if (!job.storeIds) return job.reader.products();
   const placed = new Map<string, Product>();
   await eachPlanogram(job, pace, ({ products }) => products.forEach((product) => placed.set(product.id, product)));
   return byName([...placed.values()], ({ name }) => name);

@@ -1,5 +1,4 @@
 import type { ChangeSet, NewId, RowChange } from '@/domain/editing/change-set';
-import type { Holdings } from '@/domain/holdings';
 import {
   contentOf,
   fieldValue,
@@ -11,6 +10,7 @@ import {
 } from '@/domain/rows';
 import type { Fault, Pace, Table } from '@/domain/sheets';
 import type { Unit, Units } from '@/domain/units';
+import type { WorkspaceReader } from '@/domain/workspace-reader';
 
 import type { Field } from './fields';
 
@@ -41,7 +41,7 @@ export interface ImportJob {
   options: ImportOptions;
   /** The workspace's. */
   units: Units;
-  holdings: Holdings;
+  reader: WorkspaceReader;
   mayAddProducts: boolean;
   newId: NewId;
 }
@@ -66,11 +66,11 @@ export function emptyReport(): ImportReport {
   return { added: 0, updated: 0, unchanged: 0, refused: [], adjusted: [] };
 }
 
-/** One commit. Its actions are right as long as `lookAgain` finds the rows that were `seen`. */
+/** One action and one commit. It is right as long as `lookAgain` finds the rows that were `seen`. */
 export interface Step {
-  actions: ChangeSet[];
+  changeSet: ChangeSet;
   seen: Row[];
-  lookAgain: (holdings: Holdings) => Promise<Row[]>;
+  lookAgain: (reader: WorkspaceReader) => Promise<Row[]>;
 }
 
 export interface ImportedPlanogram {
@@ -104,12 +104,12 @@ export function importPlan(report: ImportReport, parts: Partial<ImportPlan>): Im
   return { report, steps: [], unitsUsed: {}, products: [], stores: [], planograms: [], overfilled: [], ...parts };
 }
 
-/** The step's actions, on the rows as they are stamped now. Null if anyone has added, changed or deleted one of those. */
-export async function currentActions(
-  { actions, seen, lookAgain }: Step,
-  holdings: Holdings,
-): Promise<ChangeSet[] | null> {
-  const now = new Map((await lookAgain(holdings)).map((row) => [row.id, row]));
+/** The step's changes, on the rows as they are stamped now. Null if anyone has added, changed or deleted one of those. */
+export async function currentChangeSet(
+  { changeSet, seen, lookAgain }: Step,
+  reader: WorkspaceReader,
+): Promise<ChangeSet | null> {
+  const now = new Map((await lookAgain(reader)).map((row) => [row.id, row]));
   const isSame = (row: Row): boolean => {
     const current = now.get(row.id);
     if (!current || current.deleted !== row.deleted) return false;
@@ -123,5 +123,5 @@ export async function currentActions(
       ? ({ ...change, before, after: change.after && { ...before, ...contentOf(change.after) } } as RowChange)
       : change;
   };
-  return actions.map(({ action, changes }) => ({ action, changes: changes.map(restamped) }));
+  return { ...changeSet, changes: changeSet.changes.map(restamped) };
 }

@@ -1,17 +1,15 @@
-import { added, updated, type ChangeSet, type RowChange } from '@/domain/editing/change-set';
+import { added, updated, type RowChange } from '@/domain/editing/change-set';
 import { groupBy } from '@/domain/group-by';
-import type { Holdings } from '@/domain/holdings';
 import { fieldValue, type Fields, type Row } from '@/domain/rows';
 import { eachPaced, inPiecesOf, RowFault, stage, tidy, type Pace } from '@/domain/sheets';
+import type { WorkspaceReader } from '@/domain/workspace-reader';
 
 import { faultOf } from './cells';
 import type { Field } from './fields';
 import type { ImportReport, Step } from './job';
 
-/** Each commit of a device rewrites pages all over its indexes, and holds up its screen while it is put together. */
-export const ROWS_PER_STEP = 2000;
-/** An action applies whole or not at all, so it stays small enough for a slow link and for one conflict entry. */
-const ROWS_PER_ACTION = 500;
+/** An action applies whole or not at all, so it stays small enough for a slow link, and for a phone to keep painting. */
+export const ROWS_PER_STEP = 500;
 
 type Listed = 'products' | 'stores';
 
@@ -23,7 +21,7 @@ export interface CodedList<T extends Listed> {
   table: T;
   codeField: Field & keyof Fields<T>;
   keyOf(code: string): string;
-  withKeys(holdings: Holdings, keys: string[]): Promise<Row<T>[]>;
+  withKeys(reader: WorkspaceReader, keys: string[]): Promise<Row<T>[]>;
   /** Throws a `RowFault` if the entry lacks something. */
   newRow(entry: Entry<T>): Row<T>;
 }
@@ -37,11 +35,16 @@ function newsIn<T extends Listed>({ codeField }: CodedList<T>, entry: Entry<T>, 
   return Object.fromEntries(Object.entries(entry).filter(isNews)) as Partial<Row<T>>;
 }
 
-export function stepsOf<T extends Listed>(list: CodedList<T>, keys: string[], seen: Row[], changes: RowChange[]): Step[] {
-  const actions = inPiecesOf(ROWS_PER_ACTION, changes).map(
-    (piece): ChangeSet => ({ action: { verb: 'import', table: list.table, rowId: piece[0]?.id ?? '' }, changes: piece }),
-  );
-  return changes.length > 0 ? [{ actions, seen, lookAgain: (holdings) => list.withKeys(holdings, keys) }] : [];
+export function stepsOf<T extends Listed>(
+  list: CodedList<T>,
+  keys: string[],
+  seen: Row[],
+  changes: RowChange[],
+): Step[] {
+  const [first] = changes;
+  if (!first) return [];
+  const action = { verb: 'import', table: list.table, rowId: first.id } as const;
+  return [{ changeSet: { action, changes }, seen, lookAgain: (reader) => list.withKeys(reader, keys) }];
 }
 
 /** Gathers a file's entries by their codes, and works out how they change the list. Nothing is ever deleted. */
@@ -62,14 +65,14 @@ export class Merge<T extends Listed> {
     else throw new RowFault('repeated', { field, cell, line: first.line });
   }
 
-  async into(holdings: Holdings, pace: Pace): Promise<{ steps: Step[]; changes: RowChange<T>[] }> {
+  async into(reader: WorkspaceReader, pace: Pace): Promise<{ steps: Step[]; changes: RowChange<T>[] }> {
     const { list, report } = this;
     const pieces = inPiecesOf(ROWS_PER_STEP, [...this.entries]);
     const steps: Step[] = [];
     const all: RowChange[] = [];
     for (const [at, piece] of pieces.entries()) {
       const keys = piece.map(([key]) => key);
-      const seen = await list.withKeys(holdings, keys);
+      const seen = await list.withKeys(reader, keys);
       // Two managers who are offline can each add a row with the same code.
       const stored = groupBy(seen, (row) => list.keyOf(String(fieldValue(row, list.codeField))));
       const changes: RowChange[] = [];

@@ -1,24 +1,24 @@
 import { misfitsAfter } from '@/domain/analysis';
-import type { Holdings } from '@/domain/holdings';
 import { planOf } from '@/domain/layout';
 import type { Product } from '@/domain/rows';
 import type { Pace } from '@/domain/sheets';
+import type { WorkspaceReader } from '@/domain/workspace-reader';
 
 import { MOST_OVERFILLS_NAMED, type ImportPlan } from './job';
 
 export async function overfilledBy(
   resized: Product[],
-  holdings: Holdings,
+  reader: WorkspaceReader,
   pace: Pace,
 ): Promise<ImportPlan['overfilled']> {
   if (resized.length === 0) return [];
   const resizedById = new Map(resized.map((product) => [product.id, product]));
-  const stores = new Map((await holdings.stores()).map((store) => [store.id, store]));
-  const ids = await holdings.planogramIdsPlacing([...resizedById.keys()]);
+  const stores = new Map((await reader.stores()).map((store) => [store.id, store]));
+  const ids = await reader.planogramIdsPlacing([...resizedById.keys()]);
   const found: ImportPlan['overfilled'] = [];
   for (const [at, id] of ids.entries()) {
     await pace(at / ids.length);
-    const rows = await holdings.planogramRows(id);
+    const rows = await reader.planogramRows(id);
     const store = stores.get(rows?.planogram.storeId ?? '');
     if (!rows || !store) continue;
     const itsResized = rows.products.flatMap((product) => resizedById.get(product.id) ?? []);

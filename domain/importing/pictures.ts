@@ -1,5 +1,4 @@
 import { groupBy } from '@/domain/group-by';
-import type { Holdings } from '@/domain/holdings';
 import { contentTypeOf } from '@/domain/media/content-type';
 import {
   ATTACHMENT_TYPES,
@@ -11,6 +10,7 @@ import {
   type Product,
 } from '@/domain/rows';
 import { checkFileSize, FileError, listZip, MOST_FILES, unzipEach, type Fault, type Pace } from '@/domain/sheets';
+import type { WorkspaceReader } from '@/domain/workspace-reader';
 
 import { emptyReport, type ImportReport } from './job';
 
@@ -100,11 +100,11 @@ function productFinder(products: Product[]): (path: string) => Product[] {
 }
 
 /** Reads every picture that has a product, so that a damaged archive is refused before anything is saved. */
-export async function planPictures(source: PictureSource, holdings: Holdings, pace: Pace): Promise<PicturePlan> {
+export async function planPictures(source: PictureSource, reader: WorkspaceReader, pace: Pace): Promise<PicturePlan> {
   const report = emptyReport();
   const refuse = (place: string, key: Fault['key'], values?: Fault['values']): void =>
     void report.refused.push({ place, fault: { key, values } });
-  const find = productFinder(await holdings.products());
+  const find = productFinder(await reader.products());
   const matched = new Map<string, Product>();
   for (const [path, size] of source.sizes) {
     if (CLUTTER.test(path)) continue;
@@ -123,7 +123,7 @@ export async function planPictures(source: PictureSource, holdings: Holdings, pa
     else refuse(path, 'notAPicture');
   });
 
-  const storedNames = await holdings.fileNames(readable.flatMap(({ product }) => imageIdOf(product) ?? []));
+  const storedNames = await reader.fileNames(readable.flatMap(({ product }) => imageIdOf(product) ?? []));
   const pictures = new Map<string, PlannedPicture>();
   // Of a product's pictures, the one with the plainest name is its front.
   readable.sort(

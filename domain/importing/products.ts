@@ -41,7 +41,7 @@ export function catalogueOf({ options, newId }: ImportJob): CodedList<'products'
     table: 'products',
     codeField: 'upc',
     keyOf: gtinKey,
-    withKeys: (holdings, keys) => holdings.productsWithKeys(keys),
+    withKeys: (reader, keys) => reader.productsWithKeys(keys),
     newRow({
       upc = '',
       name = upc,
@@ -75,7 +75,7 @@ export const importProducts: Importer = async (job, pace) => {
     merge.add(row.line, readProduct(cells, row, upc, note));
     for (const fault of notes) report.adjusted.push({ place: row.line, fault });
   });
-  const { steps, changes } = await merge.into(job.holdings, stage(pace, 0.6, 0.9));
+  const { steps, changes } = await merge.into(job.reader, stage(pace, 0.6, 0.9));
 
   const refusedLines = new Set(report.refused.map(({ place }) => place));
   report.adjusted = report.adjusted.filter(({ place }) => !refusedLines.has(place));
@@ -88,7 +88,7 @@ export const importProducts: Importer = async (job, pace) => {
     products: changes.flatMap(({ after }) => after ?? []),
     overfilled: await overfilledBy(
       resizing.flatMap(({ after }) => after ?? []),
-      job.holdings,
+      job.reader,
       stage(pace, 0.9, 1),
     ),
   });

@@ -10,9 +10,9 @@ function storeListOf({ newId }: ImportJob, hasNames: boolean): CodedList<'stores
     table: 'stores',
     codeField: 'code',
     keyOf: foldCase,
-    async withKeys(holdings, keys) {
+    async withKeys(reader, keys) {
       const wanted = new Set(keys);
-      return (await holdings.stores()).filter(({ code }) => wanted.has(foldCase(code)));
+      return (await reader.stores()).filter(({ code }) => wanted.has(foldCase(code)));
     },
     newRow({ code = '', name, city = '' }) {
       if (hasNames && !name) throw new RowFault('missing', { field: 'name' });
@@ -34,6 +34,6 @@ export const importStores: Importer = async (job, pace) => {
     if (!code) throw new RowFault('missing', { field: 'code' });
     merge.add(row.line, { code, name, city });
   });
-  const { steps, changes } = await merge.into(job.holdings, stage(pace, 0.5, 1));
+  const { steps, changes } = await merge.into(job.reader, stage(pace, 0.5, 1));
   return importPlan(report, { steps, stores: changes.flatMap(({ after }) => after ?? []) });
 };

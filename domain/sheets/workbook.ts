@@ -2,6 +2,7 @@ import { strFromU8, zipSync } from 'fflate';
 import readXlsxFile from 'read-excel-file/universal';
 
 import { FileError } from './faults';
+import { HEADER_SEARCH_ROWS } from './headers';
 import { eachPaced, stage, type Pace } from './pace';
 import { isBlank, LIMITS, type Cell, type SheetRow } from './rows';
 import { listZip, unzipEach } from './zip';
@@ -9,7 +10,8 @@ import { listZip, unzipEach } from './zip';
 const MOST_UNPACKED_MEGABYTES = 120;
 
 const FILLED_CELL = /<(?:\w+:)?c\s[^<>]*?\br=["']([A-Z]+)(\d+)["'][^<>/]*>/g;
-const ROW_PAST_THE_LAST = /<(?:\w+:)?row\s[^<>]*?\br=["'](?!(?:10\d{5}|\d{1,6})["'])/;
+const ROW = /<(?:\w+:)?row\b(?:[^<>]*?\br=["'](\d+))?/g;
+const LAST_ROW_OF_A_SHEET = 1_048_576;
 
 function columnNumber(letters: string): number {
   let number = 0;
@@ -19,9 +21,15 @@ function columnNumber(letters: string): number {
 
 /** The reader fills in every cell up to the furthest, so one far corner in a tiny file would exhaust the memory. */
 function cellsSpannedBy(xml: string): number {
-  if (ROW_PAST_THE_LAST.test(xml)) throw new FileError('damaged');
-  let [columns, lines] = [0, 0];
+  let [columns, lines, rows, filledRows] = [0, 0, 0, 0];
+  for (const [, line] of xml.matchAll(ROW)) {
+    if (Number(line) > LAST_ROW_OF_A_SHEET) throw new FileError('damaged');
+    if (++rows > LIMITS.lines) throw new FileError('tooManyLines', { limit: LIMITS.lines });
+  }
   for (const [, letters = '', line] of xml.matchAll(FILLED_CELL)) {
+    if (Number(line) > lines && ++filledRows > LIMITS.rows + HEADER_SEARCH_ROWS) {
+      throw new FileError('tooManyRows', { limit: LIMITS.rows });
+    }
     columns = Math.max(columns, columnNumber(letters));
     lines = Math.max(lines, Number(line));
   }
@@ -50,8 +58,9 @@ function cellOf(value: unknown): Cell {
 export async function readWorkbook(bytes: Uint8Array, pace: Pace): Promise<{ name: string; rows: SheetRow[] }[]> {
   const archive = await unpacked(bytes, stage(pace, 0, 0.4));
   await pace(0.4);
-  const sheets = await readXlsxFile(archive).catch(() => {
-    throw new FileError('damaged');
+  const sheets = await readXlsxFile(archive).catch((error: Error) => {
+    // It parses by recursion, in pieces that shrink on a slow engine until the stack is full.
+    throw new FileError(error instanceof RangeError ? 'workbookTooLarge' : 'damaged');
   });
   const read = [];
   for (const { sheet: name, data } of sheets) {

@@ -1,7 +1,7 @@
 import { exportSheet, type ExportKind, type ExportScope } from '@/domain/exporting';
 import { useWorkspace } from '@/hooks/session/use-workspace';
 import { useUnits } from '@/hooks/settings/use-units';
-import { holdingsOf } from '@/services/importing/holdings.service';
+import { readerOf } from '@/services/importing/workspace-reader.service';
 
 import type { SheetMaker } from './use-sheet-export';
 
@@ -9,5 +9,5 @@ import type { SheetMaker } from './use-sheet-export';
 export function useWorkspaceSheet(kind: ExportKind, scope: ExportScope): SheetMaker {
   const workspace = useWorkspace();
   const units = useUnits();
-  return (format, pace) => exportSheet({ ...scope, kind, format, units, holdings: holdingsOf(workspace) }, pace);
+  return (format, pace) => exportSheet({ ...scope, kind, format, units, reader: readerOf(workspace) }, pace);
 }

@@ -3,7 +3,7 @@ import { useCallback } from 'react';
 import { openPictures, planPictures, type PicturePlan, type PictureSource, type SourceFile } from '@/domain/importing';
 import type { Pace } from '@/domain/sheets';
 import { useWorkspace } from '@/hooks/session/use-workspace';
-import { holdingsOf } from '@/services/importing/holdings.service';
+import { readerOf } from '@/services/importing/workspace-reader.service';
 
 import { usePaced, type Paced } from './use-paced';
 
@@ -12,7 +12,7 @@ export function usePicturePlan(files: SourceFile[]): Paced<{ source: PictureSour
   const work = useCallback(
     async (pace: Pace) => {
       const source = await openPictures(files);
-      return { source, plan: await planPictures(source, holdingsOf(workspace), pace) };
+      return { source, plan: await planPictures(source, readerOf(workspace), pace) };
     },
     [workspace, files],
   );

@@ -15,7 +15,7 @@ import { useWorkspace } from '@/hooks/session/use-workspace';
 import { useUnits } from '@/hooks/settings/use-units';
 import type { Topic } from '@/services/database/change-feed.service';
 import { columnChoices, headersKey, rememberColumns } from '@/services/importing/column-choices.state';
-import { holdingsOf } from '@/services/importing/holdings.service';
+import { readerOf } from '@/services/importing/workspace-reader.service';
 
 import { usePaced, type Paced } from './use-paced';
 
@@ -66,21 +66,21 @@ export function useImportPlan(
   const workspace = useWorkspace();
   const units = useUnits();
   const mayAddProducts = useMayEditProducts();
-  const [holdings, setHoldings] = useState(() => holdingsOf(workspace));
+  const [reader, setReader] = useState(() => readerOf(workspace));
   const { newId } = workspace.database;
 
   useEffect(
     () =>
       workspace.database.subscribe(({ origin, topics }) => {
         if (origin !== 'acknowledged' && FOLLOWED[kind].some((topic) => topics.has(topic)))
-          setHoldings(holdingsOf(workspace));
+          setReader(readerOf(workspace));
       }),
     [workspace, kind],
   );
 
   const plan = useCallback(
-    (pace: Pace) => IMPORTERS[kind]({ fileName, table, options, units, holdings, mayAddProducts, newId }, pace),
-    [kind, fileName, table, options, units, holdings, mayAddProducts, newId],
+    (pace: Pace) => IMPORTERS[kind]({ fileName, table, options, units, reader, mayAddProducts, newId }, pace),
+    [kind, fileName, table, options, units, reader, mayAddProducts, newId],
   );
   return usePaced(plan);
 }

@@ -1,4 +1,4 @@
-import { mayUseStore, type Store } from '@/domain/rows';
+import type { Store } from '@/domain/rows';
 import { useCurrentUser } from '@/hooks/session/use-workspace';
 import { usePinnedStore } from '@/hooks/stores/use-pinned-store';
 import { useStores } from '@/hooks/stores/use-stores';
@@ -9,7 +9,7 @@ export function useStoreChoices(): { stores: Store[] | undefined; areAll: boolea
   const { pinnedId } = usePinnedStore();
   const all = useStores('').data?.map(({ store }) => store);
   return {
-    stores: all?.filter(({ id }) => (pinnedId ? id === pinnedId : mayUseStore(user, id))),
+    stores: all?.filter(({ id }) => !pinnedId || id === pinnedId),
     areAll: !pinnedId && !user.storeIds,
   };
 }

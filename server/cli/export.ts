@@ -5,15 +5,15 @@ import { Argument, type Command } from 'commander';
 import { EXPORT_KINDS, exportSheet, type ExportKind } from '@/domain/exporting';
 import { SHEET_FORMATS, unpaced, writeSheet } from '@/domain/sheets';
 
-import { inWorkspace, storeWithCode } from './holdings';
+import { inWorkspace, storeWithCode } from './open-workspace';
 import { print } from './print';
 
 async function runExport(kind: ExportKind, file: string, flags: { workspace?: string; store?: string }): Promise<void> {
   const format = SHEET_FORMATS.find((ending) => file.toLowerCase().endsWith(`.${ending}`));
   if (!format) throw new Error('The name of the file must end in .csv or .xlsx.');
-  const sheet = await inWorkspace(flags.workspace, async ({ holdings, units }) => {
-    const storeIds = flags.store === undefined ? undefined : [(await storeWithCode(holdings, flags.store)).id];
-    return exportSheet({ kind, format, units, holdings, storeIds }, unpaced);
+  const sheet = await inWorkspace(flags.workspace, async ({ reader, units }) => {
+    const storeIds = flags.store === undefined ? undefined : [(await storeWithCode(reader, flags.store)).id];
+    return exportSheet({ kind, format, units, reader, storeIds }, unpaced);
   });
   await writeFile(file, await writeSheet(sheet, format, unpaced));
   print(`Wrote ${sheet.rows.length} ${sheet.rows.length === 1 ? 'row' : 'rows'} to ${file}.`);

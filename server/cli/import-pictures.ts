@@ -11,8 +11,8 @@ import { receiveFile, withIncomingPath } from '@/server/media/receive-file';
 import { writeRows } from '@/server/storage/locked-clock';
 import { liveRows, rowById, type WorkspaceStorage } from '@/server/storage/rows';
 
-import { inWorkspace } from './holdings';
 import { printReport } from './import-report';
+import { inWorkspace } from './open-workspace';
 
 function filesAt(place: string): SourceFile[] {
   const found = statSync(place, { throwIfNoEntry: false });
@@ -60,8 +60,8 @@ async function setPicture(
 
 export async function importPictures(place: string, flags: { workspace?: string; dryRun?: boolean }): Promise<void> {
   const source = await openPictures(filesAt(place));
-  await inWorkspace(flags.workspace, async ({ workspace, holdings, units }) => {
-    const plan = await planPictures(source, holdings, unpaced);
+  await inWorkspace(flags.workspace, async ({ workspace, reader, units }) => {
+    const plan = await planPictures(source, reader, unpaced);
     if (flags.dryRun) return printReport('Pictures', plan.report, units, true);
 
     const manager = (await liveRows(workspace, 'users')).find(({ role, disabled }) => role === 'manager' && !disabled);

@@ -5,7 +5,7 @@ import { basename } from 'node:path';
 import { groupBy } from '@/domain/group-by';
 import {
   IMPORTERS,
-  currentActions,
+  currentChangeSet,
   USUAL_HEADERS,
   type Field,
   type ImportJob,
@@ -29,8 +29,8 @@ import { parseLength, type Unit } from '@/domain/units';
 import { writeRows } from '@/server/storage/locked-clock';
 import type { WorkspaceStorage } from '@/server/storage/rows';
 
-import { holdingsOf, inWorkspace, storeWithCode, type OpenWorkspace } from './holdings';
 import { printPlan, printReport } from './import-report';
+import { readerOf, inWorkspace, storeWithCode, type OpenWorkspace } from './open-workspace';
 import { print } from './print';
 
 export type ColumnChoice = [field: Field, header: string];
@@ -84,7 +84,7 @@ async function jobOf(
   file: string,
   table: Table,
   flags: SheetFlags,
-  { holdings, units }: OpenWorkspace,
+  { reader, units }: OpenWorkspace,
 ): Promise<ImportJob> {
   const { column = [], unit, checkDigits, topShelfFirst } = flags;
   const options: ImportOptions = {
@@ -94,21 +94,18 @@ async function jobOf(
     columns: Object.fromEntries(column.map(([field, header]) => [field, columnHeaded(header, table.headers)])),
     depthCm: lengthOption('--depth', flags.depth, unit ?? units),
     segmentWidthCm: lengthOption('--segment-width', flags.segmentWidth, unit ?? units),
-    storeId: flags.store === undefined ? undefined : (await storeWithCode(holdings, flags.store)).id,
+    storeId: flags.store === undefined ? undefined : (await storeWithCode(reader, flags.store)).id,
   };
   const newId = (): string => orderedId(randomUUID(), Date.now());
-  return { fileName: basename(file), table, options, units, holdings, mayAddProducts: true, newId };
+  return { fileName: basename(file), table, options, units, reader, mayAddProducts: true, newId };
 }
 
 /** Each step is one commit, short enough for a running server to wait for. False once someone else came between. */
 async function save(workspace: WorkspaceStorage, { steps }: ImportPlan): Promise<boolean> {
   for (const step of steps) {
     const written = await writeRows(workspace, async (locked) => {
-      const actions = (await currentActions(step, holdingsOf(locked))) ?? [];
-      const byTable = groupBy(
-        actions.flatMap(({ changes }) => changes),
-        ({ table }) => table,
-      );
+      const changeSet = await currentChangeSet(step, readerOf(locked));
+      const byTable = groupBy(changeSet?.changes ?? [], ({ table }) => table);
       return Object.fromEntries(
         [...byTable].map(([table, changes]) => [
           table,

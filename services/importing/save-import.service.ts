@@ -1,17 +1,17 @@
-import { currentActions, type ImportPlan, type ImportReport } from '@/domain/importing';
+import { currentChangeSet, type ImportPlan, type ImportReport } from '@/domain/importing';
 import { FileError, type Pace } from '@/domain/sheets';
 import type { Workspace } from '@/services/workspace/workspace.service';
 
-import { holdingsOf } from './holdings.service';
+import { readerOf } from './workspace-reader.service';
 
 type Device = Pick<Workspace, 'database' | 'engine'>;
 
 async function save(device: Device, { steps, report }: ImportPlan, pace: Pace): Promise<ImportReport> {
   for (const [at, step] of steps.entries()) {
     await pace(at / steps.length);
-    const actions = await currentActions(step, holdingsOf(device));
-    if (!actions) throw new FileError('changedMeanwhile');
-    await device.database.commit(...actions);
+    const changeSet = await currentChangeSet(step, readerOf(device));
+    if (!changeSet) throw new FileError('changedMeanwhile');
+    await device.database.commit(changeSet);
   }
   return report;
 }

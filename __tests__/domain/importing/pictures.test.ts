@@ -12,11 +12,11 @@ const tea = aProduct({ name: 'Tea', sku: '0281' });
 const jam = aProduct({ name: 'Jam', sku: 'J-7' });
 
 async function plan(files: Record<string, Uint8Array>) {
-  const { holdings } = await importingDevice({
+  const { reader } = await importingDevice({
     products: [cola, tea, jam, aProduct({ sku: 'x' }), aProduct({ sku: 'X' })],
   });
   const sources = Object.entries(files).map(([path, bytes]) => ({ path, size: bytes.length, read: async () => bytes }));
-  return planPictures(await openPictures(sources), holdings, unpaced);
+  return planPictures(await openPictures(sources), reader, unpaced);
 }
 
 const FILES = {

@@ -38,12 +38,12 @@ pantry,2.0,2,9,${tea.upc},2
 `;
 
 test('unsorted rows become planograms whose shelves clear their packs, each in one action', async () => {
-  const { list, me, holdings } = await device();
+  const { list, me, reader } = await device();
   const { planograms, added, refused } = await list(LIST);
   expect([added, refused, me.counts()]).toEqual([2, [], [2, 0]]);
   await me.sync();
 
-  const pantry = (await holdings.planogramRows(planograms[0]!.rows.planogram.id))!;
+  const pantry = (await reader.planogramRows(planograms[0]!.rows.planogram.id))!;
   expect(drawn(pantry)).toEqual([['2 Rice at 0', '2 Tea at 0, 3 Jam at 20'], ['1 Jam at 0']]);
   expect(pantry.planogram).toMatchObject({ name: 'Pantry', widthCm: 200, storeId: store.id });
   expect([planWarnings(planOf(pantry)), me.counts()]).toEqual([[], [0, 0]]);
@@ -121,7 +121,7 @@ test('a manager’s list adds the unknown products that have sizes, and other ro
 });
 
 test('importing over a planogram is one action, and what stays keeps its id', async () => {
-  const { list, me, holdings } = await device();
+  const { list, me, reader } = await device();
   const before = (await list(LIST)).planograms[0]!.rows;
   await me.sync();
   expect(await list(`pog,shelf,upc,facings\nPANTRY,1,${tea.upc},1\nPANTRY,1,${rice.upc},4`)).toMatchObject({
@@ -130,7 +130,7 @@ test('importing over a planogram is one action, and what stays keeps its id', as
   expect(me.counts()).toEqual([1, 0]);
   await me.sync();
 
-  const after = (await holdings.planogramRows(before.planogram.id))!;
+  const after = (await reader.planogramRows(before.planogram.id))!;
   expect([drawn(after), after.planogram.name, me.counts()]).toEqual([[['1 Tea at 0, 4 Rice at 10']], 'Pantry', [0, 0]]);
   const riceIn = ({ positions }: PlanogramRows) => positions.find(({ productId }) => productId === rice.id)?.id;
   expect(riceIn(after)).toBe(riceIn(before));

@@ -280,13 +280,13 @@ describe('the preview', () => {
   });
 
   test('still holds once the server has stamped the user’s own rows', async () => {
-    const { run: save, preview, me, holdings } = await importingDevice();
+    const { run: save, preview, me, reader } = await importingDevice();
     await save('products', 'upc,w,h,d\n04252614,6,12,6');
     const plan = await preview('products', 'upc,name\n04252614,Cola');
     await me.sync();
     await plan.save();
     await me.sync();
-    expect([me.counts(), await holdings.products()]).toMatchObject([[0, 0], [{ name: 'Cola' }]]);
+    expect([me.counts(), await reader.products()]).toMatchObject([[0, 0], [{ name: 'Cola' }]]);
   });
 });
 

@@ -2,7 +2,7 @@ import { importingDevice } from '@/__tests__/support/importing';
 import { aStore } from '@/__tests__/support/rows';
 
 test('stores are added and updated by their codes, and a repeat changes nothing', async () => {
-  const { run, me, holdings } = await importingDevice({
+  const { run, me, reader } = await importingDevice({
     stores: [aStore({ code: 'N1', name: 'North', city: 'Leeds' })],
   });
   const file = `Store No.;Store Name;Town\nn1;North gate;\n007;Süd;Köln\n007;Süd;Köln\n007;Other;\n;No code;\n${'9'.repeat(21)};Long;\nTotal;;`;
@@ -14,7 +14,7 @@ test('stores are added and updated by their codes, and a repeat changes nothing'
     ),
   );
   await me.sync();
-  expect((await holdings.stores()).map(({ code, name, city }) => [code, name, city]).sort()).toEqual([
+  expect((await reader.stores()).map(({ code, name, city }) => [code, name, city]).sort()).toEqual([
     ['007', 'Süd', 'Köln'],
     ['N1', 'North gate', 'Leeds'],
   ]);

@@ -73,6 +73,7 @@ test.each([
   ],
   ['one that hides its size', async () => claiming(900, await workbookWith((xml) => xml.padEnd(MEGABYTE))), 'damaged'],
   ['a cell in the far corner', () => workbookWith((xml) => xml.replace('"B2"', '"XFD999999"')), 'cells'],
+  ['endless empty rows', () => workbookWith((xml) => xml.replace('<row', `${'<row/>'.repeat(600_000)}<row`)), 'lines'],
   ['a row past the last', () => workbookWith((xml) => xml.replace('r="2"', 'r="9000000000"')), 'damaged'],
 ])('%s is refused', async (_, make, message) => {
   await expect(read(await make())).rejects.toThrow(message);

@@ -1,5 +1,4 @@
 import { groupBy } from '@/domain/group-by';
-import type { Holdings } from '@/domain/holdings';
 import { Cells } from '@/domain/importing/cells';
 import { codeReader } from '@/domain/importing/codes';
 import {
@@ -22,6 +21,7 @@ import {
   type Store,
 } from '@/domain/rows';
 import { FileError, quoted, RowFault, stage, tidy, type SheetRow } from '@/domain/sheets';
+import type { WorkspaceReader } from '@/domain/workspace-reader';
 
 import { draftSegments, firstSaid } from './draft';
 import { layOver } from './lay-over';
@@ -36,8 +36,8 @@ function nameKey(name: string): string {
 }
 
 /** Each row's store, or null for a row of a store that was not asked for. */
-async function storeReader(cells: Cells, { holdings, options }: ImportJob): Promise<(row: SheetRow) => Store | null> {
-  const stores = await holdings.stores();
+async function storeReader(cells: Cells, { reader, options }: ImportJob): Promise<(row: SheetRow) => Store | null> {
+  const stores = await reader.stores();
   const chosen = stores.find(({ id }) => id === options.storeId);
   if (!chosen && (options.storeId || !cells.has('store'))) throw new FileError('noStoreChosen');
   const codeIn = (row: SheetRow): string => foldCase(cells.text(row, 'store'));
@@ -76,8 +76,8 @@ interface Listing {
 }
 
 /** The planograms of one store, each with the stored one that it replaces: that of its id, or else of its name. */
-async function listingsOf(store: Store, rows: ListRow[], holdings: Holdings): Promise<Listing[]> {
-  const free = new Set(await holdings.planogramsOf(store.id));
+async function listingsOf(store: Store, rows: ListRow[], reader: WorkspaceReader): Promise<Listing[]> {
+  const free = new Set(await reader.planogramsOf(store.id));
   const expected = new Set([...free].map(({ id }) => id));
   const claim = (matches: (planogram: Planogram) => boolean): Planogram | undefined => {
     const found = [...free].find(matches);
@@ -103,14 +103,14 @@ async function planListing(
   products: ReadonlyMap<string, Product>,
   job: ImportJob,
 ): Promise<ImportedPlanogram & { step: Step }> {
-  const earlier = replaces ? await job.holdings.planogramRows(replaces.id) : null;
+  const earlier = replaces ? await job.reader.planogramRows(replaces.id) : null;
   const heading = {
     storeId: store.id,
     name: replaces?.name ?? said.name,
     category: said.category ?? replaces?.category ?? '',
     status: said.status ?? replaces?.status ?? 'draft',
   };
-  const { rows, action } = layOver(earlier, heading, draftSegments(listed, products, job), job.newId);
+  const { rows, changeSet } = layOver(earlier, heading, draftSegments(listed, products, job), job.newId);
   const placed = [
     ...new Set(listed.flatMap(({ position }) => (position && products.get(gtinKey(position.upc))) ?? [])),
   ];
@@ -118,7 +118,7 @@ async function planListing(
   const key = nameKey(said.name);
   expected.add(rows.planogram.id);
 
-  async function lookAgain(now: Holdings): Promise<Row[]> {
+  async function lookAgain(now: WorkspaceReader): Promise<Row[]> {
     return [
       ...(await now.stores()).filter(({ id }) => id === store.id),
       ...(await now.productsWithIds(placed.map(({ id }) => id))),
@@ -129,8 +129,8 @@ async function planListing(
   return {
     rows: { ...rows, products: placed },
     store,
-    outcome: !earlier ? 'added' : action.changes.length > 0 ? 'updated' : 'unchanged',
-    step: { actions: [action], seen: [store, ...placed, ...contentsOf(earlier)], lookAgain },
+    outcome: !earlier ? 'added' : changeSet.changes.length > 0 ? 'updated' : 'unchanged',
+    step: { changeSet, seen: [store, ...placed, ...contentsOf(earlier)], lookAgain },
   };
 }
 
@@ -154,7 +154,7 @@ export const importPlanograms: Importer = async (job, pace) => {
 
   const listings: Listing[] = [];
   for (const [store, itsRows] of groupBy(usable, (row) => row.store)) {
-    listings.push(...(await listingsOf(store, itsRows, job.holdings)));
+    listings.push(...(await listingsOf(store, itsRows, job.reader)));
   }
   const planograms: ImportedPlanogram[] = [];
   for (const [at, listing] of listings.entries()) {

@@ -1,8 +1,34 @@
-import { added, changeSet, removed, updated, type ChangeSet, type NewId, type RowChange } from '@/domain/editing/change-set';
+import {
+  added,
+  changeSet,
+  removed,
+  updated,
+  type ChangeSet,
+  type NewId,
+  type RowChange,
+} from '@/domain/editing/change-set';
 import { fixturesInListOrder } from '@/domain/exporting/positions';
 import { groupBy } from '@/domain/group-by';
-import { greatest, isPegboard, planOf, sum, topOf, type FixtureLayout, type Plan, type SegmentLayout } from '@/domain/layout';
-import { newRow, sameFields, toCm, toLength, type Fields, type PlanogramRows, type Row, type TableName } from '@/domain/rows';
+import {
+  greatest,
+  isPegboard,
+  planOf,
+  sum,
+  topOf,
+  type FixtureLayout,
+  type Plan,
+  type SegmentLayout,
+} from '@/domain/layout';
+import {
+  newRow,
+  sameFields,
+  toCm,
+  toLength,
+  type Fields,
+  type PlanogramRows,
+  type Row,
+  type TableName,
+} from '@/domain/rows';
 
 import type { FixtureDraft, SegmentDraft } from './draft';
 
@@ -36,7 +62,7 @@ export function layOver(
   heading: Heading,
   drafts: SegmentDraft[],
   newId: NewId,
-): { rows: PlanogramRows; action: ChangeSet } {
+): { rows: PlanogramRows; changeSet: ChangeSet } {
   const plan = earlier && planOf(earlier);
   const changes: RowChange[] = [];
   function put<T extends TableName>(table: T, before: Row<T> | undefined, fields: Fields<T>): Row<T> {
@@ -58,7 +84,9 @@ export function layOver(
     rows.positions.push(
       ...(before && isDrawnAs(before, draft)
         ? held
-        : draft.positions.map((fields) => put('positions', take(fields.productId), { ...fields, fixtureId: fixture.id }))),
+        : draft.positions.map((fields) =>
+            put('positions', take(fields.productId), { ...fields, fixtureId: fixture.id }),
+          )),
     );
   }
 
@@ -72,5 +100,8 @@ export function layOver(
     x += toLength(size.widthCm);
   }
   const removals = plan ? removalsFrom(plan, rows) : [];
-  return { rows, action: changeSet({ verb: 'import', table: 'planograms', rowId: planogram.id }, [...changes, ...removals]) };
+  return {
+    rows,
+    changeSet: changeSet({ verb: 'import', table: 'planograms', rowId: planogram.id }, [...changes, ...removals]),
+  };
 }

@@ -37,8 +37,10 @@ export async function listedProducts(
   }
 
   const placing = rows.filter(({ position }) => position);
-  for (const piece of inPiecesOf(ROWS_PER_STEP, [...groupBy(placing, ({ position }) => gtinKey(position?.upc ?? ''))])) {
-    const known = await job.holdings.productsWithKeys(piece.map(([key]) => key));
+  for (const piece of inPiecesOf(ROWS_PER_STEP, [
+    ...groupBy(placing, ({ position }) => gtinKey(position?.upc ?? '')),
+  ])) {
+    const known = await job.reader.productsWithKeys(piece.map(([key]) => key));
     for (const product of known) found.byKey.set(gtinKey(product.upc), product);
     const unknown = piece.filter(([key]) => !found.byKey.has(key));
     if (unknown.length > 0 && job.mayAddProducts) checkPackSizes(cells);
@@ -54,7 +56,14 @@ export async function listedProducts(
       for (const remark of refused) report.refused.push(remark);
     });
     const keys = fresh.map(({ upc }) => gtinKey(upc));
-    found.steps.push(...stepsOf(catalogue, keys, [], fresh.map((product) => added('products', product))));
+    found.steps.push(
+      ...stepsOf(
+        catalogue,
+        keys,
+        [],
+        fresh.map((product) => added('products', product)),
+      ),
+    );
     found.fresh.push(...fresh);
   }
   return found;

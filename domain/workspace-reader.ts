@@ -1,7 +1,7 @@
 import type { Planogram, PlanogramRows, Product, Store } from '@/domain/rows';
 
 /** What imports and exports read of a workspace, on a device or on the server. Rows are live unless said otherwise. */
-export interface Holdings {
+export interface WorkspaceReader {
   stores(): Promise<Store[]>;
   products(): Promise<Product[]>;
   /** By `gtinKey`. */

@@ -1,5 +1,6 @@
-import type { Holdings } from '@/domain/holdings';
 import type { Product } from '@/domain/rows';
+import { FileError } from '@/domain/sheets';
+import type { WorkspaceReader } from '@/domain/workspace-reader';
 import { selectProductsByUpc } from '@/services/catalogue/products.queries';
 import { selectByIds, selectRows } from '@/services/database/rows.queries';
 import type { Workspace } from '@/services/workspace/workspace.service';
@@ -10,7 +11,7 @@ const PLANOGRAMS_PLACING = `SELECT DISTINCT planogramId FROM positions p
   JOIN fixtures f ON f.id = p.fixtureId JOIN segments s ON s.id = f.segmentId
   WHERE p.deleted = 0 AND p.productId IN (SELECT value FROM json_each(?))`;
 
-export function holdingsOf({ database, engine }: Pick<Workspace, 'database' | 'engine'>): Holdings {
+export function readerOf({ database, engine }: Pick<Workspace, 'database' | 'engine'>): WorkspaceReader {
   return {
     stores: () => database.read((sql) => selectRows(sql, 'stores', 'WHERE deleted = 0')),
     async products() {
@@ -25,7 +26,9 @@ export function holdingsOf({ database, engine }: Pick<Workspace, 'database' | 'e
     productsWithKeys: (keys) => database.read((sql) => selectProductsByUpc(sql, keys)),
     productsWithIds: (ids) => database.read((sql) => selectByIds(sql, 'products', ids)),
     async planogramsOf(storeId) {
-      await engine.ensureStores([storeId]);
+      await engine.ensureStores([storeId]).catch(() => {
+        throw new FileError('storeNotHere');
+      });
       return database.read((sql) => selectRows(sql, 'planograms', 'WHERE deleted = 0 AND storeId = ?', [storeId]));
     },
     async planogramIdsPlacing(productIds) {

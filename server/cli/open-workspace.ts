@@ -1,4 +1,3 @@
-import type { Holdings } from '@/domain/holdings';
 import {
   codeKeyOf,
   descriptorOf,
@@ -10,6 +9,7 @@ import {
   type TableName,
 } from '@/domain/rows';
 import type { Units } from '@/domain/units';
+import type { WorkspaceReader } from '@/domain/workspace-reader';
 import { findWorkspace } from '@/server/accounts/workspaces';
 import { readSettings } from '@/server/settings';
 import {
@@ -26,7 +26,7 @@ function distinct<Item>(rows: Item[], idOf: (row: Item) => string): string[] {
   return [...new Set(rows.map(idOf))];
 }
 
-export function holdingsOf(workspace: WorkspaceStorage): Holdings {
+export function readerOf(workspace: WorkspaceStorage): WorkspaceReader {
   const childrenOf = <T extends TableName>(table: T, parents: { id: string }[]): Promise<Row<T>[]> =>
     liveReferrers(
       workspace,
@@ -87,7 +87,7 @@ export function holdingsOf(workspace: WorkspaceStorage): Holdings {
 
 export interface OpenWorkspace {
   workspace: WorkspaceStorage;
-  holdings: Holdings;
+  reader: WorkspaceReader;
   units: Units;
 }
 
@@ -98,12 +98,12 @@ export function inWorkspace<Result>(
   return withStorage(readSettings(), async (storage) => {
     const workspace = await findWorkspace(storage, name);
     const units = (await rowById(workspace, 'settings', SETTINGS_ID))?.units ?? 'cm';
-    return work({ workspace, holdings: holdingsOf(workspace), units });
+    return work({ workspace, reader: readerOf(workspace), units });
   });
 }
 
-export async function storeWithCode(holdings: Holdings, code: string): Promise<Store> {
-  const store = (await holdings.stores()).find((one) => foldCase(one.code) === foldCase(code));
+export async function storeWithCode(reader: WorkspaceReader, code: string): Promise<Store> {
+  const store = (await reader.stores()).find((one) => foldCase(one.code) === foldCase(code));
   if (!store) throw new Error(`No store has the code ${code}.`);
   return store;
 }
