@@ -13,13 +13,12 @@ const facingsOnServer = async () => (await phone.server.row('positions', positio
 
 /** A process with no screen, as Android starts for a background task. It shares only the device's storage. */
 function startHeadless() {
-  let started!: { session: SessionService; runTask: () => Promise<number>; readKeychain: jest.Mock };
+  let started!: { session: SessionService; runTask: () => Promise<number> };
   jest.isolateModules(() => {
     jest.requireActual('@/services/background/background-task.adapter');
     started = {
       session: jest.requireActual('@/services/auth/app-session.service').appSession,
       runTask: jest.requireMock('expo-task-manager').defineTask.mock.lastCall[1],
-      readKeychain: jest.requireMock('expo-secure-store').getItemAsync,
     };
   });
   return started;
@@ -45,6 +44,12 @@ async function editOfflineAndDie(facingsWide: number) {
   await kill(session);
 }
 
+async function withFailingKeychain(steps: () => Promise<unknown>) {
+  const read = jest.mocked(getItemAsync).getMockImplementation();
+  jest.mocked(getItemAsync).mockRejectedValue(new Error('Could not decrypt the value.'));
+  await steps().finally(() => jest.mocked(getItemAsync).mockImplementation(read));
+}
+
 beforeAll(async () => {
   await phone.server.seed(tables);
   const { session } = startHeadless();
@@ -56,9 +61,7 @@ beforeAll(async () => {
 test("the background task sends a killed process's edit once the keychain and the server answer", async () => {
   await editOfflineAndDie(2);
 
-  const locked = startHeadless();
-  locked.readKeychain.mockRejectedValueOnce(new Error('User interaction is not allowed.'));
-  expect(await locked.runTask()).toBe(FAILED);
+  await withFailingKeychain(async () => expect(await startHeadless().runTask()).toBe(FAILED));
 
   const { session, runTask } = startHeadless();
   expect(await runTask()).toBe(FAILED);
@@ -72,9 +75,10 @@ test("the background task sends a killed process's edit once the keychain and th
 
 test("a start that finds the keychain failing signs nobody out, and then shows and sends the killed process's edit", async () => {
   await editOfflineAndDie(3);
-  jest.mocked(getItemAsync).mockRejectedValueOnce(new Error('Could not decrypt the value.'));
-  startApp();
-  await screen.findByText('Your data could not be opened');
+  await withFailingKeychain(async () => {
+    startApp();
+    await screen.findByText('Your data could not be opened');
+  });
   await press('Try again');
   await screen.findAllByText(/1 pending/);
   await goTo(`/planograms/${planogram.id}?item=${position.id}`);
