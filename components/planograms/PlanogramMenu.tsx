@@ -1,11 +1,16 @@
+import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { PublishSheet } from '@/components/publishing/PublishSheet';
+import { termText } from '@/components/publishing/words';
 import { MenuRow, Sheet } from '@/components/ui';
 import { deletePlanogram, mirrorPlanogram } from '@/domain/editing';
-import type { Planogram } from '@/domain/rows';
+import { mayEdit, type Planogram } from '@/domain/rows';
 import { usePlanogramActions } from '@/hooks/planograms/use-planograms';
+import { useNumbers } from '@/hooks/publishing/use-publishing';
+import { useCurrentUser } from '@/hooks/session/use-workspace';
 import { ask } from '@/hooks/ui/use-question';
 import { showFailure, showToast } from '@/hooks/ui/use-shown-toast';
 
@@ -14,8 +19,15 @@ import { DuplicateSheet } from './DuplicateSheet';
 export function PlanogramMenu({ planogram, onClose }: { planogram: Planogram; onClose: () => void }): ReactElement {
   const { t } = useTranslation();
   const { change } = usePlanogramActions();
-  const [isCopying, setIsCopying] = useState(false);
+  const [next, setNext] = useState<'duplicate' | 'publish' | null>(null);
   const { id, name } = planogram;
+  const mayPublish = mayEdit(useCurrentUser(), 'publishedPlans');
+  const newest = useNumbers(id)?.[0];
+
+  function openPublished(planId: string): void {
+    onClose();
+    router.push(`/published/${planId}`);
+  }
 
   function mirror(): void {
     onClose();
@@ -33,11 +45,18 @@ export function PlanogramMenu({ planogram, onClose }: { planogram: Planogram; on
     if (agreed) await change(id, deletePlanogram).catch(showFailure);
   }
 
-  if (isCopying) return <DuplicateSheet planogram={planogram} onClose={onClose} />;
+  if (next === 'publish') return <PublishSheet planogram={planogram} onClose={onClose} />;
+  if (next === 'duplicate') return <DuplicateSheet planogram={planogram} onClose={onClose} />;
   return (
     <Sheet title={name} onClose={onClose}>
       <View>
-        <MenuRow icon="copy" label={t('planograms.duplicate')} onPress={() => setIsCopying(true)} />
+        {mayPublish && newest && (
+          <MenuRow icon="clipboard" label={t('publishing.menu.published', { number: newest.number })} hint={termText(newest)} onPress={() => openPublished(newest.id)} />
+        )}
+        {mayPublish && (
+          <MenuRow icon="send" label={t('publishing.menu.publish')} hint={t('publishing.menu.publishHint')} onPress={() => setNext('publish')} />
+        )}
+        <MenuRow icon="copy" label={t('planograms.duplicate')} onPress={() => setNext('duplicate')} />
         <MenuRow icon="repeat" label={t('planograms.mirror')} onPress={mirror} />
         <MenuRow icon="trash-2" label={t('planograms.delete')} destructive onPress={remove} />
       </View>

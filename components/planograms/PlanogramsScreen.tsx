@@ -1,25 +1,25 @@
-import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
+import { ToDoList } from '@/components/publishing/ToDoList';
+import { FindProduct } from '@/components/scanning/FindProduct';
 import { NotHereYet } from '@/components/sync/NotHereYet';
-import { SyncBadge, SyncTag } from '@/components/sync/SyncBadge';
-import { timeText } from '@/components/sync-status/words';
+import { SyncBadge } from '@/components/sync/SyncBadge';
 import {
   Button,
   CardList,
   FloatingButton,
-  IconButton,
-  ListCard,
   LoadFailure,
   Loading,
   Placeholder,
   Screen,
-  Tag,
+  SectionTitle,
 } from '@/components/ui';
 import { mayUseStore, type Planogram } from '@/domain/rows';
-import { useImageIdsByPlanogram } from '@/hooks/catalogue/use-missing-images';
-import { useStoreContents, type ListedPlanogram } from '@/hooks/planograms/use-planograms';
+import { useStoreContents } from '@/hooks/planograms/use-planograms';
+import { useToDo } from '@/hooks/publishing/use-assignments';
+import { useToday } from '@/hooks/publishing/use-today';
 import { useCurrentUser } from '@/hooks/session/use-workspace';
 import { useOpenStore } from '@/hooks/stores/use-kept-store';
 import { useHoldings } from '@/hooks/sync/use-holdings';
@@ -27,13 +27,16 @@ import { useSyncNow } from '@/hooks/sync/use-sync-state';
 import { useGoBack } from '@/hooks/ui/use-go-back';
 
 import { NewPlanogramSheet } from './NewPlanogramSheet';
-import { OfflineTag } from './OfflineTag';
+import { PlanogramCard } from './PlanogramCard';
+import { filtered, NO_FILTER, PlanogramFilter } from './PlanogramFilter';
 import { PlanogramMenu } from './PlanogramMenu';
 
 export function PlanogramsScreen({ storeId }: { storeId: string }): ReactElement {
   const { t } = useTranslation();
   const { data, error, reload } = useStoreContents(storeId);
-  const imageIds = useImageIdsByPlanogram(storeId);
+  const today = useToday();
+  const toDo = useToDo(storeId, today);
+  const [filter, setFilter] = useState(NO_FILTER);
   const [isAdding, setIsAdding] = useState(false);
   const [menuFor, setMenuFor] = useState<Planogram | null>(null);
   const goBack = useGoBack('/stores');
@@ -41,41 +44,24 @@ export function PlanogramsScreen({ storeId }: { storeId: string }): ReactElement
   const store = mayUseStore(useCurrentUser(), storeId) ? data?.store : null;
   const hasStoreList = useHoldings((holdings) => holdings.hasStoreList);
   const isListed = useOpenStore(storeId, !!store);
-  const planograms = store && isListed && data ? data.planograms : [];
+  // Both parts come in one go, so that no card moves from under a finger.
+  const isReady = !!store && isListed && !!data && !!toDo.data;
+  const planograms = isReady ? data.planograms : [];
+  const tasks = isReady && toDo.data?.length ? toDo.data : null;
 
   function renderEmpty(): ReactElement {
     if (error) return <LoadFailure error={error} onRetry={reload} />;
-    if (!data) return <Loading />;
+    if (toDo.error) return <LoadFailure error={toDo.error} onRetry={toDo.reload} />;
+    if (!data || !toDo.data) return <Loading />;
     if (store ? !isListed : !hasStoreList) return <NotHereYet title={t('keeping.storeAbsent')} />;
     if (!store) return <Placeholder icon="map-pin" title={t('stores.missing')} message={t('stores.missingHint')} />;
+    if (planograms.length > 0) {
+      return <Placeholder icon="search" title={t('planograms.noneFound')} message={t('planograms.noneFoundHint')} />;
+    }
     return (
       <Placeholder icon="layout" title={t('planograms.empty')} message={t('planograms.emptyHint')}>
         <Button icon="plus" label={t('planograms.add')} onPress={() => setIsAdding(true)} />
       </Placeholder>
-    );
-  }
-
-  function renderCard({ planogram, lastEdit }: ListedPlanogram): ReactElement {
-    const { id, name, category, status } = planogram;
-    return (
-      <ListCard
-        leading="layout"
-        title={name}
-        subtitle={category}
-        caption={lastEdit && t('planograms.edited', { when: timeText(lastEdit) })}
-        onPress={() => router.push(`/planograms/${id}`)}
-        trailing={
-          <IconButton
-            icon="more-vertical"
-            label={t('common.moreActions', { name })}
-            onPress={() => setMenuFor(planogram)}
-          />
-        }
-      >
-        <Tag label={t(`planograms.statuses.${status}`)} tone={status === 'active' ? 'brand' : 'neutral'} />
-        <SyncTag planogramId={id} />
-        {imageIds && <OfflineTag planogramId={id} imageIds={imageIds.get(id)} />}
-      </ListCard>
     );
   }
 
@@ -86,10 +72,23 @@ export function PlanogramsScreen({ storeId }: { storeId: string }): ReactElement
       onBack={goBack}
       actions={<SyncBadge />}
     >
+      {planograms.length > 0 && <FindProduct storeId={storeId} />}
       <CardList
-        data={planograms}
-        keyExtractor={({ planogram }) => planogram.id}
-        renderCard={renderCard}
+        data={filtered(planograms, filter)}
+        keyExtractor={({ id }) => id}
+        renderCard={(planogram) => <PlanogramCard planogram={planogram} today={today} onMenu={setMenuFor} />}
+        ListHeaderComponent={
+          <View className={`gap-3 ${tasks || planograms.length > 1 ? 'pb-3' : ''}`}>
+            {tasks && <ToDoList tasks={tasks} today={today} />}
+            {tasks && <SectionTitle>{t('planograms.all')}</SectionTitle>}
+            <PlanogramFilter
+              planograms={planograms}
+              filter={filter}
+              onChange={(change) => setFilter((before) => ({ ...before, ...change }))}
+            />
+          </View>
+        }
+        automaticallyAdjustKeyboardInsets
         ListEmptyComponent={renderEmpty()}
         onRefresh={syncNow}
       />

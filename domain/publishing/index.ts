@@ -3,3 +3,4 @@ export * from './numbers';
 export * from './publish';
 export * from './standing';
 export * from './target';
+export * from './to-do';

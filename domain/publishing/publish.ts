@@ -1,16 +1,18 @@
+import { z } from 'zod';
+
 import { added, singleChange, updated, type ChangeSet, type NewId } from '@/domain/editing';
 import type { Plan } from '@/domain/layout';
-import { newRow, type PublishedPlan } from '@/domain/rows';
+import { newRow, publishedPlans, type PublishedPlan } from '@/domain/rows';
+import { id } from '@/domain/rows/values';
 
 import { writeLayout } from './layout-text';
 import { nextNumber } from './numbers';
 
-export interface Publication {
-  storeIds: readonly string[];
-  /** A day, as 2027-03-31. */
-  dueOn: string;
-  note: string;
-}
+export const publicationFields = publishedPlans.fields.pick({ dueOn: true, note: true }).extend({
+  storeIds: z.array(id),
+});
+
+export type Publication = z.output<typeof publicationFields>;
 
 /** One action, which copies nothing into the stores. `earlier` are the numbers that this planogram already has. */
 export function publish(
@@ -33,7 +35,9 @@ export function publish(
   };
 }
 
+export type Amendment = Partial<Pick<PublishedPlan, 'dueOn' | 'withdrawn'>>;
+
 /** Moves the date or withdraws the plan, for all its stores at once. */
-export function amend(plan: PublishedPlan, patch: Partial<Pick<PublishedPlan, 'dueOn' | 'withdrawn'>>): ChangeSet {
+export function amend(plan: PublishedPlan, patch: Amendment): ChangeSet {
   return singleChange(updated('publishedPlans', plan, patch));
 }

@@ -12,12 +12,8 @@ import { useUnits } from '@/hooks/settings/use-units';
 import { findRow } from '@/services/database/rows.queries';
 import { selectStoreContents, type StoreContents } from '@/services/stores/stores.queries';
 
-export type { ListedPlanogram } from '@/services/stores/stores.queries';
-
-const TOPICS = ['stores', 'planograms', 'segments', 'fixtures', 'positions', 'holdings'] as const;
-
 export function useStoreContents(storeId: string): LocalQuery<StoreContents> {
-  return useScreenQuery(selectStoreContents, [storeId], TOPICS);
+  return useScreenQuery(selectStoreContents, [storeId], ['stores', 'planograms', 'holdings']);
 }
 
 export function useStoreName(storeId = ''): string | undefined {

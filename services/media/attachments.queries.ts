@@ -1,5 +1,5 @@
 import type { Address } from '@/domain/layout';
-import type { Attachment } from '@/domain/rows';
+import { displayName, type Attachment } from '@/domain/rows';
 import { itemOf } from '@/services/conflicts/summarise.service';
 import type { Item } from '@/services/conflicts/summary.types';
 import { RowCache } from '@/services/database/row-cache.service';
@@ -12,7 +12,7 @@ import type { Parent, Upload } from './media.types';
 
 export interface ListedFile {
   attachment: Attachment;
-  /** The uploader's e-mail address. */
+  /** The uploader's name. */
   author: string | null;
   parent: Item;
   parentIsDeleted: boolean;
@@ -42,9 +42,10 @@ async function described(sql: Sql, found: Found[]): Promise<ListedFile[]> {
   return found.map(({ attachment, planogramId }) => {
     const parent = parentRef(attachment);
     const inside = planogramId ? planogramRef(planogramId) : parent;
+    const author = cache.known({ table: 'users', rowId: attachment.createdBy });
     return {
       attachment,
-      author: cache.known({ table: 'users', rowId: attachment.createdBy })?.email ?? null,
+      author: author ? displayName(author) : null,
       parent: itemOf(cache, parent),
       parentIsDeleted: cache.held(parent)?.deleted ?? true,
       address: addresses.get(parent.rowId) ?? null,

@@ -3,6 +3,8 @@ import {
   newestFirst,
   readLayout,
   standingsOf,
+  toDoOf,
+  type Task,
   withPlanograms,
   type PublishedLayout,
   type PublishingRows,
@@ -38,6 +40,11 @@ export async function selectPublishingRows(
 export async function selectStoreAssignments(sql: Sql, storeId: string, today: string): Promise<StoreAssignment[]> {
   const rows = await selectPublishingRows(sql, storeId);
   return withPlanograms(standingsOf(rows, today), rows.planograms);
+}
+
+export async function selectToDo(sql: Sql, storeId: string, today: string): Promise<Task[]> {
+  const rows = await selectPublishingRows(sql, storeId);
+  return toDoOf(rows, rows.planograms, today);
 }
 
 export async function findAssignment(sql: Sql, id: string, today: string): Promise<StoreAssignment | null> {

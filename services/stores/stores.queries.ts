@@ -25,15 +25,10 @@ export async function findStoreWithCode(sql: Sql, code: string): Promise<Store |
   return stores.find((store) => foldCase(store.code) === foldCase(code));
 }
 
-export interface ListedPlanogram {
-  planogram: Planogram;
-  /** When any row in it was last edited. Null until its rows are on the device. */
-  lastEdit: string | null;
-}
-
 export interface StoreContents {
   store: Store | null;
-  planograms: ListedPlanogram[];
+  /** By name. */
+  planograms: Planogram[];
 }
 
 export async function selectStoreContents(sql: Sql, storeId: string): Promise<StoreContents> {
@@ -41,19 +36,5 @@ export async function selectStoreContents(sql: Sql, storeId: string): Promise<St
   const planograms = await selectRows(sql, 'planograms', 'WHERE deleted = 0 AND storeId = ?', [storeId]);
   const keyOf = new Map(planograms.map(({ id, name }) => [id, sortKey(name)]));
   planograms.sort((one, other) => compareText(keyOf.get(one.id) ?? '', keyOf.get(other.id) ?? ''));
-  const edited = ['g', 's', 'f', 'p'].map((row) => `coalesce(${row}.doc ->> 'editedAt', ${row}.updatedAt, '')`);
-  const stamps = await sql.all<{ id: string; stamp: string }>(
-    `SELECT g.id, max(max(${edited.join()})) AS stamp
-    FROM planograms g
-      LEFT JOIN segments s ON s.planogramId = g.id
-      LEFT JOIN fixtures f ON f.segmentId = s.id
-      LEFT JOIN positions p ON p.fixtureId = f.id
-    WHERE g.deleted = 0 AND g.storeId = ? AND g.id IN wholePlanograms GROUP BY g.id`,
-    [storeId],
-  );
-  const stampOf = new Map(stamps.map(({ id, stamp }) => [id, stamp]));
-  return {
-    store,
-    planograms: planograms.map((planogram) => ({ planogram, lastEdit: stampOf.get(planogram.id) || null })),
-  };
+  return { store, planograms };
 }

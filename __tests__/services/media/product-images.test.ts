@@ -6,8 +6,8 @@ import { imageIdOf, imageUrlOf, newRow, type Product } from '@/domain/rows';
 import { errorForReply } from '@/services/http/call-error';
 import { DeviceFiles } from '@/services/media/downloads/device-files.service';
 import type { MediaApi, MediaFolder } from '@/services/media/media.types';
-import { selectImageIdsByPlanogram } from '@/services/media/product-images/product-images.queries';
 import { ProductImages } from '@/services/media/product-images/product-images.service';
+import { PlanogramSummaries } from '@/services/planograms/summaries.service';
 
 const MINUTE = 60_000;
 
@@ -21,7 +21,7 @@ function attachmentOf(product: Product) {
 }
 
 async function setUp(count: number) {
-  const { server, me, fixture, store, planogram } = await twoDevices();
+  const { server, me, fixture, planogram } = await twoDevices();
   const download = jest.fn<Promise<void>, Parameters<MediaApi['download']>>(async () => {});
   const folder = { uriOf: async (name: string) => `file://${name}` } as MediaFolder;
   const files = new DeviceFiles(folder, { download, upload: jest.fn() }, new AbortController().signal, []);
@@ -33,21 +33,21 @@ async function setUp(count: number) {
     await me.sync();
     await jest.advanceTimersByTimeAsync(ms);
   };
-  return { server, me, fixture, store, planogram, download, files, images, products, syncAndWait };
+  return { server, me, fixture, planogram, download, files, images, products, syncAndWait };
 }
 
 beforeEach(() => jest.useFakeTimers({ doNotFake: ['setImmediate', 'nextTick', 'performance'] }));
 afterEach(() => jest.useRealTimers());
 
 test('the images of placed products are fetched ahead, and another once its product is placed', async () => {
-  const { server, me, fixture, store, planogram, files, products, syncAndWait } = await setUp(5);
+  const { server, me, fixture, planogram, files, products, syncAndWait } = await setUp(5);
   const unplaced = aPicturedProduct();
   server.seed({ products: [unplaced], attachments: [...products, unplaced].map(attachmentOf) });
   await syncAndWait();
   const ids = products.map(imageIdOf).sort();
   expect(files.ids().sort()).toEqual(ids);
-  const listed = await me.database.read((sql) => selectImageIdsByPlanogram(sql, store.id));
-  expect(listed.get(planogram.id)?.sort()).toEqual(ids);
+  const listed = await me.database.read((sql) => PlanogramSummaries.of(me.database).select(sql, planogram.id, ''));
+  expect(listed?.imageIds.sort()).toEqual(ids);
 
   await me.add('positions', aPosition({ fixtureId: fixture.id, productId: unplaced.id }));
   await syncAndWait();

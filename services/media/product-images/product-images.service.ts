@@ -2,12 +2,14 @@ import { imageIdOf } from '@/domain/rows';
 import type { DataChange } from '@/services/database/change-feed.service';
 
 import { ImageFetcher, type FetcherParts } from './image-fetcher.service';
-import { selectPlacedProducts } from './product-images.queries';
+import { selectAssignedProducts, selectPlacedProducts } from './product-images.queries';
 
 /** Images that become ready within this time are drawn in one go. */
 const BATCH_MS = 16;
 
-/** Keeps the images of placed products on the device, and gives the screens their URIs without a wait. */
+const NAMING_IMAGES = ['products', 'assignments', 'publishedLayouts'] as const;
+
+/** Keeps the images of placed and assigned products on the device, and gives the screens their URIs without a wait. */
 export class ProductImages {
   readonly fetcher: ImageFetcher;
   private readonly uris = new Map<string, string>();
@@ -74,7 +76,7 @@ export class ProductImages {
   private notice({ origin, topics, rows }: DataChange): void {
     const hasNewFiles = origin === 'reset' || topics.has('attachments');
     const placesMore = rows.some(({ table, row }) => table === 'positions' && row && !this.placed?.has(row.productId));
-    if (hasNewFiles || placesMore || topics.has('products')) this.placed = null;
+    if (hasNewFiles || placesMore || NAMING_IMAGES.some((topic) => topics.has(topic))) this.placed = null;
     if (hasNewFiles) this.fetcher.fetchFirst(this.watchers.keys());
   }
 
@@ -82,7 +84,10 @@ export class ProductImages {
     if (this.placed) return;
     const placed = (this.placed = new Set<string>());
     try {
-      const products = await this.parts.database.read(selectPlacedProducts);
+      const products = await this.parts.database.read(async (sql) => [
+        ...(await selectPlacedProducts(sql)),
+        ...(await selectAssignedProducts(sql)),
+      ]);
       for (const { id } of products) placed.add(id);
       this.fetcher.fetchAhead(products.flatMap((product) => imageIdOf(product) ?? []));
     } catch {
