@@ -6,6 +6,7 @@ import { groupBy } from '@/domain/group-by';
 import type { WrittenRow } from '@/domain/protocol/ledger';
 import { stampInPassing, stampRow } from '@/domain/protocol/stamps';
 import { codeKeyOf, mayEdit, positions, type Actor, type Product, type Reference } from '@/domain/rows';
+import { saveAsAction } from '@/server/history/record';
 import { RequestRefusal } from '@/server/request-refusal';
 import { withLockedClock, type LockedWorkspace } from '@/server/storage/locked-clock';
 import { isIn, liveReferrers, liveRows, rowsById, rowsWithCodes, type WorkspaceStorage } from '@/server/storage/rows';
@@ -48,7 +49,7 @@ async function merge(locked: LockedWorkspace, userId: string, codes: string[]): 
       row: stampInPassing(locked, { ...row, productId: keptIds.get(row.productId) ?? row.productId }),
     });
   }
-  await saveRows(locked, written);
+  await saveAsAction(locked, userId, written);
   return keptIds.size;
 }
 

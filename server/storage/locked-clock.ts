@@ -4,10 +4,10 @@ import { sql } from 'kysely';
 
 import { StampClock, stampRow, type RowTables, type Stamper, type TableRow } from '@/domain/protocol/stamps';
 import { TABLE_NAMES, type Row, type StampedRow, type TableName } from '@/domain/rows';
+import { saveAsAction } from '@/server/history/record';
 
 import { logHead } from './heads';
 import type { WorkspaceStorage } from './rows';
-import { saveRows } from './save-rows';
 import { inTransaction } from './storage';
 import { inTodaysFormat } from './upgrade-rows';
 
@@ -59,7 +59,7 @@ export async function writeRow<T extends TableName>(
   editedAt?: string,
 ): Promise<StampedRow<T>> {
   const stamped = stampRow(locked, table, row as Row, { userId, editedAt });
-  await saveRows(locked, [{ table, row: stamped }]);
+  await saveAsAction(locked, userId, [{ table, row: stamped }]);
   return stamped as StampedRow<T>;
 }
 
@@ -77,7 +77,7 @@ export async function writeRows(
     const rows = TABLE_NAMES.flatMap((table) =>
       (given[table] ?? []).map((row) => ({ table, row: stampRow(locked, table, row, { userId }) })),
     );
-    await saveRows(locked, rows);
+    await saveAsAction(locked, userId, rows);
     return rows;
   });
   return value;
