@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { checkDigitFor, newRow, type Fields, type Row, type TableName } from '@/domain/rows';
+import { checkDigitFor, descriptorOf, newRow, type Fields, type Row, type TableName } from '@/domain/rows';
 
 let codesMade = 0;
 
@@ -12,6 +12,11 @@ export function nextUpc() {
 
 function builder<T extends TableName>(_table: T, usual: () => Fields<T>) {
   return (given: Partial<Row<T>> = {}) => ({ ...newRow(randomUUID(), usual()), ...given }) as Row<T>;
+}
+
+/** A new row with the defaults of whatever fields are not given. */
+export function aRowOf<T extends TableName>(table: T, given: Partial<Fields<T>>) {
+  return newRow(randomUUID(), descriptorOf(table).fields.parse(given) as Fields<T>) as Row<T>;
 }
 
 export const aStore = builder('stores', () => ({ name: 'North 12', code: `N${++codesMade}`, city: 'Leeds' }));

@@ -148,7 +148,14 @@ export function startOver(
     await journal.saveConflicts(tx, entries);
     await journal.remove(tx, [...journal.actions]);
     const { lastSyncAt, clockOffsetMs, userIds, removedStores } = journal.checkpoint;
-    await journal.advance(tx, { ...NO_CHECKPOINT, lastSyncAt, clockOffsetMs, userIds, removedStores });
+    await journal.advance(tx, {
+      ...NO_CHECKPOINT,
+      isRecovering: true,
+      lastSyncAt,
+      clockOffsetMs,
+      userIds,
+      removedStores,
+    });
     for (const table of [...TABLE_NAMES, 'heldPages']) await tx.run(`DELETE FROM ${table}`);
     // The work may lie in a store that the user has removed from the device since.
     const inPlanograms = entries.filter(({ actions }) => actions[0]?.planogramId);

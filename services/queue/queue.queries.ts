@@ -17,6 +17,7 @@ export const NO_CHECKPOINT: Checkpoint = {
   owedFrom: null,
   removedStores: [],
   isFirstDownload: true,
+  isRecovering: false,
 };
 
 export async function selectQueue(sql: Sql): Promise<QueuedAction[]> {

@@ -83,4 +83,6 @@ export interface Checkpoint {
   removedStores: string[];
   /** Until all that the device keeps has arrived once, since the first start or the last restore. */
   isFirstDownload: boolean;
+  /** Until then, after a restore. */
+  isRecovering: boolean;
 }

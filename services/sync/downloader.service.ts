@@ -132,10 +132,9 @@ export class Downloader {
     return [...new Set([first, ...missing.values()])].flat().map(({ id }) => id);
   }
 
-  /** After a restore, what was deleted tells which of the user's lost rows a colleague has since removed. */
-  private get leavesOutDeleted(): boolean {
-    const { checkpoint, conflicts } = this.database.journal;
-    return !checkpoint.isFirstDownload || conflicts.size === 0;
+  /** The user's lost work is then compared with what was deleted, and with the marks of earlier visits, too. */
+  private get isRecovering(): boolean {
+    return this.database.journal.checkpoint.isRecovering;
   }
 
   private pages(
@@ -145,7 +144,7 @@ export class Downloader {
     signal?: AbortSignal,
   ): Promise<void> {
     const fetchPage = async (since?: string): Promise<PullReply> => {
-      const page = await this.link.pull({ ...request, since, live: this.leavesOutDeleted }, signal);
+      const page = await this.link.pull({ ...request, since, live: !this.isRecovering }, signal);
       if ((page.format ?? 1) < ROW_FORMAT) throw new OutdatedServerError();
       this.rowsFetched += rowCountOf(page.tables);
       return page;
@@ -172,7 +171,7 @@ export class Downloader {
   private listJob(stores: string[]): Job {
     return (signal) =>
       this.pages(
-        { tables: LISTED_TABLES, stores },
+        { tables: this.isRecovering ? [...LISTED_TABLES, 'findings'] : LISTED_TABLES, stores },
         (page) => saveListPage(this.database, stores, page),
         () => true,
         signal,
@@ -181,7 +180,7 @@ export class Downloader {
 
   private async snapshot(ids: string[], signal?: AbortSignal): Promise<{ ids: string[]; reply: SnapshotReply }> {
     const placed = !this.database.holdings.hasCatalogue;
-    const reply = await this.link.snapshot({ ids, placed, live: this.leavesOutDeleted }, signal);
+    const reply = await this.link.snapshot({ ids, placed, live: !this.isRecovering }, signal);
     this.rowsFetched += rowCountOf(reply.tables);
     return { ids, reply };
   }

@@ -99,7 +99,7 @@ export function finishDownloads(database: LocalDatabase): Promise<void> {
   return database.connection.transaction('sync', async (tx) => {
     await buildLateIndexes(tx);
     await sweepLeftovers(tx, database);
-    await database.journal.advance(tx, { isFirstDownload: false });
+    await database.journal.advance(tx, { isFirstDownload: false, isRecovering: false });
     tx.afterCommit(() => database.feed.announce('download', [], ['holdings', 'conflicts']));
   });
 }

@@ -36,6 +36,7 @@ export function checkNoInventedConflict(phone: Phone, { outcomes }: Network) {
   for (const { userId, change, reason, stamp } of outcomes) {
     if (userId !== phone.userId) continue;
     assert(!change.incidental || [undefined, 'group', 'forbidden'].includes(reason), 'making room conflicted');
+    assert(!change.optional || reason !== 'stale', 'a reset that two people started conflicted');
     if (reason !== 'stale') continue;
     // An action that was bound to fail may reach the server late, when its other rows have moved on too.
     const isInSameAction = (other: Change) => change.groupId !== undefined && other.groupId === change.groupId;
@@ -66,7 +67,8 @@ export async function checkConverged(phone: Phone, server: DirectServer) {
     holdings.storeIds.every((id) => mayUseStore(user, id)),
     'a store is kept without access',
   );
-  for (const table of TABLE_NAMES) {
+  // Findings from before a store was kept stay on the server.
+  for (const table of TABLE_NAMES.filter((name) => name !== 'findings')) {
     const isKept = ({ id, deleted }: Row) => {
       const storeId =
         table !== 'stores' && enclosingId('stores', { table, rowId: id }, (ref) => find(truth, ref.table, ref.rowId));

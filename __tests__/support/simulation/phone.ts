@@ -1,16 +1,20 @@
 import assert from 'node:assert/strict';
 
-import { reversed, type RowChange } from '@/domain/editing/change-set';
+import { added, reversed, type RowChange } from '@/domain/editing/change-set';
 import type { PlanogramRows } from '@/domain/rows';
 import { applyMine, ConflictChangedError, keepTheirs } from '@/services/conflicts/resolve-conflict.service';
+import { selectRows } from '@/services/database/rows.queries';
 import type { QueuedAction } from '@/services/queue/queue.types';
 import { removeStore, UnsentWorkError } from '@/services/sync/kept-stores.service';
 
 import { Life, randomAction, type Dice, type Network } from './world';
 import { openDevice } from '../device';
+import { aPosition, aRowOf, type aStockedShelf } from '../rows';
 import { openNodeSqlite } from '../sqlite';
 
 const YEAR_MS = 365 * 86_400_000;
+
+export type Shelf = ReturnType<typeof aStockedShelf>;
 
 export class Phone {
   readonly disk = openNodeSqlite();
@@ -23,6 +27,7 @@ export class Phone {
   /** Possibly out of date, as a screen is. */
   screen: PlanogramRows | null = null;
   lastEdit: RowChange[] = [];
+  private readonly visitIds: string[] = [];
   private work: Promise<unknown>[] = [];
 
   constructor(
@@ -99,6 +104,43 @@ export class Phone {
       const rows = this.screen[table as 'positions'].filter((row) => row.id !== id);
       this.screen = { ...this.screen, [table]: after ? [...rows, after] : rows };
     }
+  }
+
+  /** Starts a reset that any colleague may start too, or goes on with it. */
+  async visit({ store, planogram, fixture, product }: Shelf) {
+    const { dice, app } = this;
+    if (!app.database.holdings.hasPlanogram(planogram.id)) return;
+    const [open] = await app.database.read((sql) =>
+      selectRows(sql, 'visits', `WHERE id IN (SELECT value FROM json_each(?)) AND storeId = ?`, [
+        JSON.stringify(this.visitIds),
+        store.id,
+      ]),
+    );
+    if (open && dice.chance(0.2))
+      return this.inBackground(app.edit('visits', open.id, { note: `Note ${dice.below(99)}` }));
+    if (open) {
+      const finding = {
+        visitId: open.id,
+        kind: 'outOfStock',
+        positionId: null,
+        productId: product.id,
+        step: null,
+        place: '',
+        text: '',
+      } as const;
+      return this.inBackground(app.add('findings', aRowOf('findings', finding)));
+    }
+    const visit = aRowOf('visits', {
+      storeId: store.id,
+      planogramId: planogram.id,
+      kind: 'reset',
+      startedAt: new Date(0).toISOString(),
+    });
+    this.visitIds.push(visit.id);
+    this.inBackground(app.add('visits', visit));
+    const derived = aPosition({ id: planogram.id, fixtureId: fixture.id, productId: product.id });
+    const [hasShelf, isSet] = await Promise.all([app.row('fixtures', fixture.id), app.row('positions', derived.id)]);
+    if (hasShelf && !isSet) this.inBackground(app.act('reset', [{ ...added('positions', derived), optional: true }]));
   }
 
   async remove(storeId: string) {

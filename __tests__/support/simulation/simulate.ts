@@ -12,15 +12,13 @@ import {
   checkNoInventedConflict,
   checkNothingLost,
 } from './checks';
-import { Phone } from './phone';
+import { Phone, type Shelf } from './phone';
 import { Dice, Network, type DirectServer } from './world';
 import { aPosition, aStockedShelf } from '../rows';
 import { openDirectServer } from '../server';
 
 const STEPS_PER_RUN = 70;
 const HOUR_MS = 3_600_000;
-
-type Shelf = ReturnType<typeof aStockedShelf>;
 
 class World {
   readonly dice: Dice;
@@ -93,6 +91,7 @@ class World {
       const shelf = dice.chance(0.7) ? (shelves.at(-1) as Shelf) : dice.pick(shelves);
       const roll = dice.below(44);
       if (step === backupAt) await this.backUp().then(() => (dice.chance(0.5) ? this.importShelf() : null));
+      else if (roll < 3) await phone.visit(shelf);
       else if (roll < 21) await phone.edit(shelf.planogram.id, shelf.product.id);
       else if (roll < 31) phone.inBackground(phone.app.sync());
       else if (roll < 35) await phone.resolveOne();
@@ -149,7 +148,7 @@ class World {
 }
 
 /**
- * Three devices edit, keep, drop and lose several stores through a storm, which then calms. In a quarter of the runs
+ * Three devices edit, visit, keep, drop and lose several stores through a storm, which then calms. In a quarter of the runs
  * the server is restored in the storm, and in the others after it. Throws if the promise was broken.
  */
 export async function simulate(seed: number, tamper: (change: Change, isRepeat: boolean) => Change = (same) => same) {

@@ -1,10 +1,10 @@
 import { added, gaveWay, removed, updated, type ActionVerb, type RowChange } from '@/domain/editing/change-set';
 import type { Change, SyncApi } from '@/domain/protocol/wire';
 import type { PlanogramRows } from '@/domain/rows';
-import { RequestRefusal } from '@/server/request-refusal';
 import type { SqlDriver } from '@/services/database/sql.types';
-import { CallError, errorForReply } from '@/services/http/call-error';
+import { CallError } from '@/services/http/call-error';
 
+import { asCallError } from '../chain';
 import { copy } from '../memory-sync-api';
 import { aFixture, aPosition } from '../rows';
 import type { openDirectServer } from '../server';
@@ -52,11 +52,6 @@ export class Life {
       run: (statement, params) => guarded(() => disk.run(statement, params)),
     };
   }
-}
-
-function asCallError(error: unknown): never {
-  if (!(error instanceof RequestRefusal)) throw error;
-  throw errorForReply(error.status, { error: error.code, message: error.message, ...error.details });
 }
 
 /** Loses, delays, repeats and refuses messages while `stormy`, and records what the server did. */
