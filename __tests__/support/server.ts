@@ -28,6 +28,8 @@ import { pullJson, type Reader } from '@/server/sync/pull';
 import { push } from '@/server/sync/push';
 import { snapshotJson } from '@/server/sync/snapshot';
 
+import { aRowOf } from './rows';
+
 export const PASSWORD = 'correct horse battery';
 export const WEB_DIR = join(__dirname, '../../dist/web');
 
@@ -210,23 +212,8 @@ export async function openDirectServer(now?: () => number) {
   return {
     workspace,
     async addUser(role: Role = 'manager', id: string = randomUUID()) {
-      const fields = {
-        email: `${role}${++usersMade}@example.com`,
-        role,
-        singleStoreId: null,
-        pinnedAt: null,
-        storeIds: null,
-        disabled: false,
-      };
-      const user = {
-        ...fields,
-        id,
-        workspaceId: workspace.workspaceId,
-        updatedAt: null,
-        updatedBy: null,
-        editedAt: null,
-        deleted: false,
-      };
+      const fields = { email: `${role}${++usersMade}@example.com`, role, singleStoreId: null, disabled: false };
+      const user = { ...aRowOf('users', fields), id };
       return (await withLockedClock(workspace, (locked) => writeRow(locked, 'users', user, null))).value;
     },
     seed: (tables: RowTables) => writeRows(workspace, tables),
