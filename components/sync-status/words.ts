@@ -17,7 +17,7 @@ export function itemText({ table, name, fixtureType }: Item): string {
   const kind = fixtureType ? t(`editor.fixtureTypes.${fixtureType}`) : t(`syncStatus.kinds.${table}`);
   if (name === null) return kind;
   if (table === 'segments') return t('editor.segment', { number: name });
-  return table === 'positions' ? name : t('syncStatus.namedItem', { kind, name });
+  return ['positions', 'visits', 'findings'].includes(table) ? name : t('syncStatus.namedItem', { kind, name });
 }
 
 /** Tells one shelf from another. */

@@ -34,6 +34,10 @@ export type ActionVerb =
   | 'import'
   | 'publish'
   | 'reset'
+  | 'start'
+  | 'mark'
+  | 'unmark'
+  | 'finish'
   | 'takeBack'
   | 'undo'
   | 'redo';

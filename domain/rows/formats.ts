@@ -17,7 +17,8 @@ const LATER_FIELDS = byTable((table) => {
 /** Gives a row of any released format, just parsed, the fields of this one. It keeps those that it does not know. */
 export function bringUpToDate<Stored extends Row>(table: TableName, row: Stored): Stored {
   if (row.editedAt === undefined) row.editedAt = row.updatedAt;
-  for (const { field, usual } of LATER_FIELDS[table]) if (!(field in row)) Object.assign(row, { [field]: usual });
+  for (const { field, usual } of LATER_FIELDS[table])
+    if (usual !== undefined && !(field in row)) Object.assign(row, { [field]: usual });
   return row;
 }
 

@@ -12,7 +12,7 @@ import { planApplyMine } from './plan-apply-mine.service';
 import type { Block, Reapplication, SideEffect } from './reapplication';
 import { Replay } from './replay';
 import { deletedSubjectOf } from './sort-entry';
-import { itemOf, shownValue, summarise } from './summarise.service';
+import { itemOf, personOf, shownValue, summarise } from './summarise.service';
 import type { ApplyMine, Blocked, Conflict, ConflictGroup, FormRow, Item, RowDifference } from './summary.types';
 
 const MOST_DIFFERENCES_LISTED = 20;
@@ -92,7 +92,7 @@ async function describeConflict(sql: Sql, rows: EntryRows, entry: ConflictEntry)
     reason: cause.reason,
     message: cause.message,
     deleted: deleted && itemOf(cache, deleted),
-    changedBy: theirs?.updatedBy ? (cache.known({ table: 'users', rowId: theirs.updatedBy })?.email ?? null) : null,
+    changedBy: theirs?.updatedBy ? personOf(cache, theirs.updatedBy) : null,
     changedAt: theirs?.editedAt ?? null,
     laterActionCount: entry.actions.length - 1,
     differences: disagreements

@@ -1,4 +1,12 @@
-import { fieldValue, referencesIn, referencesOf, type Row, type RowRef, type TableName } from '@/domain/rows';
+import {
+  displayName,
+  fieldValue,
+  referencesIn,
+  referencesOf,
+  type Row,
+  type RowRef,
+  type TableName,
+} from '@/domain/rows';
 import { RowCache } from '@/services/database/row-cache.service';
 import type { Sql } from '@/services/database/sql.types';
 import type { Journal } from '@/services/queue/journal.service';
@@ -9,6 +17,11 @@ import type { ActionSummary, Item, Named, PendingAction, ShownValue } from './su
 
 /** A longer list helps nobody, and the count says how many there are. */
 const MOST_PENDING_LISTED = 100;
+
+export function personOf(cache: RowCache, rowId: string): string | null {
+  const user = cache.known({ table: 'users', rowId });
+  return user && displayName(user);
+}
 
 function nameOf(cache: RowCache, { table, rowId }: RowRef): string | null {
   switch (table) {
@@ -25,12 +38,16 @@ function nameOf(cache: RowCache, { table, rowId }: RowRef): string | null {
     case 'attachments':
       return cache.known({ table, rowId })?.fileName ?? null;
     case 'users':
-      return cache.known({ table, rowId })?.email ?? null;
+      return personOf(cache, rowId);
+    case 'visits':
+      return nameOf(cache, { table: 'planograms', rowId: cache.known({ table, rowId })?.planogramId ?? '' });
+    case 'findings': {
+      const finding = cache.known({ table, rowId });
+      return finding?.name || finding?.text || null;
+    }
     case 'settings':
     case 'publishedLayouts':
     case 'assignments':
-    case 'visits':
-    case 'findings':
     case 'verdicts':
       return null;
     default:

@@ -85,7 +85,7 @@ export interface Conflict extends ActionSummary {
   message: string | null;
   /** What a colleague deleted, if the actions lie in it. */
   deleted: Item | null;
-  /** Who changed the contested row, by e-mail address, and when. Null if the conflict is not about a newer version. */
+  /** Who changed the contested row, and when. Null if the conflict is not about a newer version. */
   changedBy: string | null;
   changedAt: string | null;
   /** Later actions that failed because of it. */

@@ -1,5 +1,14 @@
 import { groupBy } from '@/domain/group-by';
-import { enclosingId, ownerOf, referencesIn, rowKey, type Row, type RowRef, type TableName } from '@/domain/rows';
+import {
+  enclosingId,
+  ownerOf,
+  referencesIn,
+  rowKey,
+  type Row,
+  type RowRef,
+  type TableName,
+  type Visit,
+} from '@/domain/rows';
 
 import { selectByIds } from './rows.queries';
 import type { Sql } from './sql.types';
@@ -48,6 +57,8 @@ export class RowCache {
     if (!row) return [];
     const parent = ownerOf(ref.table, row);
     const author: RowRef[] = row.updatedBy ? [{ table: 'users', rowId: row.updatedBy }] : [];
-    return [...(parent ? [parent] : []), ...referencesIn(ref.table, row), ...author];
+    const visited: RowRef[] =
+      ref.table === 'visits' ? [{ table: 'planograms', rowId: (row as Visit).planogramId ?? '' }] : [];
+    return [...(parent ? [parent] : []), ...visited, ...referencesIn(ref.table, row), ...author];
   }
 }

@@ -132,7 +132,7 @@ export class Holdings {
     );
     const layouts = await sql.all<{ id: string }>(
       `SELECT DISTINCT id FROM (
-        SELECT p.id, max(p.doc ->> 'number') FROM assignments a JOIN publishedPlans p ON p.id = a.planId
+        SELECT p.id, max(printf('%09d', p.doc ->> 'number') || p.id) FROM assignments a JOIN publishedPlans p ON p.id = a.planId
         WHERE a.storeId IN (SELECT id FROM keptStores) AND NOT p.doc ->> 'withdrawn' GROUP BY a.storeId, p.doc ->> 'sourceId'
       ) WHERE id NOT IN (SELECT id FROM publishedLayouts) AND id NOT IN wholePlanograms`,
     );
