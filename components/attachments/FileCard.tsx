@@ -19,9 +19,11 @@ interface FileCardProps {
   file: ListedFile;
   /** What the file is attached to, where the list does not say. */
   where?: string;
+  /** In place of the icon, such as a thumbnail. */
+  leading?: ReactElement;
 }
 
-export function FileCard({ file, where }: FileCardProps): ReactElement {
+export function FileCard({ file, where, leading }: FileCardProps): ReactElement {
   const { attachment, author } = file;
   const { t } = useTranslation();
   const { id, kind, fileName, sizeBytes, createdAt } = attachment;
@@ -33,7 +35,7 @@ export function FileCard({ file, where }: FileCardProps): ReactElement {
     <>
       <ListCard
         testID={`attachment-${id}`}
-        leading={ICONS[kind]}
+        leading={leading ?? ICONS[kind]}
         title={fileName}
         subtitle={facts}
         caption={author}

@@ -8,12 +8,20 @@ import { showPlanogramDetails } from '@/hooks/analysis/places';
 import { useBuilding } from '@/hooks/editor/use-building';
 import { closeSheet, openSheet, useEditor } from '@/hooks/editor/use-editor';
 import { useEdits } from '@/hooks/editor/use-edits';
+import { showDifferences } from '@/hooks/visits/use-differences';
+import { useVisit } from '@/hooks/visits/use-visit';
 
 export function EditorMenu(): ReactElement {
   const { t } = useTranslation();
   const name = useEditor(({ plan }) => plan?.planogram.name ?? '');
   const edits = useEdits();
   const { fill } = useBuilding();
+  const hasPublishedPlan = useVisit(({ planId }) => planId !== null);
+
+  function compare(): void {
+    closeSheet();
+    showDifferences(true);
+  }
 
   function mirror(): void {
     closeSheet();
@@ -41,6 +49,14 @@ export function EditorMenu(): ReactElement {
           hint={t('editor.menuHints.recentEdits')}
           onPress={() => openSheet('recentEdits')}
         />
+        {hasPublishedPlan && (
+          <MenuRow
+            icon="git-pull-request"
+            label={t('visits.differences')}
+            hint={t('visits.differencesHint')}
+            onPress={compare}
+          />
+        )}
         <MenuRow
           icon="layers"
           label={t('editor.fillDepth')}

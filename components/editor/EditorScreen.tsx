@@ -2,13 +2,17 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { EditorScan } from '@/components/scanning/EditorScan';
 import { NotHereYet } from '@/components/sync/NotHereYet';
 import { SyncBadge } from '@/components/sync/SyncBadge';
 import { Button, LoadFailure, Loading, Placeholder, ScreenHeader } from '@/components/ui';
-import { editorState, useEditor } from '@/hooks/editor/use-editor';
+import { FinishSheet } from '@/components/visits/FinishSheet';
+import { editorState, openSheet, useEditor } from '@/hooks/editor/use-editor';
 import { useOpenPlanogram } from '@/hooks/editor/use-open-planogram';
 import { useStoreName } from '@/hooks/planograms/use-planograms';
 import { useGoBack } from '@/hooks/ui/use-go-back';
+import { useOpenVisit } from '@/hooks/visits/use-open-visit';
+import { useVisit } from '@/hooks/visits/use-visit';
 
 import { Workbench } from './Workbench';
 
@@ -18,9 +22,27 @@ interface EditorScreenProps {
   itemId?: string;
 }
 
+/** A visit outlives its planogram. */
+function Missing({ onLeave }: { onLeave: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const hasVisit = useVisit(({ visitId }) => visitId !== null);
+  return (
+    <Placeholder
+      icon="layout"
+      title={t('editor.missing')}
+      message={t(hasVisit ? 'visits.noPlanogram' : 'editor.missingHint')}
+    >
+      {hasVisit && <Button label={t('visits.finishVisit')} onPress={() => openSheet('finish')} />}
+      <Button kind="tinted" label={t('editor.leave')} onPress={onLeave} />
+    </Placeholder>
+  );
+}
+
 export function EditorScreen({ planogramId, itemId }: EditorScreenProps): ReactElement {
   const { t } = useTranslation();
   const status = useOpenPlanogram(planogramId, itemId);
+  useOpenVisit(planogramId, status === 'ready' || status === 'missing');
+  const isFinishing = useEditor(({ sheet }) => sheet === 'finish');
   const planogram = useEditor(({ plan }) => (plan?.planogram.id === planogramId ? plan.planogram : null));
   const loadError = useEditor((state) => state.loadError);
   const goBack = useGoBack(planogram ? `/stores/${planogram.storeId}` : '/stores');
@@ -32,7 +54,12 @@ export function EditorScreen({ planogramId, itemId }: EditorScreenProps): ReactE
         title={planogram?.name ?? t('editor.title')}
         subtitle={[storeName, planogram?.category, size].filter(Boolean).join(' · ')}
         onBack={goBack}
-        actions={<SyncBadge />}
+        actions={
+          <>
+            {status === 'ready' && <EditorScan />}
+            <SyncBadge />
+          </>
+        }
       />
       {status === 'ready' && <Workbench />}
       {status === 'loading' && <Loading />}
@@ -40,11 +67,8 @@ export function EditorScreen({ planogramId, itemId }: EditorScreenProps): ReactE
       {status === 'failed' && loadError && (
         <LoadFailure error={loadError} onRetry={() => editorState().session?.refresh()} />
       )}
-      {status === 'missing' && (
-        <Placeholder icon="layout" title={t('editor.missing')} message={t('editor.missingHint')}>
-          <Button kind="tinted" label={t('editor.leave')} onPress={goBack} />
-        </Placeholder>
-      )}
+      {status === 'missing' && <Missing onLeave={goBack} />}
+      {isFinishing && <FinishSheet planogramId={planogramId} />}
     </View>
   );
 }

@@ -8,6 +8,8 @@ import { DetailsSheet } from '@/components/editor-sheets/DetailsSheet';
 import { ReplaceProductSheet } from '@/components/editor-sheets/ReplaceProductSheet';
 import { HighlightSheet } from '@/components/highlights/HighlightSheet';
 import { PdfSheet } from '@/components/pdf/PdfSheet';
+import { NoteSheet } from '@/components/visits/NoteSheet';
+import { StepsSheet } from '@/components/visits/StepsSheet';
 import { closeSheet, useEditor, type SheetName } from '@/hooks/editor/use-editor';
 import { useUnits } from '@/hooks/settings/use-units';
 
@@ -35,10 +37,12 @@ const SHEETS: Partial<Record<SheetName, ReactElement>> = {
   recentEdits: <RecentEditsSheet />,
   pdf: <OpenPlanPdf />,
   count: <CountSheet />,
+  steps: <StepsSheet />,
+  visitNote: <NoteSheet />,
 };
 
 /** These hold nothing typed, so they can be drawn anew when the units change. */
-const REPORTS: SheetName[] = ['analysis', 'recentEdits', 'position'];
+const REPORTS: SheetName[] = ['analysis', 'recentEdits', 'position', 'steps'];
 
 export function EditorSheets(): ReactElement | null {
   const name = useEditor((state) => state.sheet);

@@ -4,6 +4,8 @@ import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Legend } from '@/components/highlights/Legend';
+import { VisitOverlay } from '@/components/visits/VisitOverlay';
+import { VisitStrip } from '@/components/visits/VisitStrip';
 import { widths } from '@/constants/theme';
 import { useClipboard } from '@/hooks/editor/use-clipboard';
 import { useEditor } from '@/hooks/editor/use-editor';
@@ -38,6 +40,10 @@ export function Workbench(): ReactElement {
   const isFocused = useIsFocused();
   const picker = useEditor((state) => state.isPicking) && isFocused ? pickerPlace(isWide, width, height) : null;
   const isCovered = picker === 'overDrawing';
+  const isMarking = useEditor(
+    ({ isVisiting, step, selection }) => isVisiting && (step !== null || selection?.kind === 'position'),
+  );
+  const hasToolbar = height >= TALL_FROM || !(isMarking || (isCovered && !isWide));
   // Texts that are made outside components are memoised, so what shows them is drawn anew in other units.
   const units = useUnits();
   const { copy, paste } = useClipboard();
@@ -50,8 +56,9 @@ export function Workbench(): ReactElement {
           accessibilityElementsHidden={isCovered}
           importantForAccessibility={isCovered ? 'no-hide-descendants' : 'auto'}
         >
+          <VisitStrip />
           <Legend />
-          <Canvas key={units} />
+          <Canvas key={units} overlay={VisitOverlay} />
         </View>
         {picker === 'besideDrawing' && <ProductPicker docked className="w-[340px] border-l" />}
         {isCovered && <ProductPicker docked={false} className="absolute inset-0" />}
@@ -59,7 +66,7 @@ export function Workbench(): ReactElement {
       <View className={isWide ? 'w-[340px] border-l border-line' : ''}>
         {picker === 'inColumn' && <ProductPicker docked className="flex-1" />}
         <Dock key={units} beside={isWide && picker !== 'inColumn'} />
-        {(!isCovered || isWide || height >= TALL_FROM) && <Toolbar />}
+        {hasToolbar && <Toolbar />}
       </View>
       <EditorSheets />
     </View>

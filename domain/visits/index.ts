@@ -1,4 +1,5 @@
 export * from './findings';
+export * from './forms';
 export * from './progress';
 export * from './reset';
 export * from './visit';

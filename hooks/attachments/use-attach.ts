@@ -6,10 +6,11 @@ import { askForAnswer } from '@/hooks/ui/use-question';
 import { showFailure, showToast } from '@/hooks/ui/use-shown-toast';
 import { saveElsewhere } from '@/services/media/downloads/system-viewer.adapter';
 import { NotQueuedError } from '@/services/media/media-errors';
-import type { MediaService } from '@/services/media/media.service';
 import type { Parent, PickedFile } from '@/services/media/media.types';
 import { pickAndStore, resumeInterruptedPick, type FilePick } from '@/services/media/picking/interrupted-pick.service';
 import { CameraDeniedError, isCamera, type FileSource } from '@/services/media/picking/pickers.adapter';
+import { noteFile } from '@/services/visits/findings.service';
+import type { Workspace } from '@/services/workspace/workspace.service';
 
 import { refusalText } from './file-texts';
 
@@ -50,11 +51,11 @@ async function offerCopy(file: PickedFile, problem: string): Promise<boolean> {
 }
 
 /** A refused file does not stop the others. The camera keeps no copy of what it hands over. */
-async function attachAll(media: MediaService, { parent, source, files }: FilePick): Promise<string[]> {
+async function attachAll({ media, database }: Workspace, { parent, source, files }: FilePick): Promise<string[]> {
   const problems: string[] = [];
   for (const file of files) {
     try {
-      await media.attach(parent, file);
+      await noteFile(database, await media.attach(parent, file)).catch(showFailure);
     } catch (error) {
       const problem = refusalText(file.name, error as Error);
       problems.push(problem);
@@ -72,7 +73,7 @@ function outcomeOf(error: Error): Outcome {
 }
 
 export function useAttach(parent: Parent): Attaching {
-  const { media, storageName } = useWorkspace();
+  const workspace = useWorkspace();
   const [outcome, setOutcome] = useState(FINE);
   const [savingFrom, setSavingFrom] = useState<FileSource | null>(null);
   const isShown = useRef(false);
@@ -82,9 +83,9 @@ export function useAttach(parent: Parent): Attaching {
   }, []);
 
   async function pickAndAttach(source: FileSource): Promise<Outcome> {
-    const problems = await pickAndStore(storageName, { parent, source }, (pick) => {
+    const problems = await pickAndStore(workspace.storageName, { parent, source }, (pick) => {
       setSavingFrom(source);
-      return attachAll(media, pick);
+      return attachAll(workspace, pick);
     });
     return { ...FINE, problems };
   }
@@ -104,9 +105,9 @@ export function useAttach(parent: Parent): Attaching {
   return { ...outcome, savingFrom, attachFrom };
 }
 
-function attachInterruptedPick(media: MediaService, storageName: string): Promise<void> {
-  return resumeInterruptedPick(storageName, async (pick) => {
-    const problems = await attachAll(media, pick);
+function attachInterruptedPick(workspace: Workspace): Promise<void> {
+  return resumeInterruptedPick(workspace.storageName, async (pick) => {
+    const problems = await attachAll(workspace, pick);
     if (problems.length > 0) showToast({ kind: 'error', text: problems.join('\n') });
     else showToast({ text: t('attachments.recovered', { count: pick.files.length }) });
   });
@@ -114,6 +115,6 @@ function attachInterruptedPick(media: MediaService, storageName: string): Promis
 
 /** Attaches the photo that was being taken when the system ended the app. */
 export function useInterruptedPick(): void {
-  const { media, storageName } = useWorkspace();
-  useEffect(() => void attachInterruptedPick(media, storageName).catch(showFailure), [media, storageName]);
+  const workspace = useWorkspace();
+  useEffect(() => void attachInterruptedPick(workspace).catch(showFailure), [workspace]);
 }

@@ -1,18 +1,13 @@
 import { useIsFocused } from 'expo-router';
-import { t } from 'i18next';
 import { useEffect, useRef } from 'react';
 
 import { itemWithId } from '@/domain/layout';
 import { useWorkspace } from '@/hooks/session/use-workspace';
 import { useHoldings } from '@/hooks/sync/use-holdings';
-import { showToast } from '@/hooks/ui/use-shown-toast';
 import { openEditor, type EditorState } from '@/services/editor/editor.state';
 
+import { sayNotSaved } from './say-not-saved';
 import { editorState, selectAndReveal, useEditor } from './use-editor';
-
-function sayNotSaved({ message }: Error): void {
-  showToast({ kind: 'error', text: t('common.saveFailed', { reason: message }) });
-}
 
 /** Keeps the planogram open while its screen is mounted, and goes to `itemId` once it is drawn. */
 export function useOpenPlanogram(planogramId: string, itemId?: string): EditorState['status'] | 'absent' {

@@ -26,6 +26,7 @@ export function usePositionActions(): Record<'previous' | 'next' | 'mirror' | 'r
   function remove(): void {
     const item = selectedPlace(editorState())?.position;
     if (!item) return;
+    closeSheet();
     edits.runWithUndo(
       (plan) => deletePosition(plan, item.position.id),
       t('editor.positionDeleted', { name: item.product.name }),

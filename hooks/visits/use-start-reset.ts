@@ -2,16 +2,14 @@ import { useRouter } from 'expo-router';
 import { t } from 'i18next';
 import { useState } from 'react';
 
+import { sayNotSaved } from '@/hooks/editor/say-not-saved';
 import { useWorkspace } from '@/hooks/session/use-workspace';
 import { showToast } from '@/hooks/ui/use-shown-toast';
 import { ResetRefused, startReset, type StartedReset } from '@/services/visits/reset.service';
 
 function sayWhyNot(error: Error): void {
-  const text =
-    error instanceof ResetRefused
-      ? t(`visits.refusals.${error.reason}`)
-      : t('common.saveFailed', { reason: error.message });
-  showToast({ kind: 'error', text });
+  if (error instanceof ResetRefused) showToast({ kind: 'error', text: t(`visits.refusals.${error.reason}`) });
+  else sayNotSaved(error);
 }
 
 /** Starts or resumes the user's reset of an assignment, and opens the editor. */

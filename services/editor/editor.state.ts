@@ -19,8 +19,7 @@ export type SheetName =
   | 'count'
   | 'steps'
   | 'visitNote'
-  | 'finish'
-  | 'differences';
+  | 'finish';
 
 /** With `isClose`, near enough to read its shelf. */
 export type Reveal = ItemRef & { isClose?: boolean };

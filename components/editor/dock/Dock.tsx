@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 
+import { StepBar } from '@/components/visits/StepBar';
+import { WalkBar } from '@/components/visits/WalkBar';
 import { selectedPlace, useEditor, useSelectedPlace } from '@/hooks/editor/use-editor';
 
 import { FacingsBar } from './FacingsBar';
@@ -24,10 +26,16 @@ function StructureBar(): ReactElement {
 
 function Selected({ expanded }: { expanded: boolean }): ReactElement {
   const isPosition = useEditor((state) => selectedPlace(state)?.position !== undefined);
+  const step = useEditor((state) => state.step);
+  // The picker needs the room, and its user is building.
+  const walkedId = useEditor(({ isVisiting, isPicking, selection }) =>
+    isVisiting && !isPicking ? selection?.id : null,
+  );
+  if (step !== null) return <StepBar step={step} />;
   if (!isPosition) return <StructureBar />;
   return (
     <View className="gap-5">
-      <FacingsBar expanded={expanded} />
+      {walkedId ? <WalkBar positionId={walkedId} expanded={expanded} /> : <FacingsBar expanded={expanded} />}
       {expanded && <PositionControls />}
     </View>
   );

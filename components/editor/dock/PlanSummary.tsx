@@ -5,8 +5,10 @@ import { View } from 'react-native';
 import { Button, Copy } from '@/components/ui';
 import { sum, walkFixtures } from '@/domain/layout';
 import { holdsPositions } from '@/domain/rows';
-import { openSheet, selectAndReveal, useEditor } from '@/hooks/editor/use-editor';
+import { openSheet, useEditor } from '@/hooks/editor/use-editor';
 import { openPicker } from '@/hooks/editor/use-picker';
+import { goOn } from '@/hooks/visits/route';
+import { useVisit } from '@/hooks/visits/use-visit';
 
 const TOTALS = ['segments', 'fixtures', 'positions', 'facings'] as const;
 
@@ -14,6 +16,10 @@ const TOTALS = ['segments', 'fixtures', 'positions', 'facings'] as const;
 export function PlanSummary(): ReactElement | null {
   const { t } = useTranslation();
   const plan = useEditor((state) => state.plan);
+  // Once a reset's steps are ticked off, a walk may follow them.
+  const walkLabel = useVisit(({ steps, marks }) =>
+    steps.some((_, step) => !marks.has(step)) || marks.size > steps.length ? 'visits.goOn' : 'editor.walk',
+  );
   if (!plan) return null;
 
   const fixtures = walkFixtures(plan).map((place) => place.fixture);
@@ -42,13 +48,8 @@ export function PlanSummary(): ReactElement | null {
       <Copy variant="note" ink="neutral" className="text-center">
         {t(`editor.hints.${hint}`)}
       </Copy>
-      {first ? (
-        <Button
-          kind="tinted"
-          icon="chevrons-right"
-          label={t('editor.walk')}
-          onPress={() => selectAndReveal({ kind: 'position', id: first.id })}
-        />
+      {first || walkLabel === 'visits.goOn' ? (
+        <Button kind="tinted" icon="chevrons-right" label={t(walkLabel)} onPress={goOn} />
       ) : (
         <Button
           icon="plus"

@@ -1,0 +1,95 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+
+import { CameraAccessNotice } from '@/components/attachments/CameraAccessNotice';
+import { Copy, Icon, Notice, type IconName } from '@/components/ui';
+import type { Mark, SubjectKey } from '@/domain/visits';
+import { useAttach } from '@/hooks/attachments/use-attach';
+import type { Parent } from '@/hooks/attachments/use-attachments';
+import { openSheet, useEditor } from '@/hooks/editor/use-editor';
+import { oncePerTap } from '@/hooks/ui/use-tap-shield';
+import { useMarks } from '@/hooks/visits/use-marks';
+import { useVisit } from '@/hooks/visits/use-visit';
+
+import { FINDING_ICONS } from './icons';
+
+const LOOKS = {
+  plain: { surface: 'bg-fill active:bg-line', ink: 'plain' },
+  main: { surface: 'bg-good active:opacity-80', ink: 'inverse' },
+  chosen: { surface: 'border-2 border-caution bg-caution-tint active:opacity-80', ink: 'caution' },
+} as const;
+
+interface TileProps {
+  icon: IconName;
+  label: string;
+  look?: keyof typeof LOOKS;
+  disabled?: boolean;
+  onPress: () => void;
+}
+
+function Tile({ icon, label, look = 'plain', disabled, onPress }: TileProps): ReactElement {
+  const { surface, ink } = LOOKS[look];
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      disabled={disabled}
+      onPress={oncePerTap(onPress)}
+      className={`min-h-14 min-w-11 shrink items-center justify-center gap-0.5 rounded-input px-1 ${look === 'main' ? 'grow-[3]' : 'grow'} ${surface} ${disabled ? 'opacity-40' : ''}`}
+    >
+      <Icon name={icon} ink={ink} />
+      <Copy variant="tag" ink={ink} maxFontSizeMultiplier={1.15} className="text-center">
+        {label}
+      </Copy>
+    </Pressable>
+  );
+}
+
+interface MarkButtonsProps {
+  subjectKey: SubjectKey;
+  /** What a photo is attached to. Without one that is still there, the planogram. */
+  positionId?: string;
+  /** Only a product that belongs there can be out of stock or missing. */
+  isStock: boolean;
+}
+
+/** All that can be said of a position or a step, each in one tap. */
+export function MarkButtons({ subjectKey, positionId = '', isStock }: MarkButtonsProps): ReactElement {
+  const { t } = useTranslation();
+  const { mark, begin } = useMarks();
+  const held = useVisit(({ marks }) => marks.get(subjectKey));
+  const parentId = useEditor(({ plan, planogramId }) =>
+    plan?.rows.positions.has(positionId) ? positionId : planogramId,
+  );
+  const parent: Parent = { parentType: parentId === positionId ? 'position' : 'planogram', parentId: parentId ?? '' };
+  const { attachFrom, savingFrom, cameraDenied, problems } = useAttach(parent);
+
+  function takePhoto(): void {
+    begin();
+    attachFrom('photo');
+  }
+
+  const fault = (kind: Mark): ReactElement => (
+    <Tile
+      icon={FINDING_ICONS[kind]}
+      label={t(`visits.kinds.${kind}`)}
+      look={held === kind ? 'chosen' : 'plain'}
+      disabled={!isStock}
+      onPress={() => mark(kind)}
+    />
+  );
+  return (
+    <>
+      {cameraDenied && <CameraAccessNotice />}
+      {problems.length > 0 && <Notice text={problems.join('\n\n')} />}
+      <View className="flex-row gap-1.5">
+        {fault('outOfStock')}
+        {fault('missing')}
+        <Tile icon={FINDING_ICONS.note} label={t('visits.kinds.note')} onPress={() => openSheet('visitNote')} />
+        <Tile icon={FINDING_ICONS.photo} label={t('visits.kinds.photo')} disabled={!!savingFrom} onPress={takePhoto} />
+        <Tile icon={FINDING_ICONS.done} label={t('visits.kinds.done')} look="main" onPress={() => mark('done')} />
+      </View>
+    </>
+  );
+}

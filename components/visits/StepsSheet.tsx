@@ -1,0 +1,63 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+
+import { CardList, Icon, ListCard, Sheet } from '@/components/ui';
+import type { Difference } from '@/domain/compare';
+import { differenceWords } from '@/hooks/differences/words';
+import { closeSheet } from '@/hooks/editor/use-editor';
+import { showStep } from '@/hooks/visits/route';
+import { useMarks } from '@/hooks/visits/use-marks';
+import { useVisit } from '@/hooks/visits/use-visit';
+
+import { DifferencePicture } from './DifferencePicture';
+import { MarkTag } from './MarkTag';
+
+function StepCard({ step, difference }: { step: number; difference: Difference }): ReactElement {
+  const { t } = useTranslation();
+  const { tick } = useMarks();
+  const mark = useVisit(({ marks }) => marks.get(step));
+  const { subject, change, place } = differenceWords(difference, 'instruction');
+
+  function show(): void {
+    closeSheet();
+    showStep(step);
+  }
+
+  const box = (
+    <Pressable
+      role="checkbox"
+      aria-checked={!!mark}
+      aria-label={t('visits.tick', { name: `${subject}, ${change}` })}
+      onPress={() => tick(step, !mark)}
+      className="h-12 w-12 items-center justify-center rounded-input active:bg-fill"
+    >
+      <Icon name={mark ? 'check-square' : 'square'} size={26} ink={mark ? 'good' : 'neutral'} />
+    </Pressable>
+  );
+  const picture = <DifferencePicture difference={difference} size={48} />;
+  return (
+    <ListCard title={subject} subtitle={change} caption={place} leading={picture} trailing={box} onPress={show}>
+      {mark && mark !== 'done' && (
+        <View className="flex-row">
+          <MarkTag subjectKey={step} />
+        </View>
+      )}
+    </ListCard>
+  );
+}
+
+/** All of a reset's steps, in working order. */
+export function StepsSheet(): ReactElement {
+  const { t } = useTranslation();
+  const steps = useVisit((state) => state.steps);
+  return (
+    <Sheet tall title={t('visits.steps')} onClose={closeSheet}>
+      <CardList
+        data={[...steps.entries()]}
+        keyExtractor={([step]) => String(step)}
+        renderCard={([step, difference]) => <StepCard step={step} difference={difference} />}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,62 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { ProductImage } from '@/components/catalogue/ProductImage';
+import { FacingsBar } from '@/components/editor/dock/FacingsBar';
+import { Copy, Tag } from '@/components/ui';
+import { placeText } from '@/hooks/analysis/places';
+import { selectedPlace, useEditor } from '@/hooks/editor/use-editor';
+import { useVisit } from '@/hooks/visits/use-visit';
+
+import { MarkButtons } from './MarkButtons';
+import { MarkTag } from './MarkTag';
+
+/** A tap on − or + draws it again only if the count meets the plan's or leaves it. */
+function PlannedTag({ positionId }: { positionId: string }): ReactElement | null {
+  const { t } = useTranslation();
+  const planned = useVisit(({ plannedFacings }) => plannedFacings.get(positionId));
+  const differs = useEditor(
+    ({ plan }) => planned !== undefined && planned !== plan?.rows.positions.get(positionId)?.facingsWide,
+  );
+  return differs && planned ? <Tag tone="caution" label={t('visits.planned', { n: planned })} /> : null;
+}
+
+function WalkHeading({ positionId }: { positionId: string }): ReactElement | null {
+  const product = useEditor((state) => selectedPlace(state)?.position?.product);
+  const where = useEditor((state) => {
+    const place = selectedPlace(state);
+    return state.plan && place && placeText(state.plan, place);
+  });
+  if (!product) return null;
+  return (
+    <View testID="walk-heading" className="min-h-20 justify-center">
+      <View className="flex-row items-center gap-2">
+        <ProductImage product={product} size={52} />
+        <View className="flex-1">
+          <Copy variant="label">{product.name}</Copy>
+          <View className="min-h-6 flex-row flex-wrap items-center gap-x-2">
+            <Copy variant="caption" ink="neutral">
+              {product.upc}
+            </Copy>
+            <PlannedTag positionId={positionId} />
+            <MarkTag subjectKey={positionId} />
+          </View>
+        </View>
+      </View>
+      <Copy variant="caption" ink="neutral">
+        {where}
+      </Copy>
+    </View>
+  );
+}
+
+/** The facings bar during a visit: it says which pack is meant, and takes the marks. */
+export function WalkBar({ positionId, expanded }: { positionId: string; expanded: boolean }): ReactElement {
+  return (
+    <View className="gap-2">
+      <FacingsBar expanded={expanded} heading={<WalkHeading positionId={positionId} />} />
+      <MarkButtons subjectKey={positionId} positionId={positionId} isStock />
+    </View>
+  );
+}
