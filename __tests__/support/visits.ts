@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
 import { planOf } from '@/domain/layout';
+import type { RowTables } from '@/domain/protocol/stamps';
 import { publish } from '@/domain/publishing';
 import type { PlanogramRows, PublishedPlan } from '@/domain/rows';
-import type { RowTables } from '@/server/storage/bulk';
 
 import { aFixture, aPlanogram, aPosition, aProduct, aSegment, aStore } from './rows';
 
@@ -27,7 +27,12 @@ export function tablesOf({ planogram, segments, fixtures, positions }: Planogram
 
 /** The rows of one published number, ready to seed. */
 export function publishedTo(storeId: string, source: PlanogramRows, earlier: PublishedPlan[] = []) {
-  const { changes } = publish(planOf(source), { storeIds: [storeId], dueOn: '2099-01-01', note: '' }, earlier, randomUUID);
+  const { changes } = publish(
+    planOf(source),
+    { storeIds: [storeId], dueOn: '2099-01-01', note: '' },
+    earlier,
+    randomUUID,
+  );
   return {
     tables: Object.fromEntries(changes.map(({ table, after }) => [table, [after]])) as RowTables,
     plan: changes[0].after as PublishedPlan,

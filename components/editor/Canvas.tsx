@@ -18,14 +18,14 @@ import { useWheel } from '@/hooks/editor/use-wheel';
 
 import { CanvasControls } from './CanvasControls';
 import { DragGhost } from './DragGhost';
-import { Elevation } from './elevation/Elevation';
+import { Elevation, type Overlay } from './elevation/Elevation';
 import { KEEPS_FINGERS, OWN_LAYER } from './surface';
 
 const NARROW_WIDTH = 360;
 /** How far the overview's hint reaches up from the canvas's lower edge. */
 const HINT_TOP = 100;
 
-function Stage({ viewport }: { viewport: Viewport }): ReactElement {
+function Stage({ viewport, overlay }: { viewport: Viewport; overlay?: Overlay }): ReactElement {
   const { t } = useTranslation();
   const [firstPlan] = useState(() => editorState().plan as Plan);
   const dragging = useDrag();
@@ -56,7 +56,7 @@ function Stage({ viewport }: { viewport: Viewport }): ReactElement {
             <Animated.View style={[styles.origin, zoomed]}>
               {/* Cancels the zoom that is already laid out, in the same commit as that layout, so nothing flickers. */}
               <View style={[styles.origin, { transform: [{ scale: 1 / drawn.zoom }] }]}>
-                <Elevation zoom={drawn.zoom} nearby={drawn.nearby} />
+                <Elevation zoom={drawn.zoom} nearby={drawn.nearby} overlay={overlay} />
                 {dragging.ghost && <DragGhost {...dragging.ghost} by={draggedBy} scale={scaleAt(drawn.zoom)} />}
               </View>
             </Animated.View>
@@ -91,7 +91,7 @@ function resizedTo({ width, height }: Viewport): (viewport: Viewport | null) => 
 }
 
 /** The planogram to scale. */
-export function Canvas(): ReactElement {
+export function Canvas({ overlay }: { overlay?: Overlay }): ReactElement {
   const [viewport, setViewport] = useState<Viewport | null>(null);
   const hasPlan = useEditor(({ plan }) => plan !== null);
   const knowsZoom = useViewSettingsRead();
@@ -110,7 +110,7 @@ export function Canvas(): ReactElement {
       style={{ backgroundColor: elevation.room }}
       onLayout={({ nativeEvent }) => setViewport(resizedTo(nativeEvent.layout))}
     >
-      {viewport && hasPlan && knowsZoom && <Stage viewport={viewport} />}
+      {viewport && hasPlan && knowsZoom && <Stage viewport={viewport} overlay={overlay} />}
     </View>
   );
 }

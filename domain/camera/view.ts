@@ -18,6 +18,8 @@ export const MAX_ZOOM = 4;
 
 const ZOOM_STEPS = [MIN_ZOOM, 0.5, 0.75, 1, 1.5, 2, 3, MAX_ZOOM];
 
+const READABLE = { least: 1, most: 2 };
+
 /** At 100%, 3 points per centimetre. */
 const POINTS_PER_STEP = 3 / STEPS_PER_CM;
 
@@ -187,6 +189,13 @@ export function revealing(from: View, place: Place, viewport: Viewport): View {
   return fixture.overflow > 0
     ? pannedTo(near, { ...reach, x: segment.x + rightOf(fixture), width: 0 }, viewport)
     : near;
+}
+
+/** Zooms in until `place` can be read: its shelf fills the width, within `READABLE`. It never zooms out. */
+export function closeTo(from: View, place: Place, viewport: Viewport): View {
+  const filling = roomIn(viewport).width / (place.fixture ?? place.segment).width / POINTS_PER_STEP;
+  const zoom = clamp(filling, READABLE.least, READABLE.most);
+  return revealing(from.zoom < READABLE.least ? centredOn(boxInPlan(place), viewport, zoom) : from, place, viewport);
 }
 
 /** Where a zoom button leads, or null at the end of the range. */

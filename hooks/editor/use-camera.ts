@@ -4,6 +4,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import { durations } from '@/constants/theme';
 import {
+  closeTo,
   extentOf,
   fitted,
   keptInReach,
@@ -17,8 +18,8 @@ import {
   type View,
   type Viewport,
 } from '@/domain/camera/view';
-import { clamp, findItem, type Box, type ItemRef, type Plan } from '@/domain/layout';
-import { currentEditor } from '@/services/editor/editor.state';
+import { clamp, findItem, type Box, type Plan } from '@/domain/layout';
+import { currentEditor, type Reveal } from '@/services/editor/editor.state';
 import { viewSettingsState } from '@/services/settings/view-settings.state';
 
 import { editorState, selectedPlace, useEditor } from './use-editor';
@@ -137,12 +138,13 @@ export function useCamera(firstPlan: Plan, viewport: Viewport, isDragging: boole
     wheelTimer.current = setTimeout(() => movedByHand(true), WHEEL_REST_MS);
   }
 
-  const reveal = useEffectEvent((item: ItemRef | null) => {
+  const reveal = useEffectEvent((item: Reveal | null) => {
     const { plan } = editorState();
     const place = plan && item && findItem(plan, item);
     if (!place) return;
     const whole = fitted(extent(), viewport);
-    if (showsAll.current && (whole.zoom >= MIN_ZOOM || !place.fixture)) glideTo(whole, true);
+    if (item.isClose) glideTo(closeTo(current(), place, viewport));
+    else if (showsAll.current && (whole.zoom >= MIN_ZOOM || !place.fixture)) glideTo(whole, true);
     else glideTo(revealing(current(), place, viewport));
   });
   useEffect(() => {
@@ -163,6 +165,9 @@ export function useCamera(firstPlan: Plan, viewport: Viewport, isDragging: boole
       showsAll.current ? fitted(extent(), viewport) : keptInReach(current(), extent(), viewport),
       showsAll.current,
     );
+    // A visit's controls take their room after they have asked for their item.
+    const { reveal: item, selection, step } = editorState();
+    if (item?.isClose && (step !== null || item.id === selection?.id)) reveal(item);
   });
   useEffect(() => followViewport(), [viewport]);
 

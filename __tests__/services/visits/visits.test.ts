@@ -56,7 +56,8 @@ async function person(role: 'field' | 'manager' = 'field') {
     },
     tick: (step: number) => setMark(database, site, { step }, 'done'),
     finish: async (note = '') => finishVisit(database, (await visit()).visitId!, note),
-    shelf: async () => (await places()).map(({ position }) => `${position.product.name} ${position.position.facingsWide}`),
+    shelf: async () =>
+      (await places()).map(({ position }) => `${position.product.name} ${position.position.facingsWide}`),
   };
 }
 
@@ -117,9 +118,18 @@ test.each([true, false])('two people start one reset offline (the store has the 
   await second.edit('positions', ids[0], { facingsHigh: 2 });
   for (const one of [first, second, first]) await one.sync();
 
-  for (const one of people) expect([await one.shelf(), one.counts()]).toEqual([['Oats 3', 'Flakes 1', 'Muesli 1'], [0, 0]]);
-  expect([(await server.row('positions', ids[1])).facingsDeep, (await server.row('positions', ids[0])).facingsHigh]).toEqual([2, 2]);
-  expect([await server.liveRows('planograms'), await server.liveRows('visits')].map(({ length }) => length)).toEqual([1, 2]);
+  for (const one of people)
+    expect([await one.shelf(), one.counts()]).toEqual([
+      ['Oats 3', 'Flakes 1', 'Muesli 1'],
+      [0, 0],
+    ]);
+  expect([
+    (await server.row('positions', ids[1])).facingsDeep,
+    (await server.row('positions', ids[0])).facingsHigh,
+  ]).toEqual([2, 2]);
+  expect([await server.liveRows('planograms'), await server.liveRows('visits')].map(({ length }) => length)).toEqual([
+    1, 2,
+  ]);
   expect(await kindsOnServer()).toEqual(['done', 'done']);
 });
 
@@ -181,7 +191,10 @@ test('a product that was deleted since publishing is left out and reported', asy
   const me = await person();
   expect((await me.start()).leftOut).toMatchObject([{ name: 'Muesli' }]);
   await me.sync();
-  expect([await me.shelf(), me.counts()]).toEqual([['Oats 3', 'Flakes 1'], [0, 0]]);
+  expect([await me.shelf(), me.counts()]).toEqual([
+    ['Oats 3', 'Flakes 1'],
+    [0, 0],
+  ]);
   expect(await server.liveRows('findings')).toMatchObject([{ kind: 'missing', name: 'Muesli' }]);
 });
 
@@ -208,7 +221,10 @@ test('a visit whose planogram is deleted keeps its marks and can be finished', a
   const me = await person();
   await me.start();
   await setMark(me.database, me.site, { step: 1 }, 'outOfStock');
-  const gone = Object.entries(tablesOf(world.shelf)).map(([table, rows]) => [table, rows.map((row) => ({ ...row, deleted: true }))]);
+  const gone = Object.entries(tablesOf(world.shelf)).map(([table, rows]) => [
+    table,
+    rows.map((row) => ({ ...row, deleted: true })),
+  ]);
   await server.seed(Object.fromEntries(gone));
   await me.sync();
   expect(await me.database.loadPlanogram(me.site.planogramId)).toBeNull();
@@ -238,10 +254,14 @@ test.each(['before the reset', 'during the visit'])('a visit comes back after a 
   await server.start();
   await me.signInAgain();
   await me.sync();
-  for (const { id } of await me.conflicts()) await applyMine(me.database, id);
+  for (const conflict of await me.conflicts()) await applyMine(me.database, conflict);
   await me.sync();
 
-  expect([await me.shelf(), me.counts(), await kindsOnServer()]).toEqual([PUBLISHED, [0, 0], ['done', 'done', 'missing']]);
+  expect([await me.shelf(), me.counts(), await kindsOnServer()]).toEqual([
+    PUBLISHED,
+    [0, 0],
+    ['done', 'done', 'missing'],
+  ]);
   expect((await me.visit()).marks.size).toBe(3);
   await me.finish();
   await me.sync();

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
@@ -76,10 +76,12 @@ function Count(): ReactElement {
 interface FacingsBarProps {
   /** Whether the rest of the position's controls stand below, and not in a sheet. */
   expanded: boolean;
+  /** Stands between the arrows, in place of the product's name and size. */
+  heading?: ReactNode;
 }
 
 /** All that changing the selected position's facings takes, under one thumb. */
-export function FacingsBar({ expanded }: FacingsBarProps): ReactElement {
+export function FacingsBar({ expanded, heading }: FacingsBarProps): ReactElement {
   const { t } = useTranslation();
   const { step } = useFacings('facingsWide');
   const { previous, next, remove } = usePositionActions();
@@ -103,7 +105,7 @@ export function FacingsBar({ expanded }: FacingsBarProps): ReactElement {
           accessibilityHint={t('editor.details')}
           className="min-h-12 flex-1 justify-center rounded-input px-1 active:bg-fill"
         >
-          <Heading />
+          {heading ?? <Heading />}
         </Pressable>
         <IconButton icon="chevron-right" kind="outline" label={t('editor.next')} style={TARGET} onPress={next} />
       </View>

@@ -1,5 +1,5 @@
 /** @jsxImportSource react */
-import { useDeferredValue, useMemo, type ReactElement } from 'react';
+import { useDeferredValue, useMemo, type ComponentType, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { MIN_ZOOM, scaleAt } from '@/domain/camera/view';
@@ -30,8 +30,17 @@ function useLook(zoom: number): Look {
   );
 }
 
+/** Drawn over the stock, from the planogram's origin. */
+export type Overlay = ComponentType<{ scale: number }>;
+
+interface ElevationProps {
+  zoom: number;
+  nearby: Box;
+  overlay?: Overlay;
+}
+
 /** The front view. It has no size of its own: it grows up and to the right from the planogram's origin. */
-export function Elevation({ zoom, nearby }: { zoom: number; nearby: Box }): ReactElement | null {
+export function Elevation({ zoom, nearby, overlay: Above }: ElevationProps): ReactElement | null {
   const plan = useEditor((state) => state.plan);
   const selectedId = useEditor((state) => state.selection?.id);
   const look = useLook(zoom);
@@ -62,6 +71,7 @@ export function Elevation({ zoom, nearby }: { zoom: number; nearby: Box }): Reac
             labelled={zoom >= MIN_ZOOM}
           />
         ))}
+        {Above && <Above scale={look.scale} />}
         <SelectionFrame scale={look.scale} />
       </View>
     </>
