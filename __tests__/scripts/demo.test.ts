@@ -9,7 +9,9 @@ import { httpClient } from '@/__tests__/support/server';
 import { planWarnings } from '@/domain/analysis';
 import { planOf } from '@/domain/layout';
 import type { PulledTables } from '@/domain/protocol/wire';
+import { dayOf, standingsOf } from '@/domain/publishing';
 import { FIXTURE_TYPES, descriptorOf, TABLE_NAMES } from '@/domain/rows';
+import { differencesOf } from '@/domain/visits';
 
 const ROOT = join(__dirname, '../..');
 const folder = mkdtempSync(join(tmpdir(), 'planogram-demo-'));
@@ -49,7 +51,7 @@ function plansIn({ planograms, segments, fixtures, positions, products }: Pulled
   return planograms.map((planogram) => {
     const own = segments.filter(({ planogramId }) => planogramId === planogram.id);
     const mounted = fixtures.filter(({ segmentId }) => own.some(({ id }) => id === segmentId));
-    const placed = positions.filter(({ fixtureId }) => mounted.some(({ id }) => id === fixtureId));
+    const placed = positions.filter(({ fixtureId, deleted }) => !deleted && mounted.some(({ id }) => id === fixtureId));
     return planOf({ planogram, segments: own, fixtures: mounted, positions: placed, products });
   });
 }
@@ -82,6 +84,12 @@ test('the demo fills a folder of its own once, and keeps it', async () => {
   expect(new Set(tables.fixtures.map(({ type }) => type))).toEqual(new Set(FIXTURE_TYPES));
   const warnings = plansIn(tables).flatMap(planWarnings);
   expect(warnings.map(({ code }) => code)).toEqual(['overflow']);
+
+  const { publishedPlans: plans, assignments, visits, verdicts } = tables;
+  const standings = standingsOf({ plans, assignments, visits, verdicts }, dayOf(new Date()));
+  expect(standings.map(({ state }) => state).sort()).toEqual(['done', 'done', 'due', 'overdue']);
+  expect(visits.map((visit) => differencesOf(visit)?.map(({ kind }) => kind))).toEqual([['facings', 'removed'], []]);
+  expect(tables.attachments.filter(({ parentType }) => parentType === 'position')).toHaveLength(1);
 
   await withDemo(async (url, printed) => {
     expect(printed).not.toContain('Password');

@@ -137,6 +137,22 @@ export const BREAKFAST: Aisle = { name: 'Breakfast', category: 'Grocery', bays: 
 
 export const DRINKS_AND_SNACKS: Aisle = { name: 'Drinks and snacks', category: 'Impulse', bays: [COLD_DRINKS, SNACKS] };
 
+function restocked(bay: Bay, tiers: Record<number, Tier>): Bay {
+  return { ...bay, tiers: bay.tiers.map((old, at) => tiers[at] ?? old) };
+}
+
+/** What the head office has published in place of two aisles. */
+export const NEW_LAYOUTS: Aisle[] = [
+  {
+    ...BREAKFAST,
+    bays: [
+      restocked(CEREAL, { 0: tier('shelf', ['granola']), 1: tier('shelf', ['oatBars']) }),
+      restocked(HOT_DRINKS, { 4: tier('shelf', ['tea'], 2) }),
+    ],
+  },
+  { ...DRINKS_AND_SNACKS, bays: [restocked(COLD_DRINKS, { 2: tier('shelf', ['juice']) }), SNACKS] },
+];
+
 export const HOME_AND_CARE: Aisle = { name: 'Home and care', category: 'Non-food', bays: [CARE, HOUSEHOLD] };
 
 export const LONG_AISLE: Aisle = {

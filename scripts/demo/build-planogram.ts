@@ -33,7 +33,7 @@ const RIM = { pegboard_single: 4, pegboard_multi: 3, bin: 2, chest: 12 };
 
 export type Catalogue = ReadonlyMap<Range, Product[]>;
 
-function accepted(result: EditResult): Accepted {
+export function accepted(result: EditResult): Accepted {
   if (!result.ok) throw new Error(`The demo's layout was refused: ${JSON.stringify(result.refusal)}`);
   return result;
 }

@@ -11,6 +11,7 @@ export async function findLastEdit(
   sql: Sql,
   planogramId: string,
 ): Promise<(EditedRow & { allIds: string }) | undefined> {
+  // Beside a single max(), SQLite takes the plain columns from the row that has it.
   const [found] = await sql.all<EditedRow & { allIds: string }>(
     `WITH
       s AS (SELECT id, updatedAt, doc FROM segments WHERE planogramId = ?),
@@ -21,9 +22,9 @@ export async function findLastEdit(
         UNION ALL SELECT 'fixtures', * FROM f
         UNION ALL SELECT 'positions', id, updatedAt, doc FROM positions WHERE fixtureId IN (SELECT id FROM f)
       )
-    SELECT source AS "table", id AS rowId, max(coalesce(doc ->> 'editedAt', updatedAt)) AS editedAt,
-      doc ->> 'updatedBy' AS updatedBy, group_concat(id) AS allIds
-    FROM items HAVING count(*) > 0`,
+    SELECT source AS "table", id AS rowId, editedAt, doc ->> 'updatedBy' AS updatedBy, group_concat(id) AS allIds,
+      max(editedAt || coalesce(updatedAt, ''))
+    FROM (SELECT *, coalesce(doc ->> 'editedAt', updatedAt) AS editedAt FROM items) HAVING count(*) > 0`,
     [planogramId, planogramId],
   );
   return found;
