@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 
 import { looksLikeCode } from '@/domain/finding';
 import { useLocalQuery, type LocalQuery } from '@/hooks/data/use-local-query';
@@ -12,29 +12,33 @@ const FIRST_PAGE = 6;
 /** Longer than a hardware scanner takes between two keys, so the parts of its code are never searched for. */
 const TYPING_PAUSE_MS = 120;
 
-export interface FindField {
+interface FindField {
   typed: string;
-  sought: Sought;
   type: (text: string) => void;
   /** A code leaves the field empty for the next one, and its answer on screen. */
   enter: (text: string) => void;
 }
 
-export function useFindField(): FindField {
-  const [field, setField] = useState({ typed: '', sought: { text: '', isWhole: false }, isTyping: false });
-  useEffect(() => {
-    if (!field.isTyping) return;
-    const searched = { ...field, sought: { text: field.typed.trim(), isWhole: false }, isTyping: false };
-    const pause = setTimeout(() => setField((now) => (now === field ? searched : now)), TYPING_PAUSE_MS);
-    return () => clearTimeout(pause);
-  }, [field]);
+export function useFindField(last: Sought, seek: (sought: Sought) => void): FindField {
+  const [typed, setTyped] = useState(last.isWhole && looksLikeCode(last.text) ? '' : last.text);
+  const pause = useRef<ReturnType<typeof setTimeout>>(undefined);
+  useEffect(() => () => clearTimeout(pause.current), []);
 
-  function enter(typed: string): void {
-    const text = typed.trim();
-    if (text) setField({ typed: looksLikeCode(text) ? '' : typed, sought: { text, isWhole: true }, isTyping: false });
+  function type(text: string): void {
+    setTyped(text);
+    clearTimeout(pause.current);
+    pause.current = setTimeout(() => seek({ text: text.trim(), isWhole: false }), TYPING_PAUSE_MS);
   }
 
-  return { ...field, type: (typed) => setField(({ sought }) => ({ typed, sought, isTyping: true })), enter };
+  function enter(given: string): void {
+    const text = given.trim();
+    if (text === '') return;
+    setTyped(looksLikeCode(text) ? '' : given);
+    clearTimeout(pause.current);
+    seek({ text, isWhole: true });
+  }
+
+  return { typed, type, enter };
 }
 
 /** Reads only the matches that the user has scrolled to. */
