@@ -6,6 +6,13 @@ import { firebaseFiles } from './scripts/firebase-files';
 const BRAND_BLUE = '#005BFF';
 const PAGE_COLOUR = '#F8FAFC';
 
+/** The scanner's plugin and the picker's write the same two texts, so both are given them. */
+const CAPTURE_PERMISSIONS = {
+  cameraPermission:
+    'The camera scans barcodes, and takes the photos and videos of shelves and products that you attach.',
+  microphonePermission: 'The microphone records the sound of the videos that you attach.',
+};
+
 const appId = process.env.APP_ID ?? 'com.example.planogram';
 const build = Number(process.env.APP_BUILD ?? 1);
 const firebase = firebaseFiles();
@@ -52,11 +59,11 @@ export default {
     'expo-sqlite',
     'expo-background-task',
     ['expo-secure-store', { faceIDPermission: false }],
+    ['expo-camera', CAPTURE_PERMISSIONS],
     [
       'expo-image-picker',
       {
-        cameraPermission: 'The camera takes the photos and videos of shelves and products that you attach.',
-        microphonePermission: 'The microphone records the sound of the videos that you attach.',
+        ...CAPTURE_PERMISSIONS,
         photosPermission: 'Your library is opened so that you can choose photos and videos to attach.',
       },
     ],

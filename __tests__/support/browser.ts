@@ -98,7 +98,7 @@ export async function openDevice(browser: Windows, server: TestServer, options: 
  * Call once in a test file. Each test gets an empty real server that serves the built app, and fails if the
  * browser's console shows an error or a warning.
  */
-export function setUpBrowser() {
+export function setUpBrowser(launch = launchChromium) {
   let browser: Browser;
   let server: TestServer;
   let profiles: { context: BrowserContext; consoleProblems: string[] }[] = [];
@@ -109,7 +109,7 @@ export function setUpBrowser() {
   }
 
   beforeAll(async () => {
-    browser = await launchChromium();
+    browser = await launch();
   });
   afterAll(() => browser.close());
   beforeEach(async () => {

@@ -1,22 +1,32 @@
 import type { ReactElement } from 'react';
-import type { Control } from 'react-hook-form';
+import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
+import { ScanButton } from '@/components/scanning/ScanButton';
 import { FieldRow, FormSize, FormText } from '@/components/ui';
 import type { ProductValues } from '@/hooks/catalogue/use-save-product';
 
 export function ProductFields({ control }: { control: Control<ProductValues> }): ReactElement {
   const { t } = useTranslation();
+  const { field: upc } = useController({ control, name: 'upc' });
   return (
     <>
       <FormText control={control} name="name" label={t('catalogue.fields.name')} />
-      <FormText
-        control={control}
-        name="upc"
-        label={t('catalogue.fields.upc')}
-        hint={t('catalogue.upcHint')}
-        inputMode="numeric"
-      />
+      <FieldRow>
+        <FormText
+          inRow
+          control={control}
+          name="upc"
+          label={t('catalogue.fields.upc')}
+          hint={t('catalogue.upcHint')}
+          inputMode="numeric"
+        />
+        {/* Level with the field, under its label. */}
+        <View className="pt-[26px]">
+          <ScanButton onCode={upc.onChange} />
+        </View>
+      </FieldRow>
       <FormText control={control} name="sku" label={t('catalogue.fields.sku')} autoCapitalize="none" />
       <FieldRow>
         <FormText inRow control={control} name="brand" label={t('catalogue.fields.brand')} />

@@ -1,7 +1,9 @@
+import { useIsFocused } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { withAttachmentsTab } from '@/components/attachments/DetailsTabs';
+import { ProductPlaces } from '@/components/scanning/ProductPlaces';
 import { FormSheet } from '@/components/ui';
 import { productFields, type Product } from '@/domain/rows';
 import { useImageDraft } from '@/hooks/catalogue/use-image-draft';
@@ -22,11 +24,12 @@ interface ProductFormSheetProps {
   onSaved?: (product: Product) => void;
 }
 
-export function ProductFormSheet({ product, onClose, onSaved }: ProductFormSheetProps): ReactElement {
+export function ProductFormSheet({ product, onClose, onSaved }: ProductFormSheetProps): ReactElement | null {
   const { t } = useTranslation();
   const form = useCheckedForm<ProductValues>(productFields, product ?? BLANK);
   const save = useSaveProduct(product?.id);
   const image = useImageDraft(product);
+  const isFocused = useIsFocused();
 
   async function submit(all: ProductValues, touched: Partial<ProductValues>): Promise<void> {
     if (image.busy) throw new Error(t('catalogue.image.stillScaling'));
@@ -43,6 +46,8 @@ export function ProductFormSheet({ product, onClose, onSaved }: ProductFormSheet
     }
   }
 
+  // It makes way for the editor at one of its places, and keeps what was typed.
+  if (!isFocused) return null;
   return (
     <FormSheet
       title={t(product ? 'catalogue.edit' : 'catalogue.add')}
@@ -51,7 +56,14 @@ export function ProductFormSheet({ product, onClose, onSaved }: ProductFormSheet
       onSubmit={submit}
       onClose={onClose}
       frame={product && withAttachmentsTab({ parentType: 'product', parentId: product.id })}
-      footer={product && <DeleteProductButton product={product} onDeleted={onClose} />}
+      footer={
+        product && (
+          <>
+            <ProductPlaces productId={product.id} />
+            <DeleteProductButton product={product} onDeleted={onClose} />
+          </>
+        )
+      }
     >
       <ProductImageField draft={image} />
       <ProductFields control={form.control} />

@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ComponentType, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View, type FlatList } from 'react-native';
 
@@ -18,10 +18,12 @@ interface ProductSearchListProps {
   onRefresh?: () => Promise<unknown>;
 }
 
-function EmptyCatalogue({ hint }: { hint?: string }): ReactElement {
+/** Stands in for a list with nothing in it. */
+export function NoProducts({ typed, hint }: { typed: string; hint?: string }): ReactElement {
   const { t } = useTranslation();
   const mayEdit = useMayEditProducts();
   const isDownloading = useHoldings((holdings) => !holdings.hasCatalogue);
+  if (typed) return <NoMatches query={typed} />;
   if (isDownloading) {
     return (
       <Placeholder
@@ -35,7 +37,7 @@ function EmptyCatalogue({ hint }: { hint?: string }): ReactElement {
   return <Placeholder icon="package" title={t('catalogue.empty.title')} message={message} />;
 }
 
-interface ProductResultsProps extends ProductSearchListProps {
+export interface ProductResultsProps extends ProductSearchListProps {
   results: ReturnType<typeof useProductSearch>;
   /** What a card shows at its right. */
   renderMark?: (product: Product) => ReactElement;
@@ -71,13 +73,16 @@ export function ProductResults({
       onEndReachedThreshold={0.5}
       onRefresh={onRefresh}
       automaticallyAdjustKeyboardInsets
-      ListEmptyComponent={data.typed ? <NoMatches query={data.typed} /> : <EmptyCatalogue hint={emptyHint} />}
+      ListEmptyComponent={<NoProducts typed={data.typed} hint={emptyHint} />}
     />
   );
 }
 
 /** A search bar over the matching products. It fills its parent, which may be a screen or a tall sheet. */
-export function ProductSearchList(props: ProductSearchListProps): ReactElement {
+export function ProductSearchList({
+  Results = ProductResults,
+  ...props
+}: ProductSearchListProps & { Results?: ComponentType<ProductResultsProps> }): ReactElement {
   const { t } = useTranslation();
   const results = useProductSearch();
   const [typed, setTyped] = useState('');
@@ -92,7 +97,7 @@ export function ProductSearchList(props: ProductSearchListProps): ReactElement {
       <View className="px-4">
         <ScanSearchBar label={t('catalogue.search')} value={typed} onChange={search} onCode={search} />
       </View>
-      <ProductResults results={results} {...props} />
+      <Results results={results} {...props} />
     </View>
   );
 }

@@ -6,14 +6,14 @@ import { ScanButton } from './ScanButton';
 import { UnknownCodeSheet } from './UnknownCodeSheet';
 import { UnplacedSheet } from './UnplacedSheet';
 
-/** The editor's scan button, with what follows a scan. `onKeepCode` is given during a visit, and makes a finding. */
-export function EditorScan({ onKeepCode }: { onKeepCode?: (code: string) => unknown }): ReactElement {
+/** The editor's scan button, with what follows a scan. */
+export function EditorScan(): ReactElement {
   const { scan, unplaced, dismiss } = useEditorScan();
   return (
     <>
       <ScanButton quiet onCode={scan} />
       {unplaced?.product && <UnplacedSheet key={unplaced.code} product={unplaced.product} onClose={dismiss} />}
-      {unplaced?.product === null && <UnknownCodeSheet code={unplaced.code} onKeep={onKeepCode} onClose={dismiss} />}
+      {unplaced?.product === null && <UnknownCodeSheet code={unplaced.code} onClose={dismiss} />}
     </>
   );
 }

@@ -8,9 +8,10 @@ import { isValidGtin } from '@/domain/rows';
 import { useFound, type FoundProduct, type Sought } from '@/hooks/scanning/use-find';
 import { useHoldings } from '@/hooks/sync/use-holdings';
 
+import { KeepCodeButton } from './KeepCodeButton';
 import { PlaceRow } from './PlaceRow';
 
-function NothingFound({ text }: { text: string }): ReactElement {
+function NothingFound({ text, storeId }: { text: string; storeId: string }): ReactElement {
   const { t } = useTranslation();
   if (text === '')
     return <Placeholder icon="map-pin" title={t('scanning.prompt')} message={t('scanning.promptHint')} />;
@@ -20,7 +21,9 @@ function NothingFound({ text }: { text: string }): ReactElement {
       icon="help-circle"
       title={t('scanning.unknownCode', { code: text })}
       message={t('scanning.unknownCodeHint')}
-    />
+    >
+      <KeepCodeButton code={text} storeId={storeId} />
+    </Placeholder>
   );
 }
 
@@ -68,7 +71,7 @@ export function FindResults({ storeId, sought }: { storeId: string; sought: Soug
         onEndReached={loadMore}
         onEndReachedThreshold={0.5}
         automaticallyAdjustKeyboardInsets
-        ListEmptyComponent={data && <NothingFound text={text} />}
+        ListEmptyComponent={data && <NothingFound text={text} storeId={storeId} />}
       />
     </>
   );

@@ -1,37 +1,24 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Copy, Notice, Sheet } from '@/components/ui';
+import { Copy, Notice, Sheet } from '@/components/ui';
+import { useEditor } from '@/hooks/editor/use-editor';
 import { useHoldings } from '@/hooks/sync/use-holdings';
-import { showFailure, showToast } from '@/hooks/ui/use-shown-toast';
 
-interface UnknownCodeSheetProps {
-  code: string;
-  onKeep?: (code: string) => unknown;
-  onClose: () => void;
-}
+import { KeepCodeButton } from './KeepCodeButton';
 
-export function UnknownCodeSheet({ code, onKeep, onClose }: UnknownCodeSheetProps): ReactElement {
+export function UnknownCodeSheet({ code, onClose }: { code: string; onClose: () => void }): ReactElement {
   const { t } = useTranslation();
   const hasCatalogue = useHoldings((holdings) => holdings.hasCatalogue);
-
-  async function keep(): Promise<void> {
-    await onKeep?.(code);
-    showToast({ text: t('scanning.kept', { code }) });
-    onClose();
-  }
-
+  const planogram = useEditor(({ plan }) => plan?.planogram);
   return (
     <Sheet title={t('scanning.unknown')} onClose={onClose}>
       <Copy variant="strong">{t('scanning.unknownCode', { code })}</Copy>
-      {hasCatalogue ? (
-        <Copy variant="note" ink="neutral">
-          {t('scanning.unknownCodeHint')}
-        </Copy>
-      ) : (
-        <Notice tone="caution" icon="download-cloud" text={t('scanning.partOfCatalogue')} />
-      )}
-      {onKeep && <Button icon="flag" label={t('scanning.keep')} onPress={() => keep().catch(showFailure)} />}
+      {!hasCatalogue && <Notice tone="caution" icon="download-cloud" text={t('scanning.partOfCatalogue')} />}
+      <Copy variant="note" ink="neutral">
+        {t('scanning.keepHint')}
+      </Copy>
+      {planogram && <KeepCodeButton key={code} code={code} storeId={planogram.storeId} planogramId={planogram.id} />}
     </Sheet>
   );
 }

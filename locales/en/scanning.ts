@@ -34,5 +34,6 @@ export const scanning = {
   replace: 'Put it in place of the selection',
   unknown: 'Unknown code',
   keep: 'Keep as a finding',
-  kept: 'Kept {{code}} as a finding',
+  keepHint: 'A finding tells the managers. It joins your check of this planogram, or starts one.',
+  kept: 'Kept as a finding',
 } as const;
