@@ -99,7 +99,7 @@ test('applying mine asks before it brings back a deleted shelf', async () => {
   });
   const conflict = await reconnectToConflict(mine);
   const question = mine.page.getByRole('alertdialog');
-  await conflict.getByText('It was deleted elsewhere').waitFor();
+  await conflict.getByText('Shelf at 40 cm was deleted elsewhere').waitFor();
 
   await button(conflict, 'Apply mine').tap();
   expect(await question.textContent()).toContain('brings back what was deleted: Shelf');
@@ -112,7 +112,7 @@ test('applying mine asks before it brings back a deleted shelf', async () => {
   await serverHas('positions', a, { deleted: false, facingsWide: 3 });
 });
 
-test('keeping theirs lists what no longer applies, and applying my delete names what else goes', async () => {
+test('keeping theirs can be undone, and applying my delete names what else goes', async () => {
   const { rows, a, b, fixture } = stocked('10x2@0 10x1@20');
   const mine = await seedAndOpen(app, rows);
   const { page } = mine;
@@ -131,8 +131,9 @@ test('keeping theirs lists what no longer applies, and applying my delete names 
 
   await button(conflict, 'Keep theirs').tap();
 
-  expect(await sheet.textContent()).toMatch(/no longer apply.*Mirrored B/);
-  await button(sheet, 'OK').tap();
+  await button(page.getByRole('status'), 'Undo').tap();
+  await conflict.getByText('They changed Facings high: 1 → 2').waitFor();
+  await button(conflict, 'Keep theirs').tap();
   await badgeSays(page, 'Synced');
   await serverHas('positions', b, { xCm: 20 });
 
@@ -205,4 +206,37 @@ test('a store whose code was taken meanwhile is corrected in a form and then acc
     ),
   );
   await badgeSays(page, 'Synced');
+});
+
+test('a double tap decides one card, and the rest are decided at once after one question', async () => {
+  const { rows, a, b, c } = stocked('10x2@0 10x2@20 10x2@40');
+  const mine = await seedAndOpen(app, rows);
+  const { page } = mine;
+  await goOffline(page);
+  for (const id of [a, b, c]) {
+    await mine.selectPosition(id);
+    await button(page, 'Add facing').tap();
+  }
+  await badgeSays(page, '3 pending');
+  await app.server.seed({ positions: rows.positions.map((row) => ({ ...row, facingsWide: 1 })) });
+  await goOnline(page);
+  await badgeSays(page, '3 conflicts');
+  await openStatus(page);
+
+  const { x, y, width, height } = await restingBox(button(page, 'Keep theirs').first());
+  await page.touchscreen.tap(x + width / 2, y + height / 2);
+  await page.waitForTimeout(200);
+  await page.touchscreen.tap(x + width / 2, y + height / 2);
+  await badgeSays(page, '2 conflicts');
+  await button(page, 'Decide several at once').tap();
+  await page.getByText('in these 2 conflicts').waitFor();
+  await button(page, 'Use all of mine').tap();
+
+  await badgeSays(page, 'Synced');
+  for (const [id, facingsWide] of [
+    [a, 1],
+    [b, 3],
+    [c, 3],
+  ] as const)
+    await serverHas('positions', id, { facingsWide });
 });

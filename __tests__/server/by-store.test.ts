@@ -1,5 +1,5 @@
 import { creation, deletion, edit, grouped, outcomes } from '@/__tests__/support/changes';
-import { aPosition, aProduct, aRule, aStockedShelf } from '@/__tests__/support/rows';
+import { aPosition, aProduct, aRowOf, aRule, aStockedShelf } from '@/__tests__/support/rows';
 import { ENGINES, startTestServer, type TestClient, type TestServer } from '@/__tests__/support/server';
 
 describe.each(ENGINES)('sync by store on %s', (engine) => {
@@ -40,6 +40,22 @@ describe.each(ENGINES)('sync by store on %s', (engine) => {
     expect([tables.planograms, tables.fixtures, tables.positions, tables.products].map(idsOf)).toEqual(
       [north.planogram, north.fixture, north.position, north.product].map(({ id }) => [id]),
     );
+  });
+
+  test('a snapshot answers only the planograms that fit its limit, and a page of large rows ends early', async () => {
+    const both = `/sync/planograms?ids=${north.planogram.id},${south.planogram.id}`;
+    expect((await get(manager, `${both}&limit=1`)).ids).toEqual([north.planogram.id]);
+    expect((await get(manager, both)).tables.planograms).toHaveLength(2);
+
+    const visit = {
+      storeId: north.store.id,
+      planogramId: north.planogram.id,
+      kind: 'reset',
+      startedAt: new Date().toISOString(),
+    } as const;
+    await server.seed({ visits: [1, 2, 3].map(() => aRowOf('visits', { ...visit, steps: ' '.repeat(5_000_000) })) });
+    const page = await get(limited, '/sync/pull?tables=visits&limit=100');
+    expect([page.tables.visits.length, page.hasMore]).toEqual([2, true]);
   });
 
   test('a limited user can neither read nor write another store, whatever they ask', async () => {

@@ -112,10 +112,11 @@ export class MemoryServer {
   }
 
   snapshot({ ids, placed }: SnapshotRequest) {
-    return this.reply(
+    const reply = this.reply(
       [...this.rows.values()].filter((entry) => ids.includes(this.enclosing('planograms', entry) ?? entry.row.id)),
       placed,
     );
+    return { ...reply, ids };
   }
 
   async wait(since: string) {

@@ -66,7 +66,7 @@ export const pullRequest = z.object({
 });
 
 export const snapshotRequest = pullRequest
-  .pick({ head: true, live: true, placed: true })
+  .pick({ head: true, live: true, placed: true, limit: true })
   .extend({ ids: listOf(id, MAX_PLANOGRAMS_PER_SNAPSHOT) });
 
 export const waitRequest = pullRequest.pick({ since: true, stores: true });

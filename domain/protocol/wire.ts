@@ -42,8 +42,8 @@ export interface PullRequest {
   placed?: boolean;
 }
 
-export interface SnapshotRequest extends Pick<PullRequest, 'head' | 'live' | 'placed'> {
-  /** Of planograms. */
+export interface SnapshotRequest extends Pick<PullRequest, 'head' | 'live' | 'placed' | 'limit'> {
+  /** Of planograms, or of published layouts. */
   ids: string[];
 }
 
@@ -76,6 +76,8 @@ export interface PullReply extends ServerState {
 /** Whole planograms, as they were at the stamp `newest`. */
 export interface SnapshotReply extends ServerState {
   tables: PulledTables;
+  /** Those of the request's ids that it answers: the first, and as many more as fit in `limit` rows. */
+  ids: string[];
   newest: string;
 }
 

@@ -2,7 +2,7 @@ import { sql, type RawBuilder } from 'kysely';
 
 import { pullRequest } from '@/domain/protocol/requests';
 import { MAX_ROWS_IN_UNPAGED_PULL, type PullReply, type PullRequest } from '@/domain/protocol/wire';
-import { mayUseStore, ROW_FORMAT, type User } from '@/domain/rows';
+import { mayUseStore, MEGABYTE, ROW_FORMAT, type User } from '@/domain/rows';
 import { parseInput, RequestRefusal } from '@/server/request-refusal';
 import { isAnyOf } from '@/server/storage/bulk';
 import { checkHead, timesOf } from '@/server/storage/heads';
@@ -10,6 +10,8 @@ import type { WorkspaceStorage } from '@/server/storage/rows';
 import { EVERY_STORE } from '@/server/storage/save-rows';
 
 import { JOINED_BODIES, PLACED_IDS, replyJson, withPlaced, type JoinedTables } from './tables-json';
+
+const PAGE_BYTES = 8 * MEGABYTE;
 
 export type Reader = Pick<User, 'storeIds'>;
 
@@ -29,7 +31,7 @@ function rowsAfter(
   selection: Selection,
   since: number,
   limit: number,
-  columns: string,
+  columns = 'stamp',
 ): RawBuilder<unknown> {
   const { stores, tables, live } = selection;
   const selected = sql`workspace_id = ${workspace.workspaceId} and stamp > ${since}
@@ -38,14 +40,30 @@ function rowsAfter(
   const first = sql`order by stamp limit ${limit}`;
   if (!stores) return sql`${select} where ${selected} ${first}`;
   const places = [EVERY_STORE, ...stores];
-  const stamps =
-    workspace.engine === 'sqlite'
-      ? sql`select stamp from synced_rows indexed by rows_by_store where ${isAnyOf(workspace, 'store_id', places)} and ${selected} ${first}`
-      : sql`select stamp from unnest(cast(${places} as text[])) as place, lateral (
-          select stamp from synced_rows where store_id = place and ${selected} ${first}) as later ${first}`;
-  if (columns === 'stamp') return stamps;
+  return workspace.engine === 'sqlite'
+    ? sql`${select} indexed by rows_by_store where ${isAnyOf(workspace, 'store_id', places)} and ${selected} ${first}`
+    : sql`select later.* from unnest(cast(${places} as text[])) as place, lateral (
+        ${select} where store_id = place and ${selected} ${first}) as later ${first}`;
+}
+
+/** A page's rows. Some, such as visits, are far larger than others, so a page also ends after `PAGE_BYTES`. */
+function pageRows(
+  workspace: WorkspaceStorage,
+  selection: Selection,
+  since: number,
+  limit: number | undefined,
+): RawBuilder<unknown> {
+  const sized = rowsAfter(
+    workspace,
+    selection,
+    since,
+    limit ?? MAX_ROWS_IN_UNPAGED_PULL,
+    'stamp, octet_length(body) as size',
+  );
+  const stamps = sql`select stamp from (select stamp, sum(size) over (order by stamp) - size as ahead from (${sized}) as sized) as summed
+    ${limit ? sql`where ahead < ${PAGE_BYTES}` : sql``}`;
   const isAmongThem = workspace.engine === 'sqlite' ? sql`in (${stamps})` : sql`= any(array(${stamps}))`;
-  return sql`${select} where workspace_id = ${workspace.workspaceId} and stamp ${isAmongThem}`;
+  return sql`select table_name, stamp, product_id, body from synced_rows where workspace_id = ${workspace.workspaceId} and stamp ${isAmongThem}`;
 }
 
 async function countAfter(
@@ -54,7 +72,7 @@ async function countAfter(
   since: number,
   most: number,
 ): Promise<number> {
-  const later = rowsAfter(workspace, selection, since, most, 'stamp');
+  const later = rowsAfter(workspace, selection, since, most);
   const { rows } = await sql<{ count: number }>`select count(*) as count from (${later}) as later`.execute(
     workspace.db,
   );
@@ -69,6 +87,7 @@ async function checkFitsOneReply(workspace: WorkspaceStorage, selection: Selecti
 
 interface Page extends JoinedTables {
   count: number;
+  bytes: number | null;
   last: number | null;
   newest: number;
   head: string;
@@ -91,17 +110,14 @@ async function readPage(
   selection: Selection,
   request: PullRequest,
   since: number,
-  limit: number,
 ): Promise<Page> {
   const counts = sql`, (select string_agg('"' || store_id || '":' || planograms, ',') from planogram_counts
     where workspace_id = ${workspace.workspaceId} and stamp > ${since}) as counts`;
   const hasCounts = request.stores && (request.tables?.includes('stores') ?? true);
   const { rows } = await sql<Page>`
-    select ${JOINED_BODIES}, count(*) as count, max(stamp) as last, ${vouching(workspace, request.head)}
+    select ${JOINED_BODIES}, count(*) as count, sum(octet_length(body)) as bytes, max(stamp) as last, ${vouching(workspace, request.head)}
       ${request.placed ? sql`, ${PLACED_IDS}` : sql``} ${hasCounts ? counts : sql``}
-    from (${rowsAfter(workspace, selection, since, limit, 'table_name, stamp, product_id, body')}) as page`.execute(
-    workspace.db,
-  );
+    from (${pageRows(workspace, selection, since, request.limit)}) as page`.execute(workspace.db);
   return rows[0] as Page;
 }
 
@@ -113,13 +129,15 @@ export async function pullJson(workspace: WorkspaceStorage, reader: Reader, quer
   const selection = { ...request, stores: storesFor(reader, request.stores) };
   if (!request.limit) await checkFitsOneReply(workspace, selection, since);
 
-  const page = await readPage(workspace, selection, request, since, limit);
+  const page = await readPage(workspace, selection, request, since);
   if (page.seen !== head) await checkHead(workspace, head);
 
   const last = page.last ?? since;
   const isFirst = since === 0;
   const later =
-    page.count < limit ? 0 : await countAfter(workspace, selection, last, isFirst ? Number.MAX_SAFE_INTEGER : 1);
+    page.count < limit && (page.bytes ?? 0) < PAGE_BYTES
+      ? 0
+      : await countAfter(workspace, selection, last, isFirst ? Number.MAX_SAFE_INTEGER : 1);
   const denied = request.stores?.filter((id) => !mayUseStore(reader, id));
   const rest: Omit<PullReply, 'tables'> = {
     cursor: new Date(later > 0 ? last : Math.max(last, page.newest)).toISOString(),

@@ -13,11 +13,27 @@ import { ON_DEMAND } from '@/server/storage/save-rows';
 import { vouching, type Reader } from './pull';
 import { JOINED_BODIES, PLACED_IDS, replyJson, withPlaced, withRows, type JoinedTables } from './tables-json';
 
+const MOST_ROWS = 5000;
+/** A published layout is one row, and as large as a planogram. */
+const FEWEST_ROWS_EACH = 200;
+
 interface Snapshot extends JoinedTables {
   newest: number;
   head: string;
   seen: string | null;
   placedIds: string | null;
+}
+
+async function firstThatFit(workspace: WorkspaceStorage, ids: string[], limit: number): Promise<string[]> {
+  if (ids.length < 2) return ids;
+  const { rows } = await sql<{ id: string; size: number }>`
+    select planogram_id as id, count(*) as size from synced_rows
+    where ${isAnyOf(workspace, 'planogram_id', ids.slice(0, limit / FEWEST_ROWS_EACH + 1))} group by planogram_id`.execute(
+    workspace.db,
+  );
+  const sizes = new Map(rows.map(({ id, size }) => [id, size]));
+  let total = 0;
+  return ids.filter((id, at) => (total += Math.max(FEWEST_ROWS_EACH, sizes.get(id) ?? 0)) <= limit || at === 0);
 }
 
 /** A file outlives what it is attached to, and is found through that row's tombstone. */
@@ -42,7 +58,8 @@ async function withDeletedOwners(workspace: WorkspaceStorage, live: JoinedTables
 
 /** A `SnapshotReply` as JSON. It leaves out planograms that are unknown, or that the caller may not see. */
 export async function snapshotJson(workspace: WorkspaceStorage, { storeIds }: Reader, query: unknown): Promise<string> {
-  const { ids, head, live, placed } = parseInput(snapshotRequest, query);
+  const { head, live, placed, limit = MOST_ROWS, ...request } = parseInput(snapshotRequest, query);
+  const ids = await firstThatFit(workspace, request.ids, Math.min(limit, MOST_ROWS));
   const { rows } = await sql<Snapshot>`
     select ${JOINED_BODIES}, ${vouching(workspace, head)}, ${placed ? PLACED_IDS : sql`null as "placedIds"`}
     from synced_rows where ${isAnyOf(workspace, 'planogram_id', ids)} and ${isOf(workspace)}
@@ -53,6 +70,7 @@ export async function snapshotJson(workspace: WorkspaceStorage, { storeIds }: Re
 
   const tables = live ? await withDeletedOwners(workspace, snapshot) : snapshot;
   const rest: Omit<SnapshotReply, 'tables'> = {
+    ids,
     head: snapshot.head,
     format: ROW_FORMAT,
     newest: new Date(snapshot.newest).toISOString(),

@@ -1,4 +1,12 @@
-import { byTable, descriptorOf, fieldValue, referencesOf, type Row, type TableName } from '@/domain/rows';
+import {
+  byTable,
+  descriptorOf,
+  fieldValue,
+  referencesOf,
+  type FieldValues,
+  type Row,
+  type TableName,
+} from '@/domain/rows';
 
 import { RecordInsert, type SqlRecord } from './record-insert';
 
@@ -10,7 +18,7 @@ function indexedColumnsOf(table: TableName): IndexedColumns {
   const references = [...referencesOf(table), ...(subject ? [subject] : [])];
   return {
     deleted: (row) => row.deleted,
-    ...(search && { search: (row) => search.of({ ...row }) }),
+    ...(search && { search: (row) => search.of(row as object as FieldValues) }),
     ...Object.fromEntries(references.map(({ field }) => [field, (row: Row) => fieldValue(row, field)])),
   };
 }

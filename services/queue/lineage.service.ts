@@ -66,6 +66,8 @@ export class Lineage {
     // A tap on top of a change that was refused a moment ago shares its fate.
     if (!previous && refusal && this.journal.conflicts.has(refusal.entryId))
       return { ...asSeen, after: refusal.changeId };
+    // A pull can bring the device's own change before its acknowledgement does.
+    if (previous && visible?.updatedBy === this.userId) return current;
     return this.onlyOwnChangesSince(key, editStampOf(seen), current.baseUpdatedAt) ? current : asSeen;
   }
 

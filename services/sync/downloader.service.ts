@@ -64,8 +64,8 @@ export class Downloader {
   }
 
   /** A layout never changes, so it can be fetched beside a sync. */
-  async fetchLayouts(ids: string[], signal?: AbortSignal): Promise<void> {
-    await saveLayouts(this.database, ids, await this.link.snapshot({ ids }, signal));
+  async fetchLayouts(ids: readonly string[], signal?: AbortSignal): Promise<void> {
+    await saveLayouts(this.database, await this.snapshot(ids, signal));
   }
 
   async fetchUrgent(): Promise<void> {
@@ -109,7 +109,7 @@ export class Downloader {
     const unlisted = holdings.storeIds.filter((id) => !holdings.stores.get(id)?.isListed);
     if (unlisted.length > 0) return this.listJob(unlisted);
     const missing = this.missingIds();
-    const layouts = holdings.missingLayouts.slice(0, Math.ceil(this.link.rowsPerPage / USUAL_PLANOGRAM_ROWS / 2));
+    const layouts = holdings.missingLayouts;
     if (missing.length === 0 && layouts.length > 0) return (signal) => this.fetchLayouts(layouts, signal);
     // Until the catalogue is here, each planogram brings its products along. It goes first if that would be more.
     if (missing.length > 0 && (owed.length === 0 || this.isCatalogueLarger()))
@@ -178,35 +178,34 @@ export class Downloader {
       );
   }
 
-  private async snapshot(ids: string[], signal?: AbortSignal): Promise<{ ids: string[]; reply: SnapshotReply }> {
-    const placed = !this.database.holdings.hasCatalogue;
-    const reply = await this.link.snapshot({ ids, placed, live: !this.isRecovering }, signal);
+  private async snapshot(ids: readonly string[], signal?: AbortSignal): Promise<SnapshotReply> {
+    const request = {
+      ids: ids.slice(0, MAX_PLANOGRAMS_PER_SNAPSHOT),
+      placed: !this.database.holdings.hasCatalogue,
+      live: !this.isRecovering,
+    };
+    const reply = await this.link.snapshot(request, signal);
     this.rowsFetched += rowCountOf(reply.tables);
-    return { ids, reply };
+    return reply;
   }
 
   private async fetchOpened(id: string): Promise<void> {
-    if (!this.database.holdings.hasPlanogram(id))
-      await saveSnapshot(this.database, [id], (await this.snapshot([id])).reply, true);
-    if (this.database.holdings.hasPlanogram(id)) this.unknown.delete(id);
+    const { database } = this;
+    if (!database.holdings.hasPlanogram(id)) await saveSnapshot(database, await this.snapshot([id]), true);
+    if (database.holdings.hasPlanogram(id)) this.unknown.delete(id);
     else this.unknown.add(id);
     this.opened.delete(id);
-    this.database.feed.announce('download', [], ['holdings']);
+    database.feed.announce('download', [], ['holdings']);
   }
 
   private fetchPlanograms(missing: string[], signal?: AbortSignal): Promise<void> {
-    let rowsEach = USUAL_PLANOGRAM_ROWS;
-    const fetchSome = (): ReturnType<Downloader['snapshot']> => {
-      const count = Math.min(MAX_PLANOGRAMS_PER_SNAPSHOT, Math.max(1, Math.floor(this.link.rowsPerPage / rowsEach)));
-      return this.snapshot(missing.splice(0, count), signal);
-    };
     return readAhead(
-      fetchSome(),
-      ({ ids, reply }) => {
-        rowsEach = Math.max(1, rowCountOf(reply.tables) / ids.length);
-        return missing.length > 0 && !this.shouldYield() ? fetchSome() : null;
+      this.snapshot(missing, signal),
+      ({ ids }) => {
+        missing.splice(0, ids.length);
+        return missing.length > 0 && !this.shouldYield() ? this.snapshot(missing, signal) : null;
       },
-      ({ ids, reply }) => saveSnapshot(this.database, ids, reply, false),
+      (reply) => saveSnapshot(this.database, reply, false),
     );
   }
 }

@@ -54,8 +54,7 @@ export function saveListPage(database: LocalDatabase, storeIds: string[], page: 
 async function deleteOutdated(
   tx: Transaction,
   { journal }: LocalDatabase,
-  ids: string[],
-  { tables, newest }: SnapshotReply,
+  { ids, tables, newest }: SnapshotReply,
 ): Promise<void> {
   const planograms = ids.map((rowId): RowRef => ({ table: 'planograms', rowId }));
   const held = (await selectInside(tx, planograms)).filter(({ updatedAt }) => (updatedAt ?? '') <= newest);
@@ -68,16 +67,11 @@ async function deleteOutdated(
 }
 
 /** `keepsStores`: the user asked for them, so their stores are kept from now on. */
-export function saveSnapshot(
-  database: LocalDatabase,
-  ids: string[],
-  snapshot: SnapshotReply,
-  keepsStores: boolean,
-): Promise<void> {
+export function saveSnapshot(database: LocalDatabase, snapshot: SnapshotReply, keepsStores: boolean): Promise<void> {
   const { journal, holdings } = database;
   return database.connection.transaction('sync', async (tx) => {
     await journal.advance(tx, { head: snapshot.head });
-    await deleteOutdated(tx, database, ids, snapshot);
+    await deleteOutdated(tx, database, snapshot);
     await saveTables(tx, database, snapshot.tables);
     // The user may have removed a store while its rows were on their way.
     const wanted = snapshot.tables.planograms.filter(({ storeId }) => keepsStores || holdings.stores.has(storeId));
@@ -86,10 +80,10 @@ export function saveSnapshot(
   });
 }
 
-export function saveLayouts(database: LocalDatabase, ids: string[], snapshot: SnapshotReply): Promise<void> {
+export function saveLayouts(database: LocalDatabase, snapshot: SnapshotReply): Promise<void> {
   return database.connection.transaction('sync', async (tx) => {
     await saveTables(tx, database, snapshot.tables);
-    await database.holdings.holdLayouts(tx, ids);
+    await database.holdings.holdLayouts(tx, snapshot.ids);
     announce(tx, database, snapshot);
   });
 }

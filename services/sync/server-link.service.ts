@@ -36,10 +36,6 @@ export class ServerLink {
     this.size = new RequestSize(rowsPerPage, ROWS_IN_FIRST_PAGE);
   }
 
-  get rowsPerPage(): number {
-    return this.size.current;
-  }
-
   /** Null until a call has succeeded, and after a failed one, since the server may have been replaced. */
   get format(): number | null {
     return this.knownFormat;
@@ -58,7 +54,7 @@ export class ServerLink {
   }
 
   snapshot(request: SnapshotRequest, signal?: AbortSignal): Promise<SnapshotReply> {
-    return this.measured(this.api.snapshot({ head: this.head, ...request }, signal), signal);
+    return this.measured(this.api.snapshot({ head: this.head, limit: this.size.current, ...request }, signal), signal);
   }
 
   push(request: PushRequest): Promise<PushReply> {

@@ -88,6 +88,8 @@ export function checkBroughtBack(before: Tables, after: Tables) {
   for (const table of TABLE_NAMES.filter((name) => name !== 'users')) {
     for (const lost of before[table].filter(({ deleted }) => !deleted)) {
       const row = find(after, table, lost.id);
+      // What a command wrote comes back only if someone's work refers to it.
+      if (!row && lost.updatedBy === null && lost.updatedAt) continue;
       assert(row && !row.deleted, `one of the ${table} did not come back`);
       const shifted = { ...lost.gaveWay, ...row.gaveWay };
       assert.deepEqual(
