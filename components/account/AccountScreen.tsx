@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -5,6 +6,7 @@ import { SignInAgain } from '@/components/auth/SignInAgain';
 import { UnitsSetting } from '@/components/settings/UnitsSetting';
 import { TeamMenuRows } from '@/components/team/TeamMenuRows';
 import { Panel, ListCard, MenuRow, Screen, ScreenBody } from '@/components/ui';
+import { displayName } from '@/domain/rows';
 import { useSession } from '@/hooks/session/use-session';
 import { useCurrentUser } from '@/hooks/session/use-workspace';
 import { useSyncCounts } from '@/hooks/sync/use-sync-state';
@@ -30,10 +32,23 @@ export function AccountScreen(): ReactElement {
   return (
     <Screen title={t('navigation.account')}>
       <ScreenBody>
-        <ListCard leading="user" title={user.email} subtitle={t(`account.roles.${user.role}`)} />
+        <ListCard
+          leading="user"
+          title={displayName(user)}
+          subtitle={t(`account.roles.${user.role}`)}
+          caption={user.name ? user.email : null}
+        />
         <SignInAgain />
         <UnitsSetting />
         <Panel>
+          {user.role === 'manager' && (
+            <MenuRow
+              icon="trash-2"
+              label={t('history.deleted.title')}
+              hint={t('history.deleted.rowHint')}
+              onPress={() => router.push('/deleted')}
+            />
+          )}
           <TeamMenuRows />
           <MenuRow icon="log-out" label={t('account.signOut')} destructive onPress={leave} />
         </Panel>

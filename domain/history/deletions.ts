@@ -11,6 +11,7 @@ export interface DeletedItem {
   store?: { name: string; deleted: boolean };
   userId: string | null;
   editedAt: string;
+  stamp: string | null;
 }
 
 /** Several planograms and stores that one user deleted in one sitting, from one stamp to another. */

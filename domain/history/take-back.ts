@@ -9,6 +9,7 @@ import {
   referencesIn,
   sameFields,
   asSet,
+  TABLE_NAMES,
   type FieldValues,
   type LookUp,
   type Row,
@@ -28,7 +29,7 @@ export interface TakingBack {
 const PARENTS_FIRST = ['planograms', 'segments', 'fixtures', 'positions'] as const;
 
 function byDepth(one: RowChange, other: RowChange): number {
-  return PARENTS_FIRST.findIndex((table) => table === one.table) - PARENTS_FIRST.findIndex((t) => t === other.table);
+  return TABLE_NAMES.indexOf(one.table) - TABLE_NAMES.indexOf(other.table);
 }
 
 function rowOf(plan: Plan, { table, rowId }: RowRef): Row | null {
@@ -80,8 +81,8 @@ function removals(plan: Plan, addedIds: string[], edits: RowChange[]): RowChange
 function obstacleTo(plan: Plan, changes: RowChange[], held: LookUp): Obstacle | null {
   const outcomes = new Map(changes.map(({ id, after }) => [id, after]));
   const stays = (ref: RowRef): boolean => !!(outcomes.has(ref.rowId) ? outcomes.get(ref.rowId) : rowOf(plan, ref));
-  for (const ref of changes.flatMap(({ table, after }) => referencesIn(table, after))) {
-    if (ref.table === 'products' && !isLive(held(ref))) return 'productGone';
+  for (const ref of changes.flatMap(({ table, after, incidental }) => (incidental ? [] : referencesIn(table, after)))) {
+    if (ref.table === 'products' && !isLive(held(ref) ?? rowOf(plan, ref))) return 'productGone';
     if (ref.table !== 'products' && ref.table !== 'stores' && !stays(ref)) return 'placeGone';
   }
   const segmentIds = [...plan.rows.segments.keys(), ...changes.flatMap((c) => (c.table === 'segments' ? c.id : []))];

@@ -20,15 +20,4 @@ export const analysis = {
   noStockHint: 'Add products to see their share of the shelf.',
   noWarnings: 'No warnings',
   noWarningsHint: 'Everything fits where it is.',
-  recent: {
-    subtitle: 'The last change of each item, newest first',
-    empty: 'No edits yet',
-    emptyHint: 'Changes to this planogram will be listed here.',
-    you: 'You',
-    someone: 'Unknown user',
-    waiting: 'Waiting to sync',
-    deleted: 'Deleted',
-    segment: 'Segment',
-    position: 'Position',
-  },
 } as const;

@@ -54,6 +54,7 @@ export async function readDeleted(workspace: WorkspaceStorage, query: unknown): 
       store: table === 'planograms' ? stores.get(row.storeId) : undefined,
       userId: row.updatedBy,
       editedAt: row.editedAt ?? row.updatedAt,
+      stamp: row.updatedAt,
     })),
     massDeletions: before ? [] : await massDeletionsIn(workspace),
     next: (found.length > limit && page.at(-1)?.row.updatedAt) || null,
