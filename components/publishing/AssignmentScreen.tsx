@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { DifferenceList } from '@/components/differences/DifferenceList';
+import { NotHereYet } from '@/components/sync/NotHereYet';
 import { Button, Copy, Notice, ScreenBody, SectionTitle } from '@/components/ui';
 import { differencesBetween, resetSteps } from '@/domain/compare';
 import type { Plan } from '@/domain/layout';
@@ -12,6 +13,7 @@ import { useWholePlan } from '@/hooks/planograms/use-whole-plan';
 import { useAssignment } from '@/hooks/publishing/use-assignments';
 import { usePublishedLayout } from '@/hooks/publishing/use-published-layout';
 import { useToday } from '@/hooks/publishing/use-today';
+import { useOpenStore } from '@/hooks/stores/use-kept-store';
 import { useStartReset } from '@/hooks/visits/use-start-reset';
 
 import { PlanFrame } from './PlanFrame';
@@ -65,8 +67,7 @@ function AssignmentBody({ task, today }: { task: StoreAssignment; today: string 
   return (
     <ScreenBody footer={hasAction ? <MainAction {...task} /> : undefined}>
       <View className="flex-row flex-wrap items-center gap-2">
-        <StateTag state={state} />
-        {isOpen(state) && <Copy variant="strong">{dueText(plan.dueOn, today)}</Copy>}
+        <StateTag state={state} due={isOpen(state) ? dueText(plan.dueOn, today) : undefined} />
       </View>
       {isOpen(state) && verdict?.note ? (
         <Notice tone="caution" icon="corner-up-left" text={t('publishing.reset.returned', { note: verdict.note })} />
@@ -81,12 +82,19 @@ function AssignmentBody({ task, today }: { task: StoreAssignment; today: string 
 
 /** What one store is to set, to be looked at before the reset changes anything. */
 export function AssignmentScreen({ assignmentId }: { assignmentId: string }): ReactElement {
+  const { t } = useTranslation();
   const today = useToday();
   const query = useAssignment(assignmentId, today);
   const task = query.data;
+  // Its state and its planogram are known only with the rest of its store.
+  const isListed = useOpenStore(task?.assignment.storeId ?? '', !!task);
   return (
     <PlanFrame plan={task?.plan} query={query} parent={task ? `/stores/${task.assignment.storeId}` : '/stores'}>
-      {task && <AssignmentBody task={task} today={today} />}
+      {task && isListed ? (
+        <AssignmentBody task={task} today={today} />
+      ) : (
+        <NotHereYet title={t('keeping.storeAbsent')} />
+      )}
     </PlanFrame>
   );
 }

@@ -16,7 +16,15 @@ export const STATE_LOOKS: Record<AssignmentState, { tone: Tone; icon: IconName }
   replaced: { tone: 'neutral', icon: 'chevrons-right' },
 };
 
-export function StateTag({ state }: { state: AssignmentState }): ReactElement {
+/** `due` is the date in words. It says all there is to say of a plan that is only due. */
+export function StateTag({ state, due }: { state: AssignmentState; due?: string }): ReactElement {
   const { t } = useTranslation();
-  return <Tag {...STATE_LOOKS[state]} label={t(`publishing.states.${state}`)} />;
+  const label = t(`publishing.states.${state}`);
+  if (state === 'due') return <Tag {...STATE_LOOKS.due} label={due ?? label} />;
+  return (
+    <>
+      <Tag {...STATE_LOOKS[state]} label={label} />
+      {due && <Tag icon="calendar" label={due} />}
+    </>
+  );
 }

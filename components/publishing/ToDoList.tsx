@@ -16,12 +16,13 @@ interface TaskCardProps {
   title: string;
   subtitle: string;
   state: AssignmentState;
+  due?: string;
   /** Why the manager returned it. */
   note?: string;
   onPress: () => void;
 }
 
-function TaskCard({ state, note, ...card }: TaskCardProps): ReactElement {
+function TaskCard({ state, due, note, ...card }: TaskCardProps): ReactElement {
   return (
     <ListCard
       {...card}
@@ -38,7 +39,7 @@ function TaskCard({ state, note, ...card }: TaskCardProps): ReactElement {
         ) : null
       }
     >
-      <StateTag state={state} />
+      <StateTag state={state} due={due} />
     </ListCard>
   );
 }
@@ -66,7 +67,8 @@ export function ToDoList({ tasks, today }: { tasks: Task[]; today: string }): Re
       <TaskCard
         key={assignment.id}
         title={plan.name}
-        subtitle={`${t('publishing.toDo.reset', { number: plan.number })} · ${dueText(plan.dueOn, today)}`}
+        subtitle={t('publishing.toDo.reset', { number: plan.number })}
+        due={dueText(plan.dueOn, today)}
         state={state}
         note={verdict?.note}
         onPress={() => router.push(`/published/${plan.id}?assignment=${assignment.id}`)}

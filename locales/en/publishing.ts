@@ -67,7 +67,7 @@ export const publishing = {
     replaced: 'Replaced',
   },
   stores: {
-    all: 'All {{count}}',
+    all: 'All stores ({{count}})',
     choose: 'Choose stores',
     chosen_one: '{{count}} store: {{names}}',
     chosen_other: '{{count}} stores: {{names}}',
@@ -79,7 +79,7 @@ export const publishing = {
     all: 'Show all {{count}}',
     checkAgain: 'Check this shelf again',
     fewer: 'Show fewer',
-    reset: 'Number {{number}}',
+    reset: 'Reset to number {{number}}',
     title: 'To do',
   },
 } as const;

@@ -39,7 +39,7 @@ export const planograms = {
   duplicate: 'Duplicate planogram',
   duplicated: 'Created {{name}} in {{store}}',
   edited: 'Edited {{when}}',
-  editedBy: 'Edited {{when}} by {{name}}',
+  editedBy: 'Edited by {{name}}, {{when}}',
   empty: 'No planograms yet',
   emptyHint: 'Add one with the size of the real shelving.',
   mirror: 'Mirror planogram',

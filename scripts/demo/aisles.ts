@@ -147,10 +147,10 @@ export const NEW_LAYOUTS: Aisle[] = [
     ...BREAKFAST,
     bays: [
       restocked(CEREAL, { 0: tier('shelf', ['granola']), 1: tier('shelf', ['oatBars']) }),
-      restocked(HOT_DRINKS, { 4: tier('shelf', ['tea'], 2) }),
+      restocked(HOT_DRINKS, { 4: tier('shelf', ['compote', 'tea'], 2) }),
     ],
   },
-  { ...DRINKS_AND_SNACKS, bays: [restocked(COLD_DRINKS, { 2: tier('shelf', ['juice']) }), SNACKS] },
+  { ...DRINKS_AND_SNACKS, bays: [restocked(COLD_DRINKS, { 2: tier('shelf', ['cordial', 'juice']) }), SNACKS] },
 ];
 
 export const HOME_AND_CARE: Aisle = { name: 'Home and care', category: 'Non-food', bays: [CARE, HOUSEHOLD] };

@@ -22,7 +22,7 @@ async function resetBreakfast(work: FieldWork, shelves: Shelves): Promise<void> 
   const published = await work.publish(shelves('office', BREAKFAST), {
     storeIds: [harbour.planogram.storeId, maple.planogram.storeId],
     dueOn: inDays(-2),
-    note: 'Granola moves to the top, and tea takes the place of the compote.',
+    note: 'Granola moves to the top, and tea joins the compote.',
   });
   const reset = await work.start(published, harbour);
   const [short, absent] = [placeAt(reset.shelf, 1), placeAt(reset.shelf, 6)];
@@ -43,7 +43,7 @@ async function resetDrinks(work: FieldWork, shelves: Shelves): Promise<void> {
   const published = await work.publish(shelves('office', DRINKS_AND_SNACKS), {
     storeIds: [harbour.planogram.storeId, station.planogram.storeId],
     dueOn: inDays(5),
-    note: 'Juice takes the place of the cordial. Please photograph both bays when you are done.',
+    note: 'The cordial makes room for more juice. Please photograph both bays when you are done.',
   });
   await work.finish(await work.start(published, station), '');
 }
