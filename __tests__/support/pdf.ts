@@ -5,7 +5,7 @@ import type { Browser, Page } from 'playwright-core';
 import type * as Unpdf from 'unpdf';
 
 import { planOf } from '@/domain/layout';
-import { pdfDocument, type PdfOptions } from '@/domain/pdf';
+import { pdfDocument, type PdfOptions, type PdfSource } from '@/domain/pdf';
 import type { PlanogramRows } from '@/domain/rows';
 import type { LengthTerms } from '@/domain/units';
 import { pdfTexts } from '@/hooks/pdf/pdf-texts';
@@ -13,11 +13,16 @@ import { pdfTexts } from '@/hooks/pdf/pdf-texts';
 import { requireOutsideJest } from './outside-jest';
 import { aStore } from './rows';
 
-export function documentOf(rows: PlanogramRows, given: Partial<PdfOptions> = {}, images = new Map<string, string>()) {
+export function documentOf(
+  rows: PlanogramRows,
+  { steps = null, ...given }: Partial<PdfOptions & Pick<PdfSource, 'steps'>> = {},
+  images = new Map<string, string>(),
+) {
   const { units } = i18next.options.interpolation!.defaultVariables as LengthTerms;
-  const plan = planOf(rows);
-  const options: PdfOptions = { images: true, labels: true, list: true, paper: 'A4', ...given };
-  return pdfDocument({ plan, options, units, images, texts: pdfTexts(i18next, plan, aStore(), units, new Date()) });
+  const printed = { plan: planOf(rows), steps, units };
+  const options: PdfOptions = { kind: 'planogram', images: true, labels: true, list: true, paper: 'A4', ...given };
+  const texts = pdfTexts(i18next, { ...printed, store: aStore() }, new Date());
+  return pdfDocument({ ...printed, options, images, texts });
 }
 
 /**

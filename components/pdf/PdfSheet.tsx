@@ -1,26 +1,59 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button, CheckRow, Notice, Pills, Sheet } from '@/components/ui';
-import type { Plan } from '@/domain/layout';
-import { PAPER_NAMES, printedImages, type PdfOptions } from '@/domain/pdf';
-import { useMissingImages } from '@/hooks/catalogue/use-missing-images';
-import { usePdfExport } from '@/hooks/pdf/use-pdf-export';
+import { Button, CheckRow, Copy, Notice, Pills, Sheet } from '@/components/ui';
+import { PAPER_NAMES, PDF_KINDS, type PdfOptions } from '@/domain/pdf';
+import { usePdfExport, type PdfSubject } from '@/hooks/pdf/use-pdf-export';
+import { useHeldAgainst } from '@/hooks/publishing/use-assignments';
+import { usePublishedLayout } from '@/hooks/publishing/use-published-layout';
 
 const OPTIONS = ['images', 'labels', 'list'] as const;
 const PAPER_CHOICES = PAPER_NAMES.map((value) => ({ value, label: value }));
+const SUBJECTS = ['published', 'shelf'] as const;
+const USUAL: PdfOptions = { kind: 'planogram', images: true, labels: true, list: true, paper: 'A4' };
 
-export function PdfSheet({ plan, onClose }: { plan: Plan; onClose: () => void }): ReactElement {
+/** A planogram's reset pack may also be of the published plan that it is held against. */
+export function PdfSheet({ onClose, ...given }: PdfSubject & { onClose: () => void }): ReactElement {
   const { t } = useTranslation();
-  const [options, setOptions] = useState<PdfOptions>({ images: true, labels: true, list: true, paper: 'A4' });
-  const { busy, failure, start } = usePdfExport(plan, onClose);
-  const imageIds = useMemo(() => printedImages(plan).map(({ imageId }) => imageId), [plan]);
-  const missing = useMissingImages(imageIds);
+  const [options, setOptions] = useState(USUAL);
+  const [choice, setChoice] = useState<(typeof SUBJECTS)[number]>('published');
+  const isPack = options.kind === 'pack';
+
+  const held = useHeldAgainst(given.plan.planogram.id);
+  const offered = isPack && !given.published ? held : null;
+  const chosen = choice === 'published' ? offered : null;
+  const { layout, problem, retry } = usePublishedLayout(chosen?.plan.id);
+  const subject = chosen ? layout && { plan: layout.plan, published: chosen.plan, assignment: chosen } : given;
+  const listsChanges = Boolean((chosen ?? given.assignment)?.planogramId);
+
+  const { busy, failure, missingImages, start } = usePdfExport(subject, options, onClose);
   return (
     <Sheet title={t('pdf.title')} subtitle={t('pdf.hint')} onClose={onClose}>
+      <Pills
+        label={t('pdf.kind')}
+        choices={PDF_KINDS.map((value) => ({ value, label: t(`pdf.kinds.${value}`) }))}
+        value={options.kind}
+        onChange={(kind) => setOptions({ ...options, kind })}
+      />
+      {offered && (
+        <Pills
+          label={t('pdf.subject')}
+          choices={SUBJECTS.map((value) => ({
+            value,
+            label: t(`pdf.subjects.${value}`, { number: offered.plan.number }),
+          }))}
+          value={choice}
+          onChange={setChoice}
+        />
+      )}
+      {isPack && (
+        <Copy variant="note" ink="neutral">
+          {t(listsChanges ? 'pdf.packHints.changes' : 'pdf.packHints.whole')}
+        </Copy>
+      )}
       <View>
-        {OPTIONS.map((name) => (
+        {OPTIONS.filter((name) => name !== 'list' || !isPack || listsChanges).map((name) => (
           <CheckRow
             key={name}
             label={t(`pdf.options.${name}`)}
@@ -35,11 +68,16 @@ export function PdfSheet({ plan, onClose }: { plan: Plan; onClose: () => void })
         value={options.paper}
         onChange={(paper) => setOptions({ ...options, paper })}
       />
-      {options.images && missing > 0 && (
-        <Notice tone="caution" icon="image" text={t('pdf.missing', { count: missing })} />
+      {options.images && missingImages > 0 && (
+        <Notice tone="caution" icon="image" text={t('pdf.missing', { count: missingImages })} />
       )}
       {failure !== null && <Notice text={failure} />}
-      <Button label={t('pdf.export')} icon="share" busy={busy} onPress={() => start(options)} />
+      {problem && <Notice text={t(`pdf.problems.${problem}`)} />}
+      {problem ? (
+        <Button label={t('pdf.retry')} kind="outline" icon="refresh-cw" onPress={retry} />
+      ) : (
+        <Button label={t('pdf.export')} icon="share" busy={busy || !subject} onPress={start} />
+      )}
     </Sheet>
   );
 }

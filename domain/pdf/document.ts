@@ -2,10 +2,12 @@ import { walkPositions, type Plan } from '@/domain/layout';
 
 import { drawElevation } from './elevation';
 import { placedProducts } from './images';
-import { listTables } from './list';
+import { listPages } from './list';
 import { element, escaped } from './markup';
 import { pageWidthOn, stylesFor } from './paper';
-import type { Entry, Job, PdfSource } from './types';
+import { segmentPage } from './segment-page';
+import { stepPages } from './step-lists';
+import type { Entry, Job, Page, PdfSource } from './types';
 
 function entriesOf(plan: Plan): Map<string, Entry> {
   return new Map(walkPositions(plan).map((place, at) => [place.position.position.id, { ...place, number: at + 1 }]));
@@ -25,7 +27,7 @@ function imageLibrary({ plan, options, images }: PdfSource): { markup: string; i
   return { markup: element('svg', { class: 'library' }, element('defs', {}, squares)), imageIds };
 }
 
-function page({ plan, texts }: Job, body: string, at: number, count: number): string {
+function page({ plan, texts }: Job, { body, note }: Page, at: number, count: number): string {
   const paragraph = (text: string): string => element('p', {}, escaped(text));
   const content = element(
     'article',
@@ -40,11 +42,17 @@ function page({ plan, texts }: Job, body: string, at: number, count: number): st
     element(
       'footer',
       {},
-      paragraph(at === 0 ? texts.elevationNote : texts.listNote),
+      paragraph(note),
       paragraph(texts.page(at + 1, count)),
     ),
   );
   return element('section', {}, content);
+}
+
+function pagesOf(job: Job): Page[] {
+  const { plan, options, texts } = job;
+  if (options.kind === 'pack') return [...plan.segments.map((segment) => segmentPage(job, segment)), ...stepPages(job)];
+  return [{ body: drawElevation(job), note: texts.elevationNote }, ...(options.list ? listPages(job) : [])];
 }
 
 /** A file name, without its ending, that every system takes. 50 letters of four bytes stay within their 255 bytes. */
@@ -58,10 +66,10 @@ export function documentName(...parts: string[]): string {
 
 /** The HTML that becomes the PDF. It breaks its own pages and refers to nothing outside itself. */
 export function pdfDocument(source: PdfSource): string {
-  const { plan, options, units, texts } = source;
+  const { plan, options, units, texts, steps } = source;
   const { markup, imageIds } = imageLibrary(source);
-  const job: Job = { plan, options, units, texts, imageIds, entries: entriesOf(plan) };
-  const bodies = [drawElevation(job), ...(options.list ? listTables(job) : [])];
+  const job: Job = { plan, options, units, texts, steps, imageIds, entries: entriesOf(plan) };
+  const bodies = pagesOf(job);
   const head = element(
     'head',
     {},

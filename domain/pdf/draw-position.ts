@@ -7,7 +7,9 @@ import type { Entry, Job } from './types';
 
 /** In pixels: smaller facings merge into one, which also bounds the size of the document. */
 const SMALLEST_FACING = 3;
-const NUMBER_FONT = 9;
+const BADGE_FONT = 10;
+/** The most of a position's height that its badges take. */
+const BADGE_SHARE = 0.3;
 
 /** What a facing is drawn as: its picture, a grey box in place of a missing one, or a plain pack. */
 type Look = 'picture' | 'missing' | 'pack';
@@ -45,30 +47,36 @@ function nameAndCode(area: Area): [Area, Area] {
   return [upper, { ...area, y: area.y + upper.height, height: area.height - upper.height }];
 }
 
-/** The number in the top left corner, and below it the name and, for a missing image, the UPC. */
+interface Badges {
+  markup: string;
+  /** What they leave of the position. */
+  rest: Area;
+}
+
+/** A row at the position's foot: its number and, in a reset pack, its facings across. */
+function badges({ options }: Job, { number, position }: Entry, area: Area): Badges {
+  const isPack = options.kind === 'pack';
+  if (!isPack && !options.list) return { markup: '', rest: area };
+  const [name, count] = [String(number), `×${position.position.facingsWide}`];
+  const [left, right] = [tagSize(name, 1), isPack ? tagSize(count, 1).width : 0];
+  const tallest = Math.max(area.height * BADGE_SHARE, Math.min(area.height, 7));
+  const size = Math.min(BADGE_FONT, area.width / (left.width + right), tallest / left.height);
+  const rest = { ...area, height: area.height - size * left.height };
+  const y = area.y + rest.height;
+  const facings = isPack ? tag('count', count, area.x + left.width * size, y, size, 'name') : '';
+  return { markup: tag('badge', name, area.x, y, size) + facings, rest };
+}
+
+/** The name and, for a missing image, the UPC. */
 function lettering({ options, texts }: Job, entry: Entry, area: Area, look: Look): string {
   const [pictured, imageMissing] = [look === 'picture', look === 'missing'];
   const face = faceShown(entry.position.position.orientation);
   const { name, upc } = entry.position.product;
-  const number = String(entry.number);
-  const unit = tagSize(number, 1);
-  const size = options.list
-    ? Math.min(
-        NUMBER_FONT,
-        area.width / unit.width,
-        Math.max(area.height * 0.25, Math.min(area.height, 7)) / unit.height,
-      )
-    : 0;
-  const rest = { ...area, y: area.y + size * unit.height, height: area.height - size * unit.height };
-  const [nameArea, codeArea] = imageMissing ? nameAndCode(rest) : [pictured ? lowerHalf(area) : rest, rest];
+  const [nameArea, codeArea] = imageMissing ? nameAndCode(area) : [pictured ? lowerHalf(area) : area, area];
   const style = { plate: 'plate', mostCutLines: pictured ? 1 : Infinity };
   const text = face === 'front' ? options.labels && name : texts.face(face, name);
   const label = text ? paragraph('dark', text, nameArea, 8, style) : '';
-  return (
-    label +
-    (imageMissing ? code(upc, label ? codeArea : rest) : '') +
-    (options.list ? tag('badge', number, area.x, area.y, size) : '')
-  );
+  return label + (imageMissing ? code(upc, label ? codeArea : area) : '');
 }
 
 function lookOf({ options, imageIds }: Job, { position: { position, product } }: Entry): Look {
@@ -76,7 +84,8 @@ function lookOf({ options, imageIds }: Job, { position: { position, product } }:
   return imageIds.has(product.id) ? 'picture' : 'missing';
 }
 
-export function drawPosition(job: Job, entry: Entry, area: Area): string {
+/** In two layers, so that a bin's wires can pass between them. */
+export function drawPosition(job: Job, entry: Entry, area: Area): { packs: string; letters: string } {
   const { position, product } = entry.position;
   const look = lookOf(job, entry);
   const imageId = look === 'picture' && job.imageIds.get(product.id);
@@ -84,5 +93,6 @@ export function drawPosition(job: Job, entry: Entry, area: Area): string {
     imageId ? embeddedImage(imageId, facing, isPictureRotated(position.orientation)) : rectangle(look, facing),
   );
   const outline = rectangle(positionWarnings(entry.position).length > 0 ? 'flagged' : 'outline', area);
-  return facings.join('') + outline + lettering(job, entry, area, look);
+  const { markup, rest } = badges(job, entry, area);
+  return { packs: facings.join('') + outline, letters: lettering(job, entry, rest, look) + markup };
 }

@@ -1,8 +1,10 @@
-import { walkPositions, type Plan } from '@/domain/layout';
+import { greatest, walkPositions, type Plan } from '@/domain/layout';
 import { imageIdOf, toLength, type Product } from '@/domain/rows';
 
 import { LIST } from './paper';
+import { segmentScale } from './segment-page';
 import { arrange } from './strips';
+import type { PdfKind } from './types';
 
 /** Nearly 300 to the inch, which is all that a printer shows. */
 const DOTS_PER_PIXEL = 3;
@@ -21,8 +23,8 @@ export function placedProducts(plan: Plan): Product[] {
 }
 
 /** The images that the document shows. The more there are, the smaller each prints, which bounds their total size. */
-export function printedImages(plan: Plan): PrintedImage[] {
-  const { scale } = arrange(plan);
+export function printedImages(plan: Plan, kind: PdfKind): PrintedImage[] {
+  const scale = kind === 'pack' ? greatest(plan.segments, segmentScale) : arrange(plan).scale;
   return placedProducts(plan).flatMap((product) => {
     const imageId = imageIdOf(product);
     if (!imageId) return [];

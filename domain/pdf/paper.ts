@@ -18,6 +18,12 @@ export const BODY = { width: PAGE.width - 2 * PAGE.margin, height: PAGE.height -
 
 export const LIST = { headingHeight: 34, rowHeight: 31, imageSize: 26 } as const;
 
+/** A reset pack's lists, whose rows keep each barcode clear of the next. */
+export const STEPS = { titleHeight: 32, headingHeight: 22, rowHeight: 50 } as const;
+
+/** Beside a segment's drawing. */
+export const KEY = { lineHeight: 16, leastWidth: 250 } as const;
+
 /** Narrower paper takes the same pages a little smaller, so a page has one number on every paper. */
 export function pageWidthOn(paper: PaperName): number {
   return Math.round((PAGE.width * PAPERS[paper].width) / PAPERS.A4.width);
@@ -65,7 +71,28 @@ td.image { padding: 0 }
 th.done { padding: 0; text-align: center }
 td.done { outline: 1px solid ${SOFT}; outline-offset: -9px }
 
+h2 { height: ${STEPS.titleHeight}px; padding-top: 9px; font-size: 15px; line-height: 20px }
+.steps th { height: ${STEPS.headingHeight}px }
+.steps td { height: ${STEPS.rowHeight}px; font-size: 12px; line-height: 14px }
+.steps td div { max-height: 45px }
+.steps td .long { -webkit-line-clamp: 5 }
+.steps td.done { outline: 0 }
+.steps td.done::before { content: ''; display: block; width: 14px; height: 14px; margin: auto; border: 1px solid ${SOFT} }
+td.item { font-weight: 700 }
+.barcode { padding: 0; text-align: center }
+.bars { fill: #000 }
+
+.spread { display: flex }
+.spread svg { flex: none }
+.key { flex: 1; min-width: 0; max-width: 440px; padding-left: 20px; line-height: ${KEY.lineHeight}px; white-space: nowrap }
+.key h3 { padding-left: 4px; background: #E5EEFF; font-size: 11px }
+.key p { display: flex; gap: 8px; height: ${KEY.lineHeight}px; box-shadow: inset 0 -1px ${LINE} }
+.key .number { flex: none; min-width: 28px; font-weight: 700 }
+.key .product { flex: 1; overflow: hidden; text-overflow: ellipsis }
+.key .facings { font-weight: 700 }
+
 svg text { text-anchor: middle }
+.name { fill: ${INK}; font-weight: 700 }
 .caption { fill: ${SOFT} }
 .ruler { stroke: ${SOFT}; stroke-width: .6; fill: none }
 .panel { fill: #FFF; stroke: #94A3B8 }
@@ -90,6 +117,7 @@ svg text { text-anchor: middle }
 .missing { fill: #E2E2E2; stroke: #9A9A9A; stroke-width: .4 }
 .outline { fill: none; stroke: #334155; stroke-width: .6 }
 .plate { fill: #FFF; fill-opacity: .9 }
+.count { fill: #FFF; stroke: ${INK}; stroke-width: .5 }
 .badge, .dark { fill: ${INK} }
 .light { fill: #FFF; font-weight: 700 }
 `;

@@ -52,10 +52,10 @@ export function tagSize(text: string, size: number): Pick<Area, 'width' | 'heigh
   return { width: (text.length * LETTER_WIDTH + 0.6) * size, height: size * (LINE_HEIGHT + 0.2) };
 }
 
-/** Light text on a dark plate, whose top left corner is given. */
-export function tag(style: string, text: string, x: number, y: number, size: number): string {
+/** Text on a plate, whose top left corner is given. */
+export function tag(style: string, text: string, x: number, y: number, size: number, ink = 'light'): string {
   const { width, height } = tagSize(text, size);
-  return rectangle(style, { x, y, width, height }, size / 4) + line('light', text, x + width / 2, y + size / 10, size);
+  return rectangle(style, { x, y, width, height }, size / 4) + line(ink, text, x + width / 2, y + size / 10, size);
 }
 
 /** Null when a word is longer than a line. */

@@ -7,6 +7,7 @@ import {
   type PositionSide,
   type ProductDifference,
   type SegmentSide,
+  type Side,
 } from '@/domain/compare';
 import { addressText } from '@/hooks/analysis/address-text';
 
@@ -25,17 +26,22 @@ const MEASURES = ['yCm', 'xCm', 'widthCm', 'heightCm', 'depthCm', 'pegPitchCm'] 
 
 type Build = SegmentSide & Partial<FixtureSide>;
 
-function countsText(side: PositionSide, counts: readonly (typeof COUNTS)[number][]): string {
+type Stance = Omit<PositionSide, keyof Side>;
+
+function countsText(side: Stance, counts: readonly (typeof COUNTS)[number][]): string {
   return counts.map((field) => t(`differences.facings.${field}`, { count: side[field] })).join(', ');
+}
+
+/** "3 wide, 2 deep": what is not the usual single, upright pack is said too. */
+export function stanceText(stance: Stance): string {
+  const counts = COUNTS.filter((field) => field === 'facingsWide' || stance[field] > 1);
+  const face = stance.orientation === 'front' ? [] : [t(`differences.faces.${stance.orientation}`)];
+  return [countsText(stance, counts), ...face].join(', ');
 }
 
 function productChange({ kind, from, to }: ProductDifference, voice: Voice): string {
   if (kind === 'removed') return t(`differences.${voice}.removed`);
-  if (kind === 'added') {
-    const counts = COUNTS.filter((field) => field === 'facingsWide' || to[field] > 1);
-    const face = to.orientation === 'front' ? [] : [t(`differences.faces.${to.orientation}`)];
-    return t(`differences.${voice}.added`, { facings: [countsText(to, counts), ...face].join(', ') });
-  }
+  if (kind === 'added') return t(`differences.${voice}.added`, { facings: stanceText(to) });
   const changed = COUNTS.filter((field) => from[field] !== to[field]);
   const textOf = {
     moved: (side: PositionSide): string => addressText(side.address),

@@ -1,6 +1,20 @@
 export const pdf = {
   title: 'Export PDF',
   hint: 'Landscape. Works without a connection.',
+  kind: 'Document',
+  kinds: { planogram: 'Planogram', pack: 'Reset pack' },
+  subject: 'Plan to set',
+  subjects: { published: 'Published plan {{number}}', shelf: 'Shelf as it stands' },
+  packHints: {
+    changes: 'A page for each segment, then what to remove, move and add, with barcodes.',
+    whole: 'A page for each segment, then all that goes onto an empty shelf, with barcodes.',
+  },
+  problems: {
+    absent: 'The published plan is not on this device yet. Connect, and try again.',
+    unreadable: 'This version of the app cannot read the published plan. Update the app.',
+  },
+  shelfNotHere: 'This store’s planogram is not on this device yet. Connect, and try again.',
+  retry: 'Try again',
   paper: 'Paper',
   options: { images: 'Include images', labels: 'Include labels', list: 'Include the product list' },
   export: 'Export',
@@ -8,7 +22,7 @@ export const pdf = {
   failed: 'The PDF could not be made: {{reason}}',
   missing_one: '{{count}} image is not on this device yet. It prints as a grey box with the UPC.',
   missing_other: '{{count}} images are not on this device yet. They print as grey boxes with the UPC.',
-  tooLarge: 'The images are too large for one PDF. Export it without images.',
+  tooLarge: 'This is too much for one PDF. Export it without images or without the product list.',
 
   facings_one: '{{count}} facing',
   facings_other: '{{count}} facings',
@@ -18,6 +32,25 @@ export const pdf = {
     'Front view to scale, with heights in {{unitName}}. Red hatching is overflow or overlap, grey hatching an obstruction, and a dashed outline is a warning.',
   listNote:
     'Segment by segment, from the top down. Shelves are counted from the floor, and peg holes from the top left. Lengths are in {{unitName}}.',
+  segmentNote:
+    'Shelves are counted from the floor. A dark badge is the product’s number in the lists, and ×3 means three facings across.',
+  stepsNote:
+    'Work through the lists in order. A place is where the product ends up or, in the remove list, where it stands now.',
+  due: 'Due {{date}}',
+  unchanged: 'Nothing to change',
+  steps_one: '{{count}} step',
+  steps_other: '{{count}} steps',
+  length: '{{cm, length}}',
+  lists: {
+    fixtures: 'Fixtures',
+    remove: 'Remove',
+    move: 'Move',
+    add: 'Add',
+    facings: 'Facings and turns',
+    all: 'All products',
+  },
+  listTitle: '{{name}} ({{count}})',
+  listContinued: '{{name}}, continued',
   unitNames: { cm: 'centimetres', in: 'inches' },
   segment: 'Segment {{number}} · {{width, length}}',
   orientations: { front: '', front90: 'Front 90°', side: 'Side', side90: 'Side 90°', top: 'Top', top90: 'Top 90°' },
@@ -36,5 +69,8 @@ export const pdf = {
     high: 'High',
     deep: 'Deep',
     notes: 'Warnings',
+    item: 'Item',
+    change: 'What to do',
+    barcode: 'Barcode',
   },
 } as const;

@@ -1,5 +1,4 @@
-import type { Plan } from '@/domain/layout';
-import { printedImages, type PrintedImage } from '@/domain/pdf';
+import type { PrintedImage } from '@/domain/pdf';
 import type { MediaService } from '@/services/media/media.service';
 
 import { inlineImage } from './inline-image.adapter';
@@ -8,7 +7,7 @@ import { inlineImage } from './inline-image.adapter';
 const AT_ONCE = 8;
 
 /** Resolves with data URIs by product id, of the images that are on the device and can be read. */
-export type ImageInliner = (plan: Plan, signal?: AbortSignal) => Promise<Map<string, string>>;
+export type ImageInliner = (images: readonly PrintedImage[], signal?: AbortSignal) => Promise<Map<string, string>>;
 
 /** The inliner scales each image once, so an early call makes a later one quick. */
 export function createImageInliner({ files, folder }: MediaService): ImageInliner {
@@ -23,9 +22,9 @@ export function createImageInliner({ files, folder }: MediaService): ImageInline
     return image;
   }
 
-  return async (plan, signal) => {
+  return async (images, signal) => {
     const inlined = new Map<string, string>();
-    const waiting = printedImages(plan);
+    const waiting = [...images];
     async function work(): Promise<void> {
       for (let next = waiting.pop(); next && !signal?.aborted; next = waiting.pop()) {
         const image = await inline(next);
