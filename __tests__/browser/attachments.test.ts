@@ -99,7 +99,7 @@ test("a colleague sees a shelf's files on the planogram, keeps what they opened,
 
   const manager = (await openEditor(app, rows.planogram.id, { viewport: TABLET })).page;
   await button(manager, 'More').tap();
-  await button(manager, 'Recent edits').tap();
+  await button(manager, 'History').tap();
   await fileIs(manager, 'aisle.webm', 'Uploaded');
   await button(manager, 'Delete shelf.jpg').tap();
   await button(manager.getByRole('alertdialog'), 'Delete').tap();

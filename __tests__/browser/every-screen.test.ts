@@ -15,7 +15,7 @@ const TOURS = {
   editor: [
     ['Add fixture', 'Close', 'Add product', 'Close', 'PDF', 'Close', 'Highlight', 'New rule', 'Close', 'Close'],
     ['More', 'Planogram details', 'Attachments', 'Close', 'More', 'Analysis', 'Warnings', 'Close'],
-    ['More', 'Recent edits', 'Close', '1 over', 'Details', 'Close', 'Actions', 'Delete fixture', 'Cancel'],
+    ['More', 'History', 'Close', '1 over', 'Details', 'Close', 'Actions', 'Delete fixture', 'Cancel'],
     ['Select its segment', 'Actions', 'Details', 'Close', 'Clear selection', 'Walk the shelves'],
     [
       'Facings wide',

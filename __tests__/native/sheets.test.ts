@@ -61,7 +61,7 @@ test('the analysis and the recent edits open', async () => {
   expect(await screen.findByTestId('share')).toHaveTextContent(/Acme.*100%/);
   await press('Close');
   await press('More');
-  await press('Recent edits');
+  await press('History');
   expect(await screen.findByText(product.name)).toBeOnTheScreen();
 });
 

@@ -45,17 +45,12 @@ export function EditorMenu(): ReactElement {
         />
         <MenuRow
           icon="clock"
-          label={t('editor.recentEdits')}
-          hint={t('editor.menuHints.recentEdits')}
-          onPress={() => openSheet('recentEdits')}
+          label={t('history.title')}
+          hint={t('history.menuHint')}
+          onPress={() => openSheet('history')}
         />
         {hasPublishedPlan && (
-          <MenuRow
-            icon="git-pull-request"
-            label={t('visits.differences')}
-            hint={t('visits.differencesHint')}
-            onPress={compare}
-          />
+          <MenuRow icon="eye" label={t('visits.differences')} hint={t('visits.differencesHint')} onPress={compare} />
         )}
         <MenuRow
           icon="layers"

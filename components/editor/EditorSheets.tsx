@@ -1,12 +1,12 @@
 import { Fragment, type ReactElement } from 'react';
 
 import { AnalysisSheet } from '@/components/analysis/AnalysisSheet';
-import { RecentEditsSheet } from '@/components/analysis/RecentEditsSheet';
 import { ActionsSheet } from '@/components/editor-sheets/ActionsSheet';
 import { AddFixtureSheet } from '@/components/editor-sheets/AddFixtureSheet';
 import { DetailsSheet } from '@/components/editor-sheets/DetailsSheet';
 import { ReplaceProductSheet } from '@/components/editor-sheets/ReplaceProductSheet';
 import { HighlightSheet } from '@/components/highlights/HighlightSheet';
+import { HistorySheet } from '@/components/history/HistorySheet';
 import { PdfSheet } from '@/components/pdf/PdfSheet';
 import { NoteSheet } from '@/components/visits/NoteSheet';
 import { StepsSheet } from '@/components/visits/StepsSheet';
@@ -34,7 +34,7 @@ const SHEETS: Partial<Record<SheetName, ReactElement>> = {
   position: <PositionSheet />,
   highlight: <HighlightSheet />,
   analysis: <AnalysisSheet />,
-  recentEdits: <RecentEditsSheet />,
+  history: <HistorySheet />,
   pdf: <OpenPlanPdf />,
   count: <CountSheet />,
   steps: <StepsSheet />,
@@ -42,7 +42,7 @@ const SHEETS: Partial<Record<SheetName, ReactElement>> = {
 };
 
 /** These hold nothing typed, so they can be drawn anew when the units change. */
-const REPORTS: SheetName[] = ['analysis', 'recentEdits', 'position', 'steps'];
+const REPORTS: SheetName[] = ['analysis', 'history', 'position', 'steps'];
 
 export function EditorSheets(): ReactElement | null {
   const name = useEditor((state) => state.sheet);

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { Pressable } from 'react-native';
 
-import { CardList, Icon, ListCard, Sheet } from '@/components/ui';
+import { CardList, Copy, Icon, ListCard, Sheet } from '@/components/ui';
 import type { Difference } from '@/domain/compare';
 import { differenceWords } from '@/hooks/differences/words';
 import { closeSheet } from '@/hooks/editor/use-editor';
@@ -37,12 +37,11 @@ function StepCard({ step, difference }: { step: number; difference: Difference }
   );
   const picture = <DifferencePicture difference={difference} size={48} />;
   return (
-    <ListCard title={subject} subtitle={change} caption={place} leading={picture} trailing={box} onPress={show}>
-      {mark && mark !== 'done' && (
-        <View className="flex-row">
-          <MarkTag subjectKey={step} />
-        </View>
-      )}
+    <ListCard title={subject} subtitle={change} leading={picture} trailing={box} onPress={show}>
+      <Copy variant="caption" ink="neutral">
+        {place}
+      </Copy>
+      {mark !== 'done' && <MarkTag subjectKey={step} />}
     </ListCard>
   );
 }

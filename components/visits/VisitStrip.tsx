@@ -83,12 +83,7 @@ function Strip({ isVisiting, showsDifferences }: Record<'isVisiting' | 'showsDif
       <Progress />
       {hasSteps && <IconButton icon="list" label={t('visits.steps')} onPress={() => openSheet('steps')} />}
       {hasPlan && (
-        <IconButton
-          icon="git-pull-request"
-          kind={showsDifferences ? 'tinted' : 'quiet'}
-          label={toggleLabel}
-          onPress={toggle}
-        />
+        <IconButton icon="eye" kind={showsDifferences ? 'tinted' : 'quiet'} label={toggleLabel} onPress={toggle} />
       )}
       {hasVisit ? (
         <Button kind="tinted" label={t('visits.finish')} onPress={() => openSheet('finish')} />

@@ -22,7 +22,13 @@ function PlannedTag({ positionId }: { positionId: string }): ReactElement | null
   return differs && planned ? <Tag tone="caution" label={t('visits.planned', { n: planned })} /> : null;
 }
 
-function WalkHeading({ positionId }: { positionId: string }): ReactElement | null {
+interface WalkBarProps {
+  positionId: string;
+  /** Beside the drawing, where the buttons hang under the heading and a longer name must not move them. */
+  expanded: boolean;
+}
+
+function WalkHeading({ positionId, expanded }: WalkBarProps): ReactElement | null {
   const product = useEditor((state) => selectedPlace(state)?.position?.product);
   const where = useEditor((state) => {
     const place = selectedPlace(state);
@@ -30,16 +36,21 @@ function WalkHeading({ positionId }: { positionId: string }): ReactElement | nul
   });
   if (!product) return null;
   return (
-    <View testID="walk-heading" className="min-h-20 justify-center">
+    <View testID="walk-heading" className={`justify-center ${expanded ? 'min-h-32' : 'min-h-20'}`}>
       <View className="flex-row items-center gap-2">
-        <ProductImage product={product} size={52} />
+        <View className="h-14 w-14 items-center">
+          <ProductImage product={product} size={52} />
+          {/* It takes no room, so − and + stay where they are as it comes and goes. */}
+          <View className="absolute -left-2 -right-2 bottom-0 items-center">
+            <PlannedTag positionId={positionId} />
+          </View>
+        </View>
         <View className="flex-1">
           <Copy variant="label">{product.name}</Copy>
           <View className="min-h-6 flex-row flex-wrap items-center gap-x-2">
             <Copy variant="caption" ink="neutral">
               {product.upc}
             </Copy>
-            <PlannedTag positionId={positionId} />
             <MarkTag subjectKey={positionId} />
           </View>
         </View>
@@ -52,10 +63,10 @@ function WalkHeading({ positionId }: { positionId: string }): ReactElement | nul
 }
 
 /** The facings bar during a visit: it says which pack is meant, and takes the marks. */
-export function WalkBar({ positionId, expanded }: { positionId: string; expanded: boolean }): ReactElement {
+export function WalkBar({ positionId, expanded }: WalkBarProps): ReactElement {
   return (
     <View className="gap-2">
-      <FacingsBar expanded={expanded} heading={<WalkHeading positionId={positionId} />} />
+      <FacingsBar expanded={expanded} heading={<WalkHeading positionId={positionId} expanded={expanded} />} />
       <MarkButtons subjectKey={positionId} positionId={positionId} isStock />
     </View>
   );

@@ -1,4 +1,4 @@
-import { added, removed, singleChange, updated, type ChangeSet, type NewId } from '@/domain/editing';
+import { added, removed, changeSet, updated, type ChangeSet, type NewId, type RowChange } from '@/domain/editing';
 import { newRow, type Fields, type Finding } from '@/domain/rows';
 
 /** A position or a step has at most one of these. */
@@ -36,13 +36,17 @@ export function photoIdsIn(findings: readonly Pick<Finding, 'kind' | 'text'>[]):
   return findings.flatMap(({ kind, text }) => (kind === 'photo' ? text : []));
 }
 
+function changing(change: RowChange): ChangeSet {
+  return changeSet({ verb: change.after ? 'mark' : 'unmark', table: 'findings', rowId: change.id }, [change]);
+}
+
 export function noting(visitId: string, draft: FindingDraft, newId: NewId): ChangeSet {
   const blank = { positionId: null, productId: null, step: null, name: '', place: '', text: '' };
-  return singleChange(added('findings', newRow<'findings'>(newId(), { ...blank, ...draft, visitId })));
+  return changing(added('findings', newRow<'findings'>(newId(), { ...blank, ...draft, visitId })));
 }
 
 export function dropping(finding: Finding): ChangeSet {
-  return singleChange(removed('findings', finding));
+  return changing(removed('findings', finding));
 }
 
 /** Puts `mark` in place of the one that the subject has among `findings`. Null takes that back. */
@@ -56,5 +60,5 @@ export function marking(
   const held = findings.find((finding) => isMark(finding) && keyOf(finding) === keyOf(subject));
   if (!mark) return held ? [dropping(held)] : [];
   if (!held) return [noting(visitId, { ...subject, kind: mark }, newId)];
-  return [singleChange(updated('findings', held, { kind: mark }))];
+  return [changing(updated('findings', held, { kind: mark }))];
 }

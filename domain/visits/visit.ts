@@ -1,5 +1,5 @@
 import { differencesSchema, type Difference } from '@/domain/compare';
-import { added, singleChange, updated, type ChangeSet } from '@/domain/editing';
+import { added, changeSet, updated, type ChangeSet } from '@/domain/editing';
 import { newRow, type Fields, type Visit } from '@/domain/rows';
 
 type Opening = Pick<Fields<'visits'>, 'storeId' | 'planogramId' | 'assignmentId' | 'kind'> & Partial<Fields<'visits'>>;
@@ -10,13 +10,13 @@ export function newVisit(id: string, now: Date, opening: Opening): Visit {
 }
 
 export function starting(visit: Visit): ChangeSet {
-  return singleChange(added('visits', visit));
+  return changeSet({ verb: 'start', table: 'visits', rowId: visit.id }, [added('visits', visit)]);
 }
 
 /** `differences` is null if there is no published plan, or no planogram any more. */
 export function finishing(visit: Visit, now: Date, note: string, differences: Difference[] | null): ChangeSet {
   const report = { finishedAt: now.toISOString(), note, differences: differences && JSON.stringify(differences) };
-  return singleChange(updated('visits', visit, report));
+  return changeSet({ verb: 'finish', table: 'visits', rowId: visit.id }, [updated('visits', visit, report)]);
 }
 
 function readDifferences(text: string | null): Difference[] | null {

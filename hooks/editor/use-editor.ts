@@ -30,11 +30,11 @@ export function select(selection: ItemRef | null): void {
 }
 
 /** A visit always looks closely. */
-export function selectAndReveal(item: ItemRef): void {
+export function selectAndReveal(item: ItemRef, isClose = false): void {
   currentEditor.setState(({ isVisiting }) => ({
     selection: item,
     step: null,
-    reveal: { ...item, isClose: isVisiting },
+    reveal: { ...item, isClose: isClose || isVisiting },
   }));
 }
 

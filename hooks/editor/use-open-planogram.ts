@@ -38,7 +38,7 @@ export function useOpenPlanogram(planogramId: string, itemId?: string): EditorSt
   useEffect(() => {
     const { plan } = editorState();
     const item = status === 'ready' && plan && itemId && itemWithId(plan, itemId);
-    if (item) selectAndReveal(item);
+    if (item) selectAndReveal(item, true);
   }, [status, itemId]);
 
   if (isHere) return status;

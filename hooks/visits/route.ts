@@ -17,7 +17,7 @@ function show(stop: SubjectKey): void {
   else selectAndReveal({ kind: 'position', id: stop });
 }
 
-/** The next step or position after `from` that has no mark. Without `from`, the first step, or else position. */
+/** The next step after a step, or position after a position, that has no mark. Without `from`, the first position. */
 function nextStop(from: SubjectKey | null): SubjectKey | null {
   const { plan } = editorState();
   const { steps, marks } = visitState();
@@ -35,7 +35,7 @@ export function goOnFrom(from: SubjectKey): void {
 }
 
 /** Where the user stopped: a reset's steps come before the walk. Null once all is marked. */
-export function resumeStop(): SubjectKey | null {
+function resumeStop(): SubjectKey | null {
   const marked = visitState().findings.flatMap((finding) => {
     const key = keyOf(finding);
     return key !== null && visitState().marks.get(key) === finding.kind ? key : [];

@@ -1,6 +1,6 @@
 import { t } from 'i18next';
 
-import { keyOf, type Mark, type Subject } from '@/domain/visits';
+import { keyOf, type Mark, type Subject, type SubjectKey } from '@/domain/visits';
 import { placeText } from '@/hooks/analysis/places';
 import { differenceWords } from '@/hooks/differences/words';
 import { sayNotSaved } from '@/hooks/editor/say-not-saved';
@@ -10,6 +10,7 @@ import { showToast } from '@/hooks/ui/use-shown-toast';
 import { playHaptic } from '@/services/editor/haptics.adapter';
 import { addFinding, dropFinding, ensureVisit, setMark } from '@/services/visits/findings.service';
 import { finishVisit } from '@/services/visits/finish.service';
+import { showMark } from '@/services/visits/visit.state';
 import type { Site } from '@/services/visits/visits.queries';
 
 import { goOnFrom } from './route';
@@ -33,7 +34,7 @@ export function shownSubject(): Subject {
   return { positionId: position.id, productId: product.id, name: product.name, place: placeText(state.plan, place) };
 }
 
-export function openSite(): Site {
+function openSite(): Site {
   const planogram = editorState().plan?.planogram;
   if (!planogram) throw new Error(t('editor.missing'));
   return { storeId: planogram.storeId, planogramId: planogram.id };
@@ -54,13 +55,17 @@ interface Marks {
 export function useMarks(): Marks {
   const { database } = useWorkspace();
 
+  function save(key: SubjectKey, subject: Subject, kind: Mark | null): void {
+    showMark(key, kind, setMark(database, openSite(), subject, kind)).catch(sayNotSaved);
+    playHaptic('tick');
+  }
+
   function mark(kind: Mark): void {
     const subject = shownSubject();
     const key = keyOf(subject);
     if (key === null) return;
     const isTakenBack = kind !== 'done' && visitState().marks.get(key) === kind;
-    setMark(database, openSite(), subject, isTakenBack ? null : kind).catch(sayNotSaved);
-    playHaptic('tick');
+    save(key, subject, isTakenBack ? null : kind);
     if (!isTakenBack) goOnFrom(key);
   }
 
@@ -71,7 +76,8 @@ export function useMarks(): Marks {
 
   async function finish(text: string): Promise<void> {
     const { visitId } = visitState();
-    if (visitId) await finishVisit(database, visitId, text);
+    if (!visitId) throw new Error(t('visits.noneOpen'));
+    await finishVisit(database, visitId, text);
     showToast({ text: t('visits.finished') });
   }
 
@@ -79,8 +85,7 @@ export function useMarks(): Marks {
     mark,
     note,
     finish,
-    tick: (step, isDone) =>
-      void setMark(database, openSite(), stepSubject(step), isDone ? 'done' : null).catch(sayNotSaved),
+    tick: (step, isDone) => save(step, stepSubject(step), isDone ? 'done' : null),
     begin: () => void ensureVisit(database, openSite()).catch(sayNotSaved),
     drop: (findingId) => void dropFinding(database, findingId).catch(sayNotSaved),
   };

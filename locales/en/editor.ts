@@ -33,12 +33,10 @@ export const editor = {
   details: 'Details',
   planogramDetails: 'Planogram details',
   analysis: 'Analysis',
-  recentEdits: 'Recent edits',
   menuHints: {
     details: 'With its photos and files',
     planogramDetails: 'Name, status, size, photos and files',
     analysis: 'Space, share of shelf and warnings',
-    recentEdits: 'Who changed what, and when',
     fillDepth: 'Every position, as deep as its fixture holds',
   },
   actions: 'Actions',

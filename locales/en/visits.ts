@@ -46,6 +46,7 @@ export const visits = {
   findingCount_one: '{{count}} finding',
   findingCount_other: '{{count}} findings',
   finishNote: 'Note for the manager',
+  noneOpen: 'No visit is open. If the badge shows a conflict, it waits there.',
   finished: 'Visit finished. It goes out with the next sync.',
   open_one: '{{count}} step is not ticked off.',
   open_other: '{{count}} steps are not ticked off.',

@@ -13,7 +13,7 @@ export type SheetName =
   | 'highlight'
   | 'pdf'
   | 'analysis'
-  | 'recentEdits'
+  | 'history'
   | 'menu'
   | 'position'
   | 'count'

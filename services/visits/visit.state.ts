@@ -79,6 +79,30 @@ export async function selectOpenVisit(
   return { ...against, visitId: visit.id, isReset: visit.kind === 'reset', steps, findings, marks: marksIn(findings) };
 }
 
+const unsavedMarks = new Set<{ key: SubjectKey; mark: Mark | null }>();
+
+function withUnsaved(saved: OpenVisit['marks']): OpenVisit['marks'] {
+  const marks = new Map(saved);
+  for (const { key, mark } of unsavedMarks) {
+    if (mark) marks.set(key, mark);
+    else marks.delete(key);
+  }
+  return marks;
+}
+
+/** Shows a mark while it is `saving`, so that a quick walk never comes round to it again. A failure takes it away. */
+export async function showMark(key: SubjectKey, mark: Mark | null, saving: Promise<void>): Promise<void> {
+  const unsaved = { key, mark };
+  unsavedMarks.add(unsaved);
+  currentVisit.setState(({ marks }) => ({ marks: withUnsaved(marks) }));
+  try {
+    await saving.finally(() => unsavedMarks.delete(unsaved));
+  } catch (error) {
+    currentVisit.setState(({ findings }) => ({ marks: withUnsaved(marksIn(findings)) }));
+    throw error;
+  }
+}
+
 /** Keeps `currentVisit` up to date, until the returned function is called. */
 export function followVisit(
   database: LocalDatabase,
@@ -89,7 +113,7 @@ export function followVisit(
   const stop = watchQuery(database, query, TOPICS, {
     error: observer.error,
     next(visit) {
-      currentVisit.setState(visit);
+      currentVisit.setState({ ...visit, marks: withUnsaved(visit.marks) });
       observer.next(visit);
     },
   });

@@ -30,7 +30,7 @@ test('the analysis follows offline edits, and recent edits say who changed an it
   await page.getByTestId('facings-count').waitFor({ state: 'detached' });
   await editor.says('fixture-fit', 'Over by 30 cm');
 
-  await open('Recent edits');
+  await open('History');
   await eventually(async () =>
     expect((await texts('recent-edit')).slice(0, 2)).toEqual([
       expect.stringMatching(/ASegment 1, shelf 1, 1st from leftWaiting to sync · You$/),
@@ -53,7 +53,7 @@ test('the analysis follows offline edits, and recent edits say who changed an it
   await page.getByRole('alert').waitFor({ state: 'detached' });
   await page.getByLabel('Name').fill('Brunch');
   await button(page, 'Save').tap();
-  await open('Recent edits');
+  await open('History');
   await page.getByTestId('recent-edit').getByText('Brunch').tap();
   expect(await page.getByLabel('Name').inputValue()).toBe('Brunch');
 });

@@ -81,7 +81,7 @@ test('a walk is readable, shows the planned count, resumes, and goes on after a 
   await button(page, 'Walk the shelves').tap();
   await says('visit-place', '1 of 3');
   await says('zoom-level', '100%');
-  await heading(/Oats.*Plan: 3.*Segment 1, shelf 1, 1st from left/);
+  await heading(/Plan: 3.*Oats.*Segment 1, shelf 1, 1st from left/);
   expect(await seriousAxeViolations(page)).toEqual([]);
   await button(page, 'Add facing').tap();
   await page.getByText('Plan: 3').waitFor({ state: 'detached' });

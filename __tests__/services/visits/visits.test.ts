@@ -69,6 +69,12 @@ test('a reset makes the shelf equal to the plan, keeps what stays, and reports w
   expect((await me.visit()).steps.map(({ kind }) => kind)).toEqual(['removed', 'added', 'facings']);
   await me.edit('positions', world.shelf.positions[0].id, { facingsWide: 2 });
   await me.finish('One facing short');
+  expect((await me.pending()).map(({ verb, item }) => `${verb} ${item.name}`)).toEqual([
+    'reset Cereal',
+    'start Cereal',
+    'edit Oats',
+    'finish Cereal',
+  ]);
   await me.sync();
 
   const [visit, ...others] = await server.liveRows('visits');

@@ -1,1 +1,0 @@
-export { HistorySheet as RecentEditsSheet } from '@/components/history/HistorySheet';
