@@ -5,6 +5,7 @@ import { dayOf } from '@/domain/publishing';
 import { writeRows } from '@/server/storage/locked-clock';
 
 import { badgeSays, button, goOffline, goOnline, seriousAxeViolations, setUpBrowser, shown } from '../support/browser';
+import { catchPrints } from '../support/pdf';
 import { aPlanogram, aStockedShelf, aStore } from '../support/rows';
 
 const app = setUpBrowser();
@@ -62,6 +63,10 @@ test('forty stores take eight steps, offline, and a store then resets from its t
   await field.getByRole('img', { name: /Breakfast/ }).waitFor();
   await field.getByText('Starting the reset creates one').waitFor();
   expect(await seriousAxeViolations(field)).toEqual([]);
+  const nextPrint = await catchPrints(field);
+  await button(field, 'Print reset pack').tap();
+  await button(field, 'Export').tap();
+  expect((await nextPrint()).html).toContain('Oat flakes');
   await button(field, 'Start reset').tap();
   await field.waitForURL(/planograms/);
   await field.goBack();

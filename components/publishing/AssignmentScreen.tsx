@@ -73,7 +73,7 @@ function AssignmentBody({ task, today }: { task: StoreAssignment; today: string 
         <Notice tone="caution" icon="corner-up-left" text={t('publishing.reset.returned', { note: verdict.note })} />
       ) : null}
       <PlanPreview plan={plan} loaded={loaded} />
-      {published && <PrintButton published={published} />}
+      {published && <PrintButton plan={published} published={plan} assignment={task} />}
       {isAhead && !planogramId && <Notice tone="neutral" icon="info" text={t('publishing.reset.creates')} />}
       {isAhead && shelf && published && <Steps shelf={shelf} published={published} />}
     </ScreenBody>

@@ -37,7 +37,7 @@ export function PublishedScreen({ planId }: { planId: string }): ReactElement {
             )}
           </View>
           <PlanPreview plan={plan} loaded={loaded} />
-          {loaded.layout && <PrintButton published={loaded.layout.plan} />}
+          {loaded.layout && <PrintButton plan={loaded.layout.plan} published={plan} />}
           {mayManage && <ManageRows plan={plan} />}
           {mayManage && <OtherNumbers plan={plan} />}
         </ScreenBody>
