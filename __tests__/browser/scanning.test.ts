@@ -150,7 +150,7 @@ test('an unknown code is kept as a finding, which reaches the server with the ne
   await page.getByText('Kept as a finding').waitFor();
   await goOnline(page);
   await eventually(async () =>
-    expect(await app.server.rows('findings')).toMatchObject([{ kind: 'unknownCode', text: UNKNOWN }]),
+    expect(await app.server.liveRows('findings')).toMatchObject([{ kind: 'unknownCode', text: UNKNOWN }]),
   );
 });
 
