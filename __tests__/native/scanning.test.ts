@@ -5,11 +5,6 @@ import { Linking, Platform } from 'react-native';
 import { press, setAppState, setUpPhone } from '@/__tests__/support/native';
 import { aProduct, aStockedShelf } from '@/__tests__/support/rows';
 
-jest.mock('expo-camera', () => ({
-  CameraView: 'CameraView',
-  Camera: { requestCameraPermissionsAsync: jest.fn(), getCameraPermissionsAsync: jest.fn() },
-}));
-
 const phone = setUpPhone();
 const shelf = aStockedShelf();
 shelf.product.upc = '036000291452';

@@ -33,7 +33,7 @@ export function useEditorScan(): EditorScan {
     const { plan, selection } = editorState();
     const place = plan && product && nextPlaceOf(plan, product.id, selection?.id);
     setUnplaced(place ? null : { code, product });
-    if (place) selectAndReveal({ kind: 'position', id: place.positionId });
+    if (place) selectAndReveal({ kind: 'position', id: place.positionId }, true);
     if (place && place.count > 1) showToast({ text: t('scanning.placeOf', { n: place.number, of: place.count }) });
     else hideToast();
   }
