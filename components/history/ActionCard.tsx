@@ -73,13 +73,7 @@ export function ActionCard({ action, names, author, isBusy, onTakeBack }: Action
               ))}
             </View>
             {canTakeBack(action) && (
-              <Button
-                label={t('history.takeBack.action')}
-                kind="quiet"
-                icon="rotate-ccw"
-                busy={isBusy}
-                onPress={onTakeBack}
-              />
+              <Button label={t('history.takeBack.action')} kind="quiet" busy={isBusy} onPress={onTakeBack} />
             )}
           </View>
         )

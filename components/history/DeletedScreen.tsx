@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ScrollView } from 'react-native';
 
 import { CardList, Loading, Placeholder, Screen } from '@/components/ui';
 import type { DeletedItem } from '@/domain/history/deletions';
@@ -41,26 +41,30 @@ function DeletedList(): ReactElement {
 
   if (!items) return <Loading />;
   return (
-    <CardList
-      data={items}
-      keyExtractor={({ id }) => id}
-      renderCard={renderCard}
-      onEndReached={loadMore}
-      ListHeaderComponent={
-        <>
+    <>
+      {job && (
+        <ScrollView tabIndex={0} className="mx-4 mb-2 max-h-56 shrink-0 grow-0">
+          <JobStatus job={job} />
+        </ScrollView>
+      )}
+      <CardList
+        data={items}
+        keyExtractor={({ id }) => id}
+        renderCard={renderCard}
+        onEndReached={loadMore}
+        ListHeaderComponent={
           <TroubleNotice trouble={trouble} reload={reload} offlineText={t('history.deleted.offline')} />
-          {job && (
-            <View className="pb-3">
-              <JobStatus job={job} />
-            </View>
-          )}
-        </>
-      }
-      ListFooterComponent={loadMore && <Loading />}
-      ListEmptyComponent={
-        <Placeholder icon="trash-2" title={t('history.deleted.empty')} message={t('history.deleted.emptyHint')} />
-      }
-    />
+        }
+        ListFooterComponent={loadMore && <Loading />}
+        ListEmptyComponent={
+          <Placeholder
+            icon="trash-2"
+            title={t(trouble ? 'history.deleted.noneSeen' : 'history.deleted.empty')}
+            message={t('history.deleted.emptyHint')}
+          />
+        }
+      />
+    </>
   );
 }
 

@@ -2,30 +2,30 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { removed, singleChange } from '@/domain/editing/change-set';
+import type { Placement } from '@/domain/replacing';
 import type { Product } from '@/domain/rows';
 import { useWorkspace } from '@/hooks/session/use-workspace';
 import { ask } from '@/hooks/ui/use-question';
 import { showToast } from '@/hooks/ui/use-shown-toast';
-import { selectProductUses, type ProductUse } from '@/services/catalogue/product-uses.queries';
+import { findBlockingUses } from '@/services/catalogue/replacing.service';
 import { findRow } from '@/services/database/rows.queries';
-
-export type { ProductUse };
 
 interface ProductDeletion {
   /** Asks first, unless the product is in use. */
   remove: () => void;
   /** The planograms that blocked the last attempt. */
-  blockedBy: ProductUse[];
+  blockedBy: Placement[];
   dismissBlock: () => void;
 }
 
 export function useDeleteProduct({ id, name }: Product, onDeleted: () => void): ProductDeletion {
   const { t } = useTranslation();
-  const { database } = useWorkspace();
-  const [blockedBy, setBlockedBy] = useState<ProductUse[]>([]);
+  const workspace = useWorkspace();
+  const { database } = workspace;
+  const [blockedBy, setBlockedBy] = useState<Placement[]>([]);
 
   async function isUnused(): Promise<boolean> {
-    const uses = await database.read((sql) => selectProductUses(sql, id));
+    const uses = await findBlockingUses(workspace, id);
     setBlockedBy(uses);
     return uses.length === 0;
   }

@@ -1,5 +1,5 @@
 import { t } from 'i18next';
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 
 import { useSyncState } from '@/hooks/sync/use-sync-state';
 import { CallError } from '@/services/http/call-error';
@@ -22,27 +22,31 @@ export function troubleText(error: Error): string {
   return isUnreachable(error) ? t('history.needsConnection') : error.message;
 }
 
+interface Paged {
+  next: string | null;
+}
+
+async function loadPages<Page extends Paged>(load: (before?: string) => Promise<Page>, most: number): Promise<Page[]> {
+  const pages = [await load()];
+  for (let next = pages[0]?.next; next && pages.length < most; next = pages.at(-1)?.next) pages.push(await load(next));
+  return pages;
+}
+
 /** A list that the server pages, read again after each sync. `load` must keep its identity. */
-export function useServerPages<Page extends { next: string | null }>(
-  load: (before?: string) => Promise<Page>,
-): ServerPages<Page> {
+export function useServerPages<Page extends Paged>(load: (before?: string) => Promise<Page>): ServerPages<Page> {
   const { online, lastSyncAt } = useSyncState((state) => ({ online: state.online, lastSyncAt: state.lastSyncAt }));
   const [loaded, setLoaded] = useState<Page[] | Error | null>(null);
   const [wanted, setWanted] = useState(1);
   const [attempt, setAttempt] = useState(0);
+  const turn = useRef(Promise.resolve());
 
+  // One reading at a time, and each is shown: on a slow link, steady syncs would otherwise overtake every reply.
   useEffect(() => {
     if (!online) return;
     let isCurrent = true;
-    async function loadAll(): Promise<Page[]> {
-      const pages = [await load()];
-      for (let next = pages[0]?.next; next && isCurrent && pages.length < wanted; next = pages.at(-1)?.next)
-        pages.push(await load(next));
-      return pages;
-    }
-    void loadAll()
-      .catch((error: Error) => error)
-      .then((outcome) => isCurrent && setLoaded(outcome));
+    turn.current = turn.current.then(async () => {
+      if (isCurrent) setLoaded(await loadPages(load, wanted).catch((error: Error) => error));
+    });
     return () => void (isCurrent = false);
   }, [load, online, lastSyncAt, wanted, attempt]);
 

@@ -42,6 +42,7 @@ export const history = {
     subtitle: 'Planograms and stores',
     rowHint: 'Bring back planograms and stores',
     empty: 'Nothing is deleted',
+    noneSeen: 'This device has seen none',
     emptyHint: 'Deleted planograms and stores are kept here, and come back with their files.',
     offline: 'Restoring needs a connection. These are the deletions that this device has seen.',
     managersOnly: 'For managers only',
