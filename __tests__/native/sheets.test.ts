@@ -54,7 +54,7 @@ test('a highlight rule is made in its sheet, and another is switched on', async 
   expect(await screen.findByRole('button', { name: 'Turn highlight off' })).toBeOnTheScreen();
 });
 
-test('the analysis and the recent edits open', async () => {
+test('the analysis and the history open', async () => {
   await openEditor();
   await press('More');
   await press('Analysis');

@@ -24,11 +24,13 @@ interface TileProps {
   icon: IconName;
   label: string;
   look?: keyof typeof LOOKS;
+  /** How many have been added, in its corner. */
+  count?: number;
   disabled?: boolean;
   onPress: () => void;
 }
 
-function Tile({ icon, label, look = 'plain', disabled, onPress }: TileProps): ReactElement {
+function Tile({ icon, label, look = 'plain', count = 0, disabled, onPress }: TileProps): ReactElement {
   const { surface, ink } = LOOKS[look];
   return (
     <Pressable
@@ -42,6 +44,11 @@ function Tile({ icon, label, look = 'plain', disabled, onPress }: TileProps): Re
       <Copy variant="tag" ink={ink} maxFontSizeMultiplier={1.15} className="text-center">
         {label}
       </Copy>
+      {count > 0 && (
+        <Copy variant="tag" ink="brand" maxFontSizeMultiplier={1.15} className="absolute right-1.5 top-1">
+          {count}
+        </Copy>
+      )}
     </Pressable>
   );
 }
@@ -64,6 +71,11 @@ export function MarkButtons({ subjectKey, positionId = '', isStock }: MarkButton
   );
   const parent: Parent = { parentType: parentId === positionId ? 'position' : 'planogram', parentId: parentId ?? '' };
   const { attachFrom, savingFrom, cameraDenied, problems } = useAttach(parent);
+  const photoCount = useVisit(
+    ({ findings }) =>
+      findings.filter((one) => one.kind === 'photo' && one.positionId === (parentId === positionId ? positionId : null))
+        .length,
+  );
 
   function takePhoto(): void {
     begin();
@@ -87,7 +99,13 @@ export function MarkButtons({ subjectKey, positionId = '', isStock }: MarkButton
         {fault('outOfStock')}
         {fault('missing')}
         <Tile icon={FINDING_ICONS.note} label={t('visits.kinds.note')} onPress={() => openSheet('visitNote')} />
-        <Tile icon={FINDING_ICONS.photo} label={t('visits.kinds.photo')} disabled={!!savingFrom} onPress={takePhoto} />
+        <Tile
+          icon={FINDING_ICONS.photo}
+          label={t('visits.kinds.photo')}
+          count={photoCount}
+          disabled={!!savingFrom}
+          onPress={takePhoto}
+        />
         <Tile icon={FINDING_ICONS.done} label={t('visits.kinds.done')} look="main" onPress={() => mark('done')} />
       </View>
     </>

@@ -4,6 +4,9 @@ import { newRow, type Fields, type Visit } from '@/domain/rows';
 
 type Opening = Pick<Fields<'visits'>, 'storeId' | 'planogramId' | 'assignmentId' | 'kind'> & Partial<Fields<'visits'>>;
 
+/** Many more would not fit in the row, and the visit could never be finished. */
+const MOST_REPORTED = 5000;
+
 export function newVisit(id: string, now: Date, opening: Opening): Visit {
   const blank = { startedAt: now.toISOString(), finishedAt: null, note: '', steps: null, differences: null };
   return newRow<'visits'>(id, { ...blank, ...opening });
@@ -15,7 +18,11 @@ export function starting(visit: Visit): ChangeSet {
 
 /** `differences` is null if there is no published plan, or no planogram any more. */
 export function finishing(visit: Visit, now: Date, note: string, differences: Difference[] | null): ChangeSet {
-  const report = { finishedAt: now.toISOString(), note, differences: differences && JSON.stringify(differences) };
+  const report = {
+    finishedAt: now.toISOString(),
+    note,
+    differences: differences && JSON.stringify(differences.slice(0, MOST_REPORTED)),
+  };
   return changeSet({ verb: 'finish', table: 'visits', rowId: visit.id }, [updated('visits', visit, report)]);
 }
 

@@ -240,36 +240,45 @@ test('a visit whose planogram is deleted keeps its marks and can be finished', a
   expect([await kindsOnServer(), me.counts()]).toEqual([['outOfStock'], [0, 0]]);
 });
 
-test.each(['before the reset', 'during the visit'])('a visit comes back after a restore to %s', async (time) => {
-  const folder = mkdtempSync(join(tmpdir(), 'planogram-visits-'));
-  const takeBackup = async () => backUp(await server.storageOf(), join(folder, 'backup'));
-  await stockTheStore();
-  const me = await person();
-  if (time === 'before the reset') await takeBackup();
-  await me.start();
-  await me.tick(0);
-  await me.sync();
-  if (time === 'during the visit') await takeBackup();
-  await me.tick(1);
-  await me.sync();
-  await setMark(me.database, me.site, { step: 2 }, 'missing');
+test.each(['before the reset', 'during the visit', 'its last mark'])(
+  'a visit comes back after a restore to %s',
+  async (time) => {
+    const folder = mkdtempSync(join(tmpdir(), 'planogram-visits-'));
+    const takeBackup = async () => backUp(await server.storageOf(), join(folder, 'backup'));
+    await stockTheStore();
+    const me = await person();
+    if (time === 'before the reset') await takeBackup();
+    await me.start();
+    await me.tick(0);
+    await me.sync();
+    if (time === 'during the visit') await takeBackup();
+    await me.tick(1);
+    await me.sync();
+    await setMark(me.database, me.site, { step: 2 }, 'missing');
+    if (time === 'its last mark') {
+      await me.sync();
+      await takeBackup();
+      await server.seed({ stores: [{ ...world.store, city: 'York' }] });
+      await me.sync();
+    }
 
-  await server.stop();
-  await withStorage(server, (storage) => restore(storage, join(folder, 'backup'), { overwrite: true }));
-  rmSync(folder, { recursive: true });
-  await server.start();
-  await me.signInAgain();
-  await me.sync();
-  for (const conflict of await me.conflicts()) await applyMine(me.database, conflict);
-  await me.sync();
+    await server.stop();
+    await withStorage(server, (storage) => restore(storage, join(folder, 'backup'), { overwrite: true }));
+    rmSync(folder, { recursive: true });
+    await server.start();
+    await me.signInAgain();
+    await me.sync();
+    for (const conflict of await me.conflicts()) await applyMine(me.database, conflict);
+    await me.sync();
 
-  expect([await me.shelf(), me.counts(), await kindsOnServer()]).toEqual([
-    PUBLISHED,
-    [0, 0],
-    ['done', 'done', 'missing'],
-  ]);
-  expect((await me.visit()).marks.size).toBe(3);
-  await me.finish();
-  await me.sync();
-  expect((await server.liveRows('visits')).map(differencesOf)).toEqual([[]]);
-});
+    expect([await me.shelf(), me.counts(), await kindsOnServer()]).toEqual([
+      PUBLISHED,
+      [0, 0],
+      ['done', 'done', 'missing'],
+    ]);
+    expect((await me.visit()).marks.size).toBe(3);
+    await me.finish();
+    await me.sync();
+    expect((await server.liveRows('visits')).map(differencesOf)).toEqual([[]]);
+  },
+);
