@@ -11,12 +11,12 @@ import { usePublishedLayout } from '@/hooks/publishing/use-published-layout';
 const OPTIONS = ['images', 'labels', 'list'] as const;
 const PAPER_CHOICES = PAPER_NAMES.map((value) => ({ value, label: value }));
 const SUBJECTS = ['published', 'shelf'] as const;
-const USUAL: PdfOptions = { kind: 'planogram', images: true, labels: true, list: true, paper: 'A4' };
+const USUAL = { images: true, labels: true, list: true, paper: 'A4' } as const;
 
 /** A planogram's reset pack may also be of the published plan that it is held against. */
 export function PdfSheet({ onClose, ...given }: PdfSubject & { onClose: () => void }): ReactElement {
   const { t } = useTranslation();
-  const [options, setOptions] = useState(USUAL);
+  const [options, setOptions] = useState<PdfOptions>({ ...USUAL, kind: given.published ? 'pack' : 'planogram' });
   const [choice, setChoice] = useState<(typeof SUBJECTS)[number]>('published');
   const isPack = options.kind === 'pack';
 

@@ -9,7 +9,7 @@ import type { Entry, Job } from './types';
 const SMALLEST_FACING = 3;
 const BADGE_FONT = 10;
 /** The most of a position's height that its badges take. */
-const BADGE_SHARE = 0.3;
+const BADGE_SHARE = 0.24;
 
 /** What a facing is drawn as: its picture, a grey box in place of a missing one, or a plain pack. */
 type Look = 'picture' | 'missing' | 'pack';
