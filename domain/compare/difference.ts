@@ -36,21 +36,15 @@ const segmentSide = side.extend(segmentFields.pick(SEGMENT_SIZE).shape);
 
 const product = z.object({ id: z.string(), upc: z.string(), name: z.string() });
 
-function sides<Side extends z.ZodType, Shape extends z.ZodRawShape>(shape: Shape, one: Side) {
-  return [
-    z.object({ ...shape, from: one, to: one }),
-    z.object({ ...shape, from: z.null(), to: one }),
-    z.object({ ...shape, from: one, to: z.null() }),
-  ] as const;
-}
-
 /** Visits store these as text, so a released field is never renamed. */
 export const differenceSchema = z.union([
   z.object({ kind: z.enum(['moved', 'facings', 'turned']), product, from: positionSide, to: positionSide }),
   z.object({ kind: z.literal('added'), product, from: z.null(), to: positionSide }),
   z.object({ kind: z.literal('removed'), product, from: positionSide, to: z.null() }),
-  ...sides({ kind: z.literal('fixture') }, fixtureSide),
-  ...sides({ kind: z.literal('segment') }, segmentSide),
+  z.object({ kind: z.literal('fixture'), from: fixtureSide.nullable(), to: fixtureSide }),
+  z.object({ kind: z.literal('fixture'), from: fixtureSide, to: z.null() }),
+  z.object({ kind: z.literal('segment'), from: segmentSide.nullable(), to: segmentSide }),
+  z.object({ kind: z.literal('segment'), from: segmentSide, to: z.null() }),
 ]);
 
 export const differencesSchema = z.array(differenceSchema);
