@@ -19,8 +19,9 @@ interface DeleteProductButtonProps {
 /** The two ways to be rid of a product: another takes its places, and it is deleted once it has none. */
 export function DeleteProductButton({ product, onDeleted: closeForm }: DeleteProductButtonProps): ReactElement {
   const { t } = useTranslation();
-  const { remove, blockedBy, dismissBlock } = useDeleteProduct(product, closeForm);
+  const { remove, block, dismissBlock } = useDeleteProduct(product, closeForm);
   const [isReplacing, setIsReplacing] = useState(false);
+  const blockedBy = block?.uses ?? [];
   const unnamed = blockedBy.length - MOST_PLANOGRAMS_NAMED;
 
   function replace(): void {
@@ -38,9 +39,10 @@ export function DeleteProductButton({ product, onDeleted: closeForm }: DeletePro
     <>
       {replaceButton}
       <Button label={t('catalogue.delete.action')} kind="dangerTinted" icon="trash-2" onPress={remove} />
-      {blockedBy.length > 0 && (
+      {block && (
         <Sheet title={t('catalogue.delete.blockedTitle')} onClose={dismissBlock}>
           <Notice text={t('catalogue.delete.blocked', { name: product.name, count: blockedBy.length })} />
+          {block.isPartial && <Notice tone="caution" icon="wifi-off" text={t('history.uses.partial')} />}
           {replaceButton}
           <View className="gap-3">
             {blockedBy.slice(0, MOST_PLANOGRAMS_NAMED).map(({ planogramId, planogramName, storeName }) => (

@@ -66,6 +66,21 @@ export const history = {
     failed_one: 'This could not be restored',
     failed_other: '{{count}} could not be restored',
   },
+  uses: {
+    partial: 'Without a connection, only the stores on this device were checked. There may be more.',
+    unchecked:
+      'Without a connection, only the stores on this device were checked. If another uses it, the server will refuse the deletion.',
+  },
+  twins: {
+    notice_one: '1 product has the same barcode as another.',
+    notice_other: '{{count}} products have the same barcode as another.',
+    merge: 'Merge',
+    title: 'Merge products that share a barcode?',
+    message: 'The one edited last stays, and takes over the others’ positions and files. This cannot be undone.',
+    done_zero: 'Nothing was left to merge',
+    done_one: 'Merged 1 product',
+    done_other: 'Merged {{count}} products',
+  },
   replace: {
     title: 'Replace everywhere',
     choose: 'Choose the product that takes the place of {{name}}',
