@@ -6,10 +6,12 @@ import { Pressable, View } from 'react-native';
 
 import logo from '@/assets/logo.png';
 import { Copy, Icon, type IconName } from '@/components/ui';
+import { useCurrentUser } from '@/hooks/session/use-workspace';
 import { useIsTablet } from '@/hooks/ui/use-is-tablet';
 
 const TABS = [
   { route: 'stores', icon: 'map-pin', title: 'stores' },
+  { route: 'review', icon: 'clipboard', title: 'review' },
   { route: 'products', icon: 'package', title: 'products' },
   { route: 'sync-status', icon: 'refresh-cw', title: 'sync' },
   { route: 'account', icon: 'user', title: 'account' },
@@ -19,6 +21,8 @@ const TABS = [
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const { t } = useTranslation();
   const isRail = useIsTablet();
+  const isManager = useCurrentUser().role === 'manager';
+  const tabs = TABS.filter(({ route }) => isManager || route !== 'review');
 
   function open(name: string): void {
     // The event takes a tab that is already open back to its first screen.
@@ -36,7 +40,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
         <Image source={logo} alt="" accessibilityLabel="" style={{ width: 44, height: 44, alignSelf: 'center' }} />
       )}
       <View role="tablist" className={isRail ? 'gap-1' : 'flex-row'}>
-        {TABS.map(({ route, icon, title }) => {
+        {tabs.map(({ route, icon, title }) => {
           const isOpen = state.routes[state.index]?.name === route;
           const ink = isOpen ? 'brand' : 'neutral';
           return (

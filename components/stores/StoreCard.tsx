@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { IconButton, ListCard, Tag } from '@/components/ui';
 import { useStoreShare } from '@/hooks/stores/use-kept-store';
@@ -13,7 +14,7 @@ export function KeptTag({ store, planogramCount }: ListedStore): ReactElement {
   return <Tag tone="good" icon="smartphone" label={t('keeping.here')} />;
 }
 
-interface StoreCardProps {
+export interface StoreCardProps {
   listed: ListedStore;
   isPinned: boolean;
   onOpen: () => void;
@@ -22,25 +23,40 @@ interface StoreCardProps {
   onMore: () => void;
 }
 
-export function StoreCard({ listed, isPinned, onOpen, onEdit, onMore }: StoreCardProps): ReactElement {
+export function StoreTags({ listed, isPinned }: StoreCardProps): ReactElement {
   const { t } = useTranslation();
-  const { name, code, city } = listed.store;
+  return (
+    <View className="shrink flex-row flex-wrap gap-1.5">
+      <KeptTag {...listed} />
+      {isPinned && <Tag tone="brand" icon="bookmark" label={t('stores.pinned')} />}
+    </View>
+  );
+}
+
+export function StoreButtons({ listed, isPinned, onEdit, onMore }: StoreCardProps): ReactElement {
+  const { t } = useTranslation();
+  const { name } = listed.store;
+  return (
+    <>
+      {onEdit && <IconButton icon="edit-2" label={t('stores.editNamed', { name })} onPress={onEdit} />}
+      {!isPinned && <IconButton icon="more-vertical" label={t('common.moreActions', { name })} onPress={onMore} />}
+    </>
+  );
+}
+
+export function StoreCard(props: StoreCardProps): ReactElement {
+  const { t } = useTranslation();
+  const { store, planogramCount } = props.listed;
   return (
     <ListCard
       leading="map-pin"
-      title={name}
-      subtitle={[code, city].filter(Boolean).join(' · ')}
-      onPress={onOpen}
-      trailing={
-        <>
-          {onEdit && <IconButton icon="edit-2" label={t('stores.editNamed', { name })} onPress={onEdit} />}
-          {!isPinned && <IconButton icon="more-vertical" label={t('common.moreActions', { name })} onPress={onMore} />}
-        </>
-      }
+      title={store.name}
+      subtitle={[store.code, store.city].filter(Boolean).join(' · ')}
+      onPress={props.onOpen}
+      trailing={<StoreButtons {...props} />}
     >
-      <Tag label={t('stores.planograms', { count: listed.planogramCount })} />
-      <KeptTag {...listed} />
-      {isPinned && <Tag tone="brand" icon="bookmark" label={t('stores.pinned')} />}
+      <Tag label={t('stores.planograms', { count: planogramCount })} />
+      <StoreTags {...props} />
     </ListCard>
   );
 }

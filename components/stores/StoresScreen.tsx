@@ -12,19 +12,21 @@ import {
   Loading,
   NoMatches,
   Placeholder,
-  Screen,
   SearchBar,
 } from '@/components/ui';
+import { WideScreen } from '@/components/ui/WideScreen';
 import { mayEdit, type Store } from '@/domain/rows';
 import { useCurrentUser } from '@/hooks/session/use-workspace';
 import { usePinnedStore } from '@/hooks/stores/use-pinned-store';
 import { useStores, type ListedStore } from '@/hooks/stores/use-stores';
 import { useHoldings } from '@/hooks/sync/use-holdings';
 import { useSyncNow } from '@/hooks/sync/use-sync-state';
+import { useIsDesktop } from '@/hooks/ui/use-is-desktop';
 
-import { StoreCard } from './StoreCard';
+import { StoreCard, type StoreCardProps } from './StoreCard';
 import { StoreFormSheet } from './StoreFormSheet';
 import { StoreMenu } from './StoreMenu';
+import { StoresTable } from './StoresTable';
 
 export function StoresScreen(): ReactElement {
   const { t } = useTranslation();
@@ -38,6 +40,7 @@ export function StoresScreen(): ReactElement {
   const isManager = mayEdit(useCurrentUser(), 'stores');
   const isDownloaded = useHoldings((holdings) => holdings.hasStoreList);
   const syncNow = useSyncNow();
+  const isDesktop = useIsDesktop();
   const query = typed.trim();
   const stores = (pinnedId && !query ? data?.filter(({ store }) => store.id === pinnedId) : data) ?? [];
 
@@ -49,6 +52,18 @@ export function StoresScreen(): ReactElement {
     }
     router.push(`/stores/${storeId}`);
   }
+
+  const managerButtons = (
+    <>
+      <Button icon="plus" label={t('stores.add')} onPress={() => setEditing({})} />
+      <Button
+        kind="tinted"
+        icon="upload"
+        label={t('importing.kinds.stores.action')}
+        onPress={() => router.push('/import?kind=stores')}
+      />
+    </>
+  );
 
   function renderEmpty(): ReactElement {
     if (error) return <LoadFailure error={error} onRetry={reload} />;
@@ -65,41 +80,42 @@ export function StoresScreen(): ReactElement {
         title={t('stores.empty')}
         message={t(isManager ? 'stores.emptyForManager' : 'stores.emptyForField')}
       >
-        {isManager && <Button icon="plus" label={t('stores.add')} onPress={() => setEditing({})} />}
+        {isManager && managerButtons}
       </Placeholder>
     );
   }
 
-  function renderCard(listed: ListedStore): ReactElement {
-    const { id } = listed.store;
-    return (
-      <StoreCard
-        listed={listed}
-        isPinned={id === pinnedId}
-        onOpen={() => open(id)}
-        onEdit={isManager ? () => setEditing({ listed }) : undefined}
-        onMore={() => setMenuFor(listed.store)}
-      />
-    );
-  }
+  const rows = stores.map((listed): StoreCardProps => ({
+    listed,
+    isPinned: listed.store.id === pinnedId,
+    onOpen: () => open(listed.store.id),
+    onEdit: isManager ? () => setEditing({ listed }) : undefined,
+    onMore: () => setMenuFor(listed.store),
+  }));
+  const mayAdd = isManager && (stores.length > 0 || query !== '');
 
   return (
-    <Screen title={t(pinnedId ? 'stores.mine' : 'navigation.stores')} actions={<SyncBadge />}>
-      <View className="px-4 pb-3">
-        <SearchBar key={switches} label={t(pinnedId ? 'stores.switch' : 'stores.search')} onChange={setTyped} />
+    <WideScreen title={t(pinnedId ? 'stores.mine' : 'navigation.stores')} actions={<SyncBadge />}>
+      <View className="flex-row items-center gap-2 px-4 pb-3">
+        <View className="flex-1">
+          <SearchBar key={switches} label={t(pinnedId ? 'stores.switch' : 'stores.search')} onChange={setTyped} />
+        </View>
+        {mayAdd && isDesktop && managerButtons}
       </View>
-      <CardList
-        data={stores}
-        keyExtractor={({ store }) => store.id}
-        renderCard={renderCard}
-        ListEmptyComponent={renderEmpty()}
-        onRefresh={syncNow}
-      />
-      {isManager && (stores.length > 0 || query !== '') && (
-        <FloatingButton label={t('stores.add')} onPress={() => setEditing({})} />
+      {isDesktop ? (
+        <StoresTable stores={rows} empty={renderEmpty()} />
+      ) : (
+        <CardList
+          data={rows}
+          keyExtractor={({ listed }) => listed.store.id}
+          renderCard={(row) => <StoreCard {...row} />}
+          ListEmptyComponent={renderEmpty()}
+          onRefresh={syncNow}
+        />
       )}
+      {mayAdd && !isDesktop && <FloatingButton label={t('stores.add')} onPress={() => setEditing({})} />}
       {menuFor && <StoreMenu store={menuFor} onClose={() => setMenuFor(null)} />}
       {editing && <StoreFormSheet listed={editing.listed} onClose={() => setEditing(null)} />}
-    </Screen>
+    </WideScreen>
   );
 }

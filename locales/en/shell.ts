@@ -1,4 +1,24 @@
-export const navigation = { stores: 'Stores', products: 'Products', sync: 'Sync', account: 'Account' } as const;
+export const navigation = {
+  stores: 'Stores',
+  review: 'Review',
+  products: 'Products',
+  sync: 'Sync',
+  account: 'Account',
+  columns: {
+    store: 'Store',
+    code: 'Code',
+    city: 'City',
+    planograms: 'Planograms',
+    offline: 'Offline',
+    actions: 'Actions',
+    product: 'Product',
+    brand: 'Brand',
+    category: 'Category',
+    barcode: 'Barcode',
+    sku: 'Article number',
+    size: 'Size',
+  },
+} as const;
 
 export const badge = {
   conflicts_one: '{{count}} conflict',

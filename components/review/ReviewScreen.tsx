@@ -1,0 +1,105 @@
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { ExportSheet } from '@/components/exporting/ExportSheet';
+import { Button, CardList, Copy, IconButton, LoadFailure, Loading, NoMatches, Placeholder } from '@/components/ui';
+import { WideScreen } from '@/components/ui/WideScreen';
+import { MOST_REVIEW_ROWS, rowKeyOf, type ReviewRow } from '@/domain/review';
+import { useReview, type Review } from '@/hooks/review/use-review';
+import { useUserNames } from '@/hooks/review/use-user-names';
+import { useVisitSelection } from '@/hooks/review/use-visit-selection';
+import { useSyncNow } from '@/hooks/sync/use-sync-state';
+import { useIsDesktop } from '@/hooks/ui/use-is-desktop';
+
+import { ReviewCard } from './ReviewCard';
+import { ReviewFilters } from './ReviewFilters';
+import { ReviewTable } from './ReviewTable';
+import { SelectionBar } from './Selection';
+
+function NoRows({ review }: { review: Review }): ReactElement {
+  const { t } = useTranslation();
+  const { data, error, reload, query, trouble, filter } = review;
+  if (error) return <LoadFailure error={error} onRetry={reload} />;
+  if (!data?.isCurrent) return <Loading />;
+  if (data.counts.all === 0 && query.search.trim()) return <NoMatches query={query.search} />;
+  if (data.counts.all === 0 && !query.planId) {
+    const message = t(trouble ? 'review.emptyOffline' : 'review.emptyHint');
+    return <Placeholder icon="clipboard" title={t('review.empty')} message={message} />;
+  }
+  return (
+    <Placeholder icon="filter" title={t('review.noRows')} message={t('review.noRowsHint')}>
+      <Button kind="tinted" label={t('review.showAll')} onPress={() => filter({ view: 'all', planId: undefined })} />
+    </Placeholder>
+  );
+}
+
+/** The visit is part of the address, so that a newer one does not take its place under the manager's thumb. */
+function open({ store, id, visit }: ReviewRow): void {
+  router.push({ pathname: '/review/[id]', params: { id, storeId: store.id, visitId: visit?.id } });
+}
+
+export function ReviewScreen(): ReactElement {
+  const { t } = useTranslation();
+  const isDesktop = useIsDesktop();
+  const review = useReview();
+  const { rows, total, query, trouble } = review;
+  const nameOf = useUserNames();
+  const selection = useVisitSelection(rows);
+  const syncNow = useSyncNow();
+  const [isExporting, setIsExporting] = useState(false);
+  const actions = (
+    <>
+      <IconButton icon="trash-2" label={t('history.deleted.title')} onPress={() => router.push('/deleted')} />
+      <Button kind="tinted" icon="download" label={t('review.export')} onPress={() => setIsExporting(true)} />
+    </>
+  );
+
+  return (
+    <WideScreen title={t('navigation.review')} actions={actions}>
+      {isDesktop ? (
+        <>
+          <View className="px-4">
+            <ReviewFilters review={review} />
+          </View>
+          <ReviewTable
+            review={review}
+            nameOf={nameOf}
+            selection={selection}
+            empty={<NoRows review={review} />}
+            onOpen={open}
+          />
+        </>
+      ) : (
+        <CardList
+          data={rows}
+          keyExtractor={rowKeyOf}
+          renderCard={(row) => <ReviewCard row={row} nameOf={nameOf} selection={selection} onOpen={() => open(row)} />}
+          ListHeaderComponent={<ReviewFilters review={review} />}
+          ListEmptyComponent={<NoRows review={review} />}
+          onEndReached={review.loadMore}
+          onEndReachedThreshold={0.5}
+          onRefresh={() => syncNow().then(review.reload)}
+        />
+      )}
+      {rows.length === MOST_REVIEW_ROWS && total > rows.length && (
+        <Copy variant="note" ink="neutral" className="px-4 pb-2">
+          {t('review.tooMany', { n: rows.length, total })}
+        </Copy>
+      )}
+      <SelectionBar selection={selection} />
+      {isExporting && (
+        <ExportSheet
+          title={t('review.exportTitle')}
+          fileName={`${t('navigation.review')} ${query.today}`}
+          make={review.makeSheet}
+          waiting={trouble ? t('review.exportOffline') : undefined}
+          onClose={() => setIsExporting(false)}
+        >
+          {!trouble && <Copy ink="neutral">{t('review.exportRows', { count: total })}</Copy>}
+        </ExportSheet>
+      )}
+    </WideScreen>
+  );
+}

@@ -1,0 +1,21 @@
+import { verdictOn } from '@/domain/publishing';
+import type { DetailQuery, DetailReply } from '@/domain/review';
+import type { Verdict } from '@/domain/rows';
+import { useToday } from '@/hooks/publishing/use-today';
+import { selectHeldDetail } from '@/services/review/held-review.queries';
+import { fetchDetail } from '@/services/review/review-api.service';
+
+import { useReport, type Report } from './use-report';
+import { useVerdictsOn } from './use-verdicts';
+
+const SOURCES = { fetch: fetchDetail, held: selectHeldDetail };
+
+export type DetailAddress = Omit<DetailQuery, 'today'>;
+
+/** `verdict` also counts those that this device has not sent yet. */
+export function useReviewDetail(address: DetailAddress): Report<DetailReply> & { verdict: Verdict | null } {
+  const report = useReport(SOURCES, { ...address, today: useToday() });
+  const { visit, verdict } = report.data?.detail ?? {};
+  const own = useVerdictsOn(visit ? [visit.id] : []);
+  return { ...report, verdict: verdictOn(visit?.id, verdict ? [...own, verdict] : own) };
+}

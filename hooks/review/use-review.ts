@@ -1,0 +1,78 @@
+import { useState } from 'react';
+
+import {
+  MOST_REVIEW_ROWS,
+  REVIEW_PAGE,
+  visitsSheet,
+  withVerdicts,
+  type ReviewQuery,
+  type ReviewReply,
+  type ReviewRow,
+  type ReviewSort,
+} from '@/domain/review';
+import type { SheetMaker } from '@/hooks/exporting/use-sheet-export';
+import { useToday } from '@/hooks/publishing/use-today';
+import { useWorkspace } from '@/hooks/session/use-workspace';
+import { selectRows } from '@/services/database/rows.queries';
+import { selectHeldReview } from '@/services/review/held-review.queries';
+import { fetchExport, fetchReview } from '@/services/review/review-api.service';
+
+import { useReport, type Report } from './use-report';
+import { useVerdictsOn } from './use-verdicts';
+
+const SOURCES = { fetch: fetchReview, held: selectHeldReview };
+
+const FIRST: Omit<ReviewQuery, 'today'> = {
+  view: 'all',
+  search: '',
+  sort: 'state',
+  order: 'ascending',
+  limit: REVIEW_PAGE,
+};
+
+/** The others are counts or times, of which the highest matter most. */
+const RISING: ReviewSort[] = ['state', 'store', 'planogram', 'due'];
+
+export interface Review extends Report<ReviewReply> {
+  query: ReviewQuery;
+  /** With the verdicts that this device has given since. */
+  rows: ReviewRow[];
+  /** How many pass the filter, loaded or not. */
+  total: number;
+  filter: (patch: Partial<Pick<ReviewQuery, 'view' | 'search' | 'planId'>>) => void;
+  /** Choosing the same again turns the order round. */
+  sortBy: (sort: ReviewSort) => void;
+  loadMore: () => void;
+  makeSheet: SheetMaker;
+}
+
+export function useReview(): Review {
+  const { http, database } = useWorkspace();
+  const [chosen, setChosen] = useState(FIRST);
+  const query = { ...chosen, today: useToday() };
+  const report = useReport(SOURCES, query);
+  const loaded = report.data?.rows ?? [];
+  const verdicts = useVerdictsOn(loaded.flatMap(({ visit }) => visit?.id ?? []));
+  const total = report.data?.counts[query.view] ?? 0;
+  const change = (patch: Partial<ReviewQuery>): void =>
+    setChosen((last) => ({ ...last, limit: REVIEW_PAGE, ...patch }));
+
+  return {
+    ...report,
+    query,
+    total,
+    rows: loaded.map((row) => withVerdicts(row, verdicts)),
+    filter: change,
+    sortBy(sort) {
+      const isRising = sort === query.sort ? query.order === 'descending' : RISING.includes(sort);
+      change({ sort, order: isRising ? 'ascending' : 'descending' });
+    },
+    loadMore() {
+      if (!report.loading && total > query.limit) change({ limit: Math.min(query.limit * 2, MOST_REVIEW_ROWS) });
+    },
+    async makeSheet(_format, pace) {
+      const rows = await fetchExport(http, query, total, pace);
+      return visitsSheet(rows, await database.read((sql) => selectRows(sql, 'users', '')));
+    },
+  };
+}
