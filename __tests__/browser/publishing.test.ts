@@ -1,11 +1,23 @@
 import { addDays } from 'date-fns';
 import type { Locator, Page } from 'playwright-core';
 
-import { dayOf } from '@/domain/publishing';
+import { dayOf, publish } from '@/domain/publishing';
+import { newRow, type Row } from '@/domain/rows';
+import { newVisit } from '@/domain/visits';
 import { writeRows } from '@/server/storage/locked-clock';
 
-import { badgeSays, button, goOffline, goOnline, seriousAxeViolations, setUpBrowser, shown } from '../support/browser';
+import {
+  appIsCached,
+  badgeSays,
+  button,
+  goOffline,
+  goOnline,
+  seriousAxeViolations,
+  setUpBrowser,
+  shown,
+} from '../support/browser';
 import { catchPrints } from '../support/pdf';
+import { newId, stocked } from '../support/plans';
 import { aPlanogram, aStockedShelf, aStore } from '../support/rows';
 
 const app = setUpBrowser();
@@ -143,4 +155,34 @@ test('a store’s list tells of overflows and the last editor, and is searched a
   await page.getByText('No planogram matches').waitFor();
   await page.getByLabel('Search planograms').fill('creme');
   await button(page, 'Actions for Crème desserts').waitFor();
+});
+
+test('a returned reset shows the manager’s note, also after a restart without a network', async () => {
+  const { plan, rows } = stocked('10x1@0');
+  const store = aStore({ id: plan.planogram.storeId });
+  const { planogram, ...contents } = rows;
+  const publication = { storeIds: [store.id], dueOn: inDays(-3), note: '' };
+  const [published, layout, assignment] = publish(plan, publication, [], newId).changes.map(({ after }) => after!);
+  const about = { storeId: store.id, planogramId: planogram.id, assignmentId: assignment.id };
+  const visit = newVisit(newId(), new Date(), { kind: 'reset', finishedAt: new Date().toISOString(), ...about });
+  const note = 'The top shelf is still empty';
+  await app.server.seed({
+    ...contents,
+    stores: [store],
+    planograms: [planogram],
+    publishedPlans: [published as Row<'publishedPlans'>],
+    publishedLayouts: [layout as Row<'publishedLayouts'>],
+    assignments: [assignment as Row<'assignments'>],
+    visits: [visit],
+    verdicts: [newRow<'verdicts'>(newId(), { storeId: store.id, visitId: visit.id, verdict: 'returned', note })],
+  });
+  const { page } = await app.openDevice({ role: 'field', path: `/stores/${store.id}` });
+  await appIsCached(page);
+  await goOffline(page);
+  await page.reload();
+  await task(page).getByText(note).waitFor();
+  await task(page).getByText('Returned').tap();
+  await page.getByText(`Returned: ${note}`).waitFor();
+  await button(page, 'Reset again').tap();
+  await page.waitForURL(`/planograms/${planogram.id}`);
 });

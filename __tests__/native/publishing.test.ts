@@ -6,12 +6,6 @@ import { Platform } from 'react-native';
 import { layOut, press, setUpPhone } from '@/__tests__/support/native';
 import { aStockedShelf } from '@/__tests__/support/rows';
 
-jest.mock('@react-native-community/datetimepicker', () => ({
-  __esModule: true,
-  default: 'DateTimePicker',
-  DateTimePickerAndroid: { open: jest.fn() },
-}));
-
 const phone = setUpPhone();
 
 async function pickDueDate(date: Date) {

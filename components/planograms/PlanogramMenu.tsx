@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { PlanogramExportSheet } from '@/components/exporting/PlanogramExportSheet';
 import { PublishSheet } from '@/components/publishing/PublishSheet';
 import { termText } from '@/components/publishing/words';
 import { MenuRow, Sheet } from '@/components/ui';
@@ -19,7 +20,7 @@ import { DuplicateSheet } from './DuplicateSheet';
 export function PlanogramMenu({ planogram, onClose }: { planogram: Planogram; onClose: () => void }): ReactElement {
   const { t } = useTranslation();
   const { change } = usePlanogramActions();
-  const [next, setNext] = useState<'duplicate' | 'publish' | null>(null);
+  const [next, setNext] = useState<'duplicate' | 'export' | 'publish' | null>(null);
   const { id, name } = planogram;
   const mayPublish = mayEdit(useCurrentUser(), 'publishedPlans');
   const newest = useNumbers(id)?.[0];
@@ -46,18 +47,30 @@ export function PlanogramMenu({ planogram, onClose }: { planogram: Planogram; on
   }
 
   if (next === 'publish') return <PublishSheet planogram={planogram} onClose={onClose} />;
+  if (next === 'export') return <PlanogramExportSheet planogram={planogram} onClose={onClose} />;
   if (next === 'duplicate') return <DuplicateSheet planogram={planogram} onClose={onClose} />;
   return (
     <Sheet title={name} onClose={onClose}>
       <View>
         {mayPublish && newest && (
-          <MenuRow icon="clipboard" label={t('publishing.menu.published', { number: newest.number })} hint={termText(newest)} onPress={() => openPublished(newest.id)} />
+          <MenuRow
+            icon="clipboard"
+            label={t('publishing.menu.published', { number: newest.number })}
+            hint={termText(newest)}
+            onPress={() => openPublished(newest.id)}
+          />
         )}
         {mayPublish && (
-          <MenuRow icon="send" label={t('publishing.menu.publish')} hint={t('publishing.menu.publishHint')} onPress={() => setNext('publish')} />
+          <MenuRow
+            icon="send"
+            label={t('publishing.menu.publish')}
+            hint={t('publishing.menu.publishHint')}
+            onPress={() => setNext('publish')}
+          />
         )}
         <MenuRow icon="copy" label={t('planograms.duplicate')} onPress={() => setNext('duplicate')} />
         <MenuRow icon="repeat" label={t('planograms.mirror')} onPress={mirror} />
+        <MenuRow icon="download" label={t('importing.export.planogram')} onPress={() => setNext('export')} />
         <MenuRow icon="trash-2" label={t('planograms.delete')} destructive onPress={remove} />
       </View>
     </Sheet>
