@@ -7,9 +7,13 @@ import { aJpeg } from '@/__tests__/support/files';
 import { openDiskFolder } from '@/__tests__/support/media-folder';
 import { MemoryMediaApi } from '@/__tests__/support/memory-media-api';
 import { MemoryServer, MemorySyncApi } from '@/__tests__/support/memory-sync-api';
-import { eventually, freshData, startTestServer } from '@/__tests__/support/server';
+import { eventually, freshData, httpClient, startTestServer } from '@/__tests__/support/server';
 import { openNodeSqlite } from '@/__tests__/support/sqlite';
+import { applyMine } from '@/services/conflicts/resolve-conflict.service';
 import { selectRows } from '@/services/database/rows.queries';
+import { HttpClient } from '@/services/http/http-client.service';
+import { createSyncApi } from '@/services/http/sync-api.service';
+import { createMediaApi } from '@/services/media/media-api.service';
 import { MediaService } from '@/services/media/media.service';
 
 const released = (name: string) => join(__dirname, '../support/released', name);
@@ -76,3 +80,43 @@ test('a server database of format 1 opens with its accounts and rows', async () 
   expect(await server.liveRows('positions')).toMatchObject([{ facingsWide: 1 }]);
   await server.close();
 });
+
+test.each(['1.1.0'])(
+  'a server and a device of %s, with a queue, a conflict and an unsent photo, carry on',
+  async (release) => {
+    const server = await startTestServer();
+    await server.stop();
+    cpSync(released(release), server.dataDir, { recursive: true });
+    await server.start();
+    const { token, user } = await server.anonymous.login('field@example.com');
+    const http = new HttpClient({ baseUrl: server.url, token });
+    const device = await openDevice(createSyncApi(http), user.id, {
+      driver: openNodeSqlite(join(server.dataDir, 'device.db')),
+    });
+    const folder = await openDiskFolder(server.dataDir);
+    const media = await MediaService.open({ ...device, folder, api: createMediaApi(http, folder) });
+    const [planogram] = await server.liveRows('planograms');
+    expect([device.counts(), device.database.holdings.hasPlanogram(planogram.id)]).toEqual([[4, 1], true]);
+
+    await device.sync();
+    await applyMine(device.database, (await device.conflicts())[0]);
+    await device.sync();
+
+    await eventually(() => expect(device.counts()).toEqual([0, 0]));
+    expect(device.database.holdings.isSettled).toBe(true);
+    const { body } = await httpClient(server.url, token).call('GET', `/sync/planograms?ids=${planogram.id}`);
+    expect(body.tables).toMatchObject({
+      fixtures: [{ yCm: 55, depthCm: 50 }],
+      attachments: [{ fileName: 'Étagère 1.jpg' }],
+    });
+    expect(
+      body.tables.positions.map(({ xCm, facingsWide, orientation }) => [xCm, facingsWide, orientation]).sort(),
+    ).toEqual([
+      [0, 2, 'front'],
+      [70, 1, 'front'],
+    ]);
+    media.close();
+    await device.database.close();
+    await server.close();
+  },
+);

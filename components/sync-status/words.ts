@@ -2,7 +2,7 @@ import { format } from 'date-fns/format';
 import { isThisYear } from 'date-fns/isThisYear';
 import { t } from 'i18next';
 
-import type { Fields, FixtureType, HighlightRule, PlanogramStatus, TableName } from '@/domain/rows';
+import type { Fields, FixtureType, HighlightRule, Orientation, PlanogramStatus, TableName } from '@/domain/rows';
 import type { ActionSummary, Item, ShownValue } from '@/hooks/sync/use-pending-actions';
 
 type FieldName = { [T in TableName]: keyof Fields<T> }[TableName];
@@ -55,6 +55,8 @@ export function valueText(field: string, value: ShownValue): string {
       return String(Number(value) + 1);
     case 'type':
       return t(`editor.fixtureTypes.${value as FixtureType}`);
+    case 'orientation':
+      return t(`editor.orientations.${value as Orientation}`);
     case 'status':
       return t(`planograms.statuses.${value as PlanogramStatus}`);
     case 'field':

@@ -119,8 +119,8 @@ export class Reapplication {
     const current = replay.current(change);
     if (isLive(current) && sameFields(change.table, current, row)) return this.ensureReferences(change, row);
     this.noteOverwrite(change);
-    if (!isLive(current) && (change.was ?? origin)) this.note(change, current ? 'restores' : 'adds');
     const block = this.ensureReferences(change, row) ?? this.checkAllowed(change, origin);
+    if (!isLive(current) && (change.was ?? origin)) this.note(change, current ? 'restores' : 'adds');
     replay.put(change, row, { origin });
     return block;
   }

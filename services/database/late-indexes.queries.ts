@@ -6,6 +6,7 @@ import type { Sql } from './sql.types';
  */
 const LATE_INDEXES = {
   products_by_search: 'products (search) WHERE deleted = 0',
+  products_by_code: 'products (substr(search, -14)) WHERE deleted = 0',
   positions_by_product: 'positions (productId)',
 };
 

@@ -6,6 +6,7 @@ import { ConflictSorter } from '@/services/conflicts/sort-conflicts.service';
 import type { LocalDatabase } from '@/services/database/local-database.service';
 import { CallError, type CallErrorKind } from '@/services/http/call-error';
 
+import { alongside } from './alongside';
 import { Downloader } from './downloader.service';
 import { keepStores } from './kept-stores.service';
 import { lineUpSegments } from './line-up.service';
@@ -14,9 +15,8 @@ import { Pusher } from './push.service';
 import { OutdatedServerError, ServerLink } from './server-link.service';
 import type { SyncCompanion, SyncState, Tally, Waiting } from './sync.types';
 
-/** A long download stops this often for a push and a pull, and a long push lets a pull by. */
+/** A long download stops this often for a pull. */
 const TURN_MS = 10_000;
-const SLOW_PUSH_MS = 2_000;
 
 const WAITING_REASONS: Partial<Record<CallErrorKind, Waiting['reason']>> = {
   offline: 'offline',
@@ -36,12 +36,6 @@ function waitingFor(error: unknown): Waiting {
 function stopsAll(error: unknown): boolean {
   if (!(error instanceof CallError)) return !(error instanceof OutdatedServerError);
   return error.kind === 'unauthorized' || error.kind === 'restored' || !!error.details.retryAfterMs;
-}
-
-async function endsWithin(work: Promise<unknown>, ms: number): Promise<boolean> {
-  let timer: ReturnType<typeof setTimeout> | undefined;
-  const overdue = new Promise<false>((resolve) => (timer = setTimeout(resolve, ms, false)));
-  return Promise.race([work.then(() => true), overdue]).finally(() => clearTimeout(timer));
 }
 
 function tallyOf(planogramIds: (string | null)[], total = 0, counted: ReadonlyMap<string, number> = new Map()): Tally {
@@ -199,15 +193,13 @@ export class SyncEngine {
   }
 
   private async takeTurns(): Promise<void> {
-    const { journal } = this.database;
     for (;;) {
       await this.downloader.fetchUrgent();
-      const { lastSeq } = journal;
-      const pushed = await this.pushBesidePulls();
+      // A push that is slow or stuck holds up neither a colleague's news nor a planogram that the user opens.
+      const [pushed] = await Promise.allSettled([alongside(this.pusher.push(), () => this.pull())]);
       if (pushed.status === 'rejected' && stopsAll(pushed.reason)) throw pushed.reason;
       await this.pull();
-      const endsAt = performance.now() + TURN_MS;
-      const hasMore = await this.downloader.fetchRest(() => journal.lastSeq > lastSeq || performance.now() > endsAt);
+      const hasMore = await this.download();
       const hasRequeued = await this.tidyUp();
       if (pushed.status === 'rejected' && !hasMore) throw pushed.reason;
       if (!hasMore && !hasRequeued) return;
@@ -215,6 +207,21 @@ export class SyncEngine {
       this.state.setState({ waiting: null, online: true });
       this.companions.forEach((companion) => companion.afterSync?.());
     }
+  }
+
+  /** One turn of it, beside which new edits go out. Returns whether more is to come. */
+  private download(): Promise<boolean> {
+    const { journal } = this.database;
+    const endsAt = performance.now() + TURN_MS;
+    let sentUpTo = journal.lastSeq;
+    return alongside(
+      this.downloader.fetchRest(() => performance.now() > endsAt),
+      async () => {
+        if (journal.lastSeq === sentUpTo) return;
+        sentUpTo = journal.lastSeq;
+        await this.pusher.push();
+      },
+    );
   }
 
   /** What the news has made necessary. Returns whether that queued anything. */
@@ -229,19 +236,7 @@ export class SyncEngine {
 
   private async pull(): Promise<void> {
     const { database, link, downloader } = this;
-    while (!(await pullNews(database, link, () => downloader.isUrgent))) await downloader.fetchUrgent();
-  }
-
-  /** A push that is slow or stuck holds up neither a colleague's news nor a planogram that the user opens. */
-  private async pushBesidePulls(): Promise<PromiseSettledResult<void>> {
-    const pushing = Promise.allSettled([this.pusher.push()]);
-    while (!(await endsWithin(pushing, SLOW_PUSH_MS))) {
-      // The pull that follows the push reports any failure.
-      await this.downloader
-        .fetchUrgent()
-        .then(() => this.pull())
-        .catch(() => undefined);
-    }
-    return (await pushing)[0];
+    do await downloader.fetchUrgent();
+    while (!(await pullNews(database, link, () => downloader.isUrgent)));
   }
 }
