@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useShallow } from 'zustand/react/shallow';
 
 import { Button, Copy, IconButton } from '@/components/ui';
-import { routeOf } from '@/domain/visits';
+import { sum } from '@/domain/layout';
+import { numberOnRoute } from '@/domain/visits';
 import { openSheet, useEditor } from '@/hooks/editor/use-editor';
 import { leaveVisit } from '@/hooks/visits/route';
 import { showDifferences, useDifferences } from '@/hooks/visits/use-differences';
@@ -15,24 +15,20 @@ const STRIP = 'min-h-12 flex-row items-center gap-1 border-t border-line bg-card
 /** No count of facings changes it. */
 function useProgress(): { at: string | null; done: string } {
   const { t } = useTranslation();
-  const step = useEditor((state) => state.step);
-  const selection = useEditor((state) => state.selection);
-  const route = useEditor(useShallow(({ plan }) => (plan ? routeOf(plan) : [])));
   const steps = useVisit((state) => state.steps);
   const marks = useVisit((state) => state.marks);
-  if (steps.length > 0 && selection?.kind !== 'position') {
-    const total = steps.length;
+  const step = useEditor((state) => state.step);
+  const n = useEditor(({ plan, selection }) => (plan && selection ? numberOnRoute(plan, selection.id) : 0));
+  const total = useEditor(({ plan }) => plan?.rows.positions.size ?? 0);
+  const walked = [...marks.keys()].filter((key) => typeof key === 'string');
+  const done = useEditor(({ plan }) => sum(walked, (id) => Number(plan?.rows.positions.has(id) === true)));
+  if (steps.length > 0 && n === 0) {
     return {
-      at: step === null ? null : t('visits.atStep', { n: step + 1, total }),
-      done: t('visits.marked', { n: steps.filter((_, index) => marks.has(index)).length, total }),
+      at: step === null ? null : t('visits.atStep', { n: step + 1, total: steps.length }),
+      done: t('visits.marked', { n: marks.size - walked.length, total: steps.length }),
     };
   }
-  const total = route.length;
-  const n = route.indexOf(selection?.id ?? '') + 1;
-  return {
-    at: n > 0 ? t('visits.atPosition', { n, total }) : null,
-    done: t('visits.marked', { n: route.filter((id) => marks.has(id)).length, total }),
-  };
+  return { at: n > 0 ? t('visits.atPosition', { n, total }) : null, done: t('visits.marked', { n: done, total }) };
 }
 
 function Progress(): ReactElement {

@@ -5,21 +5,25 @@ import { View } from 'react-native';
 import { ProductImage } from '@/components/catalogue/ProductImage';
 import { FacingsBar } from '@/components/editor/dock/FacingsBar';
 import { Copy, Tag } from '@/components/ui';
-import { placeText } from '@/hooks/analysis/places';
+import { addressText } from '@/hooks/analysis/address-text';
 import { selectedPlace, useEditor } from '@/hooks/editor/use-editor';
+import { useSelectedAddress } from '@/hooks/visits/use-selected-address';
 import { useVisit } from '@/hooks/visits/use-visit';
 
 import { MarkButtons } from './MarkButtons';
 import { MarkTag } from './MarkTag';
 
-/** A tap on − or + draws it again only if the count meets the plan's or leaves it. */
+/** It takes no room and stays mounted, so a count that meets the plan's or leaves it moves and builds nothing. */
 function PlannedTag({ positionId }: { positionId: string }): ReactElement | null {
   const { t } = useTranslation();
   const planned = useVisit(({ plannedFacings }) => plannedFacings.get(positionId));
-  const differs = useEditor(
-    ({ plan }) => planned !== undefined && planned !== plan?.rows.positions.get(positionId)?.facingsWide,
+  const differs = useEditor(({ plan }) => planned !== plan?.rows.positions.get(positionId)?.facingsWide);
+  if (planned === undefined) return null;
+  return (
+    <View className="absolute -left-2 -right-2 bottom-0 items-center" style={{ display: differs ? 'flex' : 'none' }}>
+      <Tag tone="caution" label={t('visits.planned', { n: planned })} />
+    </View>
   );
-  return differs && planned ? <Tag tone="caution" label={t('visits.planned', { n: planned })} /> : null;
 }
 
 interface WalkBarProps {
@@ -30,20 +34,14 @@ interface WalkBarProps {
 
 function WalkHeading({ positionId, expanded }: WalkBarProps): ReactElement | null {
   const product = useEditor((state) => selectedPlace(state)?.position?.product);
-  const where = useEditor((state) => {
-    const place = selectedPlace(state);
-    return state.plan && place && placeText(state.plan, place);
-  });
+  const where = useSelectedAddress();
   if (!product) return null;
   return (
     <View testID="walk-heading" className={`justify-center ${expanded ? 'min-h-32' : 'min-h-20'}`}>
       <View className="flex-row items-center gap-2">
         <View className="h-14 w-14 items-center">
           <ProductImage product={product} size={52} />
-          {/* It takes no room, so − and + stay where they are as it comes and goes. */}
-          <View className="absolute -left-2 -right-2 bottom-0 items-center">
-            <PlannedTag positionId={positionId} />
-          </View>
+          <PlannedTag positionId={positionId} />
         </View>
         <View className="flex-1">
           <Copy variant="label">{product.name}</Copy>
@@ -56,7 +54,7 @@ function WalkHeading({ positionId, expanded }: WalkBarProps): ReactElement | nul
         </View>
       </View>
       <Copy variant="caption" ink="neutral">
-        {where}
+        {where && addressText(where)}
       </Copy>
     </View>
   );

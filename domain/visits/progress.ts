@@ -1,11 +1,20 @@
 import { sideOf, type Difference } from '@/domain/compare';
-import { itemAt, itemWithId, type ItemRef, type Plan } from '@/domain/layout';
+import { findPosition, itemAt, itemWithId, sum, type ItemRef, type Plan } from '@/domain/layout';
 
 /** The ids of the positions, in walking order. */
 export function routeOf(plan: Plan): string[] {
   return plan.segments.flatMap(({ fixtures }) =>
     fixtures.flatMap(({ positions }) => positions.map(({ position }) => position.id)),
   );
+}
+
+/** From 1, or 0 if `id` is no position. It lists no position, so it is cheap enough for every tap. */
+export function numberOnRoute(plan: Plan, id: string): number {
+  const place = findPosition(plan, id);
+  if (!place) return 0;
+  const fixtures = plan.segments.flatMap((segment) => segment.fixtures);
+  const passed = sum(fixtures.slice(0, fixtures.indexOf(place.fixture)), ({ positions }) => positions.length);
+  return passed + place.fixture.positions.indexOf(place.position) + 1;
 }
 
 /** The first of `route` after `from` that is still open, going round at the end. Without `from`, the first of all. */

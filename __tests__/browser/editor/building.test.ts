@@ -206,6 +206,9 @@ test('with a highlight on, − and + are whole on a low screen, and the header n
   await page.getByRole('radio', { name: /^Acme/ }).tap();
   await button(page, 'Walk the shelves').tap();
   await editor.position(a).waitFor();
+  const walking = await restingBox(button(page, 'Add facing'));
+  expect(walking.y + walking.height).toBeLessThanOrEqual(336);
+  await button(page, 'Stop the walk').tap();
   const plus = await restingBox(button(page, 'Add facing'));
   expect(plus.y + plus.height).toBeLessThanOrEqual((await restingBox(button(page, 'Add fixture'))).y);
 });

@@ -3,9 +3,10 @@ import fc from 'fast-check';
 import { differencesBetween } from '@/domain/compare';
 import { planOf } from '@/domain/layout';
 import { id } from '@/domain/rows/values';
-import { differencesOf, nextOpen, plannedFacings, stepsOf } from '@/domain/visits';
+import { differencesOf, nextOpen, numberOnRoute, plannedFacings, routeOf, stepsOf } from '@/domain/visits';
 import { derivedId } from '@/domain/visits/derived-id';
 
+import { aFixture } from '../../support/rows';
 import { aResetWaiting } from '../../support/visits';
 
 test('the walk goes round to what was skipped, and never stays where it is', () => {
@@ -14,6 +15,15 @@ test('the walk goes round to what was skipped, and never stays where it is', () 
   expect(nextOpen(route, 'c', (stop) => stop !== 'a')).toBe('b');
   expect(nextOpen(route, 'b', (stop) => stop === 'b')).toBeNull();
   expect(nextOpen([0, 1], 1, () => true)).toBe(0);
+});
+
+test('a position is numbered by its place on the route', () => {
+  const { shelf } = aResetWaiting();
+  const above = aFixture({ segmentId: shelf.segments[0].id, yCm: 120 });
+  shelf.fixtures.push(above);
+  shelf.positions[2].fixtureId = above.id;
+  const plan = planOf(shelf);
+  expect([...routeOf(plan), above.id].map((stop) => numberOnRoute(plan, stop))).toEqual([1, 2, 3, 0]);
 });
 
 test('the plan gives its count for each position that it has too', () => {
