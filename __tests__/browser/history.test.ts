@@ -128,6 +128,20 @@ test('a product is replaced in twelve stores in six steps, with its overflow sho
   expect(positions.map(({ productId }) => productId)).toEqual(Array(12).fill(successor.id));
 });
 
+test('a manager merges products that share a barcode, and their positions follow', async () => {
+  const { tables, product, position } = aStockedShelf();
+  await app.server.seed(tables);
+  const twin = aProduct({ upc: product.upc, name: 'Oat flakes, new pack' });
+  await app.server.seed({ products: [twin] });
+  const { page } = await app.openDevice({ path: '/products' });
+  const notice = page.getByText('1 product has the same barcode as another.');
+  await notice.waitFor();
+  await button(page, 'Merge').tap();
+  await button(page.getByRole('alertdialog'), 'Merge').tap();
+  await notice.waitFor({ state: 'detached' });
+  expect(await app.server.row('positions', position.id)).toMatchObject({ productId: twin.id });
+});
+
 test('the planograms that block a deletion lead to the replacement, and to each of them', async () => {
   const { tables, position } = aStockedShelf();
   await app.server.seed(tables);
