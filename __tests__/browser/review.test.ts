@@ -91,7 +91,10 @@ test('a visit is judged without its store on the device, and a return reaches th
 
   await button(page, 'Return').tap();
   await page.getByLabel('What is to be done').fill('Five facings, please');
+  await goOffline(page);
+  await page.getByText('You are offline. This shows only').waitFor();
   await button(page, 'Return to the store').tap();
+  await goOnline(page);
   await rowSays(page, 'Market Street', 'Returned, late');
   await verdicts([{ visitId: short.visit.id, verdict: 'returned' }]);
   await tab(page, 'Stores').tap();
@@ -123,4 +126,23 @@ test('offline it shows what the device holds, and many visits are accepted once'
   await tab(page, 'Stores').tap();
   await badgeSays(page, 'Synced');
   await verdicts([{ verdict: 'accepted' }, { verdict: 'accepted' }]);
+});
+
+test('on a desktop the table sorts by its headings, and products are a table too', async () => {
+  const { page } = await app.openDevice({ viewport: TABLET, path: '/review' });
+  const table = page.getByRole('table', { name: 'Review' });
+  const firstRow = () => table.getByRole('row').nth(1);
+
+  await button(table, 'Differences').tap();
+  await firstRow().filter({ hasText: 'Market Street' }).waitFor();
+  await button(table, 'Differences').tap();
+  await firstRow().filter({ hasText: 'Station' }).waitFor();
+  await page.getByRole('radio', { name: 'Late 1' }).tap();
+  await firstRow().filter({ hasText: 'Harbour' }).waitFor();
+
+  await tab(page, 'Products').tap();
+  await rowSays(page, 'Oat flakes', published.product.upc);
+  expect(await seriousAxeViolations(page)).toEqual([]);
+  await open(page, 'Oat flakes');
+  await page.getByRole('dialog', { name: 'Oat flakes' }).waitFor();
 });

@@ -27,12 +27,13 @@ export function ReviewCard({ row, nameOf, selection, onOpen }: ReviewCardProps):
       testID="review-row"
       leading={plan ? 'send' : 'grid'}
       title={store.name}
-      subtitle={joined(nameText(row), planText(row), plan && t('review.dueOn', { day: dayText(plan.dueOn) }))}
+      subtitle={joined(nameText(row), planText(row))}
       caption={seen && joined(seen.when, seen.who)}
       trailing={awaitsVerdict(row) && <ChooseVisit row={row} selection={selection} />}
       onPress={onOpen}
     >
       <StateTag row={row} />
+      {plan && <Tag icon="calendar" label={t('review.dueOn', { day: dayText(plan.dueOn) })} />}
       {differences !== null && (
         <Tag label={differences ? t('differences.count', { count: differences }) : t('differences.none')} />
       )}

@@ -64,26 +64,26 @@ export function ReviewTable({ review, nameOf, selection, ...rest }: ReviewTableP
   const { rows, query, sortBy, loadMore } = review;
   const sorted: Record<ReviewSort, Omit<ReviewColumn, 'title'>> = {
     store: {
-      width: { share: 2 },
+      width: { share: 2.6 },
       opens: true,
       cell: ({ store }) => <Lines isName first={store.name} second={store.code} />,
     },
-    planogram: { width: { share: 2.2 }, cell: (row) => <Lines first={nameText(row)} second={planText(row)} /> },
+    planogram: { width: { share: 2.6 }, cell: (row) => <Lines first={nameText(row)} second={planText(row)} /> },
     state: { width: 104, cell: (row) => <StateTag row={row} /> },
-    due: { width: 92, cell: ({ plan }) => (plan ? dayText(plan.dueOn) : '') },
+    due: { width: 84, cell: ({ plan }) => (plan ? dayText(plan.dueOn) : '') },
     visit: {
-      width: 140,
+      width: 124,
       cell: (row) => <Lines first={lastSeen(row, nameOf)?.when} second={lastSeen(row, nameOf)?.who} />,
     },
-    differences: { width: { share: 3.5 }, cell: (row) => <Differences row={row} /> },
-    outOfStock: { width: 56, atRight: true, cell: (row) => <Count value={row.outOfStock} ink="caution" /> },
+    differences: { width: { share: 3.6 }, cell: (row) => <Differences row={row} /> },
+    outOfStock: { width: 52, atRight: true, cell: (row) => <Count value={row.outOfStock} ink="caution" /> },
     overflows: { width: 78, atRight: true, cell: (row) => <Count value={row.overflows} ink="alert" /> },
     photos: { width: 60, atRight: true, cell: (row) => <Count value={row.photos} /> },
   };
   const columns: ReviewColumn[] = [
     {
       title: t('review.views.toReview'),
-      width: 36,
+      width: 28,
       atRight: true,
       heading: <ChooseAll selection={selection} />,
       cell: (row) => <ChooseVisit row={row} selection={selection} />,

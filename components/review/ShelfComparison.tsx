@@ -7,11 +7,12 @@ import { ChoiceField, Copy, Notice, Panel, Pills } from '@/components/ui';
 import { sideOf } from '@/domain/compare';
 import type { Comparison } from '@/domain/review';
 import type { NameOf } from '@/hooks/review/use-user-names';
+import { useIsTablet } from '@/hooks/ui/use-is-tablet';
 
 import { Photos } from './Photos';
 import { joined } from './words';
 
-const MOST_PILLS = 8;
+const MOST_PILLS = { phone: 2, tablet: 6 };
 const PICTURE_HEIGHT = 380;
 
 interface ShelfComparisonProps {
@@ -49,7 +50,7 @@ export function ShelfComparison(props: ShelfComparisonProps): ReactElement {
     );
     return { value: number, label };
   });
-  const Chooser = length > MOST_PILLS ? ChoiceField<number> : Pills<number>;
+  const Chooser = length > MOST_PILLS[useIsTablet() ? 'tablet' : 'phone'] ? ChoiceField<number> : Pills<number>;
   const shelfTitle = t(hasVisit && !hasChanged ? 'review.visit.asFound' : 'review.visit.now');
 
   function renderSide(side: 'from' | 'to', title: string, absent: string): ReactElement {

@@ -16,7 +16,7 @@ export function deedText({ at, by }: Deed, nameOf: NameOf): string {
 /** The visit or, where there has been none, the last edit. */
 export function lastSeen({ visit, edit }: ReviewRow, nameOf: NameOf): { when: string; who: string } | null {
   if (visit) return { when: timeText(visit.at), who: nameOf(visit.by) };
-  return edit && { when: t('review.editedAt', { time: timeText(edit.at) }), who: nameOf(edit.by) };
+  return edit && { when: timeText(edit.at), who: joined(t('review.states.edited'), nameOf(edit.by)) };
 }
 
 export function nameText({ name }: ReviewRow): string {

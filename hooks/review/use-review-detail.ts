@@ -1,3 +1,5 @@
+import { useState } from 'react';
+
 import { verdictOn } from '@/domain/publishing';
 import type { DetailQuery, DetailReply } from '@/domain/review';
 import type { Verdict } from '@/domain/rows';
@@ -15,7 +17,11 @@ export type DetailAddress = Omit<DetailQuery, 'today'>;
 /** `verdict` also counts those that this device has not sent yet. */
 export function useReviewDetail(address: DetailAddress): Report<DetailReply> & { verdict: Verdict | null } {
   const report = useReport(SOURCES, { ...address, today: useToday() });
-  const { visit, verdict } = report.data?.detail ?? {};
+  const [fetched, setFetched] = useState<DetailReply>();
+  if (!report.trouble && report.data && report.data !== fetched) setFetched(report.data);
+  // Losing the signal takes neither the visit nor a half-typed note off the screen.
+  const data = report.trouble && fetched ? fetched : report.data;
+  const { visit, verdict } = data?.detail ?? {};
   const own = useVerdictsOn(visit ? [visit.id] : []);
-  return { ...report, verdict: verdictOn(visit?.id, verdict ? [...own, verdict] : own) };
+  return { ...report, data, verdict: verdictOn(visit?.id, verdict ? [...own, verdict] : own) };
 }

@@ -43,8 +43,9 @@ async function workOff(workspace: WorkspaceStorage, most: number): Promise<boole
 /**
  * Brings the summaries a little nearer to the rows, in one commit. Servers take turns through the lock on the
  * progress row, which no push needs. Rows that change meanwhile have later stamps, and so get a turn of their own.
+ * True if nothing is left of what had been written when it began.
  */
-export function workOneSlice(workspace: WorkspaceStorage): Promise<void> {
+export function workOneSlice(workspace: WorkspaceStorage): Promise<boolean> {
   return inTransaction(workspace, async ({ db }) => {
     const locked = { ...workspace, db };
     const progress = await db
@@ -63,20 +64,23 @@ export function workOneSlice(workspace: WorkspaceStorage): Promise<void> {
       stamp = step.stamp;
     } while (step.hasMore && hasTime());
     await db.updateTable('review_progress').set({ stamp }).where('workspace_id', '=', workspace.workspaceId).execute();
-    if (step.hasMore) return;
+    if (step.hasMore) return false;
 
     // What a mark costs is not known beforehand, so the steps start small.
-    let most = 1;
-    while ((await workOff(locked, most)) && hasTime()) most = Math.min(most * 2, MOST_PER_STEP);
+    for (let most = 1; await workOff(locked, most); most = Math.min(most * 2, MOST_PER_STEP)) {
+      if (!hasTime()) return (await firstStale(locked, 1)).length === 0;
+    }
+    return true;
   });
 }
 
 /** Works for about `ms` at most, and lets other requests in between its slices. True if it has caught up. */
 export async function catchUp(workspace: WorkspaceStorage, ms = Infinity): Promise<boolean> {
   const endAt = performance.now() + ms;
-  while (await isBehind(workspace)) {
+  if (!(await isBehind(workspace))) return true;
+  // In a busy chain there is always a newer push, so only those up to one slice are waited for.
+  while (!(await workOneSlice(workspace))) {
     if (performance.now() >= endAt) return false;
-    await workOneSlice(workspace);
     await nextTurn();
   }
   return true;
