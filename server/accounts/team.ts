@@ -63,9 +63,9 @@ export async function changeUser(
     const stored = await rowById(locked, 'users', userId);
     if (!stored) throw new RequestRefusal(404, 'not_found', 'There is no such user.');
     const before = bringUpToDate('users', stored);
-    const { name = before.name, role = before.role, disabled = before.disabled } = fields;
+    const { name, role = before.role, disabled = before.disabled } = fields;
     const stores = await changeStoreAccess(locked, before, { ...fields, role });
-    const after = { ...before, ...stores, name, role, disabled };
+    const after = { ...before, ...stores, ...(name !== undefined && { name }), role, disabled };
     await checkManagerRemains(locked, before, after);
 
     if (passwordHash) {

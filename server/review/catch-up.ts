@@ -10,7 +10,7 @@ import { renewFacts, renewStoreReview } from './facts';
 import { firstStale, followStamps, forget, markUsersOf } from './stale';
 
 /** A slice starts no further step after this long. On SQLite, a push that arrives waits for the slice to end. */
-const SLICE_MS = 8;
+const SLICE_MS = { sqlite: 8, postgres: 30 };
 const MOST_PER_STEP = 64;
 
 /** Reads only, so that a workspace with nothing to do takes no lock. */
@@ -54,7 +54,7 @@ export function workOneSlice(workspace: WorkspaceStorage): Promise<boolean> {
       .onConflict((conflict) => conflict.column('workspace_id').doUpdateSet({ stamp: sql`review_progress.stamp` }))
       .returning('stamp')
       .executeTakeFirstOrThrow();
-    const endAt = performance.now() + SLICE_MS;
+    const endAt = performance.now() + SLICE_MS[workspace.engine];
     const hasTime = (): boolean => performance.now() < endAt;
 
     let { stamp } = progress;
