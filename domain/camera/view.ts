@@ -24,7 +24,7 @@ const READABLE = { least: 1, most: 2 };
 const POINTS_PER_STEP = 3 / STEPS_PER_CM;
 
 /** In points. */
-const NEAR_STEP = 80;
+const NEAR_STEP = 50;
 
 /** Clear of the segment tabs above, the floating controls below and the handles at the sides. */
 const MARGIN = { top: 44, bottom: 72, side: 30 };

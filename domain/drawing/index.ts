@@ -1,2 +1,3 @@
 export * from './fixture-shapes';
 export * from './pack-face';
+export * from './stock-detail';

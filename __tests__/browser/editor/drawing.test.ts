@@ -1,8 +1,10 @@
+import { seededPlanogram } from '@/bench/data/planogram';
+
 import { button, eventually, setUpBrowser } from '../../support/browser';
 import { openEditor, seedAndOpen, seedPlanogram } from '../../support/editor';
 import { stocked } from '../../support/plans';
 import { seedImages } from '../../support/product-images';
-import { aFixture } from '../../support/rows';
+import { aFixture, aStore } from '../../support/rows';
 import { centreOf, restingBox } from '../../support/touch';
 
 const app = setUpBrowser();
@@ -57,4 +59,18 @@ test('a front on its side shows its picture rotated, and a side shows a labelled
   for (const side of ['x', 'y', 'width', 'height']) expect(drawn[side]).toBeCloseTo(room[side], 0);
   expect(await editor.position(b).textContent()).toBe('Side: B');
   expect(await editor.position(b).getByTestId('facing-images').count()).toBe(0);
+});
+
+test('an overview draws small stock as blocks, and a tap on one leads to its positions', async () => {
+  const rows = seededPlanogram({ storeId: aStore().id, positions: 2000 });
+  const { page, ...editor } = await seedAndOpen(app, rows);
+  const [{ id, fixtureId }] = rows.positions;
+  await page.getByTestId('stock-block').first().waitFor();
+  expect(await page.getByTestId(/^position-/).count()).toBe(0);
+  expect(await page.getByTestId('canvas').locator('*').count()).toBeLessThan(1500);
+
+  const { x, y } = await centreOf(editor.fixture(fixtureId));
+  await page.touchscreen.tap(x, y);
+  await editor.selectPosition(id);
+  expect(await page.getByTestId('stock-block').count()).toBe(0);
 });

@@ -1,7 +1,7 @@
 /** @jsxImportSource react */
 import { useDeferredValue, useMemo, type ComponentType, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { MIN_ZOOM, scaleAt } from '@/domain/camera/view';
 import { overfullFixtures, segmentsBackToFront, type Box } from '@/domain/layout';
 import { useActiveRule } from '@/hooks/editor/use-active-rule';
@@ -10,6 +10,7 @@ import { useViewSettings } from '@/hooks/editor/use-view-settings';
 import type { Look } from './drawing';
 import { namesIn } from './names';
 import { OverflowMark } from './OverflowMark';
+import { Patch } from './Patch';
 import { SegmentView } from './SegmentView';
 import { SelectionFrame } from './SelectionFrame';
 
@@ -31,7 +32,7 @@ function useLook(zoom: number): Look {
 }
 
 /** Drawn over the stock, from the planogram's origin. */
-export type Overlay = ComponentType<{ scale: number }>;
+export type Overlay = ComponentType<{ scale: number; nearby: Box }>;
 
 interface ElevationProps {
   zoom: number;
@@ -48,7 +49,7 @@ export function Elevation({ zoom, nearby, overlay: Above }: ElevationProps): Rea
   const backToFront = segmentsBackToFront(plan.segments);
   return (
     <>
-      <View style={styles.segments}>
+      <Patch style={styles.segments}>
         {plan.segments.map((layout, at) => (
           <SegmentView
             key={layout.segment.id}
@@ -60,8 +61,8 @@ export function Elevation({ zoom, nearby, overlay: Above }: ElevationProps): Rea
             nearby={nearby}
           />
         ))}
-      </View>
-      <View style={styles.marks}>
+      </Patch>
+      <Patch style={styles.marks}>
         {overfullFixtures(plan).map(({ segment, fixture }) => (
           <OverflowMark
             key={fixture.fixture.id}
@@ -71,14 +72,14 @@ export function Elevation({ zoom, nearby, overlay: Above }: ElevationProps): Rea
             labelled={zoom >= MIN_ZOOM}
           />
         ))}
-        {Above && <Above scale={look.scale} />}
+        {Above && <Above scale={look.scale} nearby={nearby} />}
         <SelectionFrame scale={look.scale} />
-      </View>
+      </Patch>
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  segments: { position: 'absolute', zIndex: 0 },
-  marks: { position: 'absolute', zIndex: 1, pointerEvents: 'none' },
+  segments: { zIndex: 0 },
+  marks: { zIndex: 1, pointerEvents: 'none' },
 });

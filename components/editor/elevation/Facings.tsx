@@ -1,12 +1,13 @@
 /** @jsxImportSource react */
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import type { PackColours } from '@/constants/elevation';
 import { faceShown } from '@/domain/drawing';
 import { clamp, type PositionLayout } from '@/domain/layout';
 
 import type { Look } from './drawing';
+import { Patch } from './Patch';
 import { PicturedFacings, showsPicture } from './PicturedFacings';
 import { PositionLabel } from './PositionLabel';
 
@@ -34,7 +35,7 @@ function Packs({ item, look, pack }: FacingsProps): ReactElement {
     <>
       {Array.from({ length: facingsWide * facingsHigh }, (_, at) => {
         const place = { left: Math.floor(at / facingsHigh) * width, bottom: (at % facingsHigh) * height };
-        return <View key={at} style={[styles.pack, shape, place]} />;
+        return <Patch key={at} style={[styles.pack, shape, place]} />;
       })}
       {(look.showLabels || face !== 'front') && (
         <PositionLabel
@@ -66,5 +67,5 @@ export const Facings = memo(function Facings(props: FacingsProps): ReactElement 
 }, drawAlike);
 
 const styles = StyleSheet.create({
-  pack: { position: 'absolute', borderWidth: 1, pointerEvents: 'none' },
+  pack: { borderWidth: 1, pointerEvents: 'none' },
 });

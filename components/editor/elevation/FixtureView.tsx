@@ -1,12 +1,14 @@
 /** @jsxImportSource react */
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
+import { stockDetail } from '@/domain/drawing';
 import { rightOf, type FixtureLayout } from '@/domain/layout';
 import type { Length } from '@/domain/rows';
 import { selectAndReveal } from '@/hooks/editor/use-editor';
 
-import { activation } from './activation';
+import { Patch } from './Patch';
+import { BlockView } from './BlockView';
 import { frame, type Look } from './drawing';
 import { Shapes } from './Shapes';
 import { PositionView } from './PositionView';
@@ -29,23 +31,31 @@ export const FixtureView = memo(function FixtureView({
   to,
 }: FixtureViewProps): ReactElement {
   const { fixture } = layout;
+  const { blocks, singles, showsPacks } = stockDetail(layout, look.scale, look.culls ? 'large' : 'usual');
   return (
-    <View style={[styles.box, frame(layout, look.scale), { zIndex: depth }]}>
-      <View
+    <Patch style={[frame(layout, look.scale), { zIndex: depth }]}>
+      <Patch
         testID={`fixture-${fixture.id}`}
-        aria-label={look.names.ofFixture(fixture)}
-        style={StyleSheet.absoluteFill}
-        {...activation(() => selectAndReveal({ kind: 'fixture', id: fixture.id }))}
+        label={look.names.ofFixture(fixture)}
+        style={styles.body}
+        onActivate={() => selectAndReveal({ kind: 'fixture', id: fixture.id })}
       >
         <Shapes layout={layout} layer="behind" scale={look.scale} />
-      </View>
-      {layout.positions.map((item) => {
+      </Patch>
+      {blocks.map((block, at) => (
+        <BlockView key={at} block={block} look={look} />
+      ))}
+      {singles.map((item) => {
         const near = item.x < to && rightOf(item) > from;
-        return (near || !look.culls) && <PositionView key={item.position.id} item={item} look={look} near={near} />;
+        return (
+          (near || !look.culls) && (
+            <PositionView key={item.position.id} item={item} look={look} showsPacks={near && showsPacks} />
+          )
+        );
       })}
       <Shapes layout={layout} layer="inFront" scale={look.scale} />
-    </View>
+    </Patch>
   );
 });
 
-const styles = StyleSheet.create({ box: { position: 'absolute' } });
+const styles = StyleSheet.create({ body: { left: 0, bottom: 0, width: '100%', height: '100%' } });

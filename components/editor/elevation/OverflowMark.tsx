@@ -1,7 +1,7 @@
 /** @jsxImportSource react */
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, Text, View } from 'react-native';
+import { StyleSheet, Text } from 'react-native';
 
 import { elevation } from '@/constants/elevation';
 import { colours } from '@/constants/theme';
@@ -9,6 +9,7 @@ import { restingY, rightOf, shifted, type FixtureLayout } from '@/domain/layout'
 import { toCm, type Length } from '@/domain/rows';
 
 import { frame } from './drawing';
+import { Patch } from './Patch';
 import { hatched } from './stripes';
 
 interface OverflowMarkProps {
@@ -42,15 +43,15 @@ export const OverflowMark = memo(function OverflowMark({
           const x = Math.max(item.x, layout.width);
           const part = shifted({ ...item, x, width: rightOf(item) - x }, box);
           return (
-            <View key={item.position.id} testID="overflow-hatch" style={[styles.part, HATCH, frame(part, scale)]} />
+            <Patch key={item.position.id} testID="overflow-hatch" style={[styles.part, HATCH, frame(part, scale)]} />
           );
         })}
       {labelled && (
-        <View style={[styles.labelRow, labelAt]}>
+        <Patch style={[styles.labelRow, labelAt]}>
           <Text allowFontScaling={false} style={styles.label}>
             {t('editor.overBy', { cm: toCm(layout.overflow) })}
           </Text>
-        </View>
+        </Patch>
       )}
     </>
   );
@@ -58,14 +59,13 @@ export const OverflowMark = memo(function OverflowMark({
 
 const styles = StyleSheet.create({
   part: {
-    position: 'absolute',
     minWidth: 2,
     backgroundColor: elevation.overflow,
     outlineColor: colours.alert.solid,
     outlineStyle: 'solid',
     outlineWidth: 1.5,
   },
-  labelRow: { position: 'absolute', ...LABEL, alignItems: 'flex-end' },
+  labelRow: { ...LABEL, alignItems: 'flex-end' },
   label: {
     color: colours.card,
     backgroundColor: colours.alert.solid,

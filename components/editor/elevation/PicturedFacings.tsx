@@ -1,12 +1,13 @@
 /** @jsxImportSource react */
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { matchesRule } from '@/domain/analysis';
 import { faceShown, isPictureRotated } from '@/domain/drawing';
 import type { PositionLayout } from '@/domain/layout';
 import { toLength } from '@/domain/rows';
 import { useProductImage } from '@/hooks/catalogue/use-product-image';
 import type { Look } from './drawing';
+import { Patch } from './Patch';
 import { PictureGrid } from './PictureGrid';
 import { PositionLabel } from './PositionLabel';
 
@@ -49,7 +50,7 @@ export function PicturedFacings({ item, look, children }: PicturedFacingsProps):
         rotated={isPictureRotated(orientation)}
         opacity={rule && !tint ? UNMATCHED_OPACITY : 1}
       />
-      {tint && <View style={[styles.tint, { backgroundColor: tint + TINT_OPACITY, borderColor: tint }]} />}
+      {tint && <Patch style={[styles.tint, { backgroundColor: tint + TINT_OPACITY, borderColor: tint }]} />}
       {look.showLabels && (
         <PositionLabel
           plated
@@ -65,5 +66,5 @@ export function PicturedFacings({ item, look, children }: PicturedFacingsProps):
 }
 
 const styles = StyleSheet.create({
-  tint: { position: 'absolute', left: 0, right: 0, top: 0, bottom: 0, borderWidth: 2, pointerEvents: 'none' },
+  tint: { left: 0, right: 0, top: 0, bottom: 0, borderWidth: 2, pointerEvents: 'none' },
 });

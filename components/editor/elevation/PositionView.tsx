@@ -1,14 +1,14 @@
 /** @jsxImportSource react */
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { elevation } from '@/constants/elevation';
 import { colours } from '@/constants/theme';
 import type { PositionLayout } from '@/domain/layout';
 import { selectAndReveal } from '@/hooks/editor/use-editor';
 
-import { activation } from './activation';
-import { frame, packColoursOf, type Look } from './drawing';
+import { Patch } from './Patch';
+import { frame, isCautioned, isCrowded, packColoursOf, type Look } from './drawing';
 import { Facings } from './Facings';
 import { hatched } from './stripes';
 
@@ -18,46 +18,47 @@ const SMALLEST_FACING = 4;
 interface PositionViewProps {
   item: PositionLayout;
   look: Look;
-  /** Close enough to the viewport to be drawn in full. */
-  near: boolean;
+  /** Otherwise it is a plain box. */
+  showsPacks: boolean;
 }
 
-export const PositionView = memo(function PositionView({ item, look, near }: PositionViewProps): ReactElement {
+export const PositionView = memo(function PositionView({ item, look, showsPacks }: PositionViewProps): ReactElement {
   const { id, facingsWide, facingsHigh } = item.position;
   const pack = packColoursOf(item, look.rule);
   const detailed =
-    near && Math.min(item.width / facingsWide, item.height / facingsHigh) * look.scale >= SMALLEST_FACING;
-  const crowded = item.clashes || item.collides;
-  const cautioned = item.tooDeepBy > 0 || item.tooTallBy > 0 || item.obstructed;
+    showsPacks && Math.min(item.width / facingsWide, item.height / facingsHigh) * look.scale >= SMALLEST_FACING;
+  const crowded = isCrowded(item);
   return (
-    <View
+    <Patch
       testID={`position-${id}`}
       // The arrow keys walk the positions; hundreds of tab stops would bury the controls.
-      tabIndex={-1}
-      aria-label={look.names.ofStock(item)}
+      skipsTab
+      label={look.names.ofStock(item)}
       style={[styles.box, frame(item, look.scale), !detailed && { backgroundColor: pack.edge }]}
-      {...activation(() => selectAndReveal({ kind: 'position', id }))}
+      onActivate={() => selectAndReveal({ kind: 'position', id })}
     >
       {detailed && <Facings item={item} look={look} pack={pack} />}
-      {crowded && <View style={[styles.cover, styles.clash, CLASH_HATCH]} />}
-      {cautioned && !crowded && (
-        <View style={[styles.cover, styles.caution]}>
-          <View style={styles.flag} />
-        </View>
+      {crowded && <Patch style={[styles.cover, styles.clash, CLASH_HATCH]} />}
+      {isCautioned(item) && !crowded && (
+        <Patch style={[styles.cover, styles.caution]}>
+          <Patch style={styles.flag} />
+        </Patch>
       )}
-    </View>
+    </Patch>
   );
 });
 
 const CLASH_HATCH = hatched(elevation.overflowStripe);
 
 const styles = StyleSheet.create({
-  box: { position: 'absolute', alignItems: 'center', justifyContent: 'center' },
-  cover: { position: 'absolute', left: 0, right: 0, top: 0, bottom: 0, pointerEvents: 'none' },
+  box: { alignItems: 'center', justifyContent: 'center' },
+  cover: { left: 0, right: 0, top: 0, bottom: 0, pointerEvents: 'none' },
   clash: { backgroundColor: elevation.overflow, borderColor: colours.alert.solid, borderWidth: 2 },
   // Never dashed, which iOS draws as a bitmap of the view's full size.
-  caution: { borderColor: colours.caution.DEFAULT, borderWidth: 2, alignItems: 'flex-end' },
+  caution: { borderColor: colours.caution.DEFAULT, borderWidth: 2 },
   flag: {
+    top: 0,
+    right: 0,
     width: 10,
     height: 10,
     maxWidth: '100%',

@@ -1,7 +1,7 @@
 /** @jsxImportSource react */
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, Text, View } from 'react-native';
+import { StyleSheet, Text } from 'react-native';
 
 import { elevation } from '@/constants/elevation';
 import { colours } from '@/constants/theme';
@@ -18,7 +18,7 @@ import {
 import { toLength } from '@/domain/rows';
 import { selectAndReveal } from '@/hooks/editor/use-editor';
 
-import { activation } from './activation';
+import { Patch } from './Patch';
 import { frame, type Look } from './drawing';
 import { FixtureView } from './FixtureView';
 
@@ -50,15 +50,15 @@ export const SegmentView = memo(function SegmentView({
   const near = shifted(nearby, { x: -layout.x, y: 0 });
   const depths = new Map(fixturesBackToFront(layout).map((fixture, at) => [fixture, at]));
   return (
-    <View style={[styles.box, frame(layout, look.scale), { zIndex: depth }]}>
-      <View
+    <Patch style={[frame(layout, look.scale), { zIndex: depth }]}>
+      <Patch
         style={[styles.panel, { borderLeftWidth: upright, borderRightWidth: upright, borderBottomWidth: upright * 2 }]}
       />
-      <View
+      <Patch
         testID={`segment-${id}`}
-        aria-label={t('editor.segment', { number })}
+        label={t('editor.segment', { number })}
         style={styles.tabRow}
-        {...activation(() => selectAndReveal({ kind: 'segment', id }))}
+        onActivate={() => selectAndReveal({ kind: 'segment', id })}
       >
         <Text
           allowFontScaling={false}
@@ -67,7 +67,7 @@ export const SegmentView = memo(function SegmentView({
         >
           {width < ROOM_FOR_WIDTH ? number : t('editor.segmentTab', { number, width: widthCm })}
         </Text>
-      </View>
+      </Patch>
       {layout.fixtures.map((fixture) => {
         const reach = reachOf(fixture);
         const isNear = overlap(reach, near);
@@ -85,17 +85,21 @@ export const SegmentView = memo(function SegmentView({
           />
         );
       })}
-    </View>
+    </Patch>
   );
 });
 
 const styles = StyleSheet.create({
-  box: { position: 'absolute' },
-  panel: { flex: 1, backgroundColor: elevation.panel, borderColor: elevation.upright, borderTopWidth: 1 },
+  panel: {
+    width: '100%',
+    height: '100%',
+    backgroundColor: elevation.panel,
+    borderColor: elevation.upright,
+    borderTopWidth: 1,
+  },
   tabRow: {
-    position: 'absolute',
     left: 0,
-    right: 0,
+    width: '100%',
     top: -44,
     height: 44,
     alignItems: 'center',

@@ -1,11 +1,12 @@
 /** @jsxImportSource react */
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { colours } from '@/constants/theme';
 import { handleCentre, handlesOf } from '@/domain/editing';
 import { boxInPlan } from '@/domain/layout';
 import { useSelectedPlace } from '@/hooks/editor/use-editor';
 import { frame } from './drawing';
+import { Patch } from './Patch';
 
 const HANDLE = 18;
 
@@ -16,11 +17,11 @@ export function SelectionFrame({ scale }: { scale: number }): ReactElement | nul
   const box = boxInPlan(place);
   return (
     <>
-      <View testID="selection" style={[styles.outline, frame(box, scale)]} />
+      <Patch testID="selection" style={[styles.outline, frame(box, scale)]} />
       {handlesOf(place).map((edge) => {
         const { x, y } = handleCentre(box, edge, scale);
         const at = { left: x * scale - HANDLE / 2, bottom: y * scale - HANDLE / 2 };
-        return <View key={edge} testID={`handle-${edge}`} style={[styles.handle, at]} />;
+        return <Patch key={edge} testID={`handle-${edge}`} style={[styles.handle, at]} />;
       })}
     </>
   );
@@ -28,7 +29,6 @@ export function SelectionFrame({ scale }: { scale: number }): ReactElement | nul
 
 const styles = StyleSheet.create({
   outline: {
-    position: 'absolute',
     borderRadius: 2,
     outlineColor: colours.brand.DEFAULT,
     outlineStyle: 'solid',
@@ -36,7 +36,6 @@ const styles = StyleSheet.create({
     outlineOffset: 1,
   },
   handle: {
-    position: 'absolute',
     width: HANDLE,
     height: HANDLE,
     borderRadius: HANDLE / 2,

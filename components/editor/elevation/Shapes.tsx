@@ -1,7 +1,7 @@
 /** @jsxImportSource react */
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, Text, View, type ViewStyle } from 'react-native';
+import { StyleSheet, Text, type ViewStyle } from 'react-native';
 
 import { elevation } from '@/constants/elevation';
 import { colours } from '@/constants/theme';
@@ -9,6 +9,7 @@ import { fixtureShapes, HOLE_SIZE, type FixtureShapes, type Holes, type Part, ty
 import type { FixtureLayout } from '@/domain/layout';
 
 import { frame } from './drawing';
+import { Patch } from './Patch';
 import { columns, hatched, slits } from './stripes';
 
 /** In points: closer holes blur into a tint. */
@@ -21,9 +22,9 @@ function PegHoles({ shape, scale }: { shape: Holes; scale: number }): ReactEleme
   const pitch = shape.pitch * scale;
   if (pitch < CLOSEST_HOLES) return null;
   return (
-    <View style={[styles.shape, frame(shape, scale), columns(elevation.pegHole, pitch, HOLE_SIZE)]}>
-      <View style={[StyleSheet.absoluteFill, slits(elevation.board, pitch, HOLE_SIZE)]} />
-    </View>
+    <Patch style={[styles.shape, frame(shape, scale), columns(elevation.pegHole, pitch, HOLE_SIZE)]}>
+      <Patch style={[StyleSheet.absoluteFill, slits(elevation.board, pitch, HOLE_SIZE)]} />
+    </Patch>
   );
 }
 
@@ -34,13 +35,13 @@ function Sign({ shape, scale }: { shape: SignFace; scale: number }): ReactElemen
   const byArea = Math.sqrt((width * height) / text.length) * 0.85;
   const fontSize = Math.min(height * 0.5, width / 4, byArea) * scale;
   return (
-    <View style={[styles.shape, frame(shape, scale), styles.sign]}>
+    <Patch style={[styles.shape, frame(shape, scale), styles.sign]}>
       {fontSize >= 4 && (
         <Text aria-hidden allowFontScaling={false} style={[styles.signText, { fontSize }]}>
           {text}
         </Text>
       )}
-    </View>
+    </Patch>
   );
 }
 
@@ -67,7 +68,7 @@ export const Shapes = memo(function Shapes({ layout, layer, scale }: ShapesProps
     if (shape.part === 'sign') return <Sign key={at} shape={shape} scale={scale} />;
     if (shape.part === 'priceRail' && shape.height * scale < THINNEST_PRICE_RAIL) return null;
     const testID = shape.part === 'overlap' ? 'overlap-mark' : undefined;
-    return <View key={at} testID={testID} style={[styles.shape, frame(shape, scale), PARTS[shape.part]]} />;
+    return <Patch key={at} testID={testID} style={[styles.shape, frame(shape, scale), PARTS[shape.part]]} />;
   });
   return <>{painted}</>;
 }, paintAlike);
@@ -97,7 +98,7 @@ const PARTS = StyleSheet.create<Record<Part, ViewStyle>>({
 });
 
 const styles = StyleSheet.create({
-  shape: { position: 'absolute', pointerEvents: 'none' },
+  shape: { pointerEvents: 'none' },
   sign: {
     backgroundColor: elevation.sign,
     borderRadius: 4,

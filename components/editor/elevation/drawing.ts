@@ -2,7 +2,7 @@ import type { ViewStyle } from 'react-native';
 
 import { mutedPack, packColours, type PackColours } from '@/constants/elevation';
 import { matchesRule } from '@/domain/analysis';
-import type { Box, Stock } from '@/domain/layout';
+import type { Box, PositionLayout, Stock } from '@/domain/layout';
 import type { HighlightRule } from '@/domain/rows';
 
 import type { Names } from './names';
@@ -14,13 +14,21 @@ export interface Look {
   showImages: boolean;
   showLabels: boolean;
   rule: HighlightRule | null;
-  /** Whether fixtures and positions far from the viewport are left out, and not only facings and labels. */
+  /** Set for a large planogram, which leaves out what is far from the viewport, and gives up detail sooner. */
   culls: boolean;
   names: Names;
 }
 
 export function frame(box: Box, scale: number): ViewStyle {
   return { left: box.x * scale, bottom: box.y * scale, width: box.width * scale, height: box.height * scale };
+}
+
+export function isCrowded(item: PositionLayout): boolean {
+  return item.clashes || item.collides;
+}
+
+export function isCautioned(item: PositionLayout): boolean {
+  return item.tooDeepBy > 0 || item.tooTallBy > 0 || item.obstructed;
 }
 
 const HIGHLIGHT_OPACITY = '99';
