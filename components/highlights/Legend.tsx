@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -37,6 +37,7 @@ function RuleLegend({ rule }: { rule: HighlightRule }): ReactElement {
 
 /** Says what the tint means, while a rule is active. */
 export function Legend(): ReactElement | null {
-  const rule = useActiveRule();
+  // It comes with the tint, after the control has answered.
+  const rule = useDeferredValue(useActiveRule());
   return rule && <RuleLegend rule={rule} />;
 }

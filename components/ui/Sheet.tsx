@@ -1,6 +1,6 @@
 import BottomSheet, { type BottomSheetBackgroundProps } from '@gorhom/bottom-sheet';
 import { Portal } from '@gorhom/portal';
-import type { ReactElement, ReactNode } from 'react';
+import { useDeferredValue, useEffect, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -8,6 +8,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colours, durations, radii, widths } from '@/constants/theme';
 import { useIsTablet } from '@/hooks/ui/use-is-tablet';
 import { ask } from '@/hooks/ui/use-question';
+import { raiseShield } from '@/hooks/ui/use-tap-shield';
 
 import { IconButton } from './Button';
 import { Copy } from './Copy';
@@ -68,6 +69,8 @@ function SheetPanel({
   const paddingBottom = floats ? MARGIN : insets.bottom + 16;
   const topInset = insets.top + MARGIN;
   const bottomInset = floats ? insets.bottom + MARGIN : 0;
+  // The screen dims in the tap's own frame, and the sheet, which takes longer than one to build, follows.
+  const isDimmed = useDeferredValue(true, false);
 
   async function close(): Promise<void> {
     const mayClose =
@@ -100,48 +103,52 @@ function SheetPanel({
 
   return (
     <Dialog label={title} onDismiss={close}>
-      <BottomSheet
-        accessible={false}
-        accessibilityRole={null}
-        accessibilityLabel={null}
-        animationConfigs={SLIDE}
-        backgroundComponent={Background}
-        handleComponent={Handle}
-        snapPoints={tall ? FULL_HEIGHT : undefined}
-        enableDynamicSizing={!tall}
-        enablePanDownToClose={!unsaved}
-        enableContentPanningGesture={false}
-        keyboardBlurBehavior="restore"
-        onClose={onClose}
-        // Attached, its container scrolls in a browser when a field takes focus during the slide.
-        detached
-        enableOverDrag={false}
-        topInset={topInset}
-        bottomInset={bottomInset}
-        // After a resize the library will not move a sheet to position 0, and would leave its end off the screen.
-        maxDynamicContentSize={height - topInset - bottomInset - 1}
-        style={floats && { marginHorizontal: Math.max(MARGIN, (width - widths.sheet) / 2) }}
-      >
-        {tall ? (
-          <View className="flex-1" style={{ paddingBottom }}>
-            {header}
-            {children}
-          </View>
-        ) : (
-          <SheetScroller>
-            <View className="gap-4 px-5" style={{ paddingBottom }}>
+      {isDimmed && (
+        <BottomSheet
+          accessible={false}
+          accessibilityRole={null}
+          accessibilityLabel={null}
+          animationConfigs={SLIDE}
+          backgroundComponent={Background}
+          handleComponent={Handle}
+          snapPoints={tall ? FULL_HEIGHT : undefined}
+          enableDynamicSizing={!tall}
+          enablePanDownToClose={!unsaved}
+          enableContentPanningGesture={false}
+          keyboardBlurBehavior="restore"
+          onClose={onClose}
+          // Attached, its container scrolls in a browser when a field takes focus during the slide.
+          detached
+          enableOverDrag={false}
+          topInset={topInset}
+          bottomInset={bottomInset}
+          // After a resize the library will not move a sheet to position 0, and would leave its end off the screen.
+          maxDynamicContentSize={height - topInset - bottomInset - 1}
+          style={floats && { marginHorizontal: Math.max(MARGIN, (width - widths.sheet) / 2) }}
+        >
+          {tall ? (
+            <View className="flex-1" style={{ paddingBottom }}>
               {header}
               {children}
             </View>
-          </SheetScroller>
-        )}
-      </BottomSheet>
+          ) : (
+            <SheetScroller>
+              <View className="gap-4 px-5" style={{ paddingBottom }}>
+                {header}
+                {children}
+              </View>
+            </SheetScroller>
+          )}
+        </BottomSheet>
+      )}
     </Dialog>
   );
 }
 
 /** Open while it is mounted. */
 export function Sheet(props: SheetProps): ReactElement {
+  // React draws the portal's removal together with the shield, and so in the tap's own frame.
+  useEffect(() => raiseShield, []);
   return (
     <Portal>
       <SheetPanel {...props} />
