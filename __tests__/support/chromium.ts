@@ -9,14 +9,17 @@ export function findChromium() {
   return process.env.CHROMIUM_PATH ?? findOnPath(NAMES, chromium.executablePath());
 }
 
-const launchOptions = () => ({ executablePath: findChromium(), args: ['--disable-quic', '--disable-gpu'] });
+const launchOptions = (flags: string[]) => ({
+  executablePath: findChromium(),
+  args: ['--disable-quic', '--disable-gpu', ...flags],
+});
 
 /** Its contexts are private windows, which keep their files in the browser's memory. */
-export function launchChromium() {
-  return chromium.launch(launchOptions());
+export function launchChromium(flags: string[] = []) {
+  return chromium.launch(launchOptions(flags));
 }
 
 /** An ordinary window, whose files are on disk in `folder`. */
-export function launchProfile(folder: string, options: BrowserContextOptions) {
-  return chromium.launchPersistentContext(folder, { ...launchOptions(), ...options });
+export function launchProfile(folder: string, options: BrowserContextOptions, flags: string[] = []) {
+  return chromium.launchPersistentContext(folder, { ...launchOptions(flags), ...options });
 }
