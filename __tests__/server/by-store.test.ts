@@ -84,6 +84,25 @@ describe.each(ENGINES)('sync by store on %s', (engine) => {
     expect(reply.results.map(({ row }) => row)).toEqual(Array(5).fill(null));
   });
 
+  test('a published layout is open only to the stores that are to set it, and is not sent back by a push', async () => {
+    const plan = aRowOf('publishedPlans', {
+      sourceId: south.planogram.id,
+      number: 1,
+      name: 'Spring',
+      dueOn: '2030-01-01',
+    });
+    const layout = { ...aRowOf('publishedLayouts', { layout: ' '.repeat(30_000) }), id: plan.id };
+    const assign = ({ store }) =>
+      server.seed({ assignments: [aRowOf('assignments', { storeId: store.id, planId: plan.id })] });
+    const layouts = async () => (await get(limited, `/sync/planograms?ids=${plan.id}`)).tables.publishedLayouts.length;
+    await server.seed({ publishedPlans: [plan], publishedLayouts: [layout] });
+    await assign(south);
+    expect(await layouts()).toBe(0);
+    expect((await limited.push([deletion('publishedLayouts', layout)])).results[0]).not.toHaveProperty('row');
+    await assign(north);
+    expect(await layouts()).toBe(1);
+  });
+
   test('no row moves to another store or planogram', async () => {
     const reply = await manager.push([
       edit('planograms', await server.row('planograms', north.planogram.id), { storeId: south.store.id }),

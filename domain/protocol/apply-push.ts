@@ -1,18 +1,11 @@
-import {
-  fieldValue,
-  mayUseStore,
-  rowKey,
-  type FieldValues,
-  type Row,
-  type StampedRow,
-  type TableName,
-} from '@/domain/rows';
+import { FIELD_NAMES, mayUseStore, rowKey, type Row, type StampedRow, type TableName } from '@/domain/rows';
 
+import { beyond, hasBulkyField } from './change-result';
 import { checkReferences } from './check-references';
 import { editTimeOf } from './edit-time';
 import { receiptKey, type Ledger } from './ledger';
 import type { Push } from './load-ledger';
-import { baseOf, proposeRow, type PushContext } from './propose-row';
+import { agreementBehind, baseOf, proposeRow, type PushContext } from './propose-row';
 import { Rejection } from './rejection';
 import { stampInPassing, stampRow } from './stamps';
 import { differingTwin, withoutTwins } from './twins';
@@ -97,18 +90,6 @@ function isRepeat(verdict: Verdict): verdict is ChangeResult {
   return typeof verdict === 'object' && 'status' in verdict;
 }
 
-/** What `row` has beyond the version that the device holds with its own payload on top. */
-function beyond(row: StampedRow, before: Row | null, { op, payload }: Change): ChangeResult['set'] {
-  const set: FieldValues = {};
-  for (const field in row) {
-    const known = payload && op === 'upsert' && field in payload ? payload[field] : before && fieldValue(before, field);
-    const value = fieldValue(row, field);
-    if (field !== 'id' && (value !== known || (!before && value === null && !(payload && field in payload))))
-      set[field] = value;
-  }
-  return set as ChangeResult['set'];
-}
-
 function resultOf(
   { ledger }: PushContext,
   push: Push,
@@ -119,15 +100,25 @@ function resultOf(
   const { id = null, table, rowId } = change;
   const held = ledger.get(table, rowId);
   const row = isOffLimits(ledger, push, table, held) ? null : held;
+  // Thousands of results could each repeat one large row. The next pull brings it once.
+  const echo = row && hasBulkyField(row) ? {} : { row };
   if (failed) {
     const { reason, message } = verdict instanceof Rejection ? verdict : WAITS_WITH_GROUP;
-    return { id, status: 'conflict', row, reason, message };
+    return { id, status: 'conflict', ...echo, reason, message };
   }
-  if (!row || !(verdict instanceof Written)) return { id, status: 'ok', row };
+  const result: ChangeResult = { id, status: 'ok' };
+  const agreed = agreementBehind(ledger, push.actor, change);
+  if (agreed) result.agreed = agreed;
+  if (row && verdict === 'agreed')
+    result.agreed = {
+      stamp: row.updatedAt,
+      fields: FIELD_NAMES[table].filter((field) => field in (change.payload ?? {}) || agreed?.fields.includes(field)),
+    };
+  if (!row || !(verdict instanceof Written)) return Object.assign(result, echo);
   const twin = differingTwin(ledger, row);
-  if (twin) return { id, status: 'ok', row, twin };
+  if (twin) return Object.assign(result, { row, twin });
   const isDerivable = push.brief && baseOf(ledger, push.actor, change) === (verdict.before?.updatedAt ?? null);
-  return isDerivable ? { id, status: 'ok', set: beyond(row, verdict.before, change) } : { id, status: 'ok', row };
+  return Object.assign(result, isDerivable || !echo.row ? { set: beyond(row, verdict.before, change) } : echo);
 }
 
 function applyGroup(context: PushContext, push: Push, group: Change[]): ChangeResult[] {

@@ -3,6 +3,7 @@ import {
   describeProblems,
   descriptorOf,
   editStampOf,
+  FIELD_NAMES,
   mayDeleteAttachment,
   mayEdit,
   mergedIntoOf,
@@ -17,10 +18,11 @@ import {
   type TableName,
 } from '@/domain/rows';
 
+import { isBulky } from './change-result';
 import { receiptKey, type Ledger } from './ledger';
 import { Rejection } from './rejection';
 import { sealOf, type Stamper } from './stamps';
-import type { Change } from './wire';
+import type { Change, ChangeResult } from './wire';
 
 export interface PushContext extends Stamper {
   ledger: Ledger;
@@ -51,6 +53,16 @@ function forbidden({ table }: Change): Rejection {
   return new Rejection('forbidden', `Only a manager can change a ${descriptorOf(table).noun}.`);
 }
 
+/** Set if the change builds on one that only agreed with a colleague's version, which its author has not seen. */
+export function agreementBehind(
+  ledger: Ledger,
+  actor: Actor,
+  { after, baseUpdatedAt }: Change,
+): ChangeResult['agreed'] {
+  const agreed = after ? ledger.receipts.get(receiptKey(actor.id, after))?.result.agreed : undefined;
+  return agreed && (baseUpdatedAt ?? '') < agreed.stamp ? agreed : undefined;
+}
+
 /** The version of the row that the change was made on. */
 export function baseOf(ledger: Ledger, actor: Actor, change: Change): string | null | Rejection {
   if (!change.after) return change.baseUpdatedAt;
@@ -59,14 +71,29 @@ export function baseOf(ledger: Ledger, actor: Actor, change: Change): string | n
     return new Rejection('chain', `An earlier change to this ${descriptorOf(change.table).noun} was not applied.`);
   }
   const { row, set } = earlier.result;
+  const agreed = agreementBehind(ledger, actor, change);
+  // The colleague may have changed other fields too, which this must not overwrite unseen.
+  if (
+    agreed &&
+    (change.op === 'delete' || Object.keys(change.payload ?? {}).some((field) => !agreed.fields.includes(field)))
+  ) {
+    return change.baseUpdatedAt;
+  }
   // A delete that found the row gone must not let its undo revive what a colleague deleted.
   return (earlier.isBase && (row ?? set)?.updatedAt) || change.baseUpdatedAt;
 }
 
 function checked(table: TableName, rowId: string, current: Row | null, payload: FieldValues): Row | Rejection {
-  const fields = descriptorOf(table).fields.safeParse({ ...current, ...payload });
+  const given: FieldValues = { ...current, ...payload };
+  const unchecked: FieldValues = {};
+  for (const field of FIELD_NAMES[table]) {
+    if (field in payload || !isBulky(given[field])) continue;
+    unchecked[field] = given[field];
+    given[field] = '';
+  }
+  const fields = descriptorOf(table).fields.safeParse(given);
   if (!fields.success) return new Rejection('invalid', describeProblems(fields.error));
-  return { id: rowId, ...current, ...fields.data, deleted: false } as Row;
+  return { id: rowId, ...current, ...fields.data, ...unchecked, deleted: false } as Row;
 }
 
 function proposeGivingWay(current: Row | null, { table, rowId, payload }: Change, seen: FieldValues): Proposal {

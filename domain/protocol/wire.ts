@@ -119,10 +119,12 @@ export type ConflictReason =
 export interface ChangeResult {
   id: string | null;
   status: 'ok' | 'conflict';
-  /** The server's row, or null if it has none that the caller may see. */
+  /** The server's row, or null if it has none that the caller may see. Absent if it is very large. */
   row?: StampedRow | null;
   /** What makes the server's row of the change's base with its payload on top. */
   set?: Record<string, unknown> & { updatedAt: string };
+  /** On a change that found its values set already, and on those chained to it: that version, and those fields. */
+  agreed?: { stamp: string; fields: string[] };
   /** The product that was kept in place of this one, if their values differ. */
   twin?: StampedRow<'products'>;
   reason?: ConflictReason;

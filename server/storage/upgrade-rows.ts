@@ -50,6 +50,18 @@ export async function upgradeRows(storage: Storage): Promise<void> {
   const outdated = storage.db.selectFrom('workspaces').select(['id', 'secret']).where('row_format', '<', ROW_FORMAT);
   for (const { id, secret } of await outdated.execute()) {
     for (const table of TABLE_NAMES) await upgradeTable({ ...storage, workspaceId: id }, table);
-    await storage.db.updateTable('workspaces').set(inTodaysFormat(secret)).where('id', '=', id).execute();
+    // Upgrading a backup must give the same secret as upgrading the data that it was taken from, or no seal would hold.
+    const first = await storage.db
+      .selectFrom('heads')
+      .select('head')
+      .where('workspace_id', '=', id)
+      .orderBy('stamp')
+      .limit(1)
+      .executeTakeFirst();
+    await storage.db
+      .updateTable('workspaces')
+      .set(inTodaysFormat(secret || first?.head))
+      .where('id', '=', id)
+      .execute();
   }
 }

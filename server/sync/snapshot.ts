@@ -1,4 +1,4 @@
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 
 import { groupBy } from '@/domain/group-by';
 import { snapshotRequest } from '@/domain/protocol/requests';
@@ -7,7 +7,7 @@ import { ownerOf, readAncestry, ROW_FORMAT, rowKey, type Attachment, type Row } 
 import { parseInput } from '@/server/request-refusal';
 import { isAnyOf } from '@/server/storage/bulk';
 import { checkHead } from '@/server/storage/heads';
-import { isOf, rowsById, type WorkspaceStorage } from '@/server/storage/rows';
+import { isIn, isOf, rowsById, type WorkspaceStorage } from '@/server/storage/rows';
 import { ON_DEMAND } from '@/server/storage/save-rows';
 
 import { vouching, type Reader } from './pull';
@@ -34,6 +34,13 @@ async function firstThatFit(workspace: WorkspaceStorage, ids: string[], limit: n
   const sizes = new Map(rows.map(({ id, size }) => [id, size]));
   let total = 0;
   return ids.filter((id, at) => (total += Math.max(FEWEST_ROWS_EACH, sizes.get(id) ?? 0)) <= limit || at === 0);
+}
+
+/** A row of these stores, or the layout of a plan that one of them is to set. */
+function isOpenTo(workspace: WorkspaceStorage, storeIds: string[]): RawBuilder<unknown> {
+  return sql`(${isAnyOf(workspace, 'store_id', storeIds)} or store_id = ${ON_DEMAND} and exists (
+    select 1 from synced_rows a
+    where a.product_id = synced_rows.id and ${isIn(workspace, 'assignments', 'a')} and ${isAnyOf(workspace, 'a.store_id', storeIds)}))`;
 }
 
 /** A file outlives what it is attached to, and is found through that row's tombstone. */
@@ -63,7 +70,7 @@ export async function snapshotJson(workspace: WorkspaceStorage, { storeIds }: Re
   const { rows } = await sql<Snapshot>`
     select ${JOINED_BODIES}, ${vouching(workspace, head)}, ${placed ? PLACED_IDS : sql`null as "placedIds"`}
     from synced_rows where ${isAnyOf(workspace, 'planogram_id', ids)} and ${isOf(workspace)}
-      ${storeIds ? sql`and ${isAnyOf(workspace, 'store_id', [...storeIds, ON_DEMAND])}` : sql``}
+      ${storeIds ? sql`and ${isOpenTo(workspace, storeIds)}` : sql``}
       ${sql.raw(live ? "and (deleted = 0 or table_name = 'planograms')" : '')}`.execute(workspace.db);
   const snapshot = rows[0] as Snapshot;
   if (snapshot.seen !== head) await checkHead(workspace, head);

@@ -8,7 +8,7 @@ import type { Cause, ConflictEntry, RefusedAction } from '@/services/queue/queue
 
 import { disagreementsIn, theirEdits, type Disagreement } from './differences';
 import { changesOf, EntryRows, isDecidable, isFromRestore } from './entry-rows.service';
-import { planApplyMine } from './plan-apply-mine.service';
+import { planApplyMine, remainderOf } from './plan-apply-mine.service';
 import type { Block, Reapplication, SideEffect } from './reapplication';
 import { Replay } from './replay';
 import { deletedSubjectOf } from './sort-entry';
@@ -100,7 +100,7 @@ async function describeConflict(sql: Sql, rows: EntryRows, entry: ConflictEntry)
       .map((one) => describeDifference(cache, one, !entry.restored)),
     differenceCount: disagreements.length,
     applyMine: offerOf(rows, entry, plan, replay),
-    shown: { entry, changeSets: replay.changeSets, rest: plan.rest },
+    shown: { entry, changeSets: replay.changeSets, remainder: remainderOf(rows, entry, plan) },
   };
 }
 

@@ -95,16 +95,12 @@ export class EntryRows {
     });
   }
 
-  /** The outermost deleted row that an edit, but no undo of a delete, lies in or is. */
+  /** The outermost deleted row that an edit lies in or is. */
   deletedAround(change: RefusedChange): RowRef | null {
     if (change.op === 'delete' || change.incidental) return null;
     const mine = withPatch(this.cache.known(change), change);
     const ancestry = ancestryOf(change, (ref) => (ref === change ? mine : this.cache.known(ref)));
-    const isGone = (ref: RowRef): boolean => {
-      const row = this.cache.held(ref);
-      return !!row?.deleted && !this.database.isMe(row.updatedBy);
-    };
-    const outermost = ancestry.findLast(isGone);
+    const outermost = ancestry.findLast((ref) => this.cache.held(ref)?.deleted);
     return outermost ? { table: outermost.table, rowId: outermost.rowId } : null;
   }
 

@@ -3,6 +3,7 @@ import type { Sql } from '@/services/database/sql.types';
 import { selectPlanogramsPlacing } from '@/services/planograms/planogram-rows.queries';
 import type { ConflictEntry } from '@/services/queue/queue.types';
 
+import { dormantPartOf } from './dormant-entry';
 import { changesOf, type EntryRows } from './entry-rows.service';
 import { Reapplication, type Block, type Correction } from './reapplication';
 import type { Replay } from './replay';
@@ -37,7 +38,9 @@ export async function planApplyMine(
   return new Reapplication(rows, replay, entry, await standingRefusals(sql, entry, correction), correction);
 }
 
-/** The entry with only what could not be applied, or none. */
-export function remainderOf(entry: ConflictEntry, { rest }: Pick<Reapplication, 'rest'>): ConflictEntry[] {
-  return rest.length > 0 ? [{ ...entry, actions: rest }] : [];
+/** The entry with only what could not be applied, or what may have to be later. */
+export function remainderOf(rows: EntryRows, entry: ConflictEntry, { rest }: Reapplication): ConflictEntry[] {
+  const [dormant] = dormantPartOf(rows, entry);
+  if (rest.length === 0) return dormant ? [dormant] : [];
+  return [{ ...entry, actions: [...rest, ...(dormant?.actions ?? [])] }];
 }

@@ -197,7 +197,10 @@ export class Reapplication {
     // Where an action does not say what the user had seen, what went in one action with its owner is taken.
     const oneActionEarlier = Date.parse(cache.held(owner)?.updatedAt ?? '') - MAX_ROWS_PER_PLANOGRAM;
     const seenUpTo = Date.parse(this.entry.actions[0]?.seenUpTo ?? '') || oneActionEarlier;
-    return !!tombstone && !database.isMe(tombstone.updatedBy) && Date.parse(tombstone.updatedAt ?? '') > seenUpTo;
+    // What the user deleted stays so, unless it went with its owner, as from another of their devices.
+    const isOwnDelete =
+      database.isMe(tombstone?.updatedBy ?? null) && tombstone?.editedAt !== cache.held(owner)?.editedAt;
+    return !!tombstone && !isOwnDelete && Date.parse(tombstone.updatedAt ?? '') > seenUpTo;
   }
 
   /** What has come back is filled as the user had it, and neighbours stand where they had made room. */

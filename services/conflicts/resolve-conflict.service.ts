@@ -29,7 +29,8 @@ export async function replaceEntries(
   const { journal, lineage, feed } = database;
   const keptIds = new Set(after.map(({ id }) => id));
   const dropped = before.filter(({ id }) => !keptIds.has(id));
-  const changed = after.filter((entry) => journal.conflicts.get(entry.id) !== entry);
+  const stored = new Set(journal.allEntries);
+  const changed = after.filter((entry) => !stored.has(entry));
   if (dropped.length + changed.length + changeSets.length === 0) return;
   await journal.dropConflicts(
     tx,
@@ -62,7 +63,7 @@ export function applyMine(database: LocalDatabase, conflict: Conflict, corrected
   const { applyMine: offer, shown } = conflict;
   const { entry } = shown;
   return deciding(database, [entry], async (tx) => {
-    if (offer.possible) return replaceEntries(tx, database, [entry], remainderOf(entry, shown), shown.changeSets);
+    if (offer.possible) return replaceEntries(tx, database, [entry], shown.remainder, shown.changeSets);
     const form = offer.blocked?.form;
     if (form && corrected) {
       const rows = await EntryRows.load(tx, database, [entry]);
@@ -73,7 +74,7 @@ export function applyMine(database: LocalDatabase, conflict: Conflict, corrected
         fields: corrected,
       });
       if (plan.block?.ref.rowId !== form.row.id)
-        return replaceEntries(tx, database, [entry], remainderOf(entry, plan), replay.changeSets);
+        return replaceEntries(tx, database, [entry], remainderOf(rows, entry, plan), replay.changeSets);
     }
     throw new InvalidEditError(conflict.message ?? 'This change cannot be applied.');
   });
@@ -86,9 +87,10 @@ export function applyAllMine(database: LocalDatabase, shown: ConflictEntry[]): P
     const rows = await EntryRows.load(tx, database, entries);
     const replay = new Replay(rows.cache);
     const remainders: ConflictEntry[] = [];
-    for (const entry of entries) remainders.push(...remainderOf(entry, await planApplyMine(tx, rows, replay, entry)));
+    for (const entry of entries)
+      remainders.push(...remainderOf(rows, entry, await planApplyMine(tx, rows, replay, entry)));
     await replaceEntries(tx, database, entries, remainders, replay.changeSets);
-    return shown.length - entries.length + remainders.length;
+    return shown.length - entries.length + remainders.filter(({ isDormant }) => !isDormant).length;
   });
 }
 

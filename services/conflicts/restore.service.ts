@@ -141,7 +141,7 @@ export function startOver(
   const { journal, holdings, lineage, feed } = database;
   return database.connection.transaction('sync', async (tx) => {
     const entries: ConflictEntry[] = [];
-    for (const entry of [...journal.conflicts.values(), ...(await entriesForLostWork(tx, database, upTo))]) {
+    for (const entry of [...journal.allEntries, ...(await entriesForLostWork(tx, database, upTo))]) {
       entries.push(await withSurroundings(tx, entry, upTo));
     }
     await beforeWipe(tx);

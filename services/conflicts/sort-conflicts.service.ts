@@ -5,6 +5,7 @@ import type { Transaction } from '@/services/database/sql.types';
 import type { ConflictEntry } from '@/services/queue/queue.types';
 
 import { disagreementsIn } from './differences';
+import { dormantPartOf } from './dormant-entry';
 import { EntryRows, isDecidable, isFromRestore } from './entry-rows.service';
 import { Replay } from './replay';
 import { replaceEntries } from './resolve-conflict.service';
@@ -34,7 +35,7 @@ export class ConflictSorter {
   /** Returns whether it queued any action again. */
   async sort(): Promise<boolean> {
     const { connection, journal } = this.database;
-    if (!this.isDue || journal.conflicts.size === 0) return false;
+    if (!this.isDue || journal.allEntries.length === 0) return false;
     return connection.transaction('sync', async (tx) => {
       const hasRequeued = await this.sortAll(tx);
       tx.afterCommit(() => (this.isDue = false));
@@ -44,11 +45,14 @@ export class ConflictSorter {
 
   private async sortAll(tx: Transaction): Promise<boolean> {
     const { database } = this;
-    const entries = [...database.journal.conflicts.values()].filter((entry) => isDecidable(database, entry));
+    const entries = database.journal.allEntries.filter((entry) => isDecidable(database, entry));
     const rows = await EntryRows.load(tx, database, entries);
     const replay = new Replay(rows.cache);
     const sorted = entries.flatMap((entry) => (isFromRestore(entry) ? [entry] : sortEntry(rows, replay, entry)));
-    const open = joined(rows, sorted).filter((entry) => disagreementsIn(rows, entry).length > 0);
+    const open = joined(rows, sorted).flatMap((entry) => {
+      if (disagreementsIn(rows, entry).length === 0) return dormantPartOf(rows, entry);
+      return entry.isDormant ? [{ ...entry, isDormant: false }] : [entry];
+    });
     await replaceEntries(tx, database, entries, open, replay.changeSets);
     return replay.changeSets.length > 0;
   }

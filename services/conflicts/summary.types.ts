@@ -1,6 +1,6 @@
 import type { ActionVerb, ChangeSet } from '@/domain/editing/change-set';
 import type { FixtureType, Row, TableName } from '@/domain/rows';
-import type { CauseReason, ConflictEntry, RefusedAction } from '@/services/queue/queue.types';
+import type { CauseReason, ConflictEntry } from '@/services/queue/queue.types';
 
 export interface Named {
   id: string;
@@ -95,7 +95,7 @@ export interface Conflict extends ActionSummary {
   differenceCount: number;
   applyMine: ApplyMine;
   /** What the user was shown, for `applyMine` and `keepTheirs` to build on. */
-  shown: { entry: ConflictEntry; changeSets: ChangeSet[]; rest: RefusedAction[] };
+  shown: { entry: ConflictEntry; changeSets: ChangeSet[]; remainder: ConflictEntry[] };
 }
 
 /** The entries of one planogram, or those outside any. */

@@ -5,11 +5,16 @@ import type { ConflictEntry, QueuedAction, RefusedChange } from '@/services/queu
 
 /** The server merged some added products into others with their codes. Where their values differ, the user chooses. */
 export function entryForTwins(
-  { changes: sent, createdAt }: QueuedAction,
+  accepted: QueuedAction[],
   results: Map<string, ChangeResult>,
   newId: NewId,
-): ConflictEntry | null {
-  const changes = sent.flatMap(({ id }): RefusedChange[] => {
+): ConflictEntry[] {
+  const last = new Map(
+    accepted
+      .flatMap((action) => action.changes.filter(({ table }) => table === 'products'))
+      .map(({ rowId, id }) => [rowId, id]),
+  );
+  const changes = [...last.values()].flatMap((id): RefusedChange[] => {
     const { row, twin } = results.get(id) ?? {};
     if (!row || !twin) return [];
     return [
@@ -26,12 +31,10 @@ export function entryForTwins(
     ];
   });
   const [first] = changes;
-  if (!first) return null;
+  if (!first) return [];
   const subject = { table: first.table, rowId: first.rowId };
   const id = newId();
-  return {
-    id,
-    causes: [{ ...subject, reason: 'twin', message: null }],
-    actions: [{ id, action: { verb: 'add', ...subject }, planogramId: null, createdAt, changes }],
-  };
+  const createdAt = accepted.at(-1)?.createdAt ?? '';
+  const actions = [{ id, action: { verb: 'add', ...subject } as const, planogramId: null, createdAt, changes }];
+  return [{ id, causes: [{ ...subject, reason: 'twin', message: null }], actions }];
 }

@@ -49,14 +49,18 @@ function checkShape({ changes }: ChangeSet): void {
   }
 }
 
-function patchOf({ table, before, after }: RowChange, held: Row | null): Pick<PendingChange, 'op' | 'payload' | 'was'> {
+function patchOf(
+  { table, before, after, optional }: RowChange,
+  held: Row | null,
+): Pick<PendingChange, 'op' | 'payload' | 'was'> {
   if (!after) return { op: 'delete', payload: null };
   const parsed = descriptorOf(table).fields.safeParse(after);
   if (!parsed.success) throw new InvalidEditError(describeProblems(parsed.error));
   // With no row to lay it on, a part of one would be useless.
   const from = held && before;
   if (!from) return { op: 'upsert', payload: { ...contentOf(after), ...parsed.data } };
-  const payload = changedFields(table, from, parsed.data);
+  // Sent whole, it agrees with a colleague's same action in every field, and so later edits can build on it.
+  const payload = optional ? parsed.data : changedFields(table, from, parsed.data);
   return { op: 'upsert', payload, was: valuesOf(from, Object.keys(payload)) };
 }
 

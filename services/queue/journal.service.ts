@@ -25,6 +25,7 @@ export class Journal {
   private readonly changesByRow = new Map<string, PendingChange[]>();
   private readonly pendingByPlanogram = new Map<string, number>();
   private readonly entries = new Map<string, ConflictEntry>();
+  private readonly dormant = new Map<string, ConflictEntry>();
   private nextSeq = 1;
 
   private constructor(private reached: Checkpoint) {}
@@ -32,7 +33,7 @@ export class Journal {
   static async load(sql: Sql): Promise<Journal> {
     const journal = new Journal(await selectCheckpoint(sql));
     for (const action of await selectQueue(sql)) journal.remember(action);
-    for (const entry of await selectConflicts(sql)) journal.entries.set(entry.id, entry);
+    for (const entry of await selectConflicts(sql)) journal.file(entry);
     return journal;
   }
 
@@ -57,6 +58,11 @@ export class Journal {
   /** By id, oldest first. */
   get conflicts(): ReadonlyMap<string, ConflictEntry> {
     return this.entries;
+  }
+
+  /** With the dormant ones. */
+  get allEntries(): ConflictEntry[] {
+    return [...this.entries.values(), ...this.dormant.values()];
   }
 
   pendingChangesOf(row: RowRef): readonly PendingChange[] {
@@ -86,13 +92,13 @@ export class Journal {
   async saveConflicts(tx: Transaction, entries: ConflictEntry[]): Promise<void> {
     if (entries.length === 0) return;
     await upsertConflicts(tx, entries);
-    tx.afterCommit(() => entries.forEach((entry) => this.entries.set(entry.id, entry)));
+    tx.afterCommit(() => entries.forEach((entry) => this.file(entry)));
   }
 
   async dropConflicts(tx: Transaction, ids: string[]): Promise<void> {
     if (ids.length === 0) return;
     await deleteConflicts(tx, ids);
-    tx.afterCommit(() => ids.forEach((id) => this.entries.delete(id)));
+    tx.afterCommit(() => ids.forEach((id) => this.entries.delete(id) || this.dormant.delete(id)));
   }
 
   async advance(tx: Transaction, progress: Partial<Checkpoint>): Promise<void> {
@@ -101,6 +107,11 @@ export class Journal {
     if (checkpoint.head !== null && checkpoint.head < (this.reached.head ?? '')) checkpoint.head = this.reached.head;
     await upsertCheckpoint(tx, checkpoint);
     tx.afterCommit(() => (this.reached = checkpoint));
+  }
+
+  private file(entry: ConflictEntry): void {
+    (entry.isDormant ? this.entries : this.dormant).delete(entry.id);
+    (entry.isDormant ? this.dormant : this.entries).set(entry.id, entry);
   }
 
   private remember(action: QueuedAction): void {

@@ -59,6 +59,8 @@ export interface ConflictEntry {
   causes: Cause[];
   /** The action that conflicted, then those that failed because of it. */
   actions: RefusedAction[];
+  /** It only deletes rows that a restore has lost anyway, and asks nothing unless a colleague brings one back. */
+  isDormant?: boolean;
   /** Rows that the user deleted and found deleted already. They do not come back with what they lay in. */
   deletedToo?: string[];
   /** After a restore: the backup's last stamp, and other rows of before that the actions may need. */

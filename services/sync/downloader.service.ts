@@ -5,6 +5,7 @@ import {
   type SnapshotReply,
 } from '@/domain/protocol/wire';
 import { descriptorOf, ROW_FORMAT, TABLE_NAMES, type TableName } from '@/domain/rows';
+import { id as idSchema } from '@/domain/rows/values';
 import type { LocalDatabase } from '@/services/database/local-database.service';
 
 import { readAhead } from './read-ahead';
@@ -29,6 +30,8 @@ export class Downloader {
   /** Planograms that the user has opened. */
   private readonly opened = new Set<string>();
   private readonly unknown = new Set<string>();
+  /** Asked for in this turn. One that did not come is of a store that the next pull will report as denied. */
+  private readonly asked = new Set<string>();
   private openStoreId: string | null = null;
   private background: AbortController | null = null;
   private shouldYield = (): boolean => false;
@@ -38,7 +41,10 @@ export class Downloader {
   constructor(
     private readonly database: LocalDatabase,
     private readonly link: ServerLink,
-  ) {}
+  ) {
+    // Rows of a lost store may have been waiting for an entry to be decided.
+    database.subscribe(({ origin }) => (this.hasFinished &&= origin !== 'conflict'));
+  }
 
   get isUrgent(): boolean {
     return this.urgentJob() !== null;
@@ -75,6 +81,7 @@ export class Downloader {
 
   /** Returns whether more is to come, once `shouldYield` has let it stop. */
   async fetchRest(shouldYield: () => boolean): Promise<boolean> {
+    this.asked.clear();
     for (;;) {
       await this.fetchUrgent();
       const job = this.nextJob();
@@ -87,6 +94,7 @@ export class Downloader {
         if (!signal.aborted) throw error;
       });
     }
+    if (!this.database.holdings.isSettled) return false;
     if (!this.hasFinished) await finishDownloads(this.database);
     this.hasFinished = true;
     this.rowsFetched = 0;
@@ -108,6 +116,8 @@ export class Downloader {
     const { owed, owedFrom } = journal.checkpoint;
     const unlisted = holdings.storeIds.filter((id) => !holdings.stores.get(id)?.isListed);
     if (unlisted.length > 0) return this.listJob(unlisted);
+    const contested = this.contestedIds().find((id) => !holdings.hasPlanogram(id) && !this.unknown.has(id));
+    if (contested) return () => this.fetchOpened(contested);
     const missing = this.missingIds();
     const layouts = holdings.missingLayouts;
     if (missing.length === 0 && layouts.length > 0) return (signal) => this.fetchLayouts(layouts, signal);
@@ -125,11 +135,15 @@ export class Downloader {
     return missing > 0 && !!owedFrom?.tables.includes('products') && owedFrom.rowsLeft > missing;
   }
 
+  private contestedIds(): string[] {
+    return [...this.database.journal.conflicts.values()].flatMap(({ actions }) => actions[0]?.planogramId ?? []);
+  }
+
   /** Those of the open store first. */
   private missingIds(): string[] {
     const { missing } = this.database.holdings;
     const first = missing.get(this.openStoreId ?? '') ?? [];
-    return [...new Set([first, ...missing.values()])].flat().map(({ id }) => id);
+    return [...new Set([first, ...missing.values()])].flat().flatMap(({ id }) => (this.asked.has(id) ? [] : id));
   }
 
   /** The user's lost work is then compared with what was deleted, and with the marks of earlier visits, too. */
@@ -144,6 +158,7 @@ export class Downloader {
     signal?: AbortSignal,
   ): Promise<void> {
     const fetchPage = async (since?: string): Promise<PullReply> => {
+      if ((this.link.format ?? ROW_FORMAT) < ROW_FORMAT) throw new OutdatedServerError();
       const page = await this.link.pull({ ...request, since, live: !this.isRecovering }, signal);
       if ((page.format ?? 1) < ROW_FORMAT) throw new OutdatedServerError();
       this.rowsFetched += rowCountOf(page.tables);
@@ -179,10 +194,12 @@ export class Downloader {
   }
 
   private async snapshot(ids: readonly string[], signal?: AbortSignal): Promise<SnapshotReply> {
+    // Unsent work is laid over the server's rows and compared with them, deleted ones too.
+    const withUnsentWork = new Set([...this.contestedIds(), ...this.database.journal.actionsPerPlanogram.keys()]);
     const request = {
       ids: ids.slice(0, MAX_PLANOGRAMS_PER_SNAPSHOT),
       placed: !this.database.holdings.hasCatalogue,
-      live: !this.isRecovering,
+      live: !this.isRecovering && !ids.some((id) => withUnsentWork.has(id)),
     };
     const reply = await this.link.snapshot(request, signal);
     this.rowsFetched += rowCountOf(reply.tables);
@@ -191,7 +208,9 @@ export class Downloader {
 
   private async fetchOpened(id: string): Promise<void> {
     const { database } = this;
-    if (!database.holdings.hasPlanogram(id)) await saveSnapshot(database, await this.snapshot([id]), true);
+    // An address can hold anything.
+    if (!database.holdings.hasPlanogram(id) && idSchema.safeParse(id).success)
+      await saveSnapshot(database, await this.snapshot([id]), true);
     if (database.holdings.hasPlanogram(id)) this.unknown.delete(id);
     else this.unknown.add(id);
     this.opened.delete(id);
@@ -202,7 +221,7 @@ export class Downloader {
     return readAhead(
       this.snapshot(missing, signal),
       ({ ids }) => {
-        missing.splice(0, ids.length);
+        for (const id of missing.splice(0, ids.length)) this.asked.add(id);
         return missing.length > 0 && !this.shouldYield() ? this.snapshot(missing, signal) : null;
       },
       (reply) => saveSnapshot(this.database, reply, false),

@@ -5,12 +5,10 @@ import type { LocalDatabase } from '@/services/database/local-database.service';
 import { findRow } from '@/services/database/rows.queries';
 import type { Sql, Transaction } from '@/services/database/sql.types';
 import { deleteRows } from '@/services/database/stored-rows.queries';
+import { recentSince } from '@/services/queue/recent';
 
 /** A workspace within both limits is kept whole. */
 const SMALL = { stores: 20, planograms: 100 };
-
-/** For this long, a device can give a restored server its user's work back. */
-const RECENT_MS = 30 * 86_400_000;
 
 /** A queued action, a conflict or an unsent file still names the store. */
 export class UnsentWorkError extends Error {}
@@ -26,8 +24,7 @@ async function namedByUnsentWork(sql: Sql, { journal }: LocalDatabase): Promise<
 
 /** The user's own recent rows, and those that they lie in. */
 async function worthKeeping(sql: Sql, database: LocalDatabase, rows: InnerRow[]): Promise<Set<string>> {
-  // By the server's stamps, since the device's clock may be a year ahead.
-  const since = new Date((Date.parse(database.journal.checkpoint.cursor ?? '') || 0) - RECENT_MS).toISOString();
+  const since = recentSince(database.journal.checkpoint);
   const ids = new Set<string>();
   for (const [table, recent] of groupBy(
     rows.filter(({ updatedAt }) => (updatedAt ?? '') > since),
@@ -49,12 +46,11 @@ async function drop(tx: Transaction, database: LocalDatabase, storeId: string): 
   const rows = await selectInside(tx, [store]);
   const named = await namedByUnsentWork(tx, database);
   if (rows.some(({ rowId }) => named.has(rowId))) return false;
-  await database.holdings.release(tx, [storeId]);
   const kept = await worthKeeping(tx, database, rows);
-  await deleteRows(
-    tx,
-    rows.filter(({ rowId }) => !kept.has(rowId)),
-  );
+  const spare = rows.filter(({ rowId }) => !kept.has(rowId));
+  if (spare.length === 0 && !database.holdings.stores.has(storeId)) return true;
+  await database.holdings.release(tx, [storeId]);
+  await deleteRows(tx, spare);
   tx.afterCommit(() => database.feed.announce('reset', [], TABLE_NAMES));
   return true;
 }

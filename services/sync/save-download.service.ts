@@ -54,15 +54,18 @@ export function saveListPage(database: LocalDatabase, storeIds: string[], page: 
 async function deleteOutdated(
   tx: Transaction,
   { journal }: LocalDatabase,
-  { ids, tables, newest }: SnapshotReply,
+  { tables, newest }: SnapshotReply,
 ): Promise<void> {
-  const planograms = ids.map((rowId): RowRef => ({ table: 'planograms', rowId }));
-  const held = (await selectInside(tx, planograms)).filter(({ updatedAt }) => (updatedAt ?? '') <= newest);
-  const fetched = held.length > 0 ? tablesWithRows(tables) : [['planograms', tables.planograms] as const];
-  const keys = new Set(fetched.flatMap(([table, rows]) => rows.map(({ id }) => rowKey({ table, rowId: id }))));
+  const planograms = tables.planograms.map(({ id }): RowRef => ({ table: 'planograms', rowId: id }));
+  const held = (await selectInside(tx, planograms)).filter(
+    ({ updatedAt, deleted }) => !deleted && (updatedAt ?? '') <= newest,
+  );
+  const keys = new Set(
+    tablesWithRows(tables).flatMap(([table, rows]) => rows.map(({ id }) => rowKey({ table, rowId: id }))),
+  );
   await deleteRows(
     tx,
-    [...planograms, ...held].filter((ref) => !keys.has(rowKey(ref)) && journal.pendingChangesOf(ref).length === 0),
+    held.filter((ref) => !keys.has(rowKey(ref)) && journal.pendingChangesOf(ref).length === 0),
   );
 }
 
@@ -71,8 +74,8 @@ export function saveSnapshot(database: LocalDatabase, snapshot: SnapshotReply, k
   const { journal, holdings } = database;
   return database.connection.transaction('sync', async (tx) => {
     await journal.advance(tx, { head: snapshot.head });
-    await deleteOutdated(tx, database, snapshot);
     await saveTables(tx, database, snapshot.tables);
+    await deleteOutdated(tx, database, snapshot);
     // The user may have removed a store while its rows were on their way.
     const wanted = snapshot.tables.planograms.filter(({ storeId }) => keepsStores || holdings.stores.has(storeId));
     await holdings.hold(tx, wanted);

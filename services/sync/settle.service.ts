@@ -61,7 +61,7 @@ async function settle(
   if (deletedToo.length > 0)
     for (const entry of entries)
       entry.deletedToo = [...(entry.deletedToo ?? []), ...deletedToo.map(({ rowId }) => rowId)];
-  entries.push(...accepted.flatMap((action) => entryForTwins(action, results, database.newId) ?? []));
+  entries.push(...entryForTwins(accepted, results, database.newId));
   for (const row of rows.values()) {
     const remaining = journal.pendingChangesOf(row).filter((change) => !settled.has(change));
     row.visible = withPatches(row.server, remaining);

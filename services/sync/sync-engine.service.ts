@@ -194,7 +194,8 @@ export class SyncEngine {
 
   private async takeTurns(): Promise<void> {
     for (;;) {
-      await this.downloader.fetchUrgent();
+      // Its failure must not hold up the push, and the pull reports it.
+      await this.downloader.fetchUrgent().catch(() => undefined);
       // A push that is slow or stuck holds up neither a colleague's news nor a planogram that the user opens.
       const [pushed] = await Promise.allSettled([alongside(this.pusher.push(), () => this.pull())]);
       if (pushed.status === 'rejected' && stopsAll(pushed.reason)) throw pushed.reason;

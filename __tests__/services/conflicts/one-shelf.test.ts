@@ -17,7 +17,7 @@ import {
 import { walkPositions } from '@/domain/layout';
 import { toCm } from '@/domain/rows';
 import { applyAllMine, keepTheirs } from '@/services/conflicts/resolve-conflict.service';
-import { selectStoreContents } from '@/services/stores/stores.queries';
+import { findLastEdit } from '@/services/planograms/last-edit.queries';
 
 const chain = setUpChain();
 
@@ -47,7 +47,7 @@ async function oneShelf() {
     expect(again).toBe(shelf);
     return shelf;
   }
-  return { one, two, id, a, b, c, fixture, edits, shelfOnceSynced, storeId: rows.planogram.storeId };
+  return { one, two, id, a, b, c, fixture, edits, shelfOnceSynced };
 }
 
 describe.each([false, true])('making room, with the order reversed: %s', (isReversed) => {
@@ -174,18 +174,37 @@ test('many conflicts are decided at once', async () => {
 });
 
 test('an offline edit keeps its day, before and after it is sent, on a device whose clock is a year out', async () => {
-  const { id, a, edits, storeId } = await oneShelf();
+  const { id, a, edits } = await oneShelf();
   const DAY_MS = 86_400_000;
   const device = await chain.addDevice('field', {
     now: () => new Date(Date.now() + chain.clock.aheadMs - 365 * DAY_MS),
   });
   const monday = Date.now() + (chain.clock.aheadMs = DAY_MS);
-  const lastEdit = async () =>
-    Date.parse((await device.database.read((sql) => selectStoreContents(sql, storeId))).planograms[0].lastEdit ?? '');
+  const lastEdit = async () => Date.parse((await device.database.read((sql) => findLastEdit(sql, id)))?.editedAt ?? '');
   await device.change(id, edits.facings(a, 3));
   const shown = [await lastEdit()];
   chain.clock.aheadMs += DAY_MS;
   await device.sync();
   shown.push(await lastEdit(), Date.parse((await chain.server.row('positions', a)).editedAt ?? ''));
   expect(shown.map((time) => Math.round((time - monday) / 600_000) + 0)).toEqual([0, 0, 0]);
+});
+
+test("agreeing on a count does not license overwriting the colleague's move", async () => {
+  const { one, two, id, c, edits, shelfOnceSynced } = await oneShelf();
+  for (const edit of [edits.facings(c, 3), edits.drag(c, 90)]) await one.change(id, edit);
+  for (const edit of [edits.facings(c, 3), edits.facings(c, 2), edits.drag(c, 60)]) await two.change(id, edit);
+  expect(await shelfOnceSynced()).toBe('A2@0 B2@20 C2@90');
+  expect(await two.conflicts()).toMatchObject([
+    { differences: [{ fields: [{ field: 'xCm', mine: 60, theirs: 90 }] }] },
+  ]);
+});
+
+test("a shelf that the user's other device deleted also comes back whole", async () => {
+  const { one, id, fixture, shelfOnceSynced } = await oneShelf();
+  const tablet = await chain.deviceOf(one.userId);
+  await tablet.change(id, (plan) => deleteFixture(plan, fixture.id));
+  await tablet.sync();
+  await one.change(id, (plan) => moveFixture(plan, fixture.id, { ...fixture, yCm: 90 }));
+  await one.applyAll();
+  expect(await shelfOnceSynced()).toBe('A2@0 B2@20 C2@40');
 });

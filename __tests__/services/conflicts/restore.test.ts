@@ -137,3 +137,19 @@ test('a user whose account was lost, and who is added again, gets their work bac
     expect.arrayContaining([contentOf(position), expect.objectContaining({ name: 'Unsent' })]),
   );
 });
+
+test('a delete of a lost row waits unseen, and is offered once a colleague brings the row back', async () => {
+  const { field, manager, rows, fixture } = await backedUpShelf();
+  const position = aPosition({ fixtureId: fixture.id, productId: rows.products[0].id });
+  await manager.add('positions', position);
+  await manager.sync();
+  await field.sync();
+  await field.remove('positions', position.id);
+  await chain.restore();
+  await field.sync();
+  expect(field.counts()).toEqual([0, 0]);
+
+  await manager.applyAll();
+  await (await chain.deviceOf(field.userId, { driver: field.driver })).applyAll();
+  expect((await chain.server.row('positions', position.id)).deleted).toBe(true);
+});

@@ -73,10 +73,11 @@ it('keeps an edit made while a pull is being applied', async () => {
   expect([(await me.row('fixtures', fixture.id)).yCm, server.row('positions', position.id).xCm]).toEqual([70, 30]);
 });
 
-/** Lets `pages` pulls through, then fails. */
+/** Lets `pages` pulls through, then fails until the returned function is called. */
 function cutAfter(api: MemorySyncApi, pages: number) {
   const { pull } = api;
-  api.pull = (request) => (pages-- === 0 ? Promise.reject(new CallError('offline')) : pull(request));
+  api.pull = (request) => (pages-- <= 0 ? Promise.reject(new CallError('offline')) : pull(request));
+  return () => (api.pull = pull);
 }
 
 it('resumes a first download that was killed at any call, and has every index after it', async () => {
@@ -86,9 +87,10 @@ it('resumes a first download that was killed at any call, and has every index af
   server.seed({ products: Array.from({ length: 7 }, () => aProduct()) });
   for (const pages of [0, 1, 2, 3, 4, 5]) {
     const api = new MemorySyncApi(server, me.api.user);
-    cutAfter(api, pages);
+    const reconnect = cutAfter(api, pages);
     const fresh = await openDevice(api, api.user.id, { rowsPerPage: 3 });
     await fresh.sync();
+    reconnect();
     const restarted = await fresh.reopen();
     expect(restarted.state().download.finished).toBe(false);
     await restarted.sync();
@@ -104,8 +106,9 @@ it('shows nothing of a later pull until its last page, across a restart', async 
   server.seed({
     positions: Array.from({ length: 7 }, () => aPosition({ fixtureId: fixture.id, productId: product.id })),
   });
-  cutAfter(me.api, 2);
+  const reconnect = cutAfter(me.api, 2);
   await me.sync();
+  reconnect();
   expect((await me.database.loadPlanogram(planogram.id))?.positions).toHaveLength(1);
   const restarted = await me.reopen();
   await restarted.sync();

@@ -137,3 +137,10 @@ test('a user who loses a store keeps their unsent edit as a conflict, and gets n
   await device.engine.ensurePlanogram(north.id);
   expect(device.engine.isUnknown(north.id)).toBe(true);
 });
+
+test('an address that holds no id is missing, and holds up nothing', async () => {
+  const device = await chain.addDevice();
+  await device.engine.ensurePlanogram('not-an-id');
+  await device.sync();
+  expect([device.engine.isUnknown('not-an-id'), device.state().waiting]).toEqual([true, null]);
+});
