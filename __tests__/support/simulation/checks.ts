@@ -41,13 +41,16 @@ export function checkNoInventedConflict(phone: Phone, { outcomes }: Network) {
     // An action that was bound to fail may reach the server late, when its other rows have moved on too.
     const isInSameAction = (other: Change) => change.groupId !== undefined && other.groupId === change.groupId;
     if (outcomes.some((other) => other.reason === 'chain' && isInSameAction(other.change))) continue;
+    // A pull can slide a colleague's version in beneath an unanswered change, which still hides it from the user.
+    const chained = outcomes.find((other) => other.change.id === change.after)?.stamp;
+    const base = chained && chained < (change.baseUpdatedAt ?? '') ? chained : (change.baseUpdatedAt ?? '');
     const overtookIt = outcomes.some(
       (other) =>
         other.ok &&
         other.userId !== userId &&
         !other.change.incidental &&
         other.change.rowId === change.rowId &&
-        other.stamp > (change.baseUpdatedAt ?? '') &&
+        other.stamp > base &&
         other.stamp <= stamp,
     );
     assert(overtookIt, 'in conflict with its own author, or with a neighbour');
