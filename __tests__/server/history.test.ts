@@ -127,7 +127,9 @@ describe.each(ENGINES)('on %s', (engine) => {
     const stranger = await server.signIn({ workspace: 'Other' });
     const path = `/history?planogramId=${planogram.id}`;
     const statusOf = async (client: TestClient, address: string) => (await client.call('GET', address)).status;
-    expect([await statusOf(field, path), await statusOf(limited, path), await statusOf(stranger, path)]).toEqual([200, 404, 404]);
+    expect([await statusOf(field, path), await statusOf(limited, path), await statusOf(stranger, path)]).toEqual([
+      200, 404, 404,
+    ]);
     for (const address of ['/history', '/history/deleted', '/history/jobs', `/catalogue/all-uses/${product.id}`])
       expect(await statusOf(field, address)).toBe(403);
     expect((await stranger.call('GET', '/history')).body.entries).toEqual([]);
@@ -172,7 +174,12 @@ describe.each(ENGINES)('on %s', (engine) => {
     expect((await deleted(`?before=${next}`)).items).toMatchObject([{ name: 'Plan 0' }]);
 
     expect(await ended(await start({ kind: 'restoreAll', ...massDeletions[0] }))).toMatchObject({ changed: 3 });
-    expect(await liveIds('positions')).toEqual(shelves.slice(1).flatMap(({ a, b }) => [a.id, b.id]).sort());
+    expect(await liveIds('positions')).toEqual(
+      shelves
+        .slice(1)
+        .flatMap(({ a, b }) => [a.id, b.id])
+        .sort(),
+    );
   });
 
   test('a store comes back with its products, unless another has taken its code', async () => {
@@ -199,7 +206,12 @@ describe.each(ENGINES)('on %s', (engine) => {
 
     expect(await ended(await start({ kind: 'replace', ...swap, newId: deep.id }))).toMatchObject({ failed: 1 });
     expect(await ended(await start({ kind: 'replace', ...swap }))).toMatchObject({ changed: 1, failed: 0 });
-    expect(await server.row('positions', chosen.b.id)).toMatchObject({ productId: wide.id, xCm: 50, facingsWide: 5, facingsDeep: 2 });
+    expect(await server.row('positions', chosen.b.id)).toMatchObject({
+      productId: wide.id,
+      xCm: 50,
+      facingsWide: 5,
+      facingsDeep: 2,
+    });
     expect(await server.row('positions', left.b.id)).toMatchObject({ productId: product.id });
     expect((await historyOf(chosen)).entries[0]).toMatchObject({ userId: manager.user.id, changeCount: 2 });
   });

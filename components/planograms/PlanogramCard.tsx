@@ -28,7 +28,9 @@ export function PlanogramCard({ planogram, today, onMenu }: PlanogramCardProps):
       title={name}
       subtitle={category}
       // The line is kept free while it loads, so that the list does not shift under a finger.
-      caption={!when ? '\u00a0' : editor ? t('planograms.editedBy', { when, name: editor }) : t('planograms.edited', { when })}
+      caption={
+        !when ? '\u00a0' : editor ? t('planograms.editedBy', { when, name: editor }) : t('planograms.edited', { when })
+      }
       onPress={() => router.push(`/planograms/${id}`)}
       trailing={
         <IconButton icon="more-vertical" label={t('common.moreActions', { name })} onPress={() => onMenu(planogram)} />

@@ -1,4 +1,12 @@
-import { compareText, isPegboard, planOf, topOf, type FixtureLayout, type Plan, type SegmentLayout } from '@/domain/layout';
+import {
+  compareText,
+  isPegboard,
+  planOf,
+  topOf,
+  type FixtureLayout,
+  type Plan,
+  type SegmentLayout,
+} from '@/domain/layout';
 import { holdsPositions, toCm, type PlanogramRows, type Store } from '@/domain/rows';
 import { exactAmount, type OutCell } from '@/domain/sheets';
 import type { Units } from '@/domain/units';
@@ -42,7 +50,15 @@ export function positionRows(source: PlanogramRows, store: Store, units: Units):
     return positions.map((item, at) => {
       const { facingsWide, facingsHigh, facingsDeep, orientation } = item.position;
       const place = amounts(toCm(item.x), isPegboard(fixture.type) ? toCm(topOf(item)) : null);
-      return [at + 1, facingsWide, facingsHigh, facingsDeep, orientation, ...productCells(item.product, units), ...place];
+      return [
+        at + 1,
+        facingsWide,
+        facingsHigh,
+        facingsDeep,
+        orientation,
+        ...productCells(item.product, units),
+        ...place,
+      ];
     });
   }
 

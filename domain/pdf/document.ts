@@ -39,12 +39,7 @@ function page({ plan, texts }: Job, { body, note }: Page, at: number, count: num
       element('div', {}, paragraph(texts.summary), paragraph(texts.printed)),
     ),
     element('main', {}, body),
-    element(
-      'footer',
-      {},
-      paragraph(note),
-      paragraph(texts.page(at + 1, count)),
-    ),
+    element('footer', {}, paragraph(note), paragraph(texts.page(at + 1, count))),
   );
   return element('section', {}, content);
 }

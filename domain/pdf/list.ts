@@ -35,7 +35,12 @@ const COLUMNS: Column<Entry>[] = [
   { name: 'done', width: LIST.rowHeight, cell: () => '' },
   { name: 'number', width: 38, cell: ({ number }) => String(number) },
   { name: 'place', width: 190, cell: (entry, { plan, texts }) => words(texts.place(addressOf(plan, entry)), 70) },
-  { name: 'image', width: LIST.imageSize + 2, cell: ({ position }, job) => thumbnail(position.product, job), needed: (_, { imageIds }) => imageIds.size > 0 },
+  {
+    name: 'image',
+    width: LIST.imageSize + 2,
+    cell: ({ position }, job) => thumbnail(position.product, job),
+    needed: (_, { imageIds }) => imageIds.size > 0,
+  },
   { name: 'product', cell: ({ position }) => words(position.product.name, 56) },
   { name: 'brand', width: 92, cell: ({ position }) => words(position.product.brand, 22) },
   { name: 'upc', width: 100, cell: ({ position }) => escaped(position.product.upc) },

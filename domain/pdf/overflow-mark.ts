@@ -32,7 +32,10 @@ export function overflowTag({ texts }: Job, place: FixturePlace, frame: Frame, t
   for (let distance = 0; distance <= FURTHEST; distance += SEARCH_STEP) {
     const spot = [body.y + distance, body.y - distance]
       .map((y) => ({ x, y, ...size }))
-      .find((area) => area.y >= frame.area.y && topOf(area) <= topOf(frame.area) && !taken.some((other) => overlap(other, area)));
+      .find(
+        (area) =>
+          area.y >= frame.area.y && topOf(area) <= topOf(frame.area) && !taken.some((other) => overlap(other, area)),
+      );
     if (spot) {
       taken.push(spot);
       return tag('alarm', text, spot.x, spot.y, fontSize);

@@ -15,7 +15,11 @@ export interface Printed extends Pick<PdfSource, 'plan' | 'steps' | 'units'> {
   published?: PublishedPlan;
 }
 
-export function pdfTexts({ t, language }: I18n, { plan, steps, units, store, published }: Printed, now: Date): PdfTexts {
+export function pdfTexts(
+  { t, language }: I18n,
+  { plan, steps, units, store, published }: Printed,
+  now: Date,
+): PdfTexts {
   const positions = walkPositions(plan);
   const unitName = t(`pdf.unitNames.${units}`);
   const edition = published

@@ -60,7 +60,11 @@ export function usePdfExport(subject: PdfSubject | null, options: PdfOptions, on
     const texts = pdfTexts(i18n, { plan, steps, units, store, published }, new Date());
     const html = pdfDocument({ plan, steps, options, units, images, texts });
     if (html.length > LONGEST_DOCUMENT) return t('pdf.tooLarge');
-    const name = documentName(...[isPack && t('pdf.kinds.pack'), plan.planogram.name, store?.code].filter((part): part is string => Boolean(part)));
+    const name = documentName(
+      ...[isPack && t('pdf.kinds.pack'), plan.planogram.name, store?.code].filter((part): part is string =>
+        Boolean(part),
+      ),
+    );
     await deliverPdf(html, name || t('pdf.untitled'), options.paper);
     return null;
   }

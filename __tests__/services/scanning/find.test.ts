@@ -13,7 +13,9 @@ async function aDevice() {
   return {
     ...world,
     async stock(placed, unplaced = []) {
-      const positions = placed.map(({ id }, at) => aPosition({ fixtureId: fixture.id, productId: id, xCm: 20 + at * 10 }));
+      const positions = placed.map(({ id }, at) =>
+        aPosition({ fixtureId: fixture.id, productId: id, xCm: 20 + at * 10 }),
+      );
       server.seed({ products: [...placed, ...unplaced], positions });
       await me.sync();
     },
@@ -50,7 +52,8 @@ test('a code is found in any of its forms, and never as a part of another', asyn
     aProduct({ name: 'Cola', upc: '042100005264', sku: '5074' }),
     aProduct({ name: 'Rice', upc: '4009638507402' }),
   ]);
-  for (const code of ['042100005264', '0042100005264', '04252614', '5074']) expect(await find(code)).toEqual(['Cola: 1']);
+  for (const code of ['042100005264', '0042100005264', '04252614', '5074'])
+    expect(await find(code)).toEqual(['Cola: 1']);
   expect(await find('96385074')).toEqual([]);
   expect(await find('96385074', { isWhole: false })).toEqual(['Rice: 1']);
   expect(await find('507402')).toEqual(['Rice: 1']);

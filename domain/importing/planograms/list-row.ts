@@ -21,8 +21,10 @@ export interface Peg {
   column: number;
 }
 
-export interface ListedPosition
-  extends Pick<Fields<'positions'>, 'facingsWide' | 'facingsHigh' | 'facingsDeep' | 'orientation'> {
+export interface ListedPosition extends Pick<
+  Fields<'positions'>,
+  'facingsWide' | 'facingsHigh' | 'facingsDeep' | 'orientation'
+> {
   upc: string;
   order: number;
   peg?: Peg;
