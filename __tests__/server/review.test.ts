@@ -127,6 +127,35 @@ describe.each(ENGINES)('the review on %s', (engine) => {
     expect(await awaiting()).toEqual(['', check.id]);
   });
 
+  test('each finding at large, and the visit of a deleted planogram, waits for an answer of its own', async () => {
+    const [ofDeleted, earlier, later] = [overfull.planogram.id, null, null].map((planogramId, at) =>
+      newVisit(randomUUID(), new Date(), {
+        storeId: done.store.id,
+        planogramId,
+        assignmentId: null,
+        kind: 'check',
+        finishedAt: `${FAR_OFF}T0${at}:00:00.000Z`,
+      }),
+    );
+    await server.seed({
+      visits: [ofDeleted, earlier, later],
+      findings: [aFinding(ofDeleted.id)],
+      planograms: [{ ...overfull.planogram, deleted: true }],
+    });
+    await answer(done.visit.id, 'accepted');
+    const awaiting = async () => (await review({ view: 'toReview' })).rows.map(({ visit }) => visit?.id);
+
+    for (const { id } of [later, earlier]) {
+      expect(await awaiting()).toEqual([id]);
+      await answer(id, 'accepted');
+    }
+    expect(await awaiting()).toEqual([ofDeleted.id]);
+    const { detail } = (await get('/detail', { storeId: done.store.id, id: 'store' })).body;
+    expect(detail).toMatchObject({ visit: { id: ofDeleted.id }, findings: [{ kind: 'outOfStock' }], shelf: null });
+    await answer(ofDeleted.id, 'accepted');
+    expect(await awaiting()).toEqual([]);
+  });
+
   test('a visit comes with both plans and its photos, and tells when the shelf has changed since', async () => {
     await manager.upload(uploadForm({ parentType: 'position', parentId: done.position.id }, aJpeg()));
     await review();

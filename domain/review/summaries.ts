@@ -1,7 +1,14 @@
 import type { Difference } from '@/domain/compare';
 import { groupBy } from '@/domain/group-by';
 import { compareText } from '@/domain/layout';
-import { lastFinished, standingsOf, verdictOn, withPlanograms, type StoreAssignment } from '@/domain/publishing';
+import {
+  lastFinished,
+  standingsOf,
+  verdictOn,
+  withPlanograms,
+  type StoreAssignment,
+  type VisitHead,
+} from '@/domain/publishing';
 import { searchText, type PublishedPlan, type Store, type Verdict } from '@/domain/rows';
 
 import { isPhotoSince, type Deed, type PlanogramFacts, type StoreFacts, type VisitFacts } from './facts';
@@ -35,7 +42,7 @@ export interface Summary {
   search: string;
   state: ReviewState;
   plan: Pick<PublishedPlan, 'id' | 'name' | 'number' | 'dueOn'> | null;
-  /** The reset that awaits an answer, or else the visit that was finished last. */
+  /** The reset or the store's finding that awaits an answer, or else the visit that was finished last. */
   visit: ReviewedVisit | null;
   edit: Deed | null;
   differences: number | null;
@@ -57,16 +64,23 @@ interface Subject {
   planogram?: PlanogramFacts;
   assigned?: StoreAssignment;
   visits: VisitFacts[];
+  /** A visit that has no answer yet, and that no later one stands in for. */
+  awaiting: VisitHead | null;
 }
 
-/** The id of the summary for visits that were of no planogram. */
-export const WHOLE_STORE = 'store';
+/** The id of the summary for visits that have no planogram. */
+const WHOLE_STORE = 'store';
 
 /** Before every due date. */
 const NO_DAY = '';
 
-function summarise({ id, planogram, assigned, visits }: Subject, verdicts: Map<string, Verdict[]>): Summary {
-  const shownId = (assigned?.state === 'done' ? assigned.finished : lastFinished(visits))?.id;
+function unanswered(visits: VisitFacts[], verdicts: Verdict[]): VisitFacts[] {
+  const answered = new Set(verdicts.map(({ visitId }) => visitId));
+  return visits.filter(({ id }) => !answered.has(id));
+}
+
+function summarise({ id, planogram, assigned, visits, awaiting }: Subject, verdicts: Map<string, Verdict[]>): Summary {
+  const shownId = (awaiting ?? lastFinished(visits))?.id;
   const visit = visits.find((one) => one.id === shownId) ?? null;
   const verdict = visit && verdictOn(visit.id, verdicts.get(visit.id) ?? []);
   const plan = assigned?.plan;
@@ -95,12 +109,26 @@ function currentAssignments(facts: StoreFacts): StoreAssignment[] {
   return [...groupBy(inForce, ({ plan }) => plan.sourceId).values()].flatMap((numbers) => numbers.slice(0, 1));
 }
 
+/** What was found at large, and the last visit of each deleted planogram until it has an answer. */
+function wholeStore(facts: StoreFacts, others: Subject[]): Subject[] {
+  const listed = new Set(others.flatMap(({ visits }) => visits));
+  const rest = facts.visits.filter((visit) => !listed.has(visit));
+  const atLarge = rest.filter(({ planogramId }) => !planogramId);
+  const lastOfEach = new Set([...groupBy(facts.visits, ({ planogramId }) => planogramId).values()].map(lastFinished));
+  const ofDeleted = rest.filter((visit) => visit.planogramId && lastOfEach.has(visit));
+  const visits = [...atLarge, ...unanswered(ofDeleted, facts.verdicts)];
+  const awaiting = lastFinished(unanswered(visits, facts.verdicts));
+  return lastFinished(visits) ? [{ id: WHOLE_STORE, visits, awaiting }] : [];
+}
+
 /** A summary's visits are those of its planogram. Where that is gone, they are those of its assignment. */
 function subjectsOf(facts: StoreFacts): Subject[] {
   const visitsOf = groupBy(facts.visits, ({ planogramId }) => planogramId);
   const assignedTo = groupBy(currentAssignments(facts), ({ planogramId }) => planogramId);
   const resetsOf = (assigned?: StoreAssignment): VisitFacts[] =>
     assigned ? facts.visits.filter(({ assignmentId }) => assignmentId === assigned.assignment.id) : [];
+  const doneReset = (assigned?: StoreAssignment): VisitHead | null =>
+    assigned?.state === 'done' ? assigned.finished : null;
   const ofPlanograms = facts.planograms.flatMap((planogram) =>
     // Two sources of one name can aim at one planogram. Each gets a line, or one could be late unseen.
     (assignedTo.get(planogram.id) ?? [undefined]).map((assigned, at) => ({
@@ -108,15 +136,17 @@ function subjectsOf(facts: StoreFacts): Subject[] {
       planogram,
       assigned,
       visits: [...new Set([...(visitsOf.get(planogram.id) ?? []), ...resetsOf(assigned)])],
+      awaiting: doneReset(assigned),
     })),
   );
   const toSetUp = (assignedTo.get(null) ?? []).map((assigned) => ({
     id: assigned.assignment.id,
     assigned,
     visits: resetsOf(assigned),
+    awaiting: doneReset(assigned),
   }));
-  const loose = visitsOf.get(null) ?? [];
-  return [...ofPlanograms, ...toSetUp, ...(lastFinished(loose) ? [{ id: WHOLE_STORE, visits: loose }] : [])];
+  const subjects = [...ofPlanograms, ...toSetUp];
+  return [...subjects, ...wholeStore(facts, subjects)];
 }
 
 export function reviewOfStore({ id, name, code }: Store, facts: StoreFacts): StoreReview {
