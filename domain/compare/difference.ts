@@ -37,7 +37,7 @@ const segmentSide = side.extend(segmentFields.pick(SEGMENT_SIZE).shape);
 const product = z.object({ id: z.string(), upc: z.string(), name: z.string() });
 
 /** Visits store these as text, so a released field is never renamed. */
-export const differenceSchema = z.union([
+const differenceSchema = z.union([
   z.object({ kind: z.enum(['moved', 'facings', 'turned']), product, from: positionSide, to: positionSide }),
   z.object({ kind: z.literal('added'), product, from: z.null(), to: positionSide }),
   z.object({ kind: z.literal('removed'), product, from: positionSide, to: z.null() }),

@@ -6,7 +6,7 @@ import { stamp } from './requests';
 
 export const MAX_JOB_TARGETS = 100_000;
 
-export const jobTask = z.discriminatedUnion('kind', [
+const jobTask = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('restore'), table: z.enum(['stores', 'planograms']), rowId: id }),
   z.object({ kind: z.literal('restoreAll'), userId: id.nullable(), from: stamp, to: stamp }),
   z.object({ kind: z.literal('replace'), oldId: id, newId: id, planogramIds: z.array(id).min(1).max(MAX_JOB_TARGETS) }),

@@ -26,7 +26,7 @@ export const MOST_REVIEW_ROWS = 2000;
 
 export const MOST_SEARCH_LENGTH = 200;
 
-export const reviewFilter = z.object({
+const reviewFilter = z.object({
   /** The caller's day, by which a plan is late. */
   today: z.iso.date(),
   view: z.enum(REVIEW_VIEWS).default('all'),

@@ -2,7 +2,7 @@ import { added, removed, changeSet, updated, type ChangeSet, type NewId, type Ro
 import { newRow, type Fields, type Finding } from '@/domain/rows';
 
 /** A position or a step has at most one of these. */
-export const MARKS = ['done', 'outOfStock', 'missing'] as const;
+const MARKS = ['done', 'outOfStock', 'missing'] as const;
 
 export type Mark = (typeof MARKS)[number];
 

@@ -10,7 +10,7 @@ import {
 } from '@/domain/history/entries';
 import { actionRequest, historyRequest } from '@/domain/history/requests';
 import { mayUseStore, type User } from '@/domain/rows';
-import { parseInput, RequestRefusal } from '@/server/request-refusal';
+import { parseInput, RequestRefusal, requireManager } from '@/server/request-refusal';
 import { rowById, rowsById, type WorkspaceStorage } from '@/server/storage/rows';
 import type { Schema } from '@/server/storage/schema';
 
@@ -21,10 +21,6 @@ const PAGE_BYTES = 1_000_000;
 
 export function stampBefore(before: string | undefined): number {
   return before ? Date.parse(before) : Number.MAX_SAFE_INTEGER;
-}
-
-export function requireManager({ role }: Pick<User, 'role'>): void {
-  if (role !== 'manager') throw new RequestRefusal(403, 'forbidden', 'Only a manager can do this.');
 }
 
 async function checkReach(workspace: WorkspaceStorage, user: User, planogramId: string): Promise<void> {

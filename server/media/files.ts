@@ -5,7 +5,7 @@ import type { TableRow } from '@/domain/protocol/stamps';
 import type { WorkspaceStorage } from '@/server/storage/rows';
 import type { Storage } from '@/server/storage/storage';
 
-export function mediaFolder({ dataDir }: Pick<Storage, 'dataDir'>): string {
+function mediaFolder({ dataDir }: Pick<Storage, 'dataDir'>): string {
   if (!dataDir) throw new Error('A database in memory keeps no files.');
   return join(dataDir, 'media');
 }

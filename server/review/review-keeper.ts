@@ -1,6 +1,7 @@
 import { performance } from 'node:perf_hooks';
 import { setTimeout as delay, setImmediate as nextTurn } from 'node:timers/promises';
 
+import { inTurn } from '@/domain/in-turn';
 import type { StoreReview } from '@/domain/review';
 import { inPiecesOf } from '@/domain/sheets/pace';
 import { isAnyOf } from '@/server/storage/bulk';
@@ -18,15 +19,12 @@ const IDLE_SHARE = 0.2;
 /** Holds one workspace's summaries in memory, and keeps the stored ones up to date in the server's spare time. */
 export class ReviewKeeper {
   private held = new Map<string, { version: string; review: StoreReview }>();
-  private reading: Promise<unknown> = Promise.resolve();
 
   constructor(private readonly workspace: WorkspaceStorage) {}
 
   /** Of every live store, as stored now. Callers take turns, so that a store is read once for all of them. */
   reviews(): Promise<StoreReview[]> {
-    const read = this.reading.then(() => this.readChanged());
-    this.reading = read.catch(() => undefined);
-    return read;
+    return inTurn(this, () => this.readChanged());
   }
 
   async keepUp(signal: AbortSignal): Promise<void> {

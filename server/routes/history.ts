@@ -1,18 +1,16 @@
-import type { FastifyInstance, FastifyRequest } from 'fastify';
+import type { FastifyInstance } from 'fastify';
 
 import { isFinished, MAX_JOB_TARGETS } from '@/domain/history/jobs';
 import { allProductUses } from '@/server/catalogue/product-uses';
 import { previewReplacements } from '@/server/catalogue/replace';
 import { readDeleted } from '@/server/history/deleted';
-import { readAction, readHistory, requireManager } from '@/server/history/read';
+import { readAction, readHistory } from '@/server/history/read';
 import { addJob, readJob, unfinishedJobs } from '@/server/jobs/jobs';
 import { JobRunner } from '@/server/jobs/runner';
 
-import { idInPath } from './request';
+import { idInPath, MANAGERS_ONLY } from './request';
 
 const BYTES_PER_ID = 40;
-
-const MANAGERS = { onRequest: async ({ user }: FastifyRequest) => requireManager(user) };
 
 export function historyRoutes(app: FastifyInstance): void {
   const runner = new JobRunner((error) => app.log.error(error));
@@ -23,28 +21,28 @@ export function historyRoutes(app: FastifyInstance): void {
 
   app.get('/history/action', ({ workspace, user, query }) => readAction(workspace, user, query));
 
-  app.get('/history/deleted', MANAGERS, ({ workspace, query }) => readDeleted(workspace, query));
+  app.get('/history/deleted', MANAGERS_ONLY, ({ workspace, query }) => readDeleted(workspace, query));
 
-  app.get('/history/jobs', MANAGERS, async ({ workspace }) => ({ jobs: await unfinishedJobs(workspace) }));
+  app.get('/history/jobs', MANAGERS_ONLY, async ({ workspace }) => ({ jobs: await unfinishedJobs(workspace) }));
 
-  app.post('/history/jobs', { ...MANAGERS, bodyLimit: MAX_JOB_TARGETS * BYTES_PER_ID }, async (request) => {
+  app.post('/history/jobs', { ...MANAGERS_ONLY, bodyLimit: MAX_JOB_TARGETS * BYTES_PER_ID }, async (request) => {
     const job = await addJob(request.workspace, request.user, request.body);
     runner.wake(request.workspace);
     return job;
   });
 
-  app.get('/history/jobs/:id', MANAGERS, async (request) => {
+  app.get('/history/jobs/:id', MANAGERS_ONLY, async (request) => {
     const job = await readJob(request.workspace, idInPath(request));
     // A fault of the database may have stopped it.
     if (!isFinished(job)) runner.wake(request.workspace);
     return job;
   });
 
-  app.get('/catalogue/all-uses/:id', MANAGERS, async (request) => ({
+  app.get('/catalogue/all-uses/:id', MANAGERS_ONLY, async (request) => ({
     uses: await allProductUses(request.workspace, request.user, idInPath(request)),
   }));
 
-  app.post('/catalogue/replacement-preview', MANAGERS, async ({ workspace, body }) => ({
+  app.post('/catalogue/replacement-preview', MANAGERS_ONLY, async ({ workspace, body }) => ({
     previews: await previewReplacements(workspace, body),
   }));
 }

@@ -3,7 +3,7 @@ import type { FastifyInstance, FastifyRequest } from 'fastify';
 import type { StampedRow } from '@/domain/rows';
 import { id } from '@/domain/rows/values';
 import { authenticate } from '@/server/accounts/sessions';
-import { RequestRefusal } from '@/server/request-refusal';
+import { RequestRefusal, requireManager } from '@/server/request-refusal';
 import type { WorkspaceStorage } from '@/server/storage/rows';
 import type { Storage } from '@/server/storage/storage';
 
@@ -24,6 +24,9 @@ export function idInPath(request: FastifyRequest): string {
   if (!parsed.success) throw new RequestRefusal(404, 'not_found', 'The id in this address is not a UUID.');
   return parsed.data;
 }
+
+/** A route's options. It refuses before any body is read. */
+export const MANAGERS_ONLY = { onRequest: async ({ user }: FastifyRequest): Promise<void> => requireManager(user) };
 
 /** Refuses every route of `app` without a live token, before any body is read. */
 export function requireSignIn(app: FastifyInstance, storage: Storage): void {

@@ -1,6 +1,6 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 
-import type { FastifyInstance, FastifyRequest } from 'fastify';
+import type { FastifyInstance } from 'fastify';
 
 import { detailQuery, exportQuery, reviewPage, reviewQuery, type ExportPage } from '@/domain/review';
 import type { DetailReply, ReviewReply } from '@/domain/review/replies';
@@ -10,15 +10,10 @@ import { detailOf, exportPage } from '@/server/review/reports';
 import { ReviewKeeper } from '@/server/review/review-keeper';
 import type { WorkspaceStorage } from '@/server/storage/rows';
 
+import { MANAGERS_ONLY } from './request';
+
 /** How long a request works on summaries that are behind, before it answers with what there is. */
 const CATCH_UP_MS = { screen: 120, export: 5000 };
-
-/** A manager may use every store of the workspace. */
-const managersOnly = {
-  async onRequest({ user }: FastifyRequest): Promise<void> {
-    if (user.role !== 'manager') throw new RequestRefusal(403, 'forbidden', 'Only a manager can review.');
-  },
-};
 
 /** Gives each workspace a keeper, from its first request of any kind until the server closes. */
 function keepSummaries(app: FastifyInstance): (workspace: WorkspaceStorage) => ReviewKeeper {
@@ -44,20 +39,20 @@ function keepSummaries(app: FastifyInstance): (workspace: WorkspaceStorage) => R
 export function reviewRoutes(app: FastifyInstance): void {
   const keeperOf = keepSummaries(app);
 
-  app.get('/reports/review', managersOnly, async ({ workspace, query }): Promise<ReviewReply> => {
+  app.get('/reports/review', MANAGERS_ONLY, async ({ workspace, query }): Promise<ReviewReply> => {
     const wanted = parseInput(reviewQuery, query);
     const isCurrent = await catchUp(workspace, CATCH_UP_MS.screen);
     const page = await reviewPage(await keeperOf(workspace).reviews(), wanted, () => nextTurn());
     return { ...page, isCurrent };
   });
 
-  app.get('/reports/review/detail', managersOnly, async ({ workspace, query }): Promise<DetailReply> => {
+  app.get('/reports/review/detail', MANAGERS_ONLY, async ({ workspace, query }): Promise<DetailReply> => {
     const wanted = parseInput(detailQuery, query);
     const isCurrent = await catchUp(workspace, CATCH_UP_MS.screen);
     return { detail: await detailOf(workspace, wanted), isCurrent };
   });
 
-  app.get('/reports/review/export', managersOnly, async ({ workspace, query }): Promise<ExportPage> => {
+  app.get('/reports/review/export', MANAGERS_ONLY, async ({ workspace, query }): Promise<ExportPage> => {
     const wanted = parseInput(exportQuery, query);
     // A file has no place for a warning, so it is refused rather than incomplete.
     if (!wanted.after && !(await catchUp(workspace, CATCH_UP_MS.export)))

@@ -1,4 +1,5 @@
 import { currentChangeSet, type ImportPlan, type ImportReport } from '@/domain/importing';
+import { inTurn } from '@/domain/in-turn';
 import { FileError, type Pace } from '@/domain/sheets';
 import type { Workspace } from '@/services/workspace/workspace.service';
 
@@ -16,14 +17,10 @@ async function save(device: Device, { steps, report }: ImportPlan, pace: Pace): 
   return report;
 }
 
-let lastSave: Promise<unknown> = Promise.resolve();
-
 /**
  * Saves and queues what the preview showed. It stops rather than overwrite what a sync has brought since.
  * Imports take turns, since two at once could each add the same code.
  */
 export function saveImport(device: Device, plan: ImportPlan, pace: Pace): Promise<ImportReport> {
-  const report = lastSave.then(() => save(device, plan, pace));
-  lastSave = report.catch(() => undefined);
-  return report;
+  return inTurn(save, () => save(device, plan, pace));
 }

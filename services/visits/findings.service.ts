@@ -1,4 +1,5 @@
 import type { ChangeSet } from '@/domain/editing';
+import { inTurn } from '@/domain/in-turn';
 import { dayOf } from '@/domain/publishing';
 import { ATTACHMENT_PARENT_TABLES, type Attachment } from '@/domain/rows';
 import {
@@ -17,7 +18,6 @@ import type { Sql } from '@/services/database/sql.types';
 import { findPlanogramId } from '@/services/planograms/planogram-rows.queries';
 import { findHeldAgainst } from '@/services/publishing/publishing.queries';
 
-import { inTurn } from './in-turn';
 import { findOpenVisit, findSite, selectFindings, type Site } from './visits.queries';
 
 type Work = (sql: Sql, visitId: string) => ChangeSet[] | Promise<ChangeSet[]>;
@@ -40,6 +40,7 @@ function inVisit(database: LocalDatabase, site: Site, work: Work): Promise<void>
     });
     return [starting(check), ...(await work(sql, check.id))];
   }
+  // Otherwise two quick taps could both find that no visit or mark exists.
   return inTurn(database, async () => database.commit(...(await database.read(changeSets))));
 }
 

@@ -1,5 +1,6 @@
 import { differencesBetween } from '@/domain/compare';
 import type { ChangeSet } from '@/domain/editing';
+import { inTurn } from '@/domain/in-turn';
 import { planOf } from '@/domain/layout';
 import { finishing } from '@/domain/visits';
 import type { LocalDatabase } from '@/services/database/local-database.service';
@@ -7,8 +8,6 @@ import { findRow } from '@/services/database/rows.queries';
 import type { Sql } from '@/services/database/sql.types';
 import { selectPlanogramRows } from '@/services/planograms/planogram-rows.queries';
 import { findLayout } from '@/services/publishing/publishing.queries';
-
-import { inTurn } from './in-turn';
 
 /** The visit is held against the number that it began with, whatever has been published or withdrawn since. */
 export async function finishOf(sql: Sql, visitId: string, now: Date, note: string): Promise<ChangeSet[]> {

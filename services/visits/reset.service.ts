@@ -1,4 +1,5 @@
 import type { ChangeSet } from '@/domain/editing';
+import { inTurn } from '@/domain/in-turn';
 import { planOf, type Plan } from '@/domain/layout';
 import { dayOf, isOpen, type StoreAssignment } from '@/domain/publishing';
 import type { Product, Visit } from '@/domain/rows';
@@ -12,7 +13,6 @@ import { findAssignment } from '@/services/publishing/publishing.queries';
 import type { SyncEngine } from '@/services/sync/sync-engine.service';
 
 import { finishOf } from './finish.service';
-import { inTurn } from './in-turn';
 import { findOpenVisit, selectCatalogue } from './visits.queries';
 
 interface Device {
