@@ -1,3 +1,4 @@
+import { setMaxListeners } from 'node:events';
 import { setImmediate as nextTurn } from 'node:timers/promises';
 
 import type { FastifyInstance } from 'fastify';
@@ -19,6 +20,8 @@ const CATCH_UP_MS = { screen: 120, export: 5000 };
 function keepSummaries(app: FastifyInstance): (workspace: WorkspaceStorage) => ReviewKeeper {
   const keepers = new Map<string, { keeper: ReviewKeeper; work: Promise<void> }>();
   const closing = new AbortController();
+  // Each workspace's keeper listens.
+  setMaxListeners(0, closing.signal);
 
   function keeperOf(workspace: WorkspaceStorage): ReviewKeeper {
     const known = keepers.get(workspace.workspaceId)?.keeper;
