@@ -134,7 +134,7 @@ test('a manager merges products that share a barcode, and their positions follow
   const twin = aProduct({ upc: product.upc, name: 'Oat flakes, new pack' });
   await app.server.seed({ products: [twin] });
   const { page } = await app.openDevice({ path: '/products' });
-  const notice = page.getByText('1 product has the same barcode as another.');
+  const notice = page.getByText('1 product has the same UPC as another.');
   await notice.waitFor();
   await button(page, 'Merge').tap();
   await button(page.getByRole('alertdialog'), 'Merge').tap();

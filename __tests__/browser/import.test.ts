@@ -75,7 +75,7 @@ test('stores, a catalogue, pictures and planograms fill an empty workspace offli
   await bringIn(
     'pictures',
     () => pick(page, 'Choose a folder', folder),
-    'Import 3 pictures',
+    'Import 3 images',
     () => page.getByText('No product has this barcode or article number').waitFor(),
   );
   await bringIn(
@@ -102,7 +102,7 @@ test('stores, a catalogue, pictures and planograms fill an empty workspace offli
     const rows = await Promise.all(tables.map((table) => app.server.liveRows(table)));
     expect(rows.map(({ length }) => length)).toEqual([60, 1800, 3, 3, 120]);
   });
-  await button(page, 'Import pictures').tap();
+  await button(page, 'Import images').tap();
   await pick(page, 'Choose a folder', folder);
   await button(page, 'Nothing to import').waitFor();
   expect(await counts(page)).toEqual([0, 0, 3, 1]);

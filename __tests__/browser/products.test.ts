@@ -17,7 +17,7 @@ test('search finds products by name, UPC or brand, and scrolling brings more', a
   const unnamed = aProduct({ name: '04252614', upc: '04252614', category: 'Toothpaste' });
   await app.server.seed({ products: [...fillers, dessert, unnamed] });
   const { page } = await app.openDevice({ path: '/products' });
-  const search = page.getByLabel('Search by name, UPC or brand');
+  const search = page.getByLabel('Name, UPC or brand');
 
   for (const typed of ['BRULEE creme', 'dona', '884912129741', '00884912129741', '%']) {
     await search.fill('tea');

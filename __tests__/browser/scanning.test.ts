@@ -159,7 +159,7 @@ test('the scanner fills the catalogue’s search and the UPC field, and a produc
   await scan(page, cola.upc, 'UPC');
   await page.getByTestId(`products-matching-${cola.upc}`).getByText('Cola').waitFor();
 
-  await page.getByLabel('Search by name, UPC or brand').fill('oat');
+  await page.getByLabel('Name, UPC or brand').fill('oat');
   await button(page, /^Oat flakes/).tap();
   await page.getByRole('dialog').waitFor();
   await scan(page, UNKNOWN);

@@ -88,7 +88,7 @@ test('a start waits for the files that the last page still holds, and keeps its 
   await page.waitForEvent('load');
   await release();
 
-  await page.getByLabel('Search by name, UPC or brand').waitFor();
+  await page.getByLabel('Name, UPC or brand').waitFor();
   expect([...addresses]).toEqual(['/products']);
 });
 
@@ -101,6 +101,6 @@ test('files that stay held end in a message, and Try again opens them once they 
   await release();
   await button(page, 'Try again').tap();
 
-  await page.getByLabel('Search by name, UPC or brand').waitFor();
+  await page.getByLabel('Name, UPC or brand').waitFor();
   expect(new URL(page.url()).pathname).toBe('/products');
 });

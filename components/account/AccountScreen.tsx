@@ -35,7 +35,7 @@ export function AccountScreen(): ReactElement {
         <ListCard
           leading="user"
           title={displayName(user)}
-          subtitle={t(`account.roles.${user.role}`)}
+          subtitle={t(`team.roles.${user.role}`)}
           caption={user.name ? user.email : null}
         />
         <SignInAgain />

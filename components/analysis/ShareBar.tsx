@@ -12,7 +12,7 @@ export function ShareBar({ group, by }: { group: Share; by: ShareGrouping }): Re
   const figures = [
     t('analysis.length', { length: toCm(group.width) }),
     t('analysis.facingCount', { count: group.facings }),
-    t('analysis.units', { count: group.capacity }),
+    t('analysis.packs', { count: group.capacity }),
   ];
   return (
     <View className="gap-1.5" testID="share">

@@ -25,7 +25,7 @@ export function SpaceSummary({ plan }: { plan: Plan }): ReactElement {
       )}
       <FactRow label={t('analysis.positions')} value={String(positions)} />
       <FactRow label={t('analysis.facings')} value={String(facings)} />
-      <FactRow label={t('analysis.capacity')} value={t('analysis.units', { count: capacity })} />
+      <FactRow label={t('analysis.capacity')} value={t('analysis.packs', { count: capacity })} />
       {[...plan.rows.fixtures.values()].some(({ type }) => type === 'pegboard_multi') && (
         <Copy variant="caption" ink="neutral">
           {t('analysis.pegRows')}

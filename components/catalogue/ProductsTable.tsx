@@ -29,7 +29,7 @@ export function ProductsTable({ results, onPick, emptyHint }: ProductResultsProp
     { title: t('navigation.columns.product'), width: { share: 3 }, opens: true, cell: (one) => <Name product={one} /> },
     { title: t('navigation.columns.brand'), width: { share: 1.3 }, cell: ({ brand }) => brand },
     { title: t('navigation.columns.category'), width: { share: 1.3 }, cell: ({ category }) => category },
-    { title: t('navigation.columns.barcode'), width: 136, cell: ({ upc }) => upc },
+    { title: t('navigation.columns.upc'), width: 136, cell: ({ upc }) => upc },
     { title: t('navigation.columns.sku'), width: { share: 1 }, cell: ({ sku }) => sku },
     { title: t('navigation.columns.size'), width: 180, cell: (product) => describeSize(t, product) },
   ];

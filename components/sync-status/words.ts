@@ -62,7 +62,7 @@ export function valueText(field: string, value: ShownValue): string {
     case 'field':
       return fieldLabel(String(value));
     case 'op':
-      return t(`syncStatus.operators.${value as HighlightRule['op']}`);
+      return t(`highlights.operators.${value as HighlightRule['op']}`);
     case 'withdrawn':
       return t(value ? 'syncStatus.yes' : 'syncStatus.no');
     case 'startedAt':

@@ -5,7 +5,6 @@ export const account = {
   notNow: 'Not now',
   password: 'Password',
   renew: 'Your session has ended. Your edits are safe on this device.',
-  roles: { manager: 'Category manager', field: 'Field merchandiser' },
   secondTab: 'Already open in another tab',
   secondTabHint: 'Only one tab can hold your data. Close the other one, then try again.',
   signIn: 'Sign in',

@@ -1,6 +1,6 @@
 export const catalogue = {
   title: 'Products',
-  search: 'Search by name, UPC or brand',
+  search: 'Name, UPC or brand',
   add: 'Add product',
   edit: 'Edit product',
   product: 'Product',

@@ -72,10 +72,10 @@ export const history = {
       'Without a connection, only the stores on this device were checked. If another uses it, the server will refuse the deletion.',
   },
   twins: {
-    notice_one: '1 product has the same barcode as another.',
-    notice_other: '{{count}} products have the same barcode as another.',
+    notice_one: '1 product has the same UPC as another.',
+    notice_other: '{{count}} products have the same UPC as another.',
     merge: 'Merge',
-    title: 'Merge products that share a barcode?',
+    title: 'Merge products that share a UPC?',
     message: 'The one edited last stays, and takes over the others’ positions and files. This cannot be undone.',
     done_zero: 'Nothing was left to merge',
     done_one: 'Merged 1 product',

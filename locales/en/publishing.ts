@@ -46,7 +46,7 @@ export const publishing = {
   reset: {
     again: 'Reset again',
     creates: 'This store has no planogram for it yet. Starting the reset creates one.',
-    openShelf: 'Open the shelf',
+    openShelf: 'Open the planogram',
     print: 'Print reset pack',
     resume: 'Continue reset',
     returned: 'Returned: {{note}}',

@@ -14,7 +14,7 @@ export const navigation = {
     product: 'Product',
     brand: 'Brand',
     category: 'Category',
-    barcode: 'Barcode',
+    upc: 'UPC',
     sku: 'Article number',
     size: 'Size',
   },

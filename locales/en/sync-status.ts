@@ -99,7 +99,7 @@ export const syncStatus = {
     facingsDeep: 'Facings deep',
     facingsHigh: 'Facings high',
     facingsWide: 'Facings wide',
-    field: 'Looks at',
+    field: 'Field',
     fileName: 'File name',
     fixtureId: 'Fixture',
     heightCm: 'Height',
@@ -108,7 +108,7 @@ export const syncStatus = {
     kind: 'Kind',
     mime: 'File type',
     name: 'Name',
-    op: 'Comparison',
+    op: 'Operator',
     parentId: 'Attached to',
     parentType: 'Attached to a',
     pegPitchCm: 'Peg pitch',
@@ -151,8 +151,7 @@ export const syncStatus = {
     xCm: 'From left',
     yCm: 'From bottom',
   },
-  picture: 'A picture',
-  operators: { eq: 'Equals', lt: 'Less than', gt: 'More than' },
+  picture: 'An image',
 
   reasons: {
     stale: 'It was changed elsewhere before your change arrived.',

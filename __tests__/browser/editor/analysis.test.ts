@@ -22,9 +22,9 @@ test('the analysis follows offline edits, and the history says who changed an it
   await open('Analysis');
   await editor.says(
     'space-summary',
-    'Space used120 of 120 cmSpace free0 cmOverflow30 cmPositions2Facings12Capacity12 units',
+    'Space used120 of 120 cmSpace free0 cmOverflow30 cmPositions2Facings12Capacity12 packs',
   );
-  expect(await texts('share')).toEqual(['Acme60%90 cm · 9 facings · 9 units', 'Birch40%60 cm · 3 facings · 3 units']);
+  expect(await texts('share')).toEqual(['Acme60%90 cm · 9 facings · 9 packs', 'Birch40%60 cm · 3 facings · 3 packs']);
   await page.getByRole('radio', { name: 'Warnings (1)' }).tap();
   await button(page.getByRole('dialog'), /Over by 30 cm/).tap();
   await page.getByTestId('facings-count').waitFor({ state: 'detached' });
