@@ -69,7 +69,7 @@ export function ReviewFilters({ review }: { review: Review }): ReactElement {
           </ScrollView>
         )}
       </View>
-      {!isDesktop && <SortField review={review} />}
+      {!isDesktop && review.total > 1 && <SortField review={review} />}
     </View>
   );
 }

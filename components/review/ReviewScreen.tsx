@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { ExportSheet } from '@/components/exporting/ExportSheet';
-import { Button, CardList, Copy, IconButton, LoadFailure, Loading, NoMatches, Placeholder } from '@/components/ui';
+import { Button, CardList, Copy, LoadFailure, Loading, NoMatches, Placeholder } from '@/components/ui';
 import { WideScreen } from '@/components/ui/WideScreen';
 import { MOST_REVIEW_ROWS, rowKeyOf, type ReviewRow } from '@/domain/review';
 import { useReview, type Review } from '@/hooks/review/use-review';
@@ -50,10 +50,7 @@ export function ReviewScreen(): ReactElement {
   const syncNow = useSyncNow();
   const [isExporting, setIsExporting] = useState(false);
   const actions = (
-    <>
-      <IconButton icon="trash-2" label={t('history.deleted.title')} onPress={() => router.push('/deleted')} />
-      <Button kind="tinted" icon="download" label={t('review.export')} onPress={() => setIsExporting(true)} />
-    </>
+    <Button kind="tinted" icon="download" label={t('review.export')} onPress={() => setIsExporting(true)} />
   );
 
   return (

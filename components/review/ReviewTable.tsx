@@ -64,18 +64,18 @@ export function ReviewTable({ review, nameOf, selection, ...rest }: ReviewTableP
   const { rows, query, sortBy, loadMore } = review;
   const sorted: Record<ReviewSort, Omit<ReviewColumn, 'title'>> = {
     store: {
-      width: { share: 2.6 },
+      width: { share: 3 },
       opens: true,
       cell: ({ store }) => <Lines isName first={store.name} second={store.code} />,
     },
-    planogram: { width: { share: 2.6 }, cell: (row) => <Lines first={nameText(row)} second={planText(row)} /> },
+    planogram: { width: { share: 3 }, cell: (row) => <Lines first={nameText(row)} second={planText(row)} /> },
     state: { width: 104, cell: (row) => <StateTag row={row} /> },
     due: { width: 84, cell: ({ plan }) => (plan ? dayText(plan.dueOn) : '') },
     visit: {
       width: 124,
       cell: (row) => <Lines first={lastSeen(row, nameOf)?.when} second={lastSeen(row, nameOf)?.who} />,
     },
-    differences: { width: { share: 3.6 }, cell: (row) => <Differences row={row} /> },
+    differences: { width: { share: 2.8 }, cell: (row) => <Differences row={row} /> },
     outOfStock: { width: 52, atRight: true, cell: (row) => <Count value={row.outOfStock} ink="caution" /> },
     overflows: { width: 78, atRight: true, cell: (row) => <Count value={row.overflows} ink="alert" /> },
     photos: { width: 60, atRight: true, cell: (row) => <Count value={row.photos} /> },
