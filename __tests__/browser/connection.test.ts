@@ -199,6 +199,8 @@ test('a planogram can be edited while the catalogue is still to come, and a seco
 
   release();
   await page.getByText('Up to date').waitFor();
+  await button(page, 'Back').tap();
+  await page.waitForURL(`/planograms/${planogram.id}`);
 
   const second = await context.newPage();
   await second.goto(page.url());

@@ -234,15 +234,15 @@ test('a video goes up in pieces of at most a megabyte, and leaves none behind', 
 });
 
 test('a photo goes to the share sheet under its name', async () => {
-  picker.launchImageLibraryAsync.mockResolvedValueOnce(picked(aJpeg(), { fileName: 'End cap.jpg' }));
+  picker.launchImageLibraryAsync.mockResolvedValueOnce(picked(aJpeg(), { fileName: 'Side wing.jpg' }));
   await openTab();
   await press('Gallery');
-  await stored(/^End cap/);
-  await press(/^End cap/);
+  await stored(/^Side wing/);
+  await press(/^Side wing/);
   await shownImage();
   fireEvent.press(screen.getByLabelText('Share or save', STACKED));
   const options = expect.objectContaining({ mimeType: 'image/jpeg' });
-  await waitFor(() => expect(shareAsync).toHaveBeenCalledWith(expect.stringMatching(/End( |%20)cap\.jpg$/), options));
+  await waitFor(() => expect(shareAsync).toHaveBeenCalledWith(expect.stringMatching(/Side( |%20)wing\.jpg$/), options));
 });
 
 test('the camera stays shut while a recording and its copy might not fit', async () => {

@@ -1,7 +1,7 @@
 import { useEffect, useRef } from 'react';
 
 import { setFacings, type FacingsField } from '@/domain/editing';
-import { findPosition, type PositionPlace } from '@/domain/layout';
+import { findPosition, fitOf, type Fit, type PositionLayout, type PositionPlace } from '@/domain/layout';
 import { MAX_FACINGS } from '@/domain/rows';
 import type { EditorState } from '@/services/editor/editor.state';
 import { playHaptic } from '@/services/editor/haptics.adapter';
@@ -11,6 +11,13 @@ import { editorState, selectedPlace } from './use-editor';
 import { useEdits } from './use-edits';
 
 const REPEAT_MS = 110;
+
+export const selectedItem = (state: EditorState): PositionLayout | undefined => selectedPlace(state)?.position;
+
+export function selectedFit(state: EditorState): Fit | null {
+  const { fixture, position } = selectedPlace(state) ?? {};
+  return fixture && position ? fitOf(fixture, position) : null;
+}
 
 type Step = 1 | -1;
 

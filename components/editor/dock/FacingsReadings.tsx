@@ -7,23 +7,15 @@ import { useShallow } from 'zustand/react/shallow';
 
 import { Copy } from '@/components/ui';
 import { positionWarnings } from '@/domain/analysis';
-import { facingsThatFit, fitOf, type Fit, type PositionLayout } from '@/domain/layout';
+import { facingsThatFit, fitOf } from '@/domain/layout';
 import { toCm } from '@/domain/rows';
 import { fitText, warningText } from '@/hooks/editor/edit-texts';
-import { openSheet, selectedPlace, useEditor, useSelectedPlace } from '@/hooks/editor/use-editor';
-import { selectedCount } from '@/hooks/editor/use-facings';
-import type { EditorState } from '@/services/editor/editor.state';
+import { openSheet, useEditor, useSelectedPlace } from '@/hooks/editor/use-editor';
+import { selectedCount, selectedFit, selectedItem } from '@/hooks/editor/use-facings';
 
 import { Announcement } from './Announcement';
 import { FitBar } from './FitBar';
 import { FitLines } from './FitMeter';
-
-const selectedItem = (state: EditorState): PositionLayout | undefined => selectedPlace(state)?.position;
-
-function selectedFit(state: EditorState): Fit | null {
-  const { fixture, position } = selectedPlace(state) ?? {};
-  return fixture && position ? fitOf(fixture, position) : null;
-}
 
 function SizeText(): string | null {
   const { t } = useTranslation();
