@@ -1,10 +1,11 @@
+import { randomUUID } from 'node:crypto';
+
 import { File, Paths } from 'expo-file-system';
 import { Image } from 'expo-image';
 import { ImageManipulator } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 import { printToFileAsync } from 'expo-print';
 import { screen, waitFor } from 'expo-router/testing-library';
-import { randomUUID } from 'node:crypto';
 import { Platform } from 'react-native';
 
 import { aJpeg } from '@/__tests__/support/files';
@@ -64,7 +65,8 @@ test('a photo from the form is scaled down, drawn on every facing and inlined in
   await goTo(`/planograms/${planogram.id}`);
   await screen.findByRole('button', { name: 'PDF' });
   layOut();
-  const facings = (await screen.findByTestId('facing-images')).findAllByType(Image);
+  await screen.findAllByTestId('facing-images');
+  const facings = screen.getByTestId('canvas').findAllByType(Image);
   expect(facings.map(({ props }) => new File(props.source).exists)).toEqual(Array(6).fill(true));
   expect(facings[0].props.contentFit).toBe({ ios: 'fill', android: 'cover' }[Platform.OS]);
 

@@ -1,7 +1,8 @@
 // What a tap on − or + changes in the bar. Each changing text is a component of its own that reads the selection,
-// so that a tap renders those few strings and leaves the views around them alone.
+// so that a tap renders those few strings and leaves the views around them alone. The dock is mounted anew when the
+// units change, so they need no hook for their texts.
+import { t } from 'i18next';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Pressable } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 
@@ -18,7 +19,6 @@ import { FitBar } from './FitBar';
 import { FitLines } from './FitMeter';
 
 function SizeText(): string | null {
-  const { t } = useTranslation();
   const item = useEditor(selectedItem);
   const warnings = item ? positionWarnings(item).map(warningText) : [];
   const high = item?.position.facingsHigh ?? 0;
@@ -49,7 +49,6 @@ export function PositionHeading(): ReactElement {
 }
 
 function MoreFitText(): string {
-  const { t } = useTranslation();
   const { segment, fixture, position } = useSelectedPlace() ?? {};
   const count = segment && fixture && position ? facingsThatFit(fixture, position, segment) : 0;
   return t('editor.moreFit', { count });
@@ -61,7 +60,6 @@ function FitText(): string | null {
 }
 
 function SelectedFitBar(): ReactElement | null {
-  const { t } = useTranslation();
   const { fixture, position: item } = useSelectedPlace() ?? {};
   if (!fixture || !item) return null;
   const fit = fitOf(fixture, item);
@@ -83,7 +81,6 @@ function CountText(): number {
 }
 
 export function FacingsCount(): ReactElement {
-  const { t } = useTranslation();
   const count = useEditor((state) => selectedCount(state, 'facingsWide'));
   const name = t('editor.facings.facingsWide.name');
   return (

@@ -40,11 +40,9 @@ interface ElevationProps {
   overlay?: Overlay;
 }
 
-/** The front view. It has no size of its own: it grows up and to the right from the planogram's origin. */
-export function Elevation({ zoom, nearby, overlay: Above }: ElevationProps): ReactElement | null {
+function DrawnPlan({ zoom, nearby, overlay: Above, look }: ElevationProps & { look: Look }): ReactElement | null {
   const plan = useEditor((state) => state.plan);
   const selectedId = useEditor((state) => state.selection?.id);
-  const look = useLook(zoom);
   if (!plan) return null;
   const backToFront = segmentsBackToFront(plan.segments);
   return (
@@ -77,6 +75,12 @@ export function Elevation({ zoom, nearby, overlay: Above }: ElevationProps): Rea
       </Patch>
     </>
   );
+}
+
+/** The front view. It has no size of its own: it grows up and to the right from the planogram's origin. */
+export function Elevation(props: ElevationProps): ReactElement {
+  const look = useLook(props.zoom);
+  return <DrawnPlan {...props} look={look} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,7 +1,7 @@
 /** @jsxImportSource react */
 import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { Platform } from 'react-native';
 
 /** Android decodes a stretched picture at its full size, up to 1 MB a product, and a cropped one at the size shown. */
 const FIT = Platform.OS === 'android' ? 'cover' : 'fill';
@@ -23,25 +23,24 @@ export function PictureGrid({ uri, columns, rows, width, height, rotated, opacit
   // A view turns about its middle, so it is laid out upright around the middle of its facing.
   const picture = rotated ? { width: height, height: width, transform: [{ rotate: '-90deg' }] } : { width, height };
   return (
-    <View testID="facing-images" style={[styles.grid, { opacity }]}>
+    <>
       {Array.from({ length: columns * rows }, (_, at) => (
         <Image
           key={at}
+          testID="facing-images"
           source={uri}
           contentFit={FIT}
           cachePolicy="memory"
           style={{
             position: 'absolute',
+            pointerEvents: 'none',
+            opacity,
             left: (Math.floor(at / rows) + 0.5) * width - picture.width / 2,
             bottom: ((at % rows) + 0.5) * height - picture.height / 2,
             ...picture,
           }}
         />
       ))}
-    </View>
+    </>
   );
 }
-
-const styles = StyleSheet.create({
-  grid: { position: 'absolute', left: 0, right: 0, top: 0, bottom: 0, pointerEvents: 'none' },
-});
