@@ -9,6 +9,7 @@ import { closeSheet } from '@/hooks/editor/use-editor';
 import { changeViewSettings, useViewSettings } from '@/hooks/editor/use-view-settings';
 import { useRuleText } from '@/hooks/highlights/use-rule-text';
 import { useRules } from '@/hooks/highlights/use-rules';
+import { usePressOnLift } from '@/hooks/ui/use-press-on-lift';
 
 import { RuleFormSheet } from './RuleFormSheet';
 import { Swatch } from './Swatch';
@@ -21,14 +22,18 @@ interface RuleChoiceProps {
 }
 
 function RuleChoice({ ruleId, colour, chosen, children }: RuleChoiceProps): ReactElement {
+  function choose(): void {
+    changeViewSettings({ activeRuleId: ruleId });
+    closeSheet();
+  }
+
+  const lift = usePressOnLift(choose);
   return (
     <Pressable
+      {...lift.props}
       role="radio"
       aria-checked={chosen}
-      onPress={() => {
-        changeViewSettings({ activeRuleId: ruleId });
-        closeSheet();
-      }}
+      onPress={choose}
       className={`min-h-14 shrink grow flex-row items-center gap-3 rounded-input px-3 py-2 active:bg-fill ${chosen ? 'bg-brand-tint' : ''}`}
     >
       <Swatch colour={colour} />

@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colours, durations, radii, widths } from '@/constants/theme';
 import { useIsTablet } from '@/hooks/ui/use-is-tablet';
+import { usePressOnLift } from '@/hooks/ui/use-press-on-lift';
 import { ask } from '@/hooks/ui/use-question';
 import { raiseShield } from '@/hooks/ui/use-tap-shield';
 
@@ -85,6 +86,7 @@ function SheetPanel({
     if (mayClose) onClose();
   }
 
+  const closeLift = usePressOnLift(close);
   const header = (
     <View className={`flex-row items-start gap-2 ${tall ? 'pb-3 pl-4 pr-2' : '-mr-2'}`}>
       <View className="flex-1 pt-2">
@@ -97,7 +99,7 @@ function SheetPanel({
           </Copy>
         ) : null}
       </View>
-      <IconButton icon="x" label={t('common.close')} onPress={close} />
+      <IconButton {...closeLift.props} icon="x" label={t('common.close')} onPress={close} />
     </View>
   );
 

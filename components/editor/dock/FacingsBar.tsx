@@ -7,11 +7,14 @@ import { openSheet, select } from '@/hooks/editor/use-editor';
 import { useFacings } from '@/hooks/editor/use-facings';
 import { usePositionActions } from '@/hooks/editor/use-position-actions';
 import { useShortcuts } from '@/hooks/editor/use-shortcuts';
+import { usePressOnLift } from '@/hooks/ui/use-press-on-lift';
 
 import { FacingsCount, PositionHeading, RoomLeft } from './FacingsReadings';
 import { Stepper } from './Stepper';
 
 const TARGET = { minWidth: 48, minHeight: 48 };
+
+const showDetails = (): void => openSheet('details');
 
 interface FacingsBarProps {
   /** Whether the rest of the position's controls stand below, and not in a sheet. */
@@ -25,6 +28,7 @@ export function FacingsBar({ expanded, heading }: FacingsBarProps): ReactElement
   const { t } = useTranslation();
   const { step } = useFacings('facingsWide');
   const { previous, next, remove } = usePositionActions();
+  const detailsLift = usePressOnLift(showDetails);
   useShortcuts({
     '+': () => step(1),
     '=': () => step(1),
@@ -40,8 +44,9 @@ export function FacingsBar({ expanded, heading }: FacingsBarProps): ReactElement
       <View className="flex-row items-center">
         <IconButton icon="chevron-left" kind="outline" label={t('editor.previous')} style={TARGET} onPress={previous} />
         <Pressable
+          {...detailsLift.props}
           role="button"
-          onPress={() => openSheet('details')}
+          onPress={showDetails}
           accessibilityHint={t('editor.details')}
           className="min-h-12 flex-1 justify-center rounded-input px-1 active:bg-fill"
         >
