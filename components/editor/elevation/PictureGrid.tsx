@@ -30,10 +30,10 @@ export function PictureGrid({ uri, columns, rows, width, height, rotated, opacit
           testID="facing-images"
           source={uri}
           contentFit={FIT}
+          pointerEvents="none"
           cachePolicy="memory"
           style={{
             position: 'absolute',
-            pointerEvents: 'none',
             opacity,
             left: (Math.floor(at / rows) + 0.5) * width - picture.width / 2,
             bottom: ((at % rows) + 0.5) * height - picture.height / 2,
