@@ -67,7 +67,7 @@ export function CheckRow({ label, checked, onChange }: CheckRowProps): ReactElem
       role="checkbox"
       aria-checked={checked}
       onPress={() => onChange(!checked)}
-      className="-mx-2 min-h-12 flex-row items-center gap-3 rounded-input px-2 active:bg-fill"
+      className="-mx-2 min-h-12 flex-row items-center gap-3 rounded-input p-2 active:bg-fill"
     >
       <View
         className={`h-6 w-6 items-center justify-center rounded-lg border-2 ${checked ? 'border-brand bg-brand' : 'border-ink-faint bg-card'}`}

@@ -21,6 +21,7 @@ export function TapShield(): ReactElement | null {
   return (
     <View
       testID="tap-shield"
+      className="web:select-none"
       style={{
         position: 'absolute',
         left: spot.x - SHIELD_REACH,

@@ -21,6 +21,8 @@ const INPUT: TextStyle = {
   outlineWidth: 0,
 };
 
+const SEVERAL_LINES: TextStyle = { minHeight: 92, paddingVertical: 12, textAlignVertical: 'top' };
+
 interface LabelledProps {
   label: string;
   error?: string;
@@ -69,7 +71,7 @@ export function TextField({ label, error, hint, inRow, ...rest }: TextFieldProps
           aria-label={label}
           aria-invalid={Boolean(error)}
           placeholderTextColor={colours.ink.faint}
-          style={[INPUT, { paddingHorizontal: 14 }]}
+          style={[INPUT, { paddingHorizontal: 14 }, rest.multiline && SEVERAL_LINES]}
           onFocus={() => setFocused(true)}
           onBlur={() => setFocused(false)}
           {...enterKey}
