@@ -49,6 +49,17 @@ export function ToDoList({ tasks, today }: { tasks: Task[]; today: string }): Re
   const [isWhole, setIsWhole] = useState(false);
 
   function renderTask(task: Task): ReactElement {
+    if ('strandedIn' in task) {
+      return (
+        <TaskCard
+          key={task.strandedIn}
+          title={task.name ?? t('visits.finishVisit')}
+          subtitle={t('publishing.toDo.stranded')}
+          state="started"
+          onPress={() => router.push(`/planograms/${task.strandedIn}`)}
+        />
+      );
+    }
     if ('planogram' in task) {
       const { id, name } = task.planogram;
       return (

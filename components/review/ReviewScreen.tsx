@@ -46,7 +46,7 @@ export function ReviewScreen(): ReactElement {
   const review = useReview();
   const { rows, total, query, trouble } = review;
   const nameOf = useUserNames();
-  const selection = useVisitSelection(rows);
+  const selection = useVisitSelection(review);
   const syncNow = useSyncNow();
   const [isExporting, setIsExporting] = useState(false);
   const actions = (

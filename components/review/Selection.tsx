@@ -30,13 +30,13 @@ export function ChooseAll({ selection: { count, total, setAll } }: { selection: 
 export function SelectionBar({ selection }: { selection: VisitSelection }): ReactElement | null {
   const { t } = useTranslation();
   const isDesktop = useIsDesktop();
-  const { count, total, accept } = selection;
+  const { count, total, unlisted, accept } = selection;
   if (count === 0) return null;
   return (
     <View className={`flex-row items-center gap-2 px-4 ${isDesktop ? 'pb-4' : 'border-t border-line py-2'}`}>
       {!isDesktop && <ChooseAll selection={selection} />}
       <Copy variant="label" className="flex-1">
-        {t('review.chosen', { n: count, total })}
+        {t('review.chosen', { n: count, total: total + unlisted })}
       </Copy>
       <Button icon="check" label={t('review.acceptMany', { n: count })} onPress={accept} />
     </View>

@@ -11,7 +11,14 @@ export interface ReturnedCheck {
   verdict: Verdict;
 }
 
-export type Task = ReturnedCheck | StoreAssignment;
+/** The user's open visit to a planogram that has been deleted. Its findings reach a manager once it is finished. */
+export interface StrandedVisit {
+  strandedIn: string;
+  /** Null if the device no longer has the planogram's row. */
+  name: string | null;
+}
+
+export type Task = ReturnedCheck | StoreAssignment | StrandedVisit;
 
 const PRESSING_FIRST: AssignmentState[] = ['returned', 'started', 'overdue', 'due'];
 

@@ -1,11 +1,8 @@
 import type { StoreAssignment, Task } from '@/domain/publishing';
 import { useLocalQuery, useScreenQuery, type LocalQuery } from '@/hooks/data/use-local-query';
-import {
-  ASSIGNMENT_TOPICS,
-  findAssignment,
-  findHeldAgainst,
-  selectToDo,
-} from '@/services/publishing/publishing.queries';
+import { useCurrentUser } from '@/hooks/session/use-workspace';
+import { ASSIGNMENT_TOPICS, findAssignment, findHeldAgainst } from '@/services/publishing/publishing.queries';
+import { selectTasks } from '@/services/visits/visits.queries';
 
 import { useToday } from './use-today';
 
@@ -19,5 +16,5 @@ export function useAssignment(id: string, today: string): LocalQuery<StoreAssign
 }
 
 export function useToDo(storeId: string, today: string): LocalQuery<Task[]> {
-  return useScreenQuery(selectToDo, [storeId, today], ASSIGNMENT_TOPICS);
+  return useScreenQuery(selectTasks, [storeId, today, useCurrentUser().id], ASSIGNMENT_TOPICS);
 }

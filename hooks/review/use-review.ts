@@ -1,3 +1,4 @@
+import { t } from 'i18next';
 import { useState } from 'react';
 
 import {
@@ -47,7 +48,7 @@ export interface Review extends Report<ReviewReply> {
 }
 
 export function useReview(): Review {
-  const { http, database } = useWorkspace();
+  const { http, database, engine } = useWorkspace();
   const [chosen, setChosen] = useState(FIRST);
   const query = { ...chosen, today: useToday() };
   const report = useReport(SOURCES, query);
@@ -71,7 +72,13 @@ export function useReview(): Review {
       if (!report.loading && total > query.limit) change({ limit: Math.min(query.limit * 2, MOST_REVIEW_ROWS) });
     },
     async makeSheet(_format, pace) {
+      // The file is to hold this device's answers, as the list does.
+      await engine.sync();
       const rows = await fetchExport(http, query, total, pace);
+      if (rows.length < total) {
+        report.reload();
+        throw new Error(t('review.exportChanged'));
+      }
       return visitsSheet(rows, await database.read((sql) => selectRows(sql, 'users', '')));
     },
   };

@@ -4,12 +4,15 @@ import { useState } from 'react';
 import { awaitsVerdict, type ReviewRow } from '@/domain/review';
 import { showFailure, showToast } from '@/hooks/ui/use-shown-toast';
 
+import type { Review } from './use-review';
 import { useGiveVerdict } from './use-verdicts';
 
 export interface VisitSelection {
   count: number;
   /** How many of the listed visits await an answer. */
   total: number;
+  /** How many more pass the filter, in rows that are not loaded. */
+  unlisted: number;
   has: (row: ReviewRow) => boolean;
   set: (row: ReviewRow, isChosen: boolean) => void;
   setAll: (isChosen: boolean) => void;
@@ -17,7 +20,7 @@ export interface VisitSelection {
 }
 
 /** It goes by visit, so a newer one that arrives in a chosen row is not accepted unseen. Only listed rows count. */
-export function useVisitSelection(rows: ReviewRow[]): VisitSelection {
+export function useVisitSelection({ rows, data, query }: Review): VisitSelection {
   const give = useGiveVerdict();
   const [ids, setIds] = useState<ReadonlySet<string | undefined>>(new Set());
   const awaiting = new Map(
@@ -34,6 +37,10 @@ export function useVisitSelection(rows: ReviewRow[]): VisitSelection {
   return {
     count: chosen.length,
     total: awaiting.size,
+    unlisted:
+      data && (query.view === 'all' || query.view === 'toReview')
+        ? data.counts.toReview - data.rows.filter(awaitsVerdict).length
+        : 0,
     has: ({ visit }) => ids.has(visit?.id),
     set: ({ visit }, isChosen) =>
       setIds((last) => new Set(isChosen ? [...last, visit?.id] : [...last].filter((id) => id !== visit?.id))),

@@ -80,6 +80,7 @@ export const publishing = {
     checkAgain: 'Check this shelf again',
     fewer: 'Show fewer',
     reset: 'Reset to number {{number}}',
+    stranded: 'Deleted. Finish your visit',
     title: 'To do',
   },
 } as const;

@@ -69,6 +69,7 @@ export const review = {
   exportTitle: 'Export the review',
   exportRows_one: '{{count}} row, as filtered',
   exportRows_other: '{{count}} rows, as filtered',
+  exportChanged: 'Fewer rows pass the filter now. Check the count, and export again.',
   exportOffline: 'The export needs the server. Try again when you are online.',
   choose: 'Select {{name}} in {{store}}',
   chooseAll: 'Select all visits to review',

@@ -1,9 +1,10 @@
-import type { VisitHead } from '@/domain/publishing';
+import type { StrandedVisit, Task, VisitHead } from '@/domain/publishing';
 import { mergedIntoOf, type Finding, type Product } from '@/domain/rows';
 import type { Catalogue } from '@/domain/visits';
 import type { LocalDatabase } from '@/services/database/local-database.service';
 import { selectByIds, selectDocs, selectRows } from '@/services/database/rows.queries';
 import type { Sql } from '@/services/database/sql.types';
+import { selectToDo } from '@/services/publishing/publishing.queries';
 
 /** Without a planogram, the store at large. */
 export interface Site {
@@ -26,6 +27,24 @@ export async function findOpenVisit(
   );
   const last = heads.find(({ updatedBy }) => updatedBy === null || user.isMe(updatedBy));
   return last && !last.finishedAt ? last : null;
+}
+
+async function selectStranded(sql: Sql, storeId: string, userId: string): Promise<StrandedVisit[]> {
+  const gone = await sql.all<StrandedVisit>(
+    `SELECT DISTINCT w.id AS strandedIn, p.doc ->> 'name' AS name
+     FROM visits v JOIN wholePlanograms w ON w.id = v.doc ->> 'planogramId' LEFT JOIN planograms p ON p.id = w.id
+     WHERE v.deleted = 0 AND v.storeId = ? AND v.doc ->> 'finishedAt' IS NULL AND p.deleted IS NOT 0`,
+    [storeId],
+  );
+  const user = { isMe: (id: string | null): boolean => id === userId };
+  const own: StrandedVisit[] = [];
+  for (const one of gone) if (await findOpenVisit(sql, user, { storeId, planogramId: one.strandedIn })) own.push(one);
+  return own;
+}
+
+/** A store's to-do list for one user. */
+export async function selectTasks(sql: Sql, storeId: string, today: string, userId: string): Promise<Task[]> {
+  return [...(await selectStranded(sql, storeId, userId)), ...(await selectToDo(sql, storeId, today))];
 }
 
 /** A deleted planogram's too, since its visit goes on. */

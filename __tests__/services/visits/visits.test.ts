@@ -13,6 +13,7 @@ import { addFinding, setMark } from '@/services/visits/findings.service';
 import { finishVisit } from '@/services/visits/finish.service';
 import { startReset } from '@/services/visits/reset.service';
 import { selectOpenVisit } from '@/services/visits/visit.state';
+import { selectTasks } from '@/services/visits/visits.queries';
 
 import { openDevice } from '../../support/device';
 import { startTestServer, type TestServer } from '../../support/server';
@@ -234,8 +235,16 @@ test('a visit whose planogram is deleted keeps its marks and can be finished', a
   await server.seed(Object.fromEntries(gone));
   await me.sync();
   expect(await me.database.loadPlanogram(me.site.planogramId)).toBeNull();
+  const stranded = async (userId: string) =>
+    (await me.database.read((sql) => selectTasks(sql, world.store.id, '2030-01-01', userId))).filter(
+      (task) => 'strandedIn' in task,
+    );
+  const [{ updatedBy }] = await server.liveRows('visits');
+  expect(await stranded(updatedBy!)).toEqual([{ strandedIn: me.site.planogramId, name: 'Cereal' }]);
+  expect([await stranded('a colleague'), me.database.holdings.hasPlanogram(me.site.planogramId)]).toEqual([[], true]);
   await me.finish('It went');
   await me.sync();
+  expect(await stranded(updatedBy!)).toEqual([]);
   expect(await server.liveRows('visits')).toMatchObject([{ note: 'It went', differences: null }]);
   expect([await kindsOnServer(), me.counts()]).toEqual([['outOfStock'], [0, 0]]);
 });
