@@ -6,7 +6,7 @@ import '@/locales';
 
 import { differencesBetween } from '@/domain/compare';
 import type { ChangeSet, EditResult } from '@/domain/editing';
-import { addressOf, walkPositions, withChanges, type Plan, type PositionPlace } from '@/domain/layout';
+import { addressOf, findPosition, walkPositions, withChanges, type Plan, type PositionPlace } from '@/domain/layout';
 import type { RowTables } from '@/domain/protocol/stamps';
 import { publish, type Publication } from '@/domain/publishing';
 import { TABLE_NAMES, type Actor, type Assignment, type Role, type Visit } from '@/domain/rows';
@@ -78,7 +78,8 @@ export class FieldWork {
   async find({ visit, shelf }: ResetUnderWay, place: PositionPlace, draft: FindingDraft): Promise<void> {
     const { position, product } = place.position;
     const about = { positionId: position.id, productId: product.id, name: product.name };
-    const finding = { ...about, place: addressText(addressOf(shelf, place)), ...draft };
+    const address = addressOf(shelf, findPosition(shelf, position.id) ?? place);
+    const finding = { ...about, place: addressText(address), ...draft };
     await this.write('field', noting(visit.id, finding, randomUUID));
   }
 
