@@ -29,7 +29,7 @@ test('a store that is not on the device says so offline, and can be kept and rem
   const { page } = await app.openDevice({ role: 'field' });
   const card = shown(page.getByRole('button', { name: /^Harbour 2\b/ }));
   const choose = async (action: string) => {
-    await button(page, /More.*Harbour 2$/).tap();
+    await button(page, 'Actions for Harbour 2').tap();
     await button(page.getByRole('dialog'), action).tap();
   };
   expect(await card.textContent()).toMatch(/1 planogram.*Not on this device/);
