@@ -73,7 +73,7 @@ test('stores, a catalogue, pictures and planograms fill an empty workspace offli
     () => page.getByText('Adjusted (18)').waitFor(),
   );
   await bringIn(
-    'pictures',
+    'images',
     () => pick(page, 'Choose a folder', folder),
     'Import 3 images',
     () => page.getByText('No product has this barcode or article number').waitFor(),
