@@ -1,5 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 
+import { inTurn } from '@/domain/in-turn';
 import type { Credentials, LoginReply } from '@/domain/protocol/wire';
 import type { User } from '@/domain/rows';
 import { findRow } from '@/services/database/rows.queries';
@@ -24,7 +25,6 @@ type OpenState = Extract<SignInState, { status: 'open' }>;
 export class SessionService {
   readonly state = createStore<SignInState>(() => ({ status: 'restoring' }));
   private workspace: RunningWorkspace | null = null;
-  private lastStep: Promise<unknown> = Promise.resolve();
   private readonly signOuts: SignOuts;
 
   constructor(private readonly ports: SessionPorts) {
@@ -34,7 +34,7 @@ export class SessionService {
   /** Opens the saved session, with or without a connection. Call it again to retry after a failure. */
   restore(): Promise<void> {
     void this.signOuts.send();
-    return this.inOrder(async () => {
+    return inTurn(this, async () => {
       if (this.workspace) return;
       this.state.setState({ status: 'restoring' }, true);
       try {
@@ -72,7 +72,7 @@ export class SessionService {
 
   /** Takes a new token, as after a password change. The same user carries on; another gets their own database. */
   adopt({ token, user }: LoginReply): Promise<void> {
-    return this.inOrder(async () => {
+    return inTurn(this, async () => {
       const saved = { token, user, baseUrl: this.ports.serverUrl() };
       await this.ports.vault.write(JSON.stringify(saved));
       if (this.workspace?.database.userId === user.id) {
@@ -88,7 +88,7 @@ export class SessionService {
 
   /** Unsent work stays in the user's database, and is sent when they next sign in here. */
   signOut(): Promise<void> {
-    return this.inOrder(async () => {
+    return inTurn(this, async () => {
       const { baseUrl, token } = this.workspace?.http ?? {};
       if (baseUrl && token) await this.signOuts.add({ baseUrl, token });
       await this.ports.vault.clear();
@@ -148,11 +148,5 @@ export class SessionService {
   private fail(error: unknown): void {
     const reason = error instanceof SecondTabError ? 'secondTab' : 'storage';
     this.state.setState({ status: 'failed', reason, message: error instanceof Error ? error.message : '' }, true);
-  }
-
-  private inOrder(step: () => Promise<void>): Promise<void> {
-    const result = this.lastStep.then(step);
-    this.lastStep = result.catch(() => undefined);
-    return result;
   }
 }

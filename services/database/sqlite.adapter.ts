@@ -1,5 +1,7 @@
 import type { SQLiteStatement } from 'expo-sqlite';
 
+import { inTurn } from '@/domain/in-turn';
+
 import type { SqlDriver, SqlValue } from './sql.types';
 import { openDatabaseFile } from './storage.adapter';
 
@@ -8,20 +10,17 @@ export async function openSqlite(name: string): Promise<SqlDriver> {
 
   // Preparing and finalising are a round trip each, so statements are kept.
   const statements = new Map<string, SQLiteStatement>();
-  let lastCall: Promise<unknown> = Promise.resolve();
 
   /** A statement has one cursor, so calls that a query starts together still run one by one. */
   function withStatement<Result>(
     source: string,
     work: (statement: SQLiteStatement) => Promise<Result>,
   ): Promise<Result> {
-    const call = lastCall.then(async () => {
+    return inTurn(database, async () => {
       const statement = statements.get(source) ?? (await database.prepareAsync(source));
       statements.set(source, statement);
       return work(statement);
     });
-    lastCall = call.catch(() => undefined);
-    return call;
   }
 
   return {
