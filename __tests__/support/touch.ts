@@ -55,6 +55,8 @@ export async function fingersOn(page: Page) {
     async drag(from: Spot, by: Spot) {
       await fingers.down(from);
       await fingers.moveTo([{ x: from.x + by.x, y: from.y + by.y }]);
+      // Lifted in motion it would be a fling, and Chromium takes the next tap as the end of that.
+      await page.waitForTimeout(150);
       await fingers.up();
     },
 
