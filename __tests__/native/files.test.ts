@@ -5,8 +5,6 @@ import { shareAsync } from 'expo-sharing';
 
 import { goTo, press, setUpPhone } from '@/__tests__/support/native';
 
-import '@/__tests__/support/without-node-buffer';
-
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 
 const phone = setUpPhone();

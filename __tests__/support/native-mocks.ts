@@ -81,3 +81,14 @@ jest.mock('expo-video', () => ({
   useVideoPlayer: jest.fn(() => ({ addListener: () => ({ remove() {} }) })),
 }));
 jest.mock('expo-intent-launcher', () => ({ startActivityAsync: jest.fn(async () => ({ resultCode: 0 })) }));
+
+// The text decoder takes a global Buffer to mean Node, and then trusts Expo's TextDecoder with UTF-16. A phone has none.
+jest.mock('@exodus/bytes/encoding.js', () => {
+  const { Buffer } = globalThis;
+  Object.assign(globalThis, { Buffer: undefined });
+  try {
+    return jest.requireActual('@exodus/bytes/encoding.js');
+  } finally {
+    Object.assign(globalThis, { Buffer });
+  }
+});
