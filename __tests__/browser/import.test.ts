@@ -76,7 +76,7 @@ test('stores, a catalogue, pictures and planograms fill an empty workspace offli
     'images',
     () => pick(page, 'Choose a folder', folder),
     'Import 3 images',
-    () => page.getByText('No product has this barcode or article number').waitFor(),
+    () => page.getByText('No product has this UPC or article number').waitFor(),
   );
   await bringIn(
     'planograms',

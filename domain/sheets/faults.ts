@@ -58,10 +58,10 @@ export const FAULT_TEXTS = {
   holdsNothing: 'A sign or an obstruction holds no products',
   planogramTooLarge:
     '“{{name}}” is left out: it is wider or taller than {{mostLength}} {{units}}, or has more than {{limit}} items',
-  noMatch: 'No product has this barcode or article number',
-  manyMatches: 'Several products have this article number. Name the picture by its barcode',
+  noMatch: 'No product has this UPC or article number',
+  manyMatches: 'Several products have this article number. Name the image by its UPC',
   secondPicture: 'Its product already gets {{name}}',
-  notAPicture: 'It is not a JPEG, PNG, WebP or GIF picture that can be read',
+  notAPicture: 'It is not a JPEG, PNG, WebP or GIF image that can be read',
   pictureTooLarge: 'It is larger than {{limit}} MB',
 
   // Rows that are saved, but not quite as they stand
