@@ -73,6 +73,15 @@ class EntryIndex {
     const sharesRow = this.byRow.get(rowKey(cause));
     if (sharesRow) return sharesRow;
     if (cause.reason === 'in_use') return this.byVacated.get(rowKey(cause));
+    return this.addingParentOf(cause, row);
+  }
+
+  /** Whether the cause goes away once an earlier action is accepted. */
+  isConsequence(cause: Cause, row: Row | null): boolean {
+    return cause.reason === 'chain' || this.addingParentOf(cause, row) !== undefined;
+  }
+
+  private addingParentOf(cause: Cause, row: Row | null): ConflictEntry | undefined {
     if (cause.reason !== 'parent_deleted') return undefined;
     return referencesIn(cause.table, row)
       .map((parent) => this.byAdded.get(rowKey(parent)))
@@ -96,7 +105,8 @@ export function foldRefusals(
   for (const { action, causes } of refusals) {
     const explained = causes.map((cause) => index.explaining(cause, localRow(cause))).find(Boolean);
     const entry = explained ?? { id: action.id, causes, actions: [] };
-    const refused = toRefusedAction(action, localRow);
+    const isRefusedItself = !causes.every((cause) => index.isConsequence(cause, localRow(cause)));
+    const refused = { ...toRefusedAction(action, localRow), isRefusedItself };
     entry.actions.push(refused);
     index.add(entry, refused);
     changed.add(entry);

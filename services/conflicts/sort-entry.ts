@@ -82,8 +82,8 @@ function appliesStill(rows: EntryRows, replay: Replay, changes: RefusedChange[])
 }
 
 function release(replay: Replay, { action, createdAt, changes }: RefusedAction): void {
-  const origin = { editedAt: createdAt };
   for (const change of changes) {
+    const origin = { editedAt: change.editedAt ?? createdAt };
     if (change.incidental) replay.giveWay(change);
     else if (change.op === 'delete') replay.delete(change, origin);
     else replay.put(change, replay.outcomeOf(change), { origin });
@@ -109,7 +109,7 @@ export function sortEntry(rows: EntryRows, replay: Replay, entry: ConflictEntry)
     } else if (overtaken.length > 0) {
       const causes = overtaken.map(({ table, rowId }): Cause => ({ table, rowId, reason: 'stale', message: null }));
       held.push(new Held(rows, { ...entry, id: action.id, causes }, action));
-    } else if (appliesStill(rows, replay, changes)) {
+    } else if (!action.isRefusedItself && appliesStill(rows, replay, changes)) {
       release(replay, action);
       const deleted = new Set(changes.filter(({ op }) => op === 'delete').map(rowKey));
       if (deleted.size > 0) held.forEach((one) => one.forget(deleted));

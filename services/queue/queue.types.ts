@@ -44,6 +44,8 @@ export interface RefusedChange extends PendingChange {
 
 export interface RefusedAction extends ActionHeader {
   changes: RefusedChange[];
+  /** The server objected to it, and not only to an action before it. Sending it again unasked would never end. */
+  isRefusedItself?: boolean;
 }
 
 export type CauseReason = Exclude<ConflictReason, 'group'> | 'too_large' | 'restored' | 'twin';

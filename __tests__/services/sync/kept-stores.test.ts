@@ -2,7 +2,7 @@ import { setUpChain } from '@/__tests__/support/chain';
 import { openDevice } from '@/__tests__/support/device';
 import { stocked } from '@/__tests__/support/plans';
 import { aPlanogram, aProduct, aStore } from '@/__tests__/support/rows';
-import { duplicatePlanogram } from '@/domain/editing';
+import { duplicatePlanogram, mirrorPlanogram } from '@/domain/editing';
 import { CallError } from '@/services/http/call-error';
 import { selectStores } from '@/services/stores/stores.queries';
 import { removeStore, UnsentWorkError } from '@/services/sync/kept-stores.service';
@@ -136,6 +136,25 @@ test('a user who loses a store keeps their unsent edit as a conflict, and gets n
   expect(device.database.holdings.storeIds).toEqual([south.storeId]);
   await device.engine.ensurePlanogram(north.id);
   expect(device.engine.isUnknown(north.id)).toBe(true);
+});
+
+test('an edit that is refused beside a conflict is not sent again and again, but waits with it', async () => {
+  const { north, south } = await largeChain();
+  const device = await chain.addDevice();
+  await device.engine.ensureStores([north.storeId]);
+  await device.change(north.id, mirrorPlanogram);
+  await chain.server.seed({ positions: [{ ...north.rows.positions[0], facingsHigh: 2 }] });
+  await device.sync();
+  await device.edit('positions', north.b, { facingsDeep: 3 });
+  await changeUser(device.userId, { storeIds: [south.storeId] });
+  const { push } = device.api;
+  let pushes = 0;
+  device.api.push = (request) => (++pushes > 5 ? Promise.reject(new CallError('offline')) : push(request));
+
+  await device.sync();
+
+  expect([pushes, device.counts()]).toEqual([1, [0, 1]]);
+  expect([...device.database.journal.conflicts.values()][0].actions).toHaveLength(2);
 });
 
 test('an address that holds no id is missing, and holds up nothing', async () => {

@@ -54,6 +54,9 @@ export class Life {
   }
 }
 
+/** Far more than a run sends, so that a loop fails and does not hang. */
+const MOST_CHANGES = 3000;
+
 /** Loses, delays, repeats and refuses messages while `stormy`, and records what the server did. */
 export class Network {
   stormy = false;
@@ -79,6 +82,7 @@ export class Network {
       push: (request) => {
         const sent = copy(request);
         const deliver = async () => {
+          if (this.outcomes.length > MOST_CHANGES) throw new Error('sync never comes to rest');
           const seen = new Set(this.outcomes.map(({ change }) => change.id));
           const changes = sent.changes.map((change) => this.tamper(change, seen.has(change.id)));
           const reply = await server.push(await user(), { ...sent, changes });
