@@ -8,17 +8,17 @@ export interface FailedAction {
 }
 
 /**
- * The queued actions that the server is now certain to refuse: those chained to a refused change, and those inside
- * a row that it never got. They leave with the refusal, so the user never decides on half of a conflict.
+ * The queued actions that the server is now certain to refuse: those chained to a change that it did not make, and
+ * those inside a row that it never got. They leave with the refusal, so the user never decides on half of a conflict.
  */
 export function dependentsOf(
-  refused: FailedAction[],
+  unmade: PendingChange[],
   queue: Iterable<QueuedAction>,
   answered: ReadonlySet<QueuedAction>,
   isUnknownToServer: (change: PendingChange) => boolean,
 ): FailedAction[] {
-  if (refused.length === 0) return [];
-  const changes = refused.flatMap(({ action }) => action.changes).filter(isDeliberate);
+  const changes = unmade.filter(isDeliberate);
+  if (changes.length === 0) return [];
   const failedIds = new Set(changes.map(({ id }) => id));
   const neverAdded = new Set(changes.filter(isUnknownToServer).map(rowKey));
 

@@ -1,7 +1,7 @@
 import { twoDevices } from '@/__tests__/support/device';
 import { aPlanogram, aPosition, aProduct, aStore } from '@/__tests__/support/rows';
 import { addSegment, deletePlanogram, deleteSegment, type Accepted } from '@/domain/editing';
-import { removed, updated } from '@/domain/editing/change-set';
+import { added, removed, updated } from '@/domain/editing/change-set';
 import { planOf } from '@/domain/layout';
 import { applyMine, ConflictChangedError, keepTheirs } from '@/services/conflicts/resolve-conflict.service';
 
@@ -246,4 +246,28 @@ describe('Keep theirs', () => {
     await undo();
     expect(await (await me.reopen()).conflicts()).toMatchObject([{ differences: conflict.differences }]);
   });
+});
+
+test('an edit of a row that the server skipped becomes an entry, which brings the row back', async () => {
+  const { me, colleague, position, fixture, product } = await twoDevices();
+  const placed = aPosition({ fixtureId: fixture.id, productId: product.id, xCm: 50 });
+  await me.act('add', [{ ...added('positions', placed), optional: true }]);
+  await colleague.act('delete', [
+    removed('positions', await colleague.row('positions', position.id)),
+    removed('fixtures', await colleague.row('fixtures', fixture.id)),
+  ]);
+  await colleague.sync();
+  const push = me.api.push.bind(me.api);
+  jest.spyOn(me.api, 'push').mockImplementationOnce(async (request) => {
+    await me.edit('positions', placed.id, { facingsWide: 2 });
+    return push(request);
+  });
+
+  await me.sync();
+
+  expect([me.state().waiting, me.counts()]).toEqual([null, [0, 1]]);
+  await applyMine(me.database, (await me.conflicts())[0]);
+  await me.sync();
+  await colleague.sync();
+  expect(await colleague.row('positions', placed.id)).toMatchObject({ xCm: 50, facingsWide: 2, deleted: false });
 });
