@@ -161,6 +161,16 @@ describe.each(ENGINES)('on %s', (engine) => {
     expect((await historyOf(shelf)).entries[0]).toMatchObject({ userId: manager.user.id, changeCount: 4 });
   });
 
+  test('what an edit removed stays away when a script then deletes the rest row by row', async () => {
+    const [shelf] = await seedShelves();
+    const [removed] = await removals(shelf);
+    await field.push(grouped(edit('positions', await server.row('positions', shelf.b.id), { xCm: 0 }), removed));
+    await field.push((await removals(shelf)).slice(1));
+
+    await restore('planograms', shelf.planogram);
+    expect(await liveIds('positions')).toEqual([shelf.b.id]);
+  });
+
   test('what a script deleted in several pushes comes back in one go, and nothing that others deleted', async () => {
     const shelves = await seedShelves(4);
     const [ofManager, ...ofField] = await Promise.all(shelves.map(removals));

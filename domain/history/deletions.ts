@@ -60,12 +60,14 @@ export class Sittings {
   }
 }
 
-/** What history knows of a deletion, as stamps. Of one that is older than history it knows nothing. */
-export interface DeletionBounds {
-  /** Where the action that deleted the planogram itself began. */
-  actionFrom?: string;
-  /** The deleter's last action in it that was no deletion. */
-  lastEdit?: string;
+/** `dated`: it only deleted, and said when its user made it, as each action of the app does. */
+export const ACTION_KINDS = ['edit', 'deletion', 'dated'] as const;
+
+/** What history knows of one action. Of a deletion that is older than history it knows none. */
+export interface PastAction {
+  /** The stamp of its first row. */
+  from: string;
+  kind: (typeof ACTION_KINDS)[number];
 }
 
 function unbrokenRun(newestFirst: Tombstone[], end: string, longestPause: number): Tombstone[] {
@@ -75,21 +77,31 @@ function unbrokenRun(newestFirst: Tombstone[], end: string, longestPause: number
   return broken < 0 ? newestFirst : newestFirst.slice(0, broken);
 }
 
+/** Where the last run of actions of one kind began. What came before it was an edit, or made by another program. */
+function startOfLastRun(newestFirst: PastAction[]): string {
+  const other = newestFirst.findIndex(({ kind }) => kind === 'edit' || kind !== newestFirst[0]?.kind);
+  return other < 0 ? '' : (newestFirst[Math.max(0, other - 1)]?.from ?? '');
+}
+
 /**
- * Of a deleted planogram's tombstones, those that went with it, parents first. The app deletes all in one action.
- * A script takes several, of which the last holds no products or is no larger than the rest.
+ * Of a deleted planogram's tombstones, those that went with it, parents first. `actions` are the deleter's in it,
+ * newest first. The app deletes all in one. A script takes several, of which the last holds no products or is no
+ * larger than the rest.
  */
-export function deletedWith(planogram: StampedRow, inside: Tombstone[], bounds: DeletionBounds): Tombstone[] {
-  const { actionFrom, lastEdit = '' } = bounds;
+export function deletedWith(planogram: StampedRow, inside: Tombstone[], actions: PastAction[]): Tombstone[] {
+  const [last] = actions;
+  const runFrom = startOfLastRun(actions);
   const own = inside
-    .filter(({ row }) => row.updatedBy === planogram.updatedBy && row.updatedAt >= lastEdit)
+    .filter(({ row }) => row.updatedBy === planogram.updatedBy && row.updatedAt >= runFrom)
     .sort((one, other) => pauseBetween(one.row.updatedAt, other.row.updatedAt));
   const sitting = unbrokenRun(own, planogram.updatedAt, LONGEST_PAUSE_MS);
   // The stamps of one action follow each other without a gap.
-  const lastAction = actionFrom
-    ? sitting.filter(({ row }) => row.updatedAt >= actionFrom)
+  const lastAction = last
+    ? sitting.filter(({ row }) => row.updatedAt >= last.from)
     : unbrokenRun(sitting, planogram.updatedAt, 1);
-  const wasWhole = lastAction.some(({ table }) => table === 'positions') && lastAction.length * 2 > sitting.length;
+  const holds = (wanted: TableName): boolean => lastAction.some(({ table }) => table === wanted);
+  const wasWhole =
+    last?.kind === 'dated' ? holds('segments') : holds('positions') && lastAction.length * 2 > sitting.length;
 
   // A parent is deleted after its children, so here it comes before them.
   const coming = new Set([planogram.id]);

@@ -1,4 +1,5 @@
 import { groupBy } from '@/domain/group-by';
+import { ACTION_KINDS, type PastAction } from '@/domain/history/deletions';
 import { RECORDED_TABLES, type RecordedChange } from '@/domain/history/entries';
 import type { WrittenRow } from '@/domain/protocol/ledger';
 import type { TableRow } from '@/domain/protocol/stamps';
@@ -28,7 +29,7 @@ declare module '@/server/storage/schema' {
       /** That of its first row. */
       stamp: number;
       user_id: string | null;
-      /** Whether it only deleted. */
+      /** The index of its kind in `ACTION_KINDS`, which is 0 unless it only deleted. */
       deleted: number;
       /** A `StoredAction`. */
       body: string;
@@ -46,6 +47,8 @@ export type StoredAction = [editedAt: string, changes: StoredChange[], madeRoom:
 
 interface Action {
   userId: string | null;
+  /** Whether its changes said when the user made them. */
+  isDated?: boolean;
   written: WrittenRow[];
 }
 
@@ -61,6 +64,11 @@ export function unpack([table, rowId, before, after]: StoredChange): RecordedCha
 
 function isRecorded({ table, row, stored }: WrittenRow): boolean {
   return RECORDED_TABLES.has(table) && (!row.deleted || isLive(stored));
+}
+
+function kindOf(deliberate: WrittenRow[], isDated = false): PastAction['kind'] {
+  if (deliberate.some(({ row }) => !row.deleted)) return 'edit';
+  return isDated ? 'dated' : 'deletion';
 }
 
 function planogramFinder(lookUp: LookUp): (written: TableRow) => string {
@@ -79,15 +87,15 @@ function planogramFinder(lookUp: LookUp): (written: TableRow) => string {
 export function recordActions(workspace: WorkspaceStorage, actions: Action[], lookUp: LookUp): Promise<void> {
   const planogramOf = planogramFinder(lookUp);
   const records: unknown[][] = [];
-  for (const { userId, written } of actions) {
+  for (const { userId, isDated, written } of actions) {
     for (const [planogramId, rows] of groupBy(written.filter(isRecorded), planogramOf)) {
       const deliberate = rows.filter(({ row }) => !row.editStamp);
       const first = deliberate[0]?.row;
       if (!first) continue;
       const madeRoom = rows.filter(({ row }) => row.editStamp);
       const body: StoredAction = [first.editedAt ?? first.updatedAt, deliberate.map(pack), madeRoom.map(pack)];
-      const onlyDeletes = Number(deliberate.every(({ row }) => row.deleted));
-      records.push([workspace.workspaceId, planogramId, Date.parse(first.updatedAt), userId, onlyDeletes, body]);
+      const kind = ACTION_KINDS.indexOf(kindOf(deliberate, isDated));
+      records.push([workspace.workspaceId, planogramId, Date.parse(first.updatedAt), userId, kind, body]);
     }
   }
   const columns = ['workspace_id', 'planogram_id', 'stamp', 'user_id', 'deleted', 'body'];

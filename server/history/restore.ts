@@ -1,9 +1,16 @@
 import { sql } from 'kysely';
 
-import { deletedWith, type DeletionBounds } from '@/domain/history/deletions';
+import { ACTION_KINDS, deletedWith, type PastAction } from '@/domain/history/deletions';
 import { stampInPassing, type TableRow } from '@/domain/protocol/stamps';
 import type { Change } from '@/domain/protocol/wire';
-import { contentOf, mergedIntoOf, type Actor, type RowRef, type StampedRow } from '@/domain/rows';
+import {
+  contentOf,
+  MAX_ROWS_PER_PLANOGRAM,
+  mergedIntoOf,
+  type Actor,
+  type RowRef,
+  type StampedRow,
+} from '@/domain/rows';
 import { applyAsOne, type Outcome } from '@/server/jobs/step';
 import type { LockedWorkspace } from '@/server/storage/locked-clock';
 import { rowsInPlanogram } from '@/server/storage/planogram-rows';
@@ -22,24 +29,22 @@ async function deletedProducts(workspace: WorkspaceStorage, ids: string[]): Prom
   return products.filter((row) => row.deleted && !row.mergedInto).map((row) => ({ table: 'products', row }));
 }
 
-async function boundsOf(workspace: WorkspaceStorage, planogram: StampedRow): Promise<DeletionBounds> {
-  const newest = workspace.db
+/** The last actions in a deleted planogram of whoever deleted it: as many as could each have deleted one of its rows. */
+async function actionsOfDeleter(workspace: WorkspaceStorage, planogram: StampedRow): Promise<PastAction[]> {
+  const records = await workspace.db
     .selectFrom('history')
-    .select('stamp')
+    .select(['stamp', 'deleted'])
     .where('workspace_id', '=', workspace.workspaceId)
     .where('planogram_id', '=', planogram.id)
     .where('stamp', '<=', Date.parse(planogram.updatedAt))
-    .orderBy('stamp', 'desc')
-    .limit(1);
-  const action = await newest.executeTakeFirst();
-  const edit = await newest
-    .where('deleted', '=', 0)
     .where('user_id', 'is not distinct from', planogram.updatedBy)
-    .executeTakeFirst();
-  return {
-    actionFrom: action && new Date(action.stamp).toISOString(),
-    lastEdit: edit && new Date(edit.stamp).toISOString(),
-  };
+    .orderBy('stamp', 'desc')
+    .limit(MAX_ROWS_PER_PLANOGRAM + 2)
+    .execute();
+  return records.map(({ stamp, deleted }) => ({
+    from: new Date(stamp).toISOString(),
+    kind: ACTION_KINDS[deleted] ?? 'edit',
+  }));
 }
 
 /** A deleted store keeps its planograms as they are. */
@@ -65,7 +70,7 @@ async function restorePlanogram(locked: LockedWorkspace, actor: Actor, id: strin
   if (typeof ofStore === 'object') return { ...ofStore, name: planogram.name };
 
   const tombstones = await rowsInPlanogram(locked, id, ['segments', 'fixtures', 'positions'], 'deleted');
-  const inside = deletedWith(planogram, tombstones, await boundsOf(locked, planogram));
+  const inside = deletedWith(planogram, tombstones, await actionsOfDeleter(locked, planogram));
   const products = await deletedProducts(
     locked,
     inside.flatMap(({ row }) => ('facingsWide' in row ? row.productId : [])),
