@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { creation, outcomes } from '@/__tests__/support/changes';
-import { aStore } from '@/__tests__/support/rows';
+import { aRowOf, aStore } from '@/__tests__/support/rows';
 import {
   ENGINES,
   httpClient,
@@ -216,4 +216,19 @@ describe.each(ENGINES)('accounts on %s', (engine) => {
       expect(replies.map((reply) => reply.status).sort()).toEqual([200, 409]);
     });
   });
+});
+
+test('a user whose limit is lifted pulls the published plans of all stores', async () => {
+  const server = await startTestServer();
+  try {
+    const store = aStore();
+    const plan = aRowOf('publishedPlans', { sourceId: randomUUID(), number: 1, name: 'Spring', dueOn: '2030-01-01' });
+    await server.seed({ stores: [store], publishedPlans: [plan] });
+    const [manager, limited] = [await server.signIn(), await server.signIn({ role: 'field', storeIds: [store.id] })];
+    const { cursor } = await limited.pull();
+    await manager.call('PATCH', `/users/${limited.user.id}`, { role: 'manager' });
+    expect((await limited.pull({ since: cursor })).tables.publishedPlans).toMatchObject([{ name: 'Spring' }]);
+  } finally {
+    await server.close();
+  }
 });

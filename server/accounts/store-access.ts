@@ -1,7 +1,9 @@
 import type { Access } from '@/domain/accounts/requests';
 import { isLive, mayUseStore, type User } from '@/domain/rows';
 import { RequestRefusal } from '@/server/request-refusal';
-import { rowsById, type WorkspaceStorage } from '@/server/storage/rows';
+import type { LockedWorkspace } from '@/server/storage/locked-clock';
+import { resendRows } from '@/server/storage/resend-rows';
+import { liveRows, rowsById, type WorkspaceStorage } from '@/server/storage/rows';
 
 export type StoreAccess = Pick<User, 'singleStoreId' | 'pinnedAt' | 'storeIds'>;
 
@@ -36,4 +38,18 @@ export async function changeStoreAccess(
     throw invalid('singleStoreId: The pinned store must be among the stores that the user may work in.');
   }
   return after;
+}
+
+/** A user who is no longer limited needs the published plans of other stores, which their pulls have left out. */
+export async function sendWithheldRows(
+  locked: LockedWorkspace,
+  before: StoreAccess,
+  after: StoreAccess,
+): Promise<void> {
+  if (!before.storeIds || after.storeIds) return;
+  const plans = await liveRows(locked, 'publishedPlans');
+  await resendRows(
+    locked,
+    plans.map((row) => ({ table: 'publishedPlans', row })),
+  );
 }

@@ -10,7 +10,7 @@ import { liveRows, rowById, type WorkspaceStorage } from '@/server/storage/rows'
 
 import { hashPassword } from './passwords';
 import { checkPassword, signIn } from './sessions';
-import { ALL_STORES, changeStoreAccess } from './store-access';
+import { ALL_STORES, changeStoreAccess, sendWithheldRows } from './store-access';
 
 function manages(user: User): boolean {
   return user.role === 'manager' && !user.disabled;
@@ -67,6 +67,7 @@ export async function changeUser(
     const stores = await changeStoreAccess(locked, before, { ...fields, role });
     const after = { ...before, ...stores, ...(name !== undefined && { name }), role, disabled };
     await checkManagerRemains(locked, before, after);
+    await sendWithheldRows(locked, before, after);
 
     if (passwordHash) {
       await db.updateTable('accounts').set({ password_hash: passwordHash }).where('user_id', '=', userId).execute();

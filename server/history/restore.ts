@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 
 import { ACTION_KINDS, deletedWith, type PastAction } from '@/domain/history/deletions';
-import { stampInPassing, type TableRow } from '@/domain/protocol/stamps';
+import type { TableRow } from '@/domain/protocol/stamps';
 import type { Change } from '@/domain/protocol/wire';
 import {
   contentOf,
@@ -14,8 +14,8 @@ import {
 import { applyAsOne, type Outcome } from '@/server/jobs/step';
 import type { LockedWorkspace } from '@/server/storage/locked-clock';
 import { rowsInPlanogram } from '@/server/storage/planogram-rows';
+import { resendRows } from '@/server/storage/resend-rows';
 import { rowById, rowsById, type WorkspaceStorage } from '@/server/storage/rows';
-import { saveRows } from '@/server/storage/save-rows';
 
 function revival({ table, row }: TableRow): Change {
   return { table, rowId: row.id, op: 'upsert', payload: contentOf(row), baseUpdatedAt: row.updatedAt };
@@ -77,14 +77,8 @@ async function restorePlanogram(locked: LockedWorkspace, actor: Actor, id: strin
   );
   const rows: TableRow[] = [...products, { table: 'planograms', row: planogram }, ...inside];
   const outcome = await applyAsOne(locked, actor, planogram.name, rows.map(revival));
-  if (outcome === 'changed') {
-    // Its files were never deleted, but a device that began to keep the store since then has not seen them.
-    const files = await rowsInPlanogram(locked, id, ['attachments'], 'live');
-    await saveRows(
-      locked,
-      files.map(({ table, row }) => ({ table, row: stampInPassing(locked, row), stored: row })),
-    );
-  }
+  // Its files were never deleted, but a device that began to keep the store since then has not seen them.
+  if (outcome === 'changed') await resendRows(locked, await rowsInPlanogram(locked, id, ['attachments'], 'live'));
   return outcome;
 }
 
