@@ -1,3 +1,4 @@
+export * from './differences-text';
 export * from './findings';
 export * from './forms';
 export * from './progress';

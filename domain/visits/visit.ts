@@ -1,11 +1,10 @@
-import { differencesSchema, type Difference } from '@/domain/compare';
+import type { Difference } from '@/domain/compare';
 import { added, changeSet, updated, type ChangeSet } from '@/domain/editing';
 import { newRow, type Fields, type Visit } from '@/domain/rows';
 
-type Opening = Pick<Fields<'visits'>, 'storeId' | 'planogramId' | 'assignmentId' | 'kind'> & Partial<Fields<'visits'>>;
+import { readDifferences, writeDifferences } from './differences-text';
 
-/** Many more would not fit in the row, and the visit could never be finished. */
-const MOST_REPORTED = 5000;
+type Opening = Pick<Fields<'visits'>, 'storeId' | 'planogramId' | 'assignmentId' | 'kind'> & Partial<Fields<'visits'>>;
 
 export function newVisit(id: string, now: Date, opening: Opening): Visit {
   const blank = { startedAt: now.toISOString(), finishedAt: null, note: '', steps: null, differences: null };
@@ -21,24 +20,16 @@ export function finishing(visit: Visit, now: Date, note: string, differences: Di
   const report = {
     finishedAt: now.toISOString(),
     note,
-    differences: differences && JSON.stringify(differences.slice(0, MOST_REPORTED)),
+    differences: differences && writeDifferences(differences),
   };
   return changeSet({ verb: 'finish', table: 'visits', rowId: visit.id }, [updated('visits', visit, report)]);
 }
 
-function readDifferences(text: string | null): Difference[] | null {
-  try {
-    return text === null ? null : differencesSchema.parse(JSON.parse(text));
-  } catch {
-    return null;
-  }
-}
-
 /** From the published plan to the shelf at the finish. Null if there was nothing to compare, or the text is damaged. */
 export function differencesOf({ differences }: Pick<Visit, 'differences'>): Difference[] | null {
-  return readDifferences(differences);
+  return differences === null ? null : readDifferences(differences);
 }
 
 export function stepsOf({ steps }: Pick<Visit, 'steps'>): Difference[] {
-  return readDifferences(steps) ?? [];
+  return readDifferences(steps ?? '[]') ?? [];
 }

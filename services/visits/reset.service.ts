@@ -3,7 +3,7 @@ import { inTurn } from '@/domain/in-turn';
 import { planOf, type Plan } from '@/domain/layout';
 import { dayOf, isOpen, type StoreAssignment } from '@/domain/publishing';
 import type { Product, Visit } from '@/domain/rows';
-import { newVisit, noting, planReset, starting } from '@/domain/visits';
+import { newVisit, noting, planReset, starting, writeDifferences } from '@/domain/visits';
 import type { LocalDatabase } from '@/services/database/local-database.service';
 import { findRow } from '@/services/database/rows.queries';
 import type { Sql } from '@/services/database/sql.types';
@@ -52,7 +52,7 @@ async function resetting(
   const { changeSet, steps, leftOut } = planReset(item, published, catalogue, current && planOf(current));
   // They may only be still to come.
   if (leftOut.length > 0 && !holdings.hasCatalogue) throw new ResetRefused('absent');
-  return { planogramId: changeSet.action.rowId, leftOut, steps: JSON.stringify(steps), changeSets: [changeSet] };
+  return { planogramId: changeSet.action.rowId, leftOut, steps: writeDifferences(steps), changeSets: [changeSet] };
 }
 
 /** The visit is an action of its own, so no conflict over the layout ever holds it back. */
