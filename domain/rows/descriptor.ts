@@ -48,7 +48,7 @@ export interface Descriptor<Schema extends z.ZodObject = z.ZodObject, Fields = z
   /** Other rows that bind it as its parent does. */
   uses: readonly Reference[];
   /** What it is about, if it has no parent. It outlives that row and never blocks its delete. */
-  subject: { field: string; tableOf(row: Fields): TableName } | null;
+  subject: { field: string; tables: readonly TableName[]; tableOf(row: Fields): TableName } | null;
   /** The roles that may push it. */
   writers?: readonly Role[];
   /** `store`: only devices that keep the store in which it lies, if it lies in one. `demand`: only those that ask for it. */

@@ -15,12 +15,15 @@ export async function selectInside(sql: Sql, roots: RowRef[]): Promise<InnerRow[
   for (const table of TABLE_NAMES) {
     const { parent, subject } = descriptorOf(table);
     const link = parent ?? subject;
-    const owners = [...roots, ...found].filter((ref) => !parent || ref.table === parent.table);
-    if (!link || owners.length === 0) continue;
+    const ownerTables = parent ? [parent.table] : (subject?.tables ?? []);
+    const owners = new Set<string>();
+    for (const ref of [...roots, ...found]) if (ownerTables.includes(ref.table)) owners.add(ref.rowId);
+    if (!link || owners.size === 0) continue;
     const rows = await selectDocs<[string, string, string | null, number]>(
       sql,
-      `SELECT json_array(id, ${link.field}, updatedAt, deleted) AS doc FROM ${table} WHERE ${link.field} IN (SELECT value FROM json_each(?))`,
-      [JSON.stringify(owners.map(({ rowId }) => rowId))],
+      `SELECT json_array(${table}.id, ${link.field}, updatedAt, deleted) AS doc
+       FROM json_each(?) owner CROSS JOIN ${table} ON ${link.field} = owner.value`,
+      [JSON.stringify([...owners])],
     );
     found = found.concat(
       rows.map(([rowId, ownerId, updatedAt, deleted]) => ({

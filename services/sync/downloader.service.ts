@@ -36,6 +36,8 @@ export class Downloader {
   private background: AbortController | null = null;
   private shouldYield = (): boolean => false;
   private rowsFetched = 0;
+  /** Of the planograms that have come, to judge the others by. It starts with one of the usual size. */
+  private readonly seen = { planograms: 1, rows: USUAL_PLANOGRAM_ROWS };
   private hasFinished = false;
 
   constructor(
@@ -54,7 +56,7 @@ export class Downloader {
   get share(): number {
     const { owed, owedFrom } = this.database.journal.checkpoint;
     const unsized = owed.length > 0 && !owedFrom ? this.rowsFetched + 1 : 0;
-    const left = this.missingIds().length * USUAL_PLANOGRAM_ROWS + (owedFrom?.rowsLeft ?? unsized);
+    const left = this.missingRows() + (owedFrom?.rowsLeft ?? unsized);
     return this.rowsFetched / Math.max(1, this.rowsFetched + left);
   }
 
@@ -121,9 +123,7 @@ export class Downloader {
     const missing = this.missingIds();
     const layouts = holdings.missingLayouts;
     if (missing.length === 0 && layouts.length > 0) return (signal) => this.fetchLayouts(layouts, signal);
-    // Until the catalogue is here, each planogram brings its products along. It goes first if that would be more.
-    if (missing.length > 0 && (owed.length === 0 || this.isCatalogueLarger()))
-      return (signal) => this.fetchPlanograms(missing, signal);
+    if (missing.length > 0 && this.arePlanogramsNext()) return (signal) => this.fetchPlanograms(missing, signal);
     const tables =
       owedFrom?.tables ?? LARGE_TABLES.find((group) => group.every((table) => owed.includes(table))) ?? owed;
     return tables.length > 0 ? this.owedJob(tables) : null;
@@ -131,8 +131,18 @@ export class Downloader {
 
   private isCatalogueLarger(): boolean {
     const { owedFrom } = this.database.journal.checkpoint;
-    const missing = this.missingIds().length * USUAL_PLANOGRAM_ROWS;
+    const missing = this.missingRows();
     return missing > 0 && !!owedFrom?.tables.includes('products') && owedFrom.rowsLeft > missing;
+  }
+
+  /** An estimate. */
+  private missingRows(): number {
+    return (this.missingIds().length * this.seen.rows) / this.seen.planograms;
+  }
+
+  /** Until the catalogue is here, each planogram brings its products along. It goes first if that would be more. */
+  private arePlanogramsNext(): boolean {
+    return this.database.journal.checkpoint.owed.length === 0 || this.isCatalogueLarger();
   }
 
   private contestedIds(): string[] {
@@ -203,6 +213,8 @@ export class Downloader {
     };
     const reply = await this.link.snapshot(request, signal);
     this.rowsFetched += rowCountOf(reply.tables);
+    this.seen.planograms += reply.tables.planograms.length;
+    this.seen.rows += reply.tables.positions.length;
     return reply;
   }
 
@@ -222,7 +234,8 @@ export class Downloader {
       this.snapshot(missing, signal),
       ({ ids }) => {
         for (const id of missing.splice(0, ids.length)) this.asked.add(id);
-        return missing.length > 0 && !this.shouldYield() ? this.snapshot(missing, signal) : null;
+        const goesOn = missing.length > 0 && !this.shouldYield() && this.arePlanogramsNext();
+        return goesOn ? this.snapshot(missing, signal) : null;
       },
       (reply) => saveSnapshot(this.database, reply, false),
     );

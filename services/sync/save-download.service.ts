@@ -1,5 +1,5 @@
 import type { PullReply, SnapshotReply } from '@/domain/protocol/wire';
-import { rowKey, type RowRef, type TableName } from '@/domain/rows';
+import { descriptorOf, rowKey, type RowRef, type TableName } from '@/domain/rows';
 import { selectInside } from '@/services/database/inside.queries';
 import { buildLateIndexes, dropLateIndexes } from '@/services/database/late-indexes.queries';
 import type { LocalDatabase } from '@/services/database/local-database.service';
@@ -50,19 +50,23 @@ export function saveListPage(database: LocalDatabase, storeIds: string[], page: 
   });
 }
 
-/** Rows from when the store was last kept, which the server has deleted since. No tombstone will come for them. */
+/**
+ * Rows from when the store was last kept, which the server has deleted since. No tombstone will come for them.
+ * Called before the snapshot is saved, it reads only what the device already holds, which is mostly nothing.
+ */
 async function deleteOutdated(
   tx: Transaction,
   { journal }: LocalDatabase,
   { tables, newest }: SnapshotReply,
 ): Promise<void> {
-  const planograms = tables.planograms.map(({ id }): RowRef => ({ table: 'planograms', rowId: id }));
-  const held = (await selectInside(tx, planograms)).filter(
+  const coming = tablesWithRows(tables).flatMap(([table, rows]) =>
+    descriptorOf(table).reach === 'store' ? rows.map(({ id }): RowRef => ({ table, rowId: id })) : [],
+  );
+  const held = (await selectInside(tx, coming)).filter(
     ({ updatedAt, deleted }) => !deleted && (updatedAt ?? '') <= newest,
   );
-  const keys = new Set(
-    tablesWithRows(tables).flatMap(([table, rows]) => rows.map(({ id }) => rowKey({ table, rowId: id }))),
-  );
+  if (held.length === 0) return;
+  const keys = new Set(coming.map(rowKey));
   await deleteRows(
     tx,
     held.filter((ref) => !keys.has(rowKey(ref)) && journal.pendingChangesOf(ref).length === 0),
@@ -74,8 +78,8 @@ export function saveSnapshot(database: LocalDatabase, snapshot: SnapshotReply, k
   const { journal, holdings } = database;
   return database.connection.transaction('sync', async (tx) => {
     await journal.advance(tx, { head: snapshot.head });
-    await saveTables(tx, database, snapshot.tables);
     await deleteOutdated(tx, database, snapshot);
+    await saveTables(tx, database, snapshot.tables);
     // The user may have removed a store while its rows were on their way.
     const wanted = snapshot.tables.planograms.filter(({ storeId }) => keepsStores || holdings.stores.has(storeId));
     await holdings.hold(tx, wanted);

@@ -34,7 +34,11 @@ export const attachments = describeTable({
   laterFields: {},
   parent: null,
   uses: [],
-  subject: { field: 'parentId', tableOf: ({ parentType }) => ATTACHMENT_PARENT_TABLES[parentType] },
+  subject: {
+    field: 'parentId',
+    tables: Object.values(ATTACHMENT_PARENT_TABLES),
+    tableOf: ({ parentType }) => ATTACHMENT_PARENT_TABLES[parentType],
+  },
   reach: 'store',
   givesWay: [],
   code: null,

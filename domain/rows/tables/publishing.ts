@@ -14,7 +14,7 @@ const NEW_TABLE = {
   writers: ['manager'],
 } as const;
 
-export const OF_STORE = { field: 'storeId', tableOf: (): TableName => 'stores' };
+export const OF_STORE = { field: 'storeId', tables: ['stores'], tableOf: (): TableName => 'stores' } as const;
 
 /** One number of a planogram, with what a manager may still change for all its stores at once. */
 export const publishedPlans = describeTable({
