@@ -15,17 +15,6 @@ export interface HttpClientOptions {
   timeoutMs?: number;
 }
 
-export interface Transfer {
-  /** From sending to the reply's end. */
-  ms: number;
-  /** From sending to the reply's first bytes. */
-  waitMs: number;
-  /** As sent, so after compression. */
-  sentBytes: number;
-  /** The length of the reply's text. No platform reliably tells its compressed size. */
-  receivedBytes: number;
-}
-
 export interface HttpRequest {
   method: 'GET' | 'POST' | 'PATCH' | 'DELETE';
   path: string;
@@ -36,8 +25,6 @@ export interface HttpRequest {
   expects?: (body: Record<string, unknown>) => boolean;
   /** The server takes gzip, so a large body is compressed. */
   compress?: boolean;
-  /** Called when a whole reply has come, whatever its status. */
-  onMeasured?: (transfer: Transfer) => void;
 }
 
 function parsedOrNothing(text: string): unknown {
@@ -89,12 +76,10 @@ export class HttpClient {
     const controller = new AbortController();
     const abort = (): void => controller.abort();
     const silence = new SilenceTimer(this.options.timeoutMs ?? SILENCE_LIMIT_MS, body.size, abort);
-    const startedAt = performance.now();
-    let repliedAt: number | undefined;
     if (signal?.aborted) abort();
     signal?.addEventListener('abort', abort);
     try {
-      const response = await axios.request<string>({
+      return await axios.request<string>({
         method: request.method,
         baseURL: this.baseUrl,
         url: request.path,
@@ -107,19 +92,8 @@ export class HttpClient {
         responseType: 'text',
         onUploadProgress: () => silence.noteProgress(),
         // Only the event counts: its numbers are of compressed bytes on one platform, and -1 on another.
-        onDownloadProgress() {
-          repliedAt ??= performance.now();
-          silence.noteReply();
-        },
+        onDownloadProgress: () => silence.noteReply(),
       });
-      const endedAt = performance.now();
-      request.onMeasured?.({
-        ms: endedAt - startedAt,
-        waitMs: (repliedAt ?? endedAt) - startedAt,
-        sentBytes: body.size,
-        receivedBytes: response.data.length,
-      });
-      return response;
     } catch {
       throw new CallError(controller.signal.aborted && !signal?.aborted ? 'timeout' : 'offline');
     } finally {
