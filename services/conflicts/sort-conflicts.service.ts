@@ -5,7 +5,7 @@ import type { Transaction } from '@/services/database/sql.types';
 import type { ConflictEntry } from '@/services/queue/queue.types';
 
 import { disagreementsIn } from './differences';
-import { dormantPartOf } from './dormant-entry';
+import { dormantPartOf, wokenIfUndone } from './dormant-entry';
 import { EntryRows, isDecidable, isFromRestore } from './entry-rows.service';
 import { Replay } from './replay';
 import { replaceEntries } from './resolve-conflict.service';
@@ -50,8 +50,8 @@ export class ConflictSorter {
     const replay = new Replay(rows.cache);
     const sorted = entries.flatMap((entry) => (isFromRestore(entry) ? [entry] : sortEntry(rows, replay, entry)));
     const open = joined(rows, sorted).flatMap((entry) => {
-      if (disagreementsIn(rows, entry).length === 0) return dormantPartOf(rows, entry);
-      return entry.isDormant ? [{ ...entry, isDormant: false }] : [entry];
+      if (entry.isDormant) return wokenIfUndone(rows, entry);
+      return disagreementsIn(rows, entry).length > 0 ? [entry] : dormantPartOf(rows, entry);
     });
     await replaceEntries(tx, database, entries, open, replay.changeSets);
     return replay.changeSets.length > 0;

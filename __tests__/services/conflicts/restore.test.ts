@@ -153,3 +153,52 @@ test('a delete of a lost row waits unseen, and is offered once a colleague bring
   await (await chain.deviceOf(field.userId, { driver: field.driver })).applyAll();
   expect((await chain.server.row('positions', position.id)).deleted).toBe(true);
 });
+
+describe('work that only undid a colleague, and so equals the backup', () => {
+  async function undoneEdit(isSent: boolean) {
+    const world = await backedUpShelf();
+    const { field, manager, a } = world;
+    await manager.edit('positions', a, { facingsWide: 3 });
+    await manager.sync();
+    await field.sync();
+    await field.edit('positions', a, { facingsWide: 2 });
+    if (isSent) await field.sync();
+    await chain.restore();
+    await field.sync();
+    expect(field.counts()).toEqual([0, 0]);
+    return world;
+  }
+
+  test.each([true, false])('is offered once the colleague brings their edit back (sent: %s)', async (isSent) => {
+    const { field, manager, a } = await undoneEdit(isSent);
+    await manager.applyAll();
+    await field.applyAll();
+    expect((await chain.server.row('positions', a)).facingsWide).toBe(2);
+  });
+
+  test('is not offered against an edit made after the restore', async () => {
+    const { field, a } = await undoneEdit(true);
+    const third = await chain.addDevice();
+    await third.edit('positions', a, { facingsWide: 5 });
+    await third.sync();
+    await field.sync();
+    expect(field.database.journal.allEntries).toEqual([]);
+  });
+
+  test('brings back a position that the colleague deletes again', async () => {
+    const { field, manager, a } = await backedUpShelf();
+    const position = await field.row('positions', a);
+    await manager.remove('positions', a);
+    await manager.sync();
+    await field.edit('positions', a, { facingsWide: position.facingsWide + 1 });
+    await field.edit('positions', a, { facingsWide: position.facingsWide });
+    await field.applyAll();
+    await chain.restore();
+    await field.sync();
+
+    await manager.applyAll();
+    expect((await chain.server.row('positions', a)).deleted).toBe(true);
+    await field.applyAll();
+    expect(await chain.server.row('positions', a)).toMatchObject({ ...contentOf(position), deleted: false });
+  });
+});
