@@ -63,7 +63,7 @@ export interface ConflictEntry {
   actions: RefusedAction[];
   /** The restored server agrees with it, and it asks nothing unless a colleague brings back an older version. */
   isDormant?: boolean;
-  /** Rows that the user deleted and found deleted already. They do not come back with what they lay in. */
+  /** Deleted rows that the user deleted too, or never had. They do not come back with what they lay in. */
   deletedToo?: string[];
   /** After a restore: the backup's last stamp, and other rows of before that the actions may need. */
   restored?: { upTo: string; around: { table: TableName; row: Row }[] };

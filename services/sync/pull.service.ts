@@ -1,5 +1,7 @@
 import type { PulledTables, PullReply } from '@/domain/protocol/wire';
 import { TABLE_NAMES } from '@/domain/rows';
+import { leaveDeleted, selectUnseenDeletes } from '@/services/conflicts/unseen-deletes.service';
+import type { VisibleRow } from '@/services/database/change-feed.service';
 import type { LocalDatabase } from '@/services/database/local-database.service';
 import type { Transaction } from '@/services/database/sql.types';
 
@@ -12,11 +14,11 @@ import type { ServerLink } from './server-link.service';
 const RESHAPING = ['users', 'stores', 'planograms', 'publishedPlans', 'assignments'] as const;
 
 /** Saves, oldest first, the pages that waited for this one. Returns whether there were any. */
-async function releaseHeldPages(tx: Transaction, database: LocalDatabase): Promise<boolean> {
+async function releaseHeldPages(tx: Transaction, save: (tables: PulledTables) => Promise<unknown>): Promise<boolean> {
   const held = await tx.all<{ seq: number }>('SELECT seq FROM heldPages ORDER BY seq');
   for (const { seq } of held) {
     const [page] = await tx.all<{ tables: string }>('DELETE FROM heldPages WHERE seq = ? RETURNING tables', [seq]);
-    if (page) await saveTables(tx, database, JSON.parse(page.tables) as PulledTables);
+    if (page) await save(JSON.parse(page.tables) as PulledTables);
   }
   return held.length > 0;
 }
@@ -33,8 +35,14 @@ function savePage(database: LocalDatabase, page: PullReply): Promise<void> {
     await loseStores(tx, database, page.denied ?? []);
     if (hasMore) return tx.run('INSERT INTO heldPages (tables) VALUES (?)', [JSON.stringify(tables)]);
 
-    const isBulk = await releaseHeldPages(tx, database);
-    const news = await saveTables(tx, database, tables, !isBulk);
+    const unseen: string[] = [];
+    const save = async (pulled: PulledTables, listNews = false): Promise<VisibleRow[]> => {
+      unseen.push(...(await selectUnseenDeletes(tx, database, pulled)));
+      return saveTables(tx, database, pulled, listNews);
+    };
+    const isBulk = await releaseHeldPages(tx, save);
+    const news = await save(tables, !isBulk);
+    await leaveDeleted(tx, database, unseen);
     const reshapes = isBulk || planogramCounts || RESHAPING.some((table) => tables[table]?.length);
     if (reshapes) {
       await holdings.refresh(tx);

@@ -208,3 +208,17 @@ test("a shelf that the user's other device deleted also comes back whole", async
   await one.applyAll();
   expect(await shelfOnceSynced()).toBe('A2@0 B2@20 C2@40');
 });
+
+test('a shelf comes back without what a colleague added to it and took off again', async () => {
+  const { one, two, id, a, b, c, fixture, edits, shelfOnceSynced } = await oneShelf();
+  await two.change(id, edits.addD);
+  const [d] = [...walkPositions(await two.plan(id))]
+    .map(({ position }) => position.position.id)
+    .filter((each) => ![a, b, c].includes(each));
+  await two.change(id, edits.remove(d));
+  await two.change(id, (plan) => deleteFixture(plan, fixture.id));
+  await two.sync();
+  await one.change(id, edits.facings(a, 1));
+  await one.applyAll();
+  expect(await shelfOnceSynced()).toBe('A1@0 B2@20 C2@40');
+});
