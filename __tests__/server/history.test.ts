@@ -171,6 +171,22 @@ describe.each(ENGINES)('on %s', (engine) => {
     expect(await liveIds('positions')).toEqual([shelf.b.id]);
   });
 
+  test('what was removed in the app stays away, whether a script or the app then deletes the planogram', async () => {
+    const [byScript, byApp] = await seedShelves(2);
+    const asInApp = (...changes) =>
+      field.push(grouped(...changes).map((change) => ({ ...change, editedAt: new Date().toISOString() })));
+    const [first, ...rest] = await removals(byScript);
+    await asInApp(first);
+    for (const change of rest) await field.push([change]);
+    const emptying = await removals(byApp);
+    await asInApp(...emptying.slice(0, 3));
+    await asInApp(...emptying.slice(3));
+
+    for (const { planogram } of [byScript, byApp]) await restore('planograms', planogram);
+    expect([await liveIds('positions'), await liveIds('fixtures')]).toEqual([[byScript.b.id], [byScript.fixture.id]]);
+    expect(await liveIds('segments')).toHaveLength(2);
+  });
+
   test('what a script deleted in several pushes comes back in one go, and nothing that others deleted', async () => {
     const shelves = await seedShelves(4);
     const [ofManager, ...ofField] = await Promise.all(shelves.map(removals));

@@ -290,6 +290,17 @@ describe.each(ENGINES)('push on %s', (engine) => {
       expect(outcomes(reply)).toEqual(['ok', 'ok', 'ok']);
       expect(outcomes(await ana.push([edit('positions', await stored(), {})]))).toEqual(['invalid']);
     });
+
+    test('a full planogram takes a group that adds before it deletes', async () => {
+      await server.seed({ positions: Array.from({ length: MAX_ROWS_PER_PLANOGRAM - 3 }, () => another()) });
+      const swap = (adds: number) =>
+        grouped(
+          ...Array.from({ length: adds }, () => creation('positions', another())),
+          deletion('positions', position),
+        );
+      expect(outcomes(await ana.push(swap(2)))).toEqual(['invalid', 'group', 'group']);
+      expect(outcomes(await ana.push(swap(1)))).toEqual(['ok', 'ok']);
+    });
   });
 
   describe('access', () => {

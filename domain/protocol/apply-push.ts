@@ -1,7 +1,7 @@
 import { FIELD_NAMES, mayUseStore, rowKey, type Row, type StampedRow, type TableName } from '@/domain/rows';
 
 import { beyond, hasBulkyField } from './change-result';
-import { checkReferences } from './check-references';
+import { checkReferences, checkRoom } from './check-references';
 import { editTimeOf } from './edit-time';
 import { receiptKey, type Ledger } from './ledger';
 import type { Push } from './load-ledger';
@@ -132,12 +132,17 @@ function applyGroup(context: PushContext, push: Push, group: Change[]): ChangeRe
     failed ||= verdict instanceof Rejection || (isRepeat(verdict) && verdict.status === 'conflict');
     return { change, verdict };
   });
+  for (const one of judged) {
+    if (failed) break;
+    const noRoom = one.verdict instanceof Written && checkRoom(ledger, one.change, one.verdict.before);
+    if (noRoom) [one.verdict, failed] = [noRoom, true];
+  }
   if (failed) {
     rollBack();
     // A clock past the newest row would announce news that no pull ever brings.
     clock.last = lastStamp;
   } else {
-    ledger.closeAction(push.actor.id);
+    ledger.closeAction(push.actor.id, !!group[0]?.editedAt);
   }
 
   return judged.map(({ change, verdict }) => {

@@ -6,6 +6,7 @@ import {
   MAX_ROWS_PER_PLANOGRAM,
   referencesIn,
   type Row,
+  type RowRef,
   type TableName,
 } from '@/domain/rows';
 
@@ -70,9 +71,12 @@ function checkStaysPut(ledger: Ledger, table: TableName, before: Row | null, aft
   return null;
 }
 
-function checkRoom(ledger: Ledger, table: TableName, before: Row | null, after: Row): Rejection | null {
-  const planogramId = isInsidePlanogram(table) && !isLive(before) && ledger.enclosingId('planograms', table, after);
-  if (!planogramId || (ledger.planogramSizes.get(planogramId) ?? 0) < MAX_ROWS_PER_PLANOGRAM) return null;
+/** Call once the row's whole group is written: one that replaces a full planogram's rows may add before it deletes. */
+export function checkRoom(ledger: Ledger, { table, rowId }: RowRef, before: Row | null): Rejection | null {
+  const isAdded = isInsidePlanogram(table) && !isLive(before);
+  const row = isAdded ? ledger.get(table, rowId) : null;
+  const planogramId = row && ledger.enclosingId('planograms', table, row);
+  if (!planogramId || (ledger.planogramSizes.get(planogramId) ?? 0) <= MAX_ROWS_PER_PLANOGRAM) return null;
   return new Rejection(
     'invalid',
     `A planogram holds at most ${MAX_ROWS_PER_PLANOGRAM} segments, fixtures and positions.`,
@@ -105,7 +109,6 @@ export function checkReferences(ledger: Ledger, table: TableName, before: Row | 
     checkParentsLive(ledger, table, after) ??
     checkStaysPut(ledger, table, before, after) ??
     checkCodeFree(ledger, table, before, after) ??
-    checkTableRule(ledger, table, after) ??
-    checkRoom(ledger, table, before, after)
+    checkTableRule(ledger, table, after)
   );
 }

@@ -33,6 +33,8 @@ export interface WrittenRow extends TableRow {
 /** What one accepted group wrote, in order. */
 export interface AcceptedAction {
   userId: string;
+  /** Whether its changes said when the user made them. */
+  isDated: boolean;
   written: WrittenRow[];
 }
 
@@ -97,10 +99,10 @@ export class Ledger {
   }
 
   /** The writes since the last call are one action. */
-  closeAction(userId: string): void {
+  closeAction(userId: string, isDated: boolean): void {
     const written = this.journal.slice(this.closedUpTo).map(({ before, after }) => ({ ...after, stored: before?.row }));
     this.closedUpTo = this.journal.length;
-    if (written.length > 0) this.actions.push({ userId, written });
+    if (written.length > 0) this.actions.push({ userId, isDated, written });
   }
 
   /** The last version of each written row. */
