@@ -103,6 +103,23 @@ describe.each(ENGINES)('sync by store on %s', (engine) => {
     expect(await layouts()).toBe(1);
   });
 
+  test('a limited user gets only the published plans of their stores, also of one that they gain later', async () => {
+    const plans = ['For north', 'For south'].map((name) =>
+      aRowOf('publishedPlans', { sourceId: south.planogram.id, number: 1, name, dueOn: '2030-01-01' }),
+    );
+    const assignments = [north, south].map(({ store }, at) =>
+      aRowOf('assignments', { storeId: store.id, planId: plans[at].id }),
+    );
+    await server.seed({ publishedPlans: plans, assignments });
+    const names = async (query: string) =>
+      (await get(limited, `/sync/pull?${query}`)).tables.publishedPlans.map(({ name }) => name);
+    for (const query of ['', 'stores=none', `stores=${south.store.id}&limit=100`])
+      expect(await names(query)).toEqual(['For north']);
+
+    await manager.call('PATCH', `/users/${limited.user.id}`, { storeIds: [north.store.id, south.store.id] });
+    expect(await names(`stores=${south.store.id}&tables=assignments`)).toEqual(['For south']);
+  });
+
   test('no row moves to another store or planogram', async () => {
     const reply = await manager.push([
       edit('planograms', await server.row('planograms', north.planogram.id), { storeId: south.store.id }),

@@ -9,13 +9,14 @@ import { checkHead, timesOf } from '@/server/storage/heads';
 import type { WorkspaceStorage } from '@/server/storage/rows';
 import { EVERY_STORE } from '@/server/storage/save-rows';
 
+import { isAssignedTo, withAssignedPlans } from './assigned';
 import { JOINED_BODIES, PLACED_IDS, replyJson, withPlaced, type JoinedTables } from './tables-json';
 
 const PAGE_BYTES = 8 * MEGABYTE;
 
 export type Reader = Pick<User, 'storeIds'>;
 
-interface Selection extends Pick<PullRequest, 'tables' | 'live'> {
+interface Selection extends Pick<PullRequest, 'tables' | 'live'>, Reader {
   /** Null for all. */
   stores: string[] | null;
 }
@@ -33,9 +34,10 @@ function rowsAfter(
   limit: number,
   columns = 'stamp',
 ): RawBuilder<unknown> {
-  const { stores, tables, live } = selection;
+  const { stores, tables, live, storeIds } = selection;
   const selected = sql`workspace_id = ${workspace.workspaceId} and stamp > ${since}
-    ${tables ? sql`and ${isAnyOf(workspace, 'table_name', tables)}` : sql``} ${sql.raw(live ? 'and deleted = 0' : '')}`;
+    ${tables ? sql`and ${isAnyOf(workspace, 'table_name', tables)}` : sql``} ${sql.raw(live ? 'and deleted = 0' : '')}
+    ${storeIds ? sql`and (table_name <> 'publishedPlans' or ${isAssignedTo(workspace, storeIds)})` : sql``}`;
   const select = sql.raw(`select ${columns} from synced_rows`);
   const first = sql`order by stamp limit ${limit}`;
   if (!stores) return sql`${select} where ${selected} ${first}`;
@@ -126,7 +128,7 @@ export async function pullJson(workspace: WorkspaceStorage, reader: Reader, quer
   const request = parseInput(pullRequest, query);
   const { head, limit = MAX_ROWS_IN_UNPAGED_PULL } = request;
   const since = request.since ? Date.parse(request.since) : 0;
-  const selection = { ...request, stores: storesFor(reader, request.stores) };
+  const selection = { ...request, storeIds: reader.storeIds, stores: storesFor(reader, request.stores) };
   if (!request.limit) await checkFitsOneReply(workspace, selection, since);
 
   const page = await readPage(workspace, selection, request, since);
@@ -150,5 +152,6 @@ export async function pullJson(workspace: WorkspaceStorage, reader: Reader, quer
     planogramCounts: page.counts ? (JSON.parse(`{${page.counts}}`) as Record<string, number>) : undefined,
     denied: denied?.length ? denied : undefined,
   };
-  return replyJson(await withPlaced(workspace, page, page.placedIds ?? null), rest);
+  const tables = reader.storeIds ? await withAssignedPlans(workspace, page) : page;
+  return replyJson(await withPlaced(workspace, tables, page.placedIds ?? null), rest);
 }

@@ -7,9 +7,10 @@ import { ownerOf, readAncestry, ROW_FORMAT, rowKey, type Attachment, type Row } 
 import { parseInput } from '@/server/request-refusal';
 import { isAnyOf } from '@/server/storage/bulk';
 import { checkHead } from '@/server/storage/heads';
-import { isIn, isOf, rowsById, type WorkspaceStorage } from '@/server/storage/rows';
+import { isOf, rowsById, type WorkspaceStorage } from '@/server/storage/rows';
 import { ON_DEMAND } from '@/server/storage/save-rows';
 
+import { isAssignedTo } from './assigned';
 import { vouching, type Reader } from './pull';
 import { JOINED_BODIES, PLACED_IDS, replyJson, withPlaced, withRows, type JoinedTables } from './tables-json';
 
@@ -38,9 +39,7 @@ async function firstThatFit(workspace: WorkspaceStorage, ids: string[], limit: n
 
 /** A row of these stores, or the layout of a plan that one of them is to set. */
 function isOpenTo(workspace: WorkspaceStorage, storeIds: string[]): RawBuilder<unknown> {
-  return sql`(${isAnyOf(workspace, 'store_id', storeIds)} or store_id = ${ON_DEMAND} and exists (
-    select 1 from synced_rows a
-    where a.product_id = synced_rows.id and ${isIn(workspace, 'assignments', 'a')} and ${isAnyOf(workspace, 'a.store_id', storeIds)}))`;
+  return sql`(${isAnyOf(workspace, 'store_id', storeIds)} or store_id = ${ON_DEMAND} and ${isAssignedTo(workspace, storeIds)})`;
 }
 
 /** A file outlives what it is attached to, and is found through that row's tombstone. */
