@@ -3,7 +3,7 @@ const expoPreset = require('jest-expo/jest-preset');
 const alias = { '^@/(.*)$': '<rootDir>/$1' };
 
 /** Packages that ship only as ES modules, which Jest has to transform. */
-const ES_MODULES = 'file-type|strtok3|token-types|uint8array-extras|@tokenizer|@borewit|@tus|srvx|@exodus';
+const ES_MODULES = 'file-type|strtok3|token-types|uint8array-extras|@tokenizer|@borewit|@tus|srvx|@exodus|saxen';
 
 /** Runs in plain Node: no React Native, and the quickest transform. */
 function nodeProject(displayName, folders, overrides = {}) {

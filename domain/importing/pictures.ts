@@ -9,7 +9,16 @@ import {
   MEGABYTE,
   type Product,
 } from '@/domain/rows';
-import { checkFileSize, FileError, listZip, MOST_FILES, unzipEach, type Fault, type Pace } from '@/domain/sheets';
+import {
+  checkFileSize,
+  FileError,
+  joinBytes,
+  listZip,
+  MOST_FILES,
+  unpackInPieces,
+  type Fault,
+  type Pace,
+} from '@/domain/sheets';
 import type { WorkspaceReader } from '@/domain/workspace-reader';
 
 import { emptyReport, type ImportReport } from './job';
@@ -32,17 +41,19 @@ export interface PictureSource {
   each(paths: string[], pace: Pace, take: (path: string, bytes: Uint8Array) => Promise<void> | void): Promise<void>;
 }
 
-export async function openPictures(files: SourceFile[]): Promise<PictureSource> {
-  if (files.length > MOST_FILES) throw new FileError('tooManyFiles', { limit: MOST_FILES });
-  const [first] = files;
-  if (files.length === 1 && first && /\.zip$/i.test(first.path)) {
-    checkFileSize(first.size, ZIP_MEGABYTES.packed);
-    const archive = await first.read();
-    const sizes = listZip(archive, ZIP_MEGABYTES.unpacked);
-    const sizesOf = (paths: string[]): Map<string, number> =>
-      new Map(paths.map((path) => [path, sizes.get(path) ?? 0]));
-    return { sizes, each: (paths, pace, take) => unzipEach(archive, sizesOf(paths), pace, take) };
-  }
+async function filesInZip(zip: SourceFile): Promise<SourceFile[]> {
+  checkFileSize(zip.size, ZIP_MEGABYTES.packed);
+  return [...listZip(await zip.read(), ZIP_MEGABYTES.unpacked)].map(([path, file]) => ({
+    path,
+    size: file.size,
+    read: async () => joinBytes([...unpackInPieces(file)]),
+  }));
+}
+
+export async function openPictures(given: SourceFile[]): Promise<PictureSource> {
+  if (given.length > MOST_FILES) throw new FileError('tooManyFiles', { limit: MOST_FILES });
+  const [first] = given;
+  const files = given.length === 1 && first && /\.zip$/i.test(first.path) ? await filesInZip(first) : given;
   return {
     sizes: new Map(files.map(({ path, size }) => [path, size])),
     async each(paths, pace, take) {

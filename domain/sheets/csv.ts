@@ -1,10 +1,10 @@
-import { TextDecoder } from '@exodus/bytes/encoding.js';
+import { TextDecoder } from '@exodus/bytes/encoding-browser.js';
 import Papa from 'papaparse';
 
 import { FileError } from './faults';
-import { findHeader, HEADER_SEARCH_ROWS, type UsualHeaders } from './headers';
+import { findHeader, type UsualHeaders } from './headers';
 import type { Pace } from './pace';
-import { isBlank, LIMITS, type SheetRow } from './rows';
+import { checkSheetSize, HEADER_SEARCH_ROWS, isBlank, type SheetRow } from './rows';
 
 const SEPARATORS = [',', ';', '\t', '|'];
 const BYTES_PER_PIECE = 32_000;
@@ -81,7 +81,7 @@ function dialectOf(bytes: Uint8Array, encoding: string, usual: UsualHeaders): { 
   return { separator: found.reading.separator, isSpaced: String(found.header.cells[1]).startsWith(' ') };
 }
 
-/** The rows that hold anything. It reads in pieces, so that a file past a limit is refused before it fills the memory. */
+/** The rows that hold anything. */
 export async function readCsv(
   bytes: Uint8Array,
   encoding: string,
@@ -112,9 +112,7 @@ export async function readCsv(
       rows.push({ line: rowLine, cells: cells.map(unguarded), hasStrayQuote });
     }
     if (unread.length > LONGEST_ROW) throw new FileError('longRow', { line, limit: LONGEST_ROW });
-    if (rows.length > LIMITS.rows + HEADER_SEARCH_ROWS) throw new FileError('tooManyRows', { limit: LIMITS.rows });
-    if (line > LIMITS.lines) throw new FileError('tooManyLines', { limit: LIMITS.lines });
-    if (cellCount > LIMITS.cells) throw new FileError('tooManyCells', { limit: LIMITS.cells });
+    checkSheetSize({ rows: rows.length, lines: line, cells: cellCount });
   }
   return rows;
 }

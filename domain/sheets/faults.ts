@@ -13,7 +13,6 @@ export const FAULT_TEXTS = {
   tooManyFiles: 'There are more than {{limit}} files. Import them in parts.',
   encoding: 'The file is not {{encoding}} text. Choose the encoding that it was saved in, or save it as “CSV UTF-8”.',
   damaged: 'The file is damaged, or is not what its name says. Save it again from its source.',
-  workbookTooLarge: 'The workbook is too large to be read here. Save it as “CSV UTF-8”.',
   storeNotHere: 'That store is not on this device, and could not be fetched. Connect, and try again.',
   oldWorkbook: 'The workbook has a password or is in the old XLS format. Save it as XLSX without a password.',
   noSheet: 'No sheet is named “{{name}}”. The sheets are: {{names}}.',

@@ -1,7 +1,7 @@
 import { foldForSearch } from '@/domain/rows';
 import { unitNamed } from '@/domain/units';
 
-import { LIMITS, type Cell, type SheetRow } from './rows';
+import { HEADER_SEARCH_ROWS, LIMITS, type Cell, type SheetRow } from './rows';
 
 /** For each field, what its header may be without case, spacing, unit or a leading "product". Earlier patterns win. */
 export type UsualHeaders<Field extends string = string> = Partial<Record<Field, RegExp[]>>;
@@ -9,8 +9,6 @@ export type UsualHeaders<Field extends string = string> = Partial<Record<Field, 
 export type Columns<Field extends string = string> = Partial<Record<Field, number>>;
 
 const LONGEST_HEADER = 80;
-
-export const HEADER_SEARCH_ROWS = 50;
 
 function wordsOf(header: string): string[] {
   const spaced = header

@@ -1,3 +1,4 @@
+export * from './bytes';
 export * from './faults';
 export * from './headers';
 export * from './lengths';

@@ -4,6 +4,8 @@ import { FileError } from './faults';
 
 export const LIMITS = { megabytes: 50, rows: 200_000, lines: 500_000, columns: 500, cells: 10_000_000 };
 
+export const HEADER_SEARCH_ROWS = 50;
+
 /** Only a workbook holds numbers, which need no reading of decimal marks. */
 export type Cell = string | number;
 
@@ -14,9 +16,26 @@ export interface SheetRow {
   hasStrayQuote?: boolean;
 }
 
+/** A `code` is text that a spreadsheet would take for a number, such as a barcode. */
+export type OutCell = string | number | { code: string } | null;
+
+export interface OutSheet {
+  /** Names the workbook's tab: at most 31 characters, and none of `[]:*?/\`. */
+  name: string;
+  headers: string[];
+  rows: OutCell[][];
+}
+
 /** Call it before reading a file, so that a huge one is never loaded. */
 export function checkFileSize(bytes: number, limit = LIMITS.megabytes): void {
   if (bytes > limit * MEGABYTE) throw new FileError('tooLarge', { limit });
+}
+
+/** Call it while reading, so that a file past a limit is refused before it fills the memory. */
+export function checkSheetSize({ rows = 0, lines = 0, cells = 0 }): void {
+  if (rows > LIMITS.rows + HEADER_SEARCH_ROWS) throw new FileError('tooManyRows', { limit: LIMITS.rows });
+  if (lines > LIMITS.lines) throw new FileError('tooManyLines', { limit: LIMITS.lines });
+  if (cells > LIMITS.cells) throw new FileError('tooManyCells', { limit: LIMITS.cells });
 }
 
 export function isBlank(cells: readonly Cell[]): boolean {

@@ -5,7 +5,7 @@ import { FileError } from './faults';
 import { findHeader, type UsualHeaders } from './headers';
 import type { Pace } from './pace';
 import { checkFileSize, LIMITS, tidy, type SheetRow } from './rows';
-import { readWorkbook } from './workbook';
+import { readWorkbook } from './xlsx/read-workbook';
 
 export interface ReadOptions {
   /** Of a CSV file. UTF-8 if left out. */

@@ -72,7 +72,7 @@ test.each([
     'unpacks to',
   ],
   ['one that hides its size', async () => claiming(900, await workbookWith((xml) => xml.padEnd(MEGABYTE))), 'damaged'],
-  ['a cell in the far corner', () => workbookWith((xml) => xml.replace('"B2"', '"XFD999999"')), 'cells'],
+  ['a cell in the far corner', () => workbookWith((xml) => xml.replace('"B2"', '"XFD999999"')), 'columns'],
   ['endless empty rows', () => workbookWith((xml) => xml.replace('<row', `${'<row/>'.repeat(600_000)}<row`)), 'lines'],
   ['a row past the last', () => workbookWith((xml) => xml.replace('r="2"', 'r="9000000000"')), 'damaged'],
 ])('%s is refused', async (_, make, message) => {
