@@ -1,11 +1,14 @@
 import {
   compareText,
+  rightOf,
   rowsHung,
+  shareRoom,
   sum,
   walkFixtures,
   type FixtureLayout,
   type Plan,
   type PositionLayout,
+  type SegmentLayout,
 } from '@/domain/layout';
 import { holdsPositions, type Length, type Position, type Product } from '@/domain/rows';
 
@@ -68,10 +71,33 @@ function spaceOn({
   return { room, used: stock - overflow, overflow };
 }
 
+/** How much of its width a fixture has in common with any of `others`. */
+function widthShared(layout: FixtureLayout, others: FixtureLayout[]): Length {
+  let [shared, reached] = [0, layout.x];
+  for (const other of others.filter((one) => shareRoom(layout, one)).sort((one, next) => one.x - next.x)) {
+    const end = Math.max(reached, Math.min(rightOf(other), rightOf(layout)));
+    shared += Math.max(0, end - Math.max(reached, other.x));
+    reached = end;
+  }
+  return shared;
+}
+
+/** Fixtures that overlap offer the width that they share only once. What stands on them still counts as used. */
+function freeTwiceIn({ fixtures }: SegmentLayout): Length {
+  const tangled = fixtures
+    .filter(({ fixture, overlaps }) => overlaps && holdsPositions(fixture.type))
+    .sort((one, other) => one.height - other.height);
+  const twice = sum([...tangled.entries()], ([at, layout]) => widthShared(layout, tangled.slice(0, at)));
+  return Math.min(
+    twice,
+    sum(tangled.map(spaceOn), ({ room, used }) => room - used),
+  );
+}
+
 export function analyse(plan: Plan): Analysis {
   const spaces = stockedFixtures(plan).map(spaceOn);
   const positions = positionsOf(plan);
-  const room = sum(spaces, (space) => space.room);
+  const room = sum(spaces, (space) => space.room) - sum(plan.segments, freeTwiceIn);
   const used = sum(spaces, (space) => space.used);
   return {
     room,

@@ -10,6 +10,12 @@ function isMountedOn(type: FixtureType, back: FixtureType): boolean {
   return (type === 'shelf' || type === 'bar') && isPegboard(back);
 }
 
+/** Whether two fixtures of a segment take each other's room. */
+export function shareRoom(one: FixtureLayout, other: FixtureLayout): boolean {
+  const [type, otherType] = [one.fixture.type, other.fixture.type];
+  return overlap(one, other) && !isMountedOn(type, otherType) && !isMountedOn(otherType, type);
+}
+
 /** `area` is relative to the segment. */
 function hasStockIn(layout: FixtureLayout, area: Box): boolean {
   const onFixture = shifted(area, { x: -layout.x, y: -layout.y });
@@ -18,9 +24,8 @@ function hasStockIn(layout: FixtureLayout, area: Box): boolean {
 
 /** Notes what of `one` is in the way of `other`. */
 function noteOverlaps(one: FixtureLayout, other: FixtureLayout, found: Found): void {
-  const [type, otherType] = [one.fixture.type, other.fixture.type];
-  if (overlap(one, other) && !isMountedOn(type, otherType) && !isMountedOn(otherType, type)) found.add(one);
-  if (type === 'sign' && hasStockIn(other, one)) found.add(one);
+  if (shareRoom(one, other)) found.add(one);
+  if (one.fixture.type === 'sign' && hasStockIn(other, one)) found.add(one);
   if (!hasStockIn(other, reachOf(one))) return;
   for (const item of one.positions) {
     if (!found.has(item) && hasStockIn(other, shifted(item, one))) found.add(item);

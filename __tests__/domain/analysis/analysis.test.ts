@@ -32,6 +32,20 @@ test('an overfull shelf takes nothing from the free space of another', () => {
   });
 });
 
+test.each([
+  ['a shelf in the same place', '10x3@0', [{}], 120, 90],
+  ['two more', '10x3@0', [{}, {}], 120, 90],
+  ['two short ones that overlap each other too', '10x3@0', [{ widthCm: 50 }, { xCm: 30, widthCm: 50 }], 120, 90],
+  ['an empty one in the place of a full one', '10x12@0', [{}], 120, 0],
+  ['a pegboard behind it, which is no overlap', '10x3@0', [{ type: 'pegboard_single', heightCm: 60 }], 240, 210],
+])('the width that a shelf shares is free only once: %s', (_, stock, others, room, free) => {
+  const { rows } = stocked(stock);
+  const { id, ...shelf } = rows.fixtures[0];
+  rows.fixtures.push(...others.map((other, at) => ({ ...shelf, ...other, id: `${id}${at}` })));
+
+  expect(analyse(planOf(rows))).toMatchObject({ room: toLength(room), free: toLength(free), overflow: 0 });
+});
+
 test('shares are by width, widest first, and brands group ignoring case', () => {
   const { rows } = stocked('10x1@0 20x1@10 5x4@30');
   rows.products[1].brand = 'ACME';
