@@ -8,6 +8,7 @@ import { IMPORTERS, USUAL_HEADERS, type ImportOptions, type Remark, type SheetKi
 import type { RowTables } from '@/domain/protocol/stamps';
 import { describeFault, readTable, unpaced, writeSheet, type ReadOptions, type SheetFormat } from '@/domain/sheets';
 import type { Units } from '@/domain/units';
+import { exportReaderOf } from '@/services/exporting/export-reader.service';
 import { saveImport } from '@/services/importing/save-import.service';
 import { readerOf } from '@/services/importing/workspace-reader.service';
 
@@ -59,7 +60,8 @@ export async function importingDevice(tables: RowTables = {}) {
       return plan;
     },
     async exported(kind: ExportKind, format: SheetFormat, units: Units = 'cm', scope: ExportScope = {}) {
-      return writeSheet(await exportSheet({ ...scope, kind, format, units, reader }, unpaced), format, unpaced);
+      const sheet = exportSheet({ ...scope, kind, units, reader: exportReaderOf(me, me.api) });
+      return (await writeSheet(sheet, format, unpaced)).bytes;
     },
   };
 }

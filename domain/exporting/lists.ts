@@ -1,6 +1,6 @@
 import { compareText } from '@/domain/layout';
 import { sortKey, type Product, type Store } from '@/domain/rows';
-import { eachPaced, exactAmount, type OutCell, type OutSheet, type Pace } from '@/domain/sheets';
+import { exactAmount, type OutCell } from '@/domain/sheets';
 import type { Units } from '@/domain/units';
 
 export function byName<Named>(rows: Named[], nameOf: (row: Named) => string): Named[] {
@@ -18,13 +18,8 @@ export function productCells({ upc, sku, name, brand, category, ...size }: Produ
   return [{ code: upc }, { code: sku }, { code: name }, brand, category, ...sizes];
 }
 
-export async function productsSheet(products: Product[], units: Units, pace: Pace): Promise<OutSheet> {
-  const rows: OutCell[][] = [];
-  await eachPaced(products, pace, (product) => rows.push(productCells(product, units)));
-  return { name: 'Products', headers: productHeaders(units), rows };
-}
+export const STORE_HEADERS = ['Code', 'Name', 'City'];
 
-export function storesSheet(stores: Store[]): OutSheet {
-  const rows = byName(stores, ({ name }) => name).map(({ code, name, city }) => [{ code }, name, city]);
-  return { name: 'Stores', headers: ['Code', 'Name', 'City'], rows };
+export function storeCells({ code, name, city }: Store): OutCell[] {
+  return [{ code }, name, city];
 }

@@ -26,6 +26,12 @@ export interface OutSheet {
   rows: OutCell[][];
 }
 
+/** Takes a sheet's rows one by one, the header first, and then gives the pieces of its file. */
+export interface RowWriter {
+  add(row: OutCell[]): void;
+  finish(): Uint8Array[];
+}
+
 /** Call it before reading a file, so that a huge one is never loaded. */
 export function checkFileSize(bytes: number, limit = LIMITS.megabytes): void {
   if (bytes > limit * MEGABYTE) throw new FileError('tooLarge', { limit });

@@ -1,12 +1,21 @@
 import { useEffect, useRef, useState } from 'react';
 
-import { stage, writeSheet, type OutSheet, type Pace, type SheetFormat } from '@/domain/sheets';
+import {
+  stage,
+  streamOf,
+  writeSheet,
+  type OutSheet,
+  type Pace,
+  type SheetFormat,
+  type SheetStream,
+} from '@/domain/sheets';
 import { useFaultText } from '@/hooks/importing/use-fault-text';
 import { deliverFile } from '@/services/exporting/deliver-file.adapter';
 import { sheetFile } from '@/services/exporting/out-file';
 import { screenPace } from '@/services/importing/screen-pace';
 
-export type SheetMaker = (format: SheetFormat, pace: Pace) => Promise<OutSheet>;
+/** A sheet that is made as it is written, or the work that fetches a whole one. */
+export type SheetMaker = SheetStream | ((pace: Pace) => Promise<OutSheet>);
 
 interface SheetExport {
   /** Only while the file is being made. */
@@ -24,7 +33,9 @@ export function useSheetExport(onDone: () => void): SheetExport {
   useEffect(() => () => running.current?.abort(), []);
 
   async function run(title: string, format: SheetFormat, make: SheetMaker, pace: Pace): Promise<void> {
-    const bytes = await writeSheet(await make(format, stage(pace, 0, 0.6)), format, stage(pace, 0.6, 1));
+    const { bytes } = await (typeof make === 'function'
+      ? writeSheet(streamOf(await make(stage(pace, 0, 0.6))), format, stage(pace, 0.6, 1))
+      : writeSheet(make, format, pace));
     await pace(1);
     await deliverFile(sheetFile(title, format, bytes));
     setState({});

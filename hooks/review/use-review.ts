@@ -71,7 +71,7 @@ export function useReview(): Review {
     loadMore() {
       if (!report.loading && total > query.limit) change({ limit: Math.min(query.limit * 2, MOST_REVIEW_ROWS) });
     },
-    async makeSheet(_format, pace) {
+    async makeSheet(pace) {
       // The file is to hold this device's answers, as the list does.
       await engine.sync();
       const rows = await fetchExport(http, query, total, pace);

@@ -3,7 +3,7 @@ import { writeFile } from 'node:fs/promises';
 import { Argument, type Command } from 'commander';
 
 import { EXPORT_KINDS, exportSheet, type ExportKind } from '@/domain/exporting';
-import { SHEET_FORMATS, unpaced, writeSheet } from '@/domain/sheets';
+import { SHEET_FORMATS, streamOf, unpaced, writeSheet } from '@/domain/sheets';
 
 import { exportVisits } from './export-visits';
 import { inWorkspace, storeWithCode } from './open-workspace';
@@ -16,13 +16,16 @@ async function runExport(
 ): Promise<void> {
   const format = SHEET_FORMATS.find((ending) => file.toLowerCase().endsWith(`.${ending}`));
   if (!format) throw new Error('The name of the file must end in .csv or .xlsx.');
-  const sheet = await inWorkspace(flags.workspace, async ({ workspace, reader, units }) => {
+  const { bytes, rowCount } = await inWorkspace(flags.workspace, async ({ workspace, reader, units }) => {
     const storeIds = flags.store === undefined ? undefined : [(await storeWithCode(reader, flags.store)).id];
-    if (kind === 'visits') return exportVisits(workspace, storeIds?.[0]);
-    return exportSheet({ kind, format, units, reader, storeIds }, unpaced);
+    const sheet =
+      kind === 'visits'
+        ? streamOf(await exportVisits(workspace, storeIds?.[0]))
+        : exportSheet({ kind, units, reader, storeIds });
+    return writeSheet(sheet, format, unpaced);
   });
-  await writeFile(file, await writeSheet(sheet, format, unpaced));
-  print(`Wrote ${sheet.rows.length} ${sheet.rows.length === 1 ? 'row' : 'rows'} to ${file}.`);
+  await writeFile(file, bytes);
+  print(`Wrote ${rowCount} ${rowCount === 1 ? 'row' : 'rows'} to ${file}.`);
 }
 
 export function addExportCommand(program: Command): void {

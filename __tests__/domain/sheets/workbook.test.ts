@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { strToU8, Zip, ZipPassThrough, zipSync } from 'fflate';
 import readXlsxFile from 'read-excel-file/node';
 
-import { joinBytes, listZip, readTable, unpaced, unpackInPieces, writeSheet } from '@/domain/sheets';
+import { joinBytes, listZip, readTable, streamOf, unpaced, unpackInPieces, writeSheet } from '@/domain/sheets';
 
 const KINDS = 'http://schemas.openxmlformats.org/officeDocument/2006/relationships';
 
@@ -95,7 +95,11 @@ test('a long workbook is written and read in small steps', async () => {
   const rows = Array.from({ length: 20_000 }, (_, at) => [`Crème 茶 ${at}`, at]);
   const steps = { written: [0], read: [0] };
   const noting = (shares: number[]) => async (share: number) => void shares.push(share);
-  const bytes = await writeSheet({ name: 'Range', headers: ['Name', 'UPC'], rows }, 'xlsx', noting(steps.written));
+  const { bytes } = await writeSheet(
+    streamOf({ name: 'Range', headers: ['Name', 'UPC'], rows }),
+    'xlsx',
+    noting(steps.written),
+  );
   expect((await read(bytes, noting(steps.read))).rows.map(({ cells }) => cells)).toEqual(rows);
   for (const shares of Object.values(steps)) {
     expect(Math.max(...[...shares, 1].map((share, at) => share - (shares[at - 1] ?? 0)))).toBeLessThan(0.02);
@@ -108,7 +112,7 @@ test('what is written reads the same here and in another reader', async () => {
   const cell = fc.oneof(text, fc.double({ min: 1e-9, max: 1e22, noNaN: true }));
   const property = fc.asyncProperty(fc.array(cell, { minLength: 28, maxLength: 30 }), async (row) => {
     const headers = ['Name', 'UPC', ...row.slice(2).map(() => 'More')];
-    const bytes = await writeSheet({ name: 'R&D', headers, rows: [row] }, 'xlsx', unpaced);
+    const { bytes } = await writeSheet(streamOf({ name: 'R&D', headers, rows: [row] }), 'xlsx', unpaced);
     expect((await read(bytes)).rows).toEqual([{ line: 2, cells: row }]);
     expect(await readXlsxFile(Buffer.from(bytes))).toEqual([{ sheet: 'R&D', data: [headers, row] }]);
   });

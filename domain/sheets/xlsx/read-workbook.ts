@@ -6,7 +6,7 @@ import { eachPaced, stage, type Pace } from '../pace';
 import type { SheetRow } from '../rows';
 import { listZip } from '../zip';
 
-const MOST_UNPACKED_MEGABYTES = 120;
+const MOST_UNPACKED_MEGABYTES = 200;
 
 type Read = (path: string, listener: XmlListener) => Promise<void>;
 

@@ -1,7 +1,6 @@
 import { strToU8, Zip, ZipDeflate } from 'fflate';
 
-import { eachPaced, type Pace } from '../pace';
-import type { OutCell, OutSheet } from '../rows';
+import type { OutCell, RowWriter } from '../rows';
 
 const SCHEMAS = 'http://schemas.openxmlformats.org';
 const MAIN = `xmlns="${SCHEMAS}/spreadsheetml/2006/main"`;
@@ -68,8 +67,8 @@ function cellXml(cell: OutCell, place: string, style: string): string {
   return `<c r="${place}"${style} t="inlineStr"><is><t${space}>${escaped(cell)}</t></is></c>`;
 }
 
-/** The pieces of a workbook of one sheet, whose header stays in view. Rows are packed as they are written. */
-export async function writeWorkbook({ name, headers, rows }: OutSheet, pace: Pace): Promise<Uint8Array[]> {
+/** A workbook of one sheet, whose header stays in view. Rows are packed as they come. */
+export function workbookWriter(name: string, width: number): RowWriter {
   const pieces: Uint8Array[] = [];
   const zip = new Zip((error, piece) => {
     if (error) throw error;
@@ -84,19 +83,23 @@ export async function writeWorkbook({ name, headers, rows }: OutSheet, pace: Pac
   for (const [path, xml] of Object.entries(filesAround(name))) open(path).push(strToU8(xml), true);
 
   const sheet = open(PATHS.worksheet);
-  const columns = headers.map((_, at) => columnName(at));
+  const columns = Array.from({ length: width }, (_, at) => columnName(at));
   let line = 0;
-  let xml = `<worksheet ${MAIN}><dimension ref="A1:${columns.at(-1)}${rows.length + 1}"/>
+  let xml = `<worksheet ${MAIN}>
 <sheetViews><sheetView workbookViewId="0"><pane ySplit="1" topLeftCell="A2" activePane="bottomLeft" state="frozen"/></sheetView></sheetViews>
-<cols><col min="1" max="${headers.length}" width="${COLUMN_WIDTH}" customWidth="1"/></cols><sheetData>`;
-  await eachPaced<OutCell[]>([headers, ...rows], pace, (row) => {
-    const style = ++line === 1 ? HEADER_STYLE : '';
-    xml += `<row r="${line}">${row.map((cell, at) => cellXml(cell, `${columns[at]}${line}`, style)).join('')}</row>`;
-    if (xml.length < CHARACTERS_PER_PIECE) return;
-    sheet.push(strToU8(xml));
-    xml = '';
-  });
-  sheet.push(strToU8(`${xml}</sheetData></worksheet>`), true);
-  zip.end();
-  return pieces;
+<cols><col min="1" max="${width}" width="${COLUMN_WIDTH}" customWidth="1"/></cols><sheetData>`;
+  return {
+    add(row) {
+      const style = ++line === 1 ? HEADER_STYLE : '';
+      xml += `<row r="${line}">${row.map((cell, at) => cellXml(cell, `${columns[at]}${line}`, style)).join('')}</row>`;
+      if (xml.length < CHARACTERS_PER_PIECE) return;
+      sheet.push(strToU8(xml));
+      xml = '';
+    },
+    finish() {
+      sheet.push(strToU8(`${xml}</sheetData></worksheet>`), true);
+      zip.end();
+      return pieces;
+    },
+  };
 }
