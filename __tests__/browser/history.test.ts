@@ -69,7 +69,7 @@ test('a deletion from before the device came is taken back, and offline that can
   await button(page, 'Add facing').tap();
   await openHistory(page);
   await page.getByText('The full history needs a connection.').waitFor();
-  await says(entries.first(), /Waiting to sync · You\s+Facings wide: 1 → 2/);
+  await says(entries.first(), /Pending · You\s+Facings wide: 1 → 2/);
   await button(entries.first(), 'Take back').tap();
   await says(entries.first(), /2 → 1/);
   await button(page, 'Close').tap();

@@ -95,7 +95,7 @@ test('a visit is judged without its store on the device, and a return reaches th
   await page.getByText('You are offline. This shows only').waitFor();
   await button(page, 'Return to the store').tap();
   await goOnline(page);
-  await rowSays(page, 'Market Street', 'Returned, late');
+  await rowSays(page, 'Market Street', 'Returned, overdue');
   await verdicts([{ visitId: short.visit.id, verdict: 'returned' }]);
   await tab(page, 'Stores').tap();
   await rowSays(page, 'Market Street', 'Not on this device');
@@ -128,6 +128,28 @@ test('offline it shows what the device holds, and many visits are accepted once'
   await verdicts([{ verdict: 'accepted' }, { verdict: 'accepted' }]);
 });
 
+test('Select all takes the visits of rows that are not loaded, and no others than the filter’s', async () => {
+  const chain = Array.from({ length: 130 }, (_, at) => published.doneStore({ name: `Chain ${at}` }, 3));
+  for (const { tables } of chain) await app.server.seed(tables);
+  const { page } = await app.openDevice({ viewport: TABLET, path: '/review' });
+  await page.getByLabel('Search by store or planogram').fill('chain');
+  await page.getByRole('radio', { name: 'All 130' }).waitFor();
+
+  await page.getByRole('checkbox', { name: 'Select all visits to review' }).tap();
+  await button(page, 'Accept 130').tap();
+  await eventually(async () => {
+    const answered = (await app.server.liveRows('verdicts')).map(({ visitId }) => visitId);
+    expect(answered.sort()).toEqual(chain.map(({ visit }) => visit.id).sort());
+  });
+});
+
+test('with nothing to review there is nothing to filter or export', async () => {
+  await app.server.seed({ stores: [late, short, exact].map(({ store }) => ({ ...store, deleted: true })) });
+  const { page } = await app.openDevice({ path: '/review' });
+  await page.getByText('Nothing to review yet').waitFor();
+  expect([await button(page, 'Export').count(), await page.getByRole('radio').count()]).toEqual([0, 0]);
+});
+
 test('on a desktop the table sorts by its headings, and products are a table too', async () => {
   const { page } = await app.openDevice({ viewport: TABLET, path: '/review' });
   const table = page.getByRole('table', { name: 'Review' });
@@ -137,7 +159,7 @@ test('on a desktop the table sorts by its headings, and products are a table too
   await firstRow().filter({ hasText: 'Market Street' }).waitFor();
   await button(table, 'Differences').tap();
   await firstRow().filter({ hasText: 'Station' }).waitFor();
-  await page.getByRole('radio', { name: 'Late 1' }).tap();
+  await page.getByRole('radio', { name: 'Overdue 1' }).tap();
   await firstRow().filter({ hasText: 'Harbour' }).waitFor();
 
   await tab(page, 'Products').tap();

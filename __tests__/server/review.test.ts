@@ -8,7 +8,7 @@ import { creation, deletion, edit, outcomes } from '@/__tests__/support/changes'
 import { buildCommand } from '@/__tests__/support/command';
 import { aJpeg, uploadForm } from '@/__tests__/support/files';
 import { aFinding, aPublishedShelf, FAR_OFF, LONG_AGO } from '@/__tests__/support/review';
-import { aPlanogram, aStore } from '@/__tests__/support/rows';
+import { aPlanogram, aPosition, aProduct, aStore } from '@/__tests__/support/rows';
 import {
   ENGINES,
   eventually,
@@ -17,12 +17,14 @@ import {
   type TestClient,
   type TestServer,
 } from '@/__tests__/support/server';
-import { compareShelf, mayReturn, type ReviewReply } from '@/domain/review';
+import { compareShelf, mayReturn, reviewQuery, type ReviewReply } from '@/domain/review';
 import { newRow } from '@/domain/rows';
 import { newVisit } from '@/domain/visits';
 import { backUp, restore } from '@/server/backup/backup';
 import { isBehind } from '@/server/review/catch-up';
 import { withStorage } from '@/server/storage/storage';
+import { HttpClient } from '@/services/http/http-client.service';
+import { fetchReview } from '@/services/review/review-api.service';
 
 const command = buildCommand();
 afterAll(command.remove);
@@ -156,7 +158,7 @@ describe.each(ENGINES)('the review on %s', (engine) => {
     expect(await awaiting()).toEqual([]);
   });
 
-  test('a visit comes with both plans and its photos, and tells when the shelf has changed since', async () => {
+  test('a visit comes with both plans and its photos, and its shelf is drawn as it was left', async () => {
     await manager.upload(uploadForm({ parentType: 'position', parentId: done.position.id }, aJpeg()));
     await review();
     const detail = async (id = done.planogram.id) => (await get('/detail', { storeId: done.store.id, id })).body.detail;
@@ -169,15 +171,65 @@ describe.each(ENGINES)('the review on %s', (engine) => {
     expect(await detail(randomUUID())).toBeNull();
 
     const position = await server.row('positions', done.position.id);
-    expect(outcomes(await manager.push([edit('positions', position, { facingsWide: 5 })]))).toEqual(['ok']);
-    expect(compareShelf(await detail())).toMatchObject({ hasChanged: true, differences: [{}], differencesNow: [] });
+    const [{ row: wider }] = (await manager.push([edit('positions', position, { facingsWide: 5 })])).results;
+    const other = aProduct();
+    const added = aPosition({ fixtureId: done.fixture.id, productId: other.id });
+    const later = [deletion('positions', wider!), creation('products', other), creation('positions', added)];
+    expect(outcomes(await manager.push(later))).toEqual(['ok', 'ok', 'ok']);
+    const left = compareShelf(await detail());
+    expect(left).toMatchObject({ isAsFound: true, hasChanged: true, marks: found.differences });
+    expect([...left.shelf!.rows.positions.values()]).toMatchObject([{ id: position.id, facingsWide: 3 }]);
+
+    const withoutHistory = compareShelf({ ...(await detail()), asFound: null });
+    expect(withoutHistory).toMatchObject({ isAsFound: false, hasChanged: true, differences: found.differences });
+  });
+
+  test('a visit that arrives late is drawn without a colleague’s later edit, and compared if it could not compare', async () => {
+    const visitor = await server.signIn({ role: 'field' });
+    const { updatedAt } = await server.row('positions', done.position.id);
+    const visit = { ...done.visit, id: randomUUID(), kind: 'check', finishedAt: updatedAt, differences: null };
+    await eventually(() => expect(Date.now()).toBeGreaterThan(Date.parse(updatedAt)));
+    await manager.push([edit('positions', { id: done.position.id, updatedAt }, { facingsWide: 9 })]);
+    await visitor.push([creation('visits', visit)]);
+    await review();
+
+    const query = { storeId: done.store.id, id: done.planogram.id, visitId: visit.id };
+    expect(compareShelf((await get('/detail', query)).body.detail)).toMatchObject({
+      isAsFound: true,
+      differences: [{ kind: 'facings', to: { facingsWide: 3 } }],
+    });
+  });
+
+  test('every check waits for an answer of its own, also behind a later one that has its answer', async () => {
+    const checks = [0, 1, 2].map((at) =>
+      newVisit(randomUUID(), new Date(), {
+        storeId: done.store.id,
+        planogramId: overfull.planogram.id,
+        assignmentId: null,
+        kind: 'check',
+        finishedAt: `${FAR_OFF}T0${at}:00:00.000Z`,
+      }),
+    );
+    await server.seed({ visits: checks });
+    await answer(checks[2].id, 'returned');
+
+    const filter = { view: 'toReview', search: 'creme' };
+    expect(await review(filter)).toMatchObject({
+      rows: [{ state: 'returned', visit: { id: checks[1].id }, alsoAwaiting: [checks[0].id] }],
+      awaiting: 2,
+    });
+    expect((await get('/awaiting', filter)).body.rows).toEqual([
+      { store: { id: done.store.id }, id: overfull.planogram.id, visitIds: [checks[1].id, checks[0].id] },
+    ]);
+    for (const { id } of checks.slice(0, 2)) await answer(id, 'accepted');
+    expect(await lines(filter)).toEqual([]);
   });
 
   test('keeps to managers and to their workspace', async () => {
     await review();
     const [field, stranger] = [await server.signIn({ role: 'field' }), await server.signIn({ workspace: 'Other' })];
     const query = { storeId: done.store.id, id: done.planogram.id };
-    for (const path of ['', '/detail', '/export']) {
+    for (const path of ['', '/awaiting', '/detail', '/export']) {
       expect((await get(path, query, field)).status).toBe(403);
       expect((await get(path, query, server.anonymous)).status).toBe(401);
     }
@@ -215,7 +267,7 @@ describe.each(ENGINES)('the review on %s', (engine) => {
     expect(await lines({ search: 'tea' })).toEqual(['N12 Tea edited']);
   });
 
-  test('exports every row once, over several pages', async () => {
+  test('lists and exports every row once, over several pages', async () => {
     const stores = [aStore(), aStore(), aStore()];
     const planograms = stores.flatMap(({ id }) => Array.from({ length: 1001 }, () => aPlanogram({ storeId: id })));
     await server.seed({ stores, planograms });
@@ -225,6 +277,10 @@ describe.each(ENGINES)('the review on %s', (engine) => {
     expect(second.next).toBeNull();
     expect(first.rows.length + second.rows.length).toBe(3006);
     expect(new Set([...first.rows, ...second.rows].map(({ id }) => id)).size).toBe(3006);
+
+    const http = new HttpClient({ baseUrl: server.url, token: manager.token });
+    const { rows } = await fetchReview(http, { ...reviewQuery.parse({ today: '2030-01-01' }), limit: 3200 });
+    expect(new Set(rows.map(({ id }) => id)).size).toBe(3006);
   });
 
   test('the command exports visits with names, while no server runs', async () => {

@@ -36,17 +36,24 @@ function opener(plan: Plan, { table, rowId }: RecordedChange): (() => void) | un
   return item ? () => goTo(item) : undefined;
 }
 
+/** Every planogram has segments and fixtures, so it is no news that they were added or deleted with it. */
+function isStructureOf(subject: RecordedChange, { table }: RecordedChange): boolean {
+  return subject.table === 'planograms' && !(subject.before && subject.after) && table !== 'positions';
+}
+
 export function ActionCard({ action, names, author, isBusy, onTakeBack }: ActionCardProps): ReactElement | null {
   const { t } = useTranslation();
   const [subject, ...others] = action.changes;
   if (!subject) return null;
   const product = names.products.get(valuesOf(subject).productId);
   const lines = changeLines(names, subject);
-  const unlisted = action.changeCount - action.changes.length;
-  const notes = [
-    ...others.map((change) => `${subjectText(names, change)} · ${changeLines(names, change).join(', ')}`),
-    ...(unlisted > 0 ? [t('history.moreChanges', { count: unlisted })] : []),
-  ];
+  const told = new Set(
+    others
+      .filter((change) => !isStructureOf(subject, change))
+      .map((change) => `${subjectText(names, change)} · ${changeLines(names, change).join(', ')}`),
+  );
+  const untold = action.changeCount - 1 - told.size;
+  const notes = [...told, ...(untold > 0 ? [t('history.moreChanges', { count: untold })] : [])];
   const when = action.source === 'unsent' ? t('history.waiting') : timeText(action.editedAt);
   const hasMore = lines.length > 0 || canTakeBack(action);
   return (

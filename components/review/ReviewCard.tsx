@@ -33,6 +33,9 @@ export function ReviewCard({ row, nameOf, selection, onOpen }: ReviewCardProps):
       onPress={onOpen}
     >
       <StateTag row={row} />
+      {!!row.alsoAwaiting?.length && (
+        <Tag tone="brand" label={t('review.moreToReview', { n: row.alsoAwaiting.length })} />
+      )}
       {plan && <Tag icon="calendar" label={t('review.dueOn', { day: dayText(plan.dueOn) })} />}
       {differences !== null && (
         <Tag label={differences ? t('differences.count', { count: differences }) : t('differences.none')} />

@@ -44,6 +44,7 @@ export function ReviewFilters({ review }: { review: Review }): ReactElement {
   const views = (
     <Pills label={t('review.show')} choices={choices} value={query.view} onChange={(view) => filter({ view })} />
   );
+  if (review.isBlank) return <ReportNotice report={review} />;
   return (
     <View className="gap-3 pb-3">
       <ReportNotice report={review} />

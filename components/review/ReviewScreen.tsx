@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { ExportSheet } from '@/components/exporting/ExportSheet';
 import { Button, CardList, Copy, LoadFailure, Loading, NoMatches, Placeholder } from '@/components/ui';
 import { WideScreen } from '@/components/ui/WideScreen';
-import { MOST_REVIEW_ROWS, rowKeyOf, type ReviewRow } from '@/domain/review';
+import { rowKeyOf, type ReviewRow } from '@/domain/review';
 import { useReview, type Review } from '@/hooks/review/use-review';
 import { useUserNames } from '@/hooks/review/use-user-names';
 import { useVisitSelection } from '@/hooks/review/use-visit-selection';
@@ -24,7 +24,7 @@ function NoRows({ review }: { review: Review }): ReactElement {
   if (error) return <LoadFailure error={error} onRetry={reload} />;
   if (!data?.isCurrent) return <Loading />;
   if (data.counts.all === 0 && query.search.trim()) return <NoMatches query={query.search} />;
-  if (data.counts.all === 0 && !query.planId) {
+  if (review.isBlank) {
     const message = t(trouble ? 'review.emptyOffline' : 'review.emptyHint');
     return <Placeholder icon="clipboard" title={t('review.empty')} message={message} />;
   }
@@ -44,12 +44,12 @@ export function ReviewScreen(): ReactElement {
   const { t } = useTranslation();
   const isDesktop = useIsDesktop();
   const review = useReview();
-  const { rows, total, query, trouble } = review;
+  const { rows, total, query, trouble, isBlank } = review;
   const nameOf = useUserNames();
   const selection = useVisitSelection(review);
   const syncNow = useSyncNow();
   const [isExporting, setIsExporting] = useState(false);
-  const actions = (
+  const actions = !isBlank && (
     <Button kind="tinted" icon="download" label={t('review.export')} onPress={() => setIsExporting(true)} />
   );
 
@@ -79,11 +79,6 @@ export function ReviewScreen(): ReactElement {
           onEndReachedThreshold={0.5}
           onRefresh={() => syncNow().then(review.reload)}
         />
-      )}
-      {rows.length === MOST_REVIEW_ROWS && total > rows.length && (
-        <Copy variant="note" ink="neutral" className="px-4 pb-2">
-          {t('review.tooMany', { n: rows.length, total })}
-        </Copy>
       )}
       <SelectionBar selection={selection} />
       {isExporting && (

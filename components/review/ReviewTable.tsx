@@ -38,6 +38,21 @@ function Count({ value, ink = 'plain' }: { value: number | null; ink?: Ink }): R
   );
 }
 
+function State({ row }: { row: ReviewRow }): ReactElement {
+  const { t } = useTranslation();
+  const more = row.alsoAwaiting?.length;
+  return (
+    <View className="items-start">
+      <StateTag row={row} />
+      {more ? (
+        <Copy variant="caption" ink="neutral" numberOfLines={1}>
+          {t('review.moreToReview', { n: more })}
+        </Copy>
+      ) : null}
+    </View>
+  );
+}
+
 function Differences({ row }: { row: ReviewRow }): ReactElement {
   return (
     <View className="flex-1 flex-row items-center gap-2">
@@ -69,7 +84,7 @@ export function ReviewTable({ review, nameOf, selection, ...rest }: ReviewTableP
       cell: ({ store }) => <Lines isName first={store.name} second={store.code} />,
     },
     planogram: { width: { share: 3 }, cell: (row) => <Lines first={nameText(row)} second={planText(row)} /> },
-    state: { width: 104, cell: (row) => <StateTag row={row} /> },
+    state: { width: 104, cell: (row) => <State row={row} /> },
     due: { width: 84, cell: ({ plan }) => (plan ? dayText(plan.dueOn) : '') },
     visit: {
       width: 124,

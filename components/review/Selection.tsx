@@ -24,19 +24,19 @@ export function ChooseVisit({ row, selection }: { row: ReviewRow; selection: Vis
 
 export function ChooseAll({ selection: { count, total, setAll } }: { selection: VisitSelection }): ReactElement | null {
   const { t } = useTranslation();
-  return total > 0 ? <CheckBox label={t('review.chooseAll')} checked={count === total} onChange={setAll} /> : null;
+  return total > 0 ? <CheckBox label={t('review.chooseAll')} checked={count >= total} onChange={setAll} /> : null;
 }
 
 export function SelectionBar({ selection }: { selection: VisitSelection }): ReactElement | null {
   const { t } = useTranslation();
   const isDesktop = useIsDesktop();
-  const { count, total, unlisted, accept } = selection;
+  const { count, total, accept } = selection;
   if (count === 0) return null;
   return (
     <View className={`flex-row items-center gap-2 px-4 ${isDesktop ? 'pb-4' : 'border-t border-line py-2'}`}>
       {!isDesktop && <ChooseAll selection={selection} />}
       <Copy variant="label" className="flex-1">
-        {t('review.chosen', { n: count, total: total + unlisted })}
+        {t('review.chosen', { n: count, total })}
       </Copy>
       <Button icon="check" label={t('review.acceptMany', { n: count })} onPress={accept} />
     </View>

@@ -18,7 +18,6 @@ const PICTURE_HEIGHT = 380;
 interface ShelfComparisonProps {
   comparison: Comparison;
   hasPlan: boolean;
-  hasVisit: boolean;
   /** From 1. */
   segment: number;
   onSegment: (segment: number) => void;
@@ -36,13 +35,14 @@ function Side({ title, children }: { title: string; children: ReactNode }): Reac
 
 /** One segment of the published plan beside the same of the shelf, with its photos. */
 export function ShelfComparison(props: ShelfComparisonProps): ReactElement {
-  const { comparison, hasPlan, hasVisit, segment, onSegment, nameOf } = props;
+  const { comparison, hasPlan, segment, onSegment, nameOf } = props;
   const { t } = useTranslation();
-  const { published, shelf, differencesNow, hasChanged, photos } = comparison;
+  const { published, shelf, isAsFound, hasChanged, photos } = comparison;
+  const marks = comparison.marks ?? [];
   const length = Math.max(published?.segments.length ?? 0, shelf?.segments.length ?? 0);
   const choices = Array.from({ length }, (_, at) => {
     const number = at + 1;
-    const count = differencesNow.filter((difference) => sideOf(difference).address.segment === number).length;
+    const count = marks.filter((difference) => sideOf(difference).address.segment === number).length;
     const label = joined(
       t('review.visit.segmentNumber', { number }),
       count > 0 && t('differences.count', { count }),
@@ -51,11 +51,11 @@ export function ShelfComparison(props: ShelfComparisonProps): ReactElement {
     return { value: number, label };
   });
   const Chooser = length > MOST_PILLS[useIsTablet() ? 'tablet' : 'phone'] ? ChoiceField<number> : Pills<number>;
-  const shelfTitle = t(hasVisit && !hasChanged ? 'review.visit.asFound' : 'review.visit.now');
+  const shelfTitle = t(isAsFound ? 'review.visit.asFound' : 'review.visit.now');
 
   function renderSide(side: 'from' | 'to', title: string, absent: string): ReactElement {
     const plan = side === 'from' ? published : shelf;
-    const drawn = { segment: segment - 1, differences: differencesNow, side, label: title, height: PICTURE_HEIGHT };
+    const drawn = { segment: segment - 1, differences: marks, side, label: title, height: PICTURE_HEIGHT };
     return (
       <Side title={title}>
         {plan?.segments[segment - 1] ? (
@@ -71,7 +71,13 @@ export function ShelfComparison(props: ShelfComparisonProps): ReactElement {
 
   return (
     <Panel>
-      {hasChanged && <Notice tone="caution" icon="clock" text={t('review.visit.changed')} />}
+      {hasChanged && (
+        <Notice
+          tone={isAsFound ? 'brand' : 'caution'}
+          icon="clock"
+          text={t(isAsFound ? 'review.visit.changed' : 'review.visit.drawnAsNow')}
+        />
+      )}
       {length > 1 && (
         <Chooser label={t('review.visit.segment')} choices={choices} value={segment} onChange={onSegment} />
       )}

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { dayText } from '@/components/publishing/words';
 import { ChoiceField, Copy, FactRow, Notice, Panel } from '@/components/ui';
-import type { ReviewDetail } from '@/domain/review';
+import { awaitingIn, type ReviewDetail } from '@/domain/review';
 import type { Verdict } from '@/domain/rows';
 import type { NameOf } from '@/hooks/review/use-user-names';
 
@@ -34,7 +34,11 @@ function VerdictNotice({ verdict: given, nameOf }: { verdict: Verdict; nameOf: N
 export function VisitFacts({ detail, verdict, nameOf }: VisitFactsProps): ReactElement {
   const { t } = useTranslation();
   const { row, plan, visit, visits } = detail;
-  const choices = visits.map((one) => ({ value: one.id, label: deedText(one, nameOf) }));
+  const awaiting = awaitingIn(row);
+  const choices = visits.map((one) => ({
+    value: one.id,
+    label: joined(deedText(one, nameOf), awaiting.includes(one.id) && t('review.views.toReview')),
+  }));
   return (
     <Panel>
       {verdict && <VerdictNotice verdict={verdict} nameOf={nameOf} />}

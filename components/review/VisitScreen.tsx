@@ -39,7 +39,6 @@ function VisitReport({ detail, verdict }: { detail: ReviewDetail; verdict: Verdi
     <ShelfComparison
       comparison={comparison}
       hasPlan={!!plan}
-      hasVisit={!!visit}
       segment={segment}
       onSegment={setSegment}
       nameOf={nameOf}

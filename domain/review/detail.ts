@@ -1,7 +1,4 @@
-import { differencesBetween, type Difference } from '@/domain/compare';
-import { groupBy } from '@/domain/group-by';
-import { planOf, type Plan } from '@/domain/layout';
-import { readLayout, verdictOn } from '@/domain/publishing';
+import { verdictOn } from '@/domain/publishing';
 import {
   isLive,
   type Attachment,
@@ -12,7 +9,7 @@ import {
   type Verdict,
   type Visit,
 } from '@/domain/rows';
-import { differencesOf, photoIdsIn } from '@/domain/visits';
+import { photoIdsIn } from '@/domain/visits';
 
 import { isPhotoSince, lastEditAmong, type Deed, type StoreFacts } from './facts';
 import { rowOf, type ReviewRow } from './filter';
@@ -33,11 +30,14 @@ export interface Shelf {
   edit: Deed | null;
 }
 
+/** A planogram as a visit left it. Null where that is not known, as on a device, which has no history. */
+export type AsFound = PlanogramRows | 'unchanged' | null;
+
 /** One row of the review with one of its visits, and all that is needed to judge that. */
 export interface ReviewDetail {
   row: ReviewRow;
   /** The row's finished visits, the last one first. */
-  visits: (Deed & { id: string })[];
+  visits: (Deed & Pick<Visit, 'id' | 'kind' | 'assignmentId'>)[];
   visit: Visit | null;
   verdict: Verdict | null;
   /** Null where they are not known. */
@@ -47,6 +47,7 @@ export interface ReviewDetail {
   layout: string | null;
   /** The planogram as it is now. */
   shelf: PlanogramRows | null;
+  asFound: AsFound;
   photos: PlacedPhoto[];
 }
 
@@ -56,6 +57,7 @@ export interface DetailSource {
   findings(visit: Visit): Promise<Finding[] | null>;
   layout(planId: string): Promise<string | null>;
   shelf(planogramId: string): Promise<Shelf | null>;
+  asFound(visit: Visit, now: PlanogramRows): Promise<AsFound>;
 }
 
 export async function readDetail(
@@ -77,13 +79,20 @@ export async function readDetail(
   const since = visit && { startedAt: visit.startedAt, photoIds: photoIdsIn(findings ?? []) };
   return {
     row: rowOf(review.store, { ...summary, edit: shelf?.edit ?? null }, query.today),
-    visits: visits.map(({ id, finishedAt, updatedBy }) => ({ id, at: finishedAt ?? '', by: updatedBy })),
+    visits: visits.map(({ id, kind, assignmentId, finishedAt, updatedBy }) => ({
+      id,
+      kind,
+      assignmentId,
+      at: finishedAt ?? '',
+      by: updatedBy,
+    })),
     visit,
     verdict: verdictOn(visit?.id, facts.verdicts),
     findings,
     plan: facts.plans.find(({ id }) => id === planId) ?? null,
     layout: planId ? await source.layout(planId) : null,
     shelf: shelf?.rows ?? null,
+    asFound: visit && shelf && (await source.asFound(visit, shelf.rows)),
     photos: shelf?.photos.filter(({ attachment }) => isPhotoSince(since, attachment)) ?? [],
   };
 }
@@ -108,45 +117,5 @@ export function shelfOf(stored: PlanogramRows, files: readonly Attachment[]): Sh
     rows: { ...stored, ...live },
     photos,
     edit: lastEditAmong([planogram, ...segments, ...fixtures, ...positions]),
-  };
-}
-
-export interface Comparison {
-  published: Plan | null;
-  shelf: Plan | null;
-  /** At the visit's finish; without a visit, now. Null if there is nothing to compare. */
-  differences: Difference[] | null;
-  /** From the published plan to the shelf that is drawn. */
-  differencesNow: Difference[];
-  /** The shelf that is drawn is no longer the one that the visit left. */
-  hasChanged: boolean;
-  /** By the segment's number. Those of the whole planogram, or of a segment that is gone, are under 0. */
-  photos: Map<number, Attachment[]>;
-}
-
-function gist(differences: readonly Difference[]): string {
-  // Boxes shift, and names change, with edits of the catalogue, which leave the shelf as it was.
-  return JSON.stringify(differences, (key, value: unknown) => (key === 'box' || key === 'product' ? undefined : value));
-}
-
-export function compareShelf({ row, visit, layout, shelf: rows, photos }: ReviewDetail): Comparison {
-  const published = (layout && readLayout(layout)?.plan) || null;
-  const shelf = rows && planOf(rows);
-  const now = published && shelf && differencesBetween(published, shelf);
-  const found = visit && differencesOf(visit);
-  const isEditedSince = !!visit?.finishedAt && (row.edit?.at ?? '') > visit.finishedAt;
-  const numberOf = ({ segmentId }: PlacedPhoto): number =>
-    (shelf?.segments.findIndex(({ segment }) => segment.id === segmentId) ?? -1) + 1;
-  const bySegment = [...groupBy(photos, numberOf)].map(
-    ([number, own]) => [number, own.map(({ attachment }) => attachment)] as [number, Attachment[]],
-  );
-  return {
-    published,
-    shelf,
-    differences: visit ? found : now,
-    differencesNow: now ?? [],
-    // A colleague's earlier edit may have arrived only after the finish, so the time alone does not tell.
-    hasChanged: isEditedSince || (!!found && !!now && gist(found) !== gist(now)),
-    photos: new Map(bySegment),
   };
 }

@@ -9,11 +9,11 @@ export interface ReviewRow extends Omit<Summary, 'search'> {
   isLate: boolean;
 }
 
-export function rowKeyOf({ store, id }: ReviewRow): string {
+export function rowKeyOf({ store, id }: { store: Pick<ReviewRow['store'], 'id'>; id: string }): string {
   return `${store.id}/${id}`;
 }
 
-type Standing = Pick<Summary, 'state' | 'plan' | 'visit'>;
+type Standing = Pick<Summary, 'state' | 'plan' | 'visit' | 'alsoAwaiting'>;
 
 function isToDo({ state }: Standing): boolean {
   return state === 'due' || state === 'started' || state === 'returned';
@@ -24,8 +24,13 @@ export function isLate(summary: Standing, today: string): boolean {
   return !!summary.plan && summary.plan.dueOn < today && isToDo(summary);
 }
 
-export function awaitsVerdict({ visit }: Standing): boolean {
-  return !!visit && !visit.verdict;
+export function awaitsVerdict({ visit, alsoAwaiting }: Standing): boolean {
+  return !!visit && (!visit.verdict || !!alsoAwaiting?.length);
+}
+
+/** The ids of a row's visits that await an answer. */
+export function awaitingIn({ visit, alsoAwaiting = [] }: Standing): string[] {
+  return visit && !visit.verdict ? [visit.id, ...alsoAwaiting] : alsoAwaiting;
 }
 
 export const IS_IN_VIEW: Record<ReviewView, (summary: Standing, today: string) => boolean> = {
@@ -57,9 +62,21 @@ export function searched({ store, summaries }: StoreReview, { search, planId, st
   );
 }
 
-export function rowsMatching(review: StoreReview, filter: ReviewFilter): ReviewRow[] {
-  const { view, today } = filter;
-  return searched(review, filter)
-    .filter((summary) => IS_IN_VIEW[view](summary, today))
-    .map((summary) => rowOf(review.store, summary, today));
+export function summariesMatching(review: StoreReview, filter: ReviewFilter): Summary[] {
+  return searched(review, filter).filter((summary) => IS_IN_VIEW[filter.view](summary, filter.today));
+}
+
+/** A row, and its visits that await an answer. */
+export interface AwaitingRow {
+  store: { id: string };
+  id: string;
+  visitIds: string[];
+}
+
+export function awaitingRows(reviews: readonly StoreReview[], filter: ReviewFilter): AwaitingRow[] {
+  return reviews.flatMap((review) =>
+    summariesMatching(review, filter)
+      .filter(awaitsVerdict)
+      .map((summary) => ({ store: { id: review.store.id }, id: summary.id, visitIds: awaitingIn(summary) })),
+  );
 }

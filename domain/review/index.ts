@@ -1,3 +1,4 @@
+export * from './comparison';
 export * from './detail';
 export * from './facts';
 export * from './filter';

@@ -1,7 +1,7 @@
 import { compareText } from '@/domain/layout';
 import { inPiecesOf, type Pace } from '@/domain/sheets/pace';
 
-import { IS_IN_VIEW, isLate, rowOf, searched, stateOn, type ReviewRow } from './filter';
+import { awaitingIn, IS_IN_VIEW, isLate, rowOf, searched, stateOn, type ReviewRow } from './filter';
 import { REVIEW_VIEWS, type ReviewQuery, type ReviewSort, type ReviewView } from './query';
 import { REVIEW_STATES, type StoreReview, type Summary } from './summaries';
 
@@ -19,6 +19,8 @@ export interface ReviewPage {
   rows: ReviewRow[];
   /** How many rows each view has, under the rest of the filter. */
   counts: Record<ReviewView, number>;
+  /** How many visits await an answer in the rows that pass the whole filter. */
+  awaiting: number;
   /** Whatever the filter. Unfinished plans come first, the earliest date leading; then the others, latest first. */
   plans: PlanProgress[];
 }
@@ -66,19 +68,21 @@ function mostPressingFirst(one: PlanProgress, other: PlanProgress): number {
   return (isFinished ? -byDate : byDate) || compareText(one.plan.name, other.plan.name);
 }
 
-/** The first rows of the review. Equal rows keep the order of their stores' names, and then of their own. */
+/** Some rows of the review. Equal rows keep the order of their stores' names, and then of their own. */
 export async function reviewPage(reviews: readonly StoreReview[], query: ReviewQuery, pace: Pace): Promise<ReviewPage> {
-  const { today, view, sort, order, limit } = query;
+  const { today, view, sort, order, offset, limit } = query;
+  const end = offset + limit;
   const direction = order === 'ascending' ? 1 : -1;
   const counts = Object.fromEntries(REVIEW_VIEWS.map((name) => [name, 0])) as ReviewPage['counts'];
   const plans = new Map<string, PlanProgress>();
+  const awaiting = new Set<string>();
   const byStore = [...reviews].sort((one, other) => compareText(one.store.search, other.store.search));
   const pieces = inPiecesOf(STORES_PER_PIECE, byStore);
   let first: Candidate[] = [];
 
   for (const [at, piece] of pieces.entries()) {
     await pace(at / pieces.length);
-    const last = first[limit - 1];
+    const last = first[end - 1];
     for (const review of piece) {
       for (const summary of review.summaries) tally(plans, summary, today);
       const found = searched(review, query);
@@ -86,14 +90,15 @@ export async function reviewPage(reviews: readonly StoreReview[], query: ReviewQ
         const inView = found.filter((summary) => IS_IN_VIEW[name](summary, today));
         counts[name] += inView.length;
         for (const summary of name === view ? inView : []) {
+          for (const id of awaitingIn(summary)) awaiting.add(id);
           const value = SORT_VALUES[sort](summary, today, review.store);
           if (!last || compareValues(value, last.value, direction) < 0)
             first.push({ store: review.store, summary, value });
         }
       }
     }
-    first = first.sort((one, other) => compareValues(one.value, other.value, direction)).slice(0, limit);
+    first = first.sort((one, other) => compareValues(one.value, other.value, direction)).slice(0, end);
   }
-  const rows = first.map(({ store, summary }) => rowOf(store, summary, today));
-  return { rows, counts, plans: [...plans.values()].sort(mostPressingFirst) };
+  const rows = first.slice(offset).map(({ store, summary }) => rowOf(store, summary, today));
+  return { rows, counts, awaiting: awaiting.size, plans: [...plans.values()].sort(mostPressingFirst) };
 }

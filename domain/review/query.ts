@@ -21,12 +21,13 @@ export type ReviewSort = (typeof REVIEW_SORTS)[number];
 
 export const REVIEW_PAGE = 50;
 
-/** More are for a narrower filter, or for the export. */
+/** In one reply. */
 export const MOST_REVIEW_ROWS = 2000;
 
 export const MOST_SEARCH_LENGTH = 200;
 
-const reviewFilter = z.object({
+/** `GET /reports/review/awaiting` */
+export const reviewFilter = z.object({
   /** The caller's day, by which a plan is late. */
   today: z.iso.date(),
   view: z.enum(REVIEW_VIEWS).default('all'),
@@ -39,6 +40,7 @@ const reviewFilter = z.object({
 export const reviewQuery = reviewFilter.extend({
   sort: z.enum(REVIEW_SORTS).default('state'),
   order: z.enum(['ascending', 'descending']).default('ascending'),
+  offset: z.coerce.number().int().min(0).default(0),
   limit: z.coerce.number().int().min(1).max(MOST_REVIEW_ROWS).default(REVIEW_PAGE),
 });
 

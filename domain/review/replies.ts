@@ -1,4 +1,5 @@
 import type { ReviewDetail } from './detail';
+import type { AwaitingRow } from './filter';
 import type { ReviewPage } from './page';
 
 interface Freshness {
@@ -7,6 +8,10 @@ interface Freshness {
 }
 
 export interface ReviewReply extends ReviewPage, Freshness {}
+
+export interface AwaitingReply extends Freshness {
+  rows: AwaitingRow[];
+}
 
 export interface DetailReply extends Freshness {
   /** Null if there is no such row, as when its planogram has been deleted. */

@@ -1,14 +1,7 @@
 import type { Difference } from '@/domain/compare';
 import { groupBy } from '@/domain/group-by';
 import { compareText } from '@/domain/layout';
-import {
-  lastFinished,
-  standingsOf,
-  verdictOn,
-  withPlanograms,
-  type StoreAssignment,
-  type VisitHead,
-} from '@/domain/publishing';
+import { standingsOf, verdictOn, withPlanograms, type StoreAssignment } from '@/domain/publishing';
 import { searchText, type PublishedPlan, type Store, type Verdict } from '@/domain/rows';
 
 import { isPhotoSince, type Deed, type PlanogramFacts, type StoreFacts, type VisitFacts } from './facts';
@@ -42,8 +35,10 @@ export interface Summary {
   search: string;
   state: ReviewState;
   plan: Pick<PublishedPlan, 'id' | 'name' | 'number' | 'dueOn'> | null;
-  /** The reset or the store's finding that awaits an answer, or else the visit that was finished last. */
+  /** The last of its visits that await an answer, its plan's reset before the others. With none, the last of all. */
   visit: ReviewedVisit | null;
+  /** The ids of the other visits that await an answer, if there are any. */
+  alsoAwaiting?: string[];
   edit: Deed | null;
   differences: number | null;
   firstDifferences: Difference[];
@@ -63,9 +58,8 @@ interface Subject {
   id: string;
   planogram?: PlanogramFacts;
   assigned?: StoreAssignment;
+  /** The finished ones, the last first. */
   visits: VisitFacts[];
-  /** A visit that has no answer yet, and that no later one stands in for. */
-  awaiting: VisitHead | null;
 }
 
 /** The id of the summary for visits that have no planogram. */
@@ -74,15 +68,18 @@ const WHOLE_STORE = 'store';
 /** Before every due date. */
 const NO_DAY = '';
 
-function unanswered(visits: VisitFacts[], verdicts: Verdict[]): VisitFacts[] {
-  const answered = new Set(verdicts.map(({ visitId }) => visitId));
-  return visits.filter(({ id }) => !answered.has(id));
-}
+type VerdictsByVisit = Map<string, Verdict[]>;
 
-function summarise({ id, planogram, assigned, visits, awaiting }: Subject, verdicts: Map<string, Verdict[]>): Summary {
-  const shownId = (awaiting ?? lastFinished(visits))?.id;
-  const visit = visits.find((one) => one.id === shownId) ?? null;
-  const verdict = visit && verdictOn(visit.id, verdicts.get(visit.id) ?? []);
+function summarise({ id, planogram, assigned, visits }: Subject, verdicts: VerdictsByVisit): Summary {
+  const verdictOf = (one?: VisitFacts | null): Verdict | null =>
+    one ? verdictOn(one.id, verdicts.get(one.id) ?? []) : null;
+  const awaiting = visits.filter((one) => !verdicts.has(one.id));
+  const visit = awaiting.find((one) => one.id === assigned?.finished?.id) ?? awaiting[0] ?? visits[0] ?? null;
+  const verdict = verdictOf(visit);
+  const alsoAwaiting = awaiting.filter((one) => one !== visit).map((one) => one.id);
+  // A shelf stays on the store's to-do list whatever becomes of its earlier visits.
+  const isReturned = verdictOf(visits[0])?.verdict === 'returned';
+  const ownState = isReturned ? 'returned' : (verdict?.verdict ?? (visit ? 'checked' : 'edited'));
   const plan = assigned?.plan;
   const name = planogram?.name ?? plan?.name ?? '';
   return {
@@ -90,9 +87,10 @@ function summarise({ id, planogram, assigned, visits, awaiting }: Subject, verdi
     planogramId: planogram?.id ?? null,
     name,
     search: plan && plan.name !== name ? searchText(name, plan.name) : searchText(name),
-    state: (assigned?.state as ReviewState | undefined) ?? verdict?.verdict ?? (visit ? 'checked' : 'edited'),
+    state: (assigned?.state as ReviewState | undefined) ?? ownState,
     plan: plan ? { id: plan.id, name: plan.name, number: plan.number, dueOn: plan.dueOn } : null,
     visit: visit && { id: visit.id, at: visit.finishedAt ?? visit.startedAt, by: visit.updatedBy, verdict },
+    ...(alsoAwaiting.length > 0 && { alsoAwaiting }),
     edit: planogram?.edit ?? null,
     differences: visit?.differences ?? null,
     firstDifferences: visit?.firstDifferences ?? [],
@@ -109,49 +107,52 @@ function currentAssignments(facts: StoreFacts): StoreAssignment[] {
   return [...groupBy(inForce, ({ plan }) => plan.sourceId).values()].flatMap((numbers) => numbers.slice(0, 1));
 }
 
-/** What was found at large, and the last visit of each deleted planogram until it has an answer. */
-function wholeStore(facts: StoreFacts, others: Subject[]): Subject[] {
+/** What was found at large, and each visit of a deleted planogram until it has an answer. */
+function wholeStore(finished: VisitFacts[], others: Subject[], verdicts: VerdictsByVisit): Subject[] {
   const listed = new Set(others.flatMap(({ visits }) => visits));
-  const rest = facts.visits.filter((visit) => !listed.has(visit));
-  const atLarge = rest.filter(({ planogramId }) => !planogramId);
-  const lastOfEach = new Set([...groupBy(facts.visits, ({ planogramId }) => planogramId).values()].map(lastFinished));
-  const ofDeleted = rest.filter((visit) => visit.planogramId && lastOfEach.has(visit));
-  const visits = [...atLarge, ...unanswered(ofDeleted, facts.verdicts)];
-  const awaiting = lastFinished(unanswered(visits, facts.verdicts));
-  return lastFinished(visits) ? [{ id: WHOLE_STORE, visits, awaiting }] : [];
+  const visits = finished.filter((visit) => !listed.has(visit) && !(visit.planogramId && verdicts.has(visit.id)));
+  return visits.length > 0 ? [{ id: WHOLE_STORE, visits }] : [];
+}
+
+function lastFinishedFirst(visits: Iterable<VisitFacts>): VisitFacts[] {
+  return [...visits].sort(
+    (one, other) => compareText(other.finishedAt ?? '', one.finishedAt ?? '') || compareText(other.id, one.id),
+  );
 }
 
 /** A summary's visits are those of its planogram. Where that is gone, they are those of its assignment. */
-function subjectsOf(facts: StoreFacts): Subject[] {
-  const visitsOf = groupBy(facts.visits, ({ planogramId }) => planogramId);
+function subjectsOf(facts: StoreFacts, verdicts: VerdictsByVisit): Subject[] {
+  const finished = lastFinishedFirst(facts.visits.filter(({ finishedAt }) => finishedAt));
+  const visitsOf = groupBy(finished, ({ planogramId }) => planogramId);
+  const visitsFor = groupBy(finished, ({ assignmentId }) => assignmentId);
   const assignedTo = groupBy(currentAssignments(facts), ({ planogramId }) => planogramId);
-  const resetsOf = (assigned?: StoreAssignment): VisitFacts[] =>
-    assigned ? facts.visits.filter(({ assignmentId }) => assignmentId === assigned.assignment.id) : [];
-  const doneReset = (assigned?: StoreAssignment): VisitHead | null =>
-    assigned?.state === 'done' ? assigned.finished : null;
+  const heldAgainst = (assigned?: StoreAssignment): VisitFacts[] =>
+    (assigned && visitsFor.get(assigned.assignment.id)) ?? [];
   const ofPlanograms = facts.planograms.flatMap((planogram) =>
     // Two sources of one name can aim at one planogram. Each gets a line, or one could be late unseen.
     (assignedTo.get(planogram.id) ?? [undefined]).map((assigned, at) => ({
       id: assigned && at > 0 ? assigned.assignment.id : planogram.id,
       planogram,
       assigned,
-      visits: [...new Set([...(visitsOf.get(planogram.id) ?? []), ...resetsOf(assigned)])],
-      awaiting: doneReset(assigned),
+      visits: lastFinishedFirst(new Set([...(visitsOf.get(planogram.id) ?? []), ...heldAgainst(assigned)])),
     })),
   );
   const toSetUp = (assignedTo.get(null) ?? []).map((assigned) => ({
     id: assigned.assignment.id,
     assigned,
-    visits: resetsOf(assigned),
-    awaiting: doneReset(assigned),
+    visits: heldAgainst(assigned),
   }));
   const subjects = [...ofPlanograms, ...toSetUp];
-  return [...subjects, ...wholeStore(facts, subjects)];
+  return [...subjects, ...wholeStore(finished, subjects, verdicts)];
+}
+
+function verdictsByVisit({ verdicts }: StoreFacts): VerdictsByVisit {
+  return groupBy(verdicts, ({ visitId }) => visitId);
 }
 
 export function reviewOfStore({ id, name, code }: Store, facts: StoreFacts): StoreReview {
-  const verdicts = groupBy(facts.verdicts, ({ visitId }) => visitId);
-  const summaries = subjectsOf(facts)
+  const verdicts = verdictsByVisit(facts);
+  const summaries = subjectsOf(facts, verdicts)
     .map((subject) => summarise(subject, verdicts))
     .sort((one, other) => compareText(one.search, other.search) || compareText(one.id, other.id));
   return { store: { id, name, code, search: searchText(name, code) }, summaries };
@@ -159,8 +160,5 @@ export function reviewOfStore({ id, name, code }: Store, facts: StoreFacts): Sto
 
 /** The finished visits behind a summary, the last one first. */
 export function visitsBehind(summaryId: string, facts: StoreFacts): VisitFacts[] {
-  const visits = subjectsOf(facts).find(({ id }) => id === summaryId)?.visits ?? [];
-  return visits
-    .filter(({ finishedAt }) => finishedAt)
-    .sort((one, other) => compareText(other.finishedAt ?? '', one.finishedAt ?? ''));
+  return subjectsOf(facts, verdictsByVisit(facts)).find(({ id }) => id === summaryId)?.visits ?? [];
 }

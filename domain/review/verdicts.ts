@@ -17,7 +17,8 @@ export const returnFields = z.object({ note: requiredText(2000) });
 export function mayReturn({ row, visit, visits, plan }: ReviewDetail): boolean {
   if (!visit) return false;
   if (visit.kind === 'check') return row.planogramId !== null && visits[0]?.id === visit.id;
-  return row.visit?.id === visit.id && !!plan && plan.id === row.plan?.id && !plan.withdrawn;
+  const lastReset = visits.find(({ kind, assignmentId }) => kind === 'reset' && assignmentId === visit.assignmentId);
+  return lastReset?.id === visit.id && !!plan && plan.id === row.plan?.id && !plan.withdrawn;
 }
 
 /** One action for each visit, so that a store which has been deleted meanwhile holds up no other. */
@@ -26,11 +27,13 @@ export function giveVerdict(visit: Judged, answer: Answer, newId: NewId): Change
   return { action: { verb: 'add', table: 'verdicts', rowId: row.id }, changes: [added('verdicts', row)] };
 }
 
-/** The row as it will be once the server knows of this device's `verdicts`. */
-export function withVerdicts(row: ReviewRow, verdicts: readonly Verdict[]): ReviewRow {
-  const { visit, state, plan } = row;
-  const verdict = visit && verdictOn(visit.id, [...verdicts, ...(visit.verdict ? [visit.verdict] : [])]);
-  if (!visit || !verdict || verdict.id === visit.verdict?.id) return row;
-  const decidesState = !plan || state === 'done' || state === visit.verdict?.verdict;
-  return { ...row, visit: { ...visit, verdict }, state: decidesState ? verdict.verdict : state };
+/** The row as it will be once the server knows of this device's `verdicts`, by the ids of their visits. */
+export function withVerdicts(row: ReviewRow, verdicts: ReadonlyMap<string, Verdict[]>): ReviewRow {
+  const { visit, state } = row;
+  if (!visit) return row;
+  const verdict = verdictOn(visit.id, [...(verdicts.get(visit.id) ?? []), ...(visit.verdict ? [visit.verdict] : [])]);
+  const alsoAwaiting = row.alsoAwaiting?.filter((id) => !verdicts.has(id));
+  if (verdict?.id === visit.verdict?.id && alsoAwaiting?.length === row.alsoAwaiting?.length) return row;
+  const decidesState = state === 'done' || state === 'checked' || state === visit.verdict?.verdict;
+  return { ...row, visit: { ...visit, verdict }, alsoAwaiting, state: (decidesState && verdict?.verdict) || state };
 }

@@ -22,6 +22,6 @@ export function useReviewDetail(address: DetailAddress): Report<DetailReply> & {
   // Losing the signal takes neither the visit nor a half-typed note off the screen.
   const data = report.trouble && fetched ? fetched : report.data;
   const { visit, verdict } = data?.detail ?? {};
-  const own = useVerdictsOn(visit ? [visit.id] : []);
+  const own = useVerdictsOn(visit ? [visit.id] : []).get(visit?.id ?? '') ?? [];
   return { ...report, data, verdict: verdictOn(visit?.id, verdict ? [...own, verdict] : own) };
 }

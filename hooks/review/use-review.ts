@@ -2,10 +2,10 @@ import { t } from 'i18next';
 import { useState } from 'react';
 
 import {
-  MOST_REVIEW_ROWS,
   REVIEW_PAGE,
   visitsSheet,
   withVerdicts,
+  type AwaitingRow,
   type ReviewQuery,
   type ReviewReply,
   type ReviewRow,
@@ -15,8 +15,8 @@ import type { SheetMaker } from '@/hooks/exporting/use-sheet-export';
 import { useToday } from '@/hooks/publishing/use-today';
 import { useWorkspace } from '@/hooks/session/use-workspace';
 import { selectRows } from '@/services/database/rows.queries';
-import { selectHeldReview } from '@/services/review/held-review.queries';
-import { fetchExport, fetchReview } from '@/services/review/review-api.service';
+import { selectHeldAwaiting, selectHeldReview, selectVerdictsOn } from '@/services/review/held-review.queries';
+import { fetchAwaiting, fetchExport, fetchReview } from '@/services/review/review-api.service';
 
 import { useReport, type Report } from './use-report';
 import { useVerdictsOn } from './use-verdicts';
@@ -28,6 +28,7 @@ const FIRST: Omit<ReviewQuery, 'today'> = {
   search: '',
   sort: 'state',
   order: 'ascending',
+  offset: 0,
   limit: REVIEW_PAGE,
 };
 
@@ -40,10 +41,14 @@ export interface Review extends Report<ReviewReply> {
   rows: ReviewRow[];
   /** How many pass the filter, loaded or not. */
   total: number;
+  /** Whether there is nothing to filter or export, as far as is known yet. */
+  isBlank: boolean;
   filter: (patch: Partial<Pick<ReviewQuery, 'view' | 'search' | 'planId'>>) => void;
   /** Choosing the same again turns the order round. */
   sortBy: (sort: ReviewSort) => void;
   loadMore: () => void;
+  /** Of all rows that pass the filter, loaded or not. */
+  listAwaiting: () => Promise<AwaitingRow[]>;
   makeSheet: SheetMaker;
 }
 
@@ -53,7 +58,9 @@ export function useReview(): Review {
   const query = { ...chosen, today: useToday() };
   const report = useReport(SOURCES, query);
   const loaded = report.data?.rows ?? [];
-  const verdicts = useVerdictsOn(loaded.flatMap(({ visit }) => visit?.id ?? []));
+  const verdicts = useVerdictsOn(
+    loaded.flatMap(({ visit, alsoAwaiting = [] }) => (visit ? [visit.id, ...alsoAwaiting] : [])),
+  );
   const total = report.data?.counts[query.view] ?? 0;
   const change = (patch: Partial<ReviewQuery>): void =>
     setChosen((last) => ({ ...last, limit: REVIEW_PAGE, ...patch }));
@@ -62,6 +69,10 @@ export function useReview(): Review {
     ...report,
     query,
     total,
+    isBlank:
+      !query.search &&
+      !query.planId &&
+      (report.data ? !report.loading && report.data.counts.all === 0 : query.view === 'all'),
     rows: loaded.map((row) => withVerdicts(row, verdicts)),
     filter: change,
     sortBy(sort) {
@@ -69,7 +80,19 @@ export function useReview(): Review {
       change({ sort, order: isRising ? 'ascending' : 'descending' });
     },
     loadMore() {
-      if (!report.loading && total > query.limit) change({ limit: Math.min(query.limit * 2, MOST_REVIEW_ROWS) });
+      if (!report.loading && total > query.limit) change({ limit: query.limit * 2 });
+    },
+    async listAwaiting() {
+      const rows = await (report.trouble
+        ? database.read((sql) => selectHeldAwaiting(sql, query))
+        : fetchAwaiting(http, query));
+      const answered = await database.read((sql) =>
+        selectVerdictsOn(
+          sql,
+          rows.flatMap(({ visitIds }) => visitIds),
+        ),
+      );
+      return rows.map((row) => ({ ...row, visitIds: row.visitIds.filter((id) => !answered.has(id)) }));
     },
     async makeSheet(pace) {
       // The file is to hold this device's answers, as the list does.

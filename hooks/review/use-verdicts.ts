@@ -4,8 +4,10 @@ import { useLocalQuery } from '@/hooks/data/use-local-query';
 import { useWorkspace } from '@/hooks/session/use-workspace';
 import { selectVerdictsOn } from '@/services/review/held-review.queries';
 
-export function useVerdictsOn(visitIds: string[]): Verdict[] {
-  return useLocalQuery(selectVerdictsOn, [visitIds], ['verdicts']).data ?? [];
+const NONE = new Map<string, Verdict[]>();
+
+export function useVerdictsOn(visitIds: string[]): ReadonlyMap<string, Verdict[]> {
+  return useLocalQuery(selectVerdictsOn, [visitIds], ['verdicts']).data ?? NONE;
 }
 
 /** Queues one answer to any number of visits. It needs neither their stores on the device nor a connection. */

@@ -10,7 +10,7 @@ export const history = {
   you: 'You',
   someone: 'Unknown user',
   commandLine: 'Command line',
-  waiting: 'Waiting to sync',
+  waiting: 'Pending',
   added: 'Added',
   removed: 'Deleted',
   fromTo: '{{field}}: {{from}} → {{to}}',

@@ -29,7 +29,7 @@ export const visits = {
     note: 'Note',
     photo: 'Photo',
   },
-  noteKept: 'Note kept',
+  noteKept: 'Note saved',
 
   differences: 'Differences',
   differencesHint: 'From the published plan',

@@ -24,3 +24,8 @@ export const REVIEW_TABLES: string[] = [
     workspace_id text not null, store_id text not null, version text not null, body text not null,
     primary key (workspace_id, store_id))`,
 ];
+
+/** A migration for a release that sums up the same facts in another way. */
+export const RENEW_STORE_REVIEWS = `
+  insert into review_stale (workspace_id, store_id, table_name, id)
+  select workspace_id, store_id, 'stores', store_id from review_stores where true on conflict do nothing`;

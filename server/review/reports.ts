@@ -3,7 +3,8 @@ import { setImmediate as nextTurn } from 'node:timers/promises';
 import { compareText } from '@/domain/layout';
 import {
   readDetail,
-  rowsMatching,
+  rowOf,
+  summariesMatching,
   whatDiffers,
   type DetailQuery,
   type ExportPage,
@@ -16,6 +17,7 @@ import { inPiecesOf } from '@/domain/sheets/pace';
 import { differencesOf } from '@/domain/visits';
 import { rowById, rowsById, type WorkspaceStorage } from '@/server/storage/rows';
 
+import { readAsFound } from './as-found';
 import { findingsOf, readStoreFacts } from './facts';
 import { readShelves } from './shelves';
 
@@ -27,7 +29,7 @@ export async function exportRowsOf(
   review: StoreReview,
   filter: ReviewFilter,
 ): Promise<ExportRow[]> {
-  const rows = rowsMatching(review, filter);
+  const rows = summariesMatching(review, filter).map((summary) => rowOf(review.store, summary, filter.today));
   const visitIds = rows.flatMap(({ visit, differences }) => (visit && differences ? visit.id : []));
   const texts = new Map<string | undefined, string>();
   for (const ids of inPiecesOf(VISITS_PER_READ, visitIds)) {
@@ -62,5 +64,6 @@ export async function detailOf(workspace: WorkspaceStorage, query: DetailQuery):
     findings: ({ id }) => findingsOf(workspace, [id]),
     layout: async (id) => (await rowById(workspace, 'publishedLayouts', id))?.layout ?? null,
     shelf: async (id) => (await readShelves(workspace, [id]))[0] ?? null,
+    asFound: (visit, now) => readAsFound(workspace, visit, now),
   });
 }

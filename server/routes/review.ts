@@ -3,8 +3,16 @@ import { setImmediate as nextTurn } from 'node:timers/promises';
 
 import type { FastifyInstance } from 'fastify';
 
-import { detailQuery, exportQuery, reviewPage, reviewQuery, type ExportPage } from '@/domain/review';
-import type { DetailReply, ReviewReply } from '@/domain/review/replies';
+import {
+  awaitingRows,
+  detailQuery,
+  exportQuery,
+  reviewFilter,
+  reviewPage,
+  reviewQuery,
+  type ExportPage,
+} from '@/domain/review';
+import type { AwaitingReply, DetailReply, ReviewReply } from '@/domain/review/replies';
 import { parseInput, RequestRefusal } from '@/server/request-refusal';
 import { catchUp } from '@/server/review/catch-up';
 import { detailOf, exportPage } from '@/server/review/reports';
@@ -47,6 +55,12 @@ export function reviewRoutes(app: FastifyInstance): void {
     const isCurrent = await catchUp(workspace, CATCH_UP_MS.screen);
     const page = await reviewPage(await keeperOf(workspace).reviews(), wanted, () => nextTurn());
     return { ...page, isCurrent };
+  });
+
+  app.get('/reports/review/awaiting', MANAGERS_ONLY, async ({ workspace, query }): Promise<AwaitingReply> => {
+    const filter = parseInput(reviewFilter, query);
+    const isCurrent = await catchUp(workspace, CATCH_UP_MS.screen);
+    return { rows: awaitingRows(await keeperOf(workspace).reviews(), filter), isCurrent };
   });
 
   app.get('/reports/review/detail', MANAGERS_ONLY, async ({ workspace, query }): Promise<DetailReply> => {

@@ -1,7 +1,8 @@
 import { Migrator, sql, type Kysely, type Migration } from 'kysely';
 
 import { HISTORY_TABLES } from '@/server/history/migration';
-import { REVIEW_TABLES } from '@/server/review/migration';
+import { FILE_DIGESTS } from '@/server/media/migration';
+import { RENEW_STORE_REVIEWS, REVIEW_TABLES } from '@/server/review/migration';
 
 import type { Schema } from './schema';
 
@@ -57,6 +58,7 @@ const MIGRATIONS: Record<string, Migration> = {
   ),
   '003-history': statements(...HISTORY_TABLES),
   '004-review': statements(...REVIEW_TABLES),
+  '005-digests-and-unanswered-visits': statements(FILE_DIGESTS, RENEW_STORE_REVIEWS),
 };
 
 export async function migrate(db: Kysely<Schema>): Promise<void> {

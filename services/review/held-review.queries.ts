@@ -1,10 +1,14 @@
+import { groupBy } from '@/domain/group-by';
 import {
+  awaitingRows,
   readDetail,
   reviewOfStore,
   reviewPage,
   shelfOf,
   visitFacts,
+  type AwaitingRow,
   type DetailQuery,
+  type ReviewFilter,
   type DetailReply,
   type ReviewQuery,
   type ReviewReply,
@@ -42,12 +46,20 @@ async function selectStoreFacts(sql: Sql, storeId: string): Promise<StoreFacts> 
   };
 }
 
-/** The review of the stores that this device keeps. */
-export async function selectHeldReview(sql: Sql, query: ReviewQuery): Promise<ReviewReply> {
+async function selectKeptReviews(sql: Sql): Promise<StoreReview[]> {
   const reviews: StoreReview[] = [];
   for (const store of await selectRows(sql, 'stores', `WHERE deleted = 0 AND ${KEPT}`))
     reviews.push(reviewOfStore(store, await selectStoreFacts(sql, store.id)));
-  return { ...(await reviewPage(reviews, query, unpaced)), isCurrent: true };
+  return reviews;
+}
+
+/** The review of the stores that this device keeps. */
+export async function selectHeldReview(sql: Sql, query: ReviewQuery): Promise<ReviewReply> {
+  return { ...(await reviewPage(await selectKeptReviews(sql), query, unpaced)), isCurrent: true };
+}
+
+export async function selectHeldAwaiting(sql: Sql, filter: ReviewFilter): Promise<AwaitingRow[]> {
+  return awaitingRows(await selectKeptReviews(sql), filter);
 }
 
 async function selectShelf(sql: Sql, id: string): Promise<Shelf | null> {
@@ -73,12 +85,13 @@ export async function selectHeldDetail(sql: Sql, query: DetailQuery): Promise<De
     findings: () => Promise.resolve(null),
     layout: async (id) => (await findRow(sql, 'publishedLayouts', id))?.layout ?? null,
     shelf: (id) => selectShelf(sql, id),
+    asFound: () => Promise.resolve(null),
   });
   return { detail, isCurrent: true };
 }
 
-/** Those that this device knows of, sent or not. */
-export function selectVerdictsOn(sql: Sql, visitIds: string[]): Promise<Verdict[]> {
+/** By visit, those that this device knows of, sent or not. */
+export async function selectVerdictsOn(sql: Sql, visitIds: string[]): Promise<Map<string, Verdict[]>> {
   const onVisits = `WHERE deleted = 0 AND doc ->> 'visitId' IN (SELECT value FROM json_each(?))`;
-  return selectRows(sql, 'verdicts', onVisits, [JSON.stringify(visitIds)]);
+  return groupBy(await selectRows(sql, 'verdicts', onVisits, [JSON.stringify(visitIds)]), ({ visitId }) => visitId);
 }

@@ -33,8 +33,8 @@ test('the analysis follows offline edits, and the history says who changed an it
   await open('History');
   await eventually(async () =>
     expect((await texts('history-entry')).slice(0, 2)).toEqual([
-      expect.stringMatching(/ASegment 1, shelf 1, 1st from leftWaiting to sync · You/),
-      expect.stringMatching(/BSegment 1, shelf 1, 2nd from leftWaiting to sync · You/),
+      expect.stringMatching(/ASegment 1, shelf 1, 1st from leftPending · You/),
+      expect.stringMatching(/BSegment 1, shelf 1, 2nd from leftPending · You/),
     ]),
   );
   await context.setOffline(false);
