@@ -191,11 +191,15 @@ export function revealing(from: View, place: Place, viewport: Viewport): View {
     : near;
 }
 
-/** Zooms in until `place` can be read: its shelf fills the width, within `READABLE`. It never zooms out. */
-export function closeTo(from: View, place: Place, viewport: Viewport): View {
+/**
+ * Zooms in until `place` can be read: its shelf fills the width, within `READABLE`. It never zooms out, and leaves
+ * no more room around `extent` than it must.
+ */
+export function closeTo(from: View, place: Place, extent: Box, viewport: Viewport): View {
   const filling = roomIn(viewport).width / (place.fixture ?? place.segment).width / POINTS_PER_STEP;
   const zoom = clamp(filling, READABLE.least, READABLE.most);
-  return revealing(from.zoom < READABLE.least ? centredOn(boxInPlan(place), viewport, zoom) : from, place, viewport);
+  const zoomed = pannedTo(centredOn(boxInPlan(place), viewport, zoom), extent, viewport);
+  return revealing(from.zoom < READABLE.least ? zoomed : from, place, viewport);
 }
 
 /** Where a zoom button leads, or null at the end of the range. */

@@ -143,7 +143,7 @@ export function useCamera(firstPlan: Plan, viewport: Viewport, isDragging: boole
     const place = plan && item && findItem(plan, item);
     if (!place) return;
     const whole = fitted(extent(), viewport);
-    if (item.isClose) glideTo(closeTo(current(), place, viewport));
+    if (item.isClose) glideTo(closeTo(current(), place, extent(), viewport));
     else if (showsAll.current && (whole.zoom >= MIN_ZOOM || !place.fixture)) glideTo(whole, true);
     else glideTo(revealing(current(), place, viewport));
   });

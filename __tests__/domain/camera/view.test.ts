@@ -1,5 +1,6 @@
 import { after, newId, stocked } from '@/__tests__/support/plans';
 import {
+  closeTo,
   extentOf,
   fitted,
   MAX_ZOOM,
@@ -86,4 +87,11 @@ describe('a drag near the edge of the screen', () => {
   test('does not pan while it leads away from the edge where it began', () => {
     expect(panned({ x: 20 }, 20, { ...middle, x: 5 })).toEqual(view);
   });
+});
+
+test('going close to the first product leaves no empty half of the screen at its left', () => {
+  const { plan, a } = stocked('10x1@0');
+  const place = findPosition(plan, a);
+  const view = closeTo({ x: 0, y: 0, zoom: MIN_ZOOM }, place, extentOf(plan), PHONE);
+  expect([view.zoom, view.x, shows(view, boxInPlan(place))]).toEqual([1, 30, true]);
 });
