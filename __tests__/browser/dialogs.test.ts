@@ -61,7 +61,8 @@ test('a double tap that closes a sheet does not reach the + behind it, and quick
 
 test('a double tap opens a sheet and leaves it open, and one on Delete does not answer its question', async () => {
   const page = await openAt('/stores');
-  await doubleTap(page, button(page, `Edit ${store.name}`), () => page.getByRole('dialog').waitFor());
+  await doubleTap(page, button(page, `Actions for ${store.name}`), () => page.getByRole('dialog').waitFor());
+  await doubleTap(page, button(page, 'Edit store'), () => page.getByLabel('City').waitFor());
   await doubleTap(page, button(page, 'Delete store'), () => page.getByRole('alertdialog').waitFor());
   await button(page.getByRole('alertdialog'), 'Cancel').tap();
   await button(page, 'Close').tap();

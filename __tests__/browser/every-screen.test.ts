@@ -1,6 +1,6 @@
 import type { Page } from 'playwright-core';
 
-import { button, eventually, seriousAxeViolations, setUpBrowser, shown } from '../support/browser';
+import { button, eventually, seriousAxeViolations, setUpBrowser, shown, SMALL_PHONE } from '../support/browser';
 import { seedAndOpen } from '../support/editor';
 import { everyFixture } from '../support/every-fixture';
 import { restingBox } from '../support/touch';
@@ -8,7 +8,6 @@ import { restingBox } from '../support/touch';
 const app = setUpBrowser();
 
 const LONG_NAME = 'Crème Brûlée Żółć Ñandú '.padEnd(80, 'W');
-const SMALL_PHONE = { width: 320, height: 568 };
 
 /** The controls to tap from a route, by the start of their names. Each tap shows a screen, a sheet or a question. */
 const TOURS = {
@@ -31,7 +30,8 @@ const TOURS = {
     ],
   ].flat(),
   tabs: [
-    ['Back', 'Add planogram', 'Close', 'Actions for', 'Duplicate', 'Close', 'Back', 'Edit North', 'Close', 'Sync'],
+    ['Back', 'Add planogram', 'Close', 'Actions for', 'Duplicate', 'Close', 'Back'],
+    ['Actions for North', 'Edit store', 'Close', 'Sync'],
     ['Products', 'Crème fraîche 1', 'Delete product', 'Close', 'Close', 'Import', 'Back'],
     ['Account', 'Change password', 'Close', 'Team', 'Add user', 'Single store', 'Close', 'Close', 'boss@'],
   ].flat(),

@@ -12,7 +12,7 @@ import {
   signIn,
   TABLET,
 } from '@/__tests__/support/browser';
-import { aStockedShelf, aStore } from '@/__tests__/support/rows';
+import { aPlanogram, aProduct, aStockedShelf, aStore } from '@/__tests__/support/rows';
 
 const app = setUpBrowser();
 
@@ -33,7 +33,8 @@ test('a store edited offline survives a reload and a sign-out, then syncs', asyn
   const { page, user } = await app.openDevice();
   await appIsCached(page);
   await goOffline(page);
-  await button(page, 'Edit North 12').tap();
+  await button(page, 'Actions for North 12').tap();
+  await button(page, 'Edit store').tap();
   await page.getByLabel('Code').fill('s1');
   await button(page, 'Save').tap();
   await page.getByText('South already has this code').waitFor();
@@ -108,4 +109,23 @@ test('single-store mode shows the pinned store, and a search switches it offline
   await page.reload();
   await shown(page.getByText('South')).waitFor();
   expect(await page.getByText('North 12').count()).toBe(0);
+});
+
+test('a new workspace leads its manager from the first store to the products and to the first planogram', async () => {
+  const store = aStore();
+  await app.server.seed({ stores: [store] });
+  const { page } = await app.openDevice();
+  const step = page.getByTestId('next-step');
+  await step.getByText('Next: the products').tap();
+  await page.getByText('No products yet').waitFor();
+
+  await app.server.seed({ products: [aProduct()] });
+  await page.getByRole('tab', { name: 'Stores' }).tap();
+  await step.getByText('Next: the first planogram').tap();
+  await page.getByText('No planograms yet').waitFor();
+
+  await app.server.seed({ planograms: [aPlanogram({ storeId: store.id })] });
+  await button(page, 'Back').tap();
+  await page.getByText('1 planogram').waitFor();
+  await step.waitFor({ state: 'detached' });
 });

@@ -25,7 +25,8 @@ function layers() {
 
 async function openStoreForm() {
   await phone.open('/stores');
-  await press(`Edit ${store.name}`);
+  await press(`Actions for ${store.name}`);
+  await press('Edit store');
   return screen.findByLabelText('Name');
 }
 

@@ -7,6 +7,7 @@ import { PASSWORD, startTestServer, type TestServer, type TestUser } from './ser
 
 export { eventually } from './server';
 
+export const SMALL_PHONE = { width: 320, height: 568 };
 export const PHONE = { width: 390, height: 844 };
 export const TABLET = { width: 1180, height: 820 };
 

@@ -18,9 +18,8 @@ export interface StoreCardProps {
   listed: ListedStore;
   isPinned: boolean;
   onOpen: () => void;
-  /** For managers. */
-  onEdit?: () => void;
-  onMore: () => void;
+  /** Not given where the menu would be empty. */
+  onMore?: () => void;
 }
 
 export function StoreTags({ listed, isPinned }: StoreCardProps): ReactElement {
@@ -33,14 +32,11 @@ export function StoreTags({ listed, isPinned }: StoreCardProps): ReactElement {
   );
 }
 
-export function StoreButtons({ listed, isPinned, onEdit, onMore }: StoreCardProps): ReactElement {
+export function StoreMenuButton({ listed, onMore }: StoreCardProps): ReactElement | null {
   const { t } = useTranslation();
-  const { name } = listed.store;
+  if (!onMore) return null;
   return (
-    <>
-      {onEdit && <IconButton icon="edit-2" label={t('stores.editNamed', { name })} onPress={onEdit} />}
-      {!isPinned && <IconButton icon="more-vertical" label={t('common.moreActions', { name })} onPress={onMore} />}
-    </>
+    <IconButton icon="more-vertical" label={t('common.moreActions', { name: listed.store.name })} onPress={onMore} />
   );
 }
 
@@ -53,7 +49,7 @@ export function StoreCard(props: StoreCardProps): ReactElement {
       title={store.name}
       subtitle={[store.code, store.city].filter(Boolean).join(' · ')}
       onPress={props.onOpen}
-      trailing={<StoreButtons {...props} />}
+      trailing={props.onMore && <StoreMenuButton {...props} />}
     >
       <Tag label={t('stores.planograms', { count: planogramCount })} />
       <StoreTags {...props} />

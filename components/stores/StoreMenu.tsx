@@ -8,7 +8,16 @@ import { useStoreKeeping } from '@/hooks/stores/use-kept-store';
 import { useHoldings } from '@/hooks/sync/use-holdings';
 import { showFailure, showToast } from '@/hooks/ui/use-shown-toast';
 
-export function StoreMenu({ store: { id, name }, onClose }: { store: Store; onClose: () => void }): ReactElement {
+interface StoreMenuProps {
+  store: Store;
+  /** A pinned store always stays on the device. */
+  isPinned: boolean;
+  /** For managers. */
+  onEdit?: () => void;
+  onClose: () => void;
+}
+
+export function StoreMenu({ store: { id, name }, isPinned, onEdit, onClose }: StoreMenuProps): ReactElement {
   const { t } = useTranslation();
   const keeping = useStoreKeeping();
   const isKept = useHoldings(({ stores }) => stores.has(id));
@@ -26,9 +35,11 @@ export function StoreMenu({ store: { id, name }, onClose }: { store: Store; onCl
   return (
     <Sheet title={name} onClose={onClose}>
       <View>
-        {isKept ? (
+        {onEdit && <MenuRow icon="edit-2" label={t('stores.edit')} onPress={onEdit} />}
+        {!isPinned && isKept && (
           <MenuRow icon="cloud-off" label={t('keeping.remove')} hint={t('keeping.removeHint')} onPress={remove} />
-        ) : (
+        )}
+        {!isPinned && !isKept && (
           <MenuRow icon="download-cloud" label={t('keeping.keep')} hint={t('keeping.keepHint')} onPress={keep} />
         )}
       </View>

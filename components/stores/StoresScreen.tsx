@@ -15,7 +15,7 @@ import {
   SearchBar,
 } from '@/components/ui';
 import { WideScreen } from '@/components/ui/WideScreen';
-import { mayEdit, type Store } from '@/domain/rows';
+import { mayEdit } from '@/domain/rows';
 import { useCurrentUser } from '@/hooks/session/use-workspace';
 import { usePinnedStore } from '@/hooks/stores/use-pinned-store';
 import { useStores, type ListedStore } from '@/hooks/stores/use-stores';
@@ -23,6 +23,7 @@ import { useHoldings } from '@/hooks/sync/use-holdings';
 import { useSyncNow } from '@/hooks/sync/use-sync-state';
 import { useIsDesktop } from '@/hooks/ui/use-is-desktop';
 
+import { NextStep } from './NextStep';
 import { StoreCard, type StoreCardProps } from './StoreCard';
 import { StoreFormSheet } from './StoreFormSheet';
 import { StoreMenu } from './StoreMenu';
@@ -34,7 +35,7 @@ export function StoresScreen(): ReactElement {
   // Choosing a store in single-store mode ends the search, with a fresh search bar.
   const [switches, setSwitches] = useState(0);
   const [editing, setEditing] = useState<{ listed?: ListedStore } | null>(null);
-  const [menuFor, setMenuFor] = useState<Store | null>(null);
+  const [menuFor, setMenuFor] = useState<ListedStore | null>(null);
   const { data, error, reload } = useStores(typed);
   const { pinnedId, pin } = usePinnedStore();
   const isManager = mayEdit(useCurrentUser(), 'stores');
@@ -51,6 +52,11 @@ export function StoresScreen(): ReactElement {
       setSwitches(switches + 1);
     }
     router.push(`/stores/${storeId}`);
+  }
+
+  function edit(listed: ListedStore): void {
+    setMenuFor(null);
+    setEditing({ listed });
   }
 
   const managerButtons = (
@@ -89,10 +95,11 @@ export function StoresScreen(): ReactElement {
     listed,
     isPinned: listed.store.id === pinnedId,
     onOpen: () => open(listed.store.id),
-    onEdit: isManager ? () => setEditing({ listed }) : undefined,
-    onMore: () => setMenuFor(listed.store),
+    onMore: isManager || listed.store.id !== pinnedId ? () => setMenuFor(listed) : undefined,
   }));
   const mayAdd = isManager && (stores.length > 0 || query !== '');
+  const [first] = rows;
+  const isSettingUp = isManager && !query && data?.every(({ planogramCount }) => planogramCount === 0);
 
   return (
     <WideScreen title={t(pinnedId ? 'stores.mine' : 'navigation.stores')} actions={<SyncBadge />}>
@@ -102,6 +109,7 @@ export function StoresScreen(): ReactElement {
         </View>
         {mayAdd && isDesktop && managerButtons}
       </View>
+      {isSettingUp && first && <NextStep onOpenStore={first.onOpen} />}
       {isDesktop ? (
         <StoresTable stores={rows} empty={renderEmpty()} />
       ) : (
@@ -114,7 +122,14 @@ export function StoresScreen(): ReactElement {
         />
       )}
       {mayAdd && !isDesktop && <FloatingButton label={t('stores.add')} onPress={() => setEditing({})} />}
-      {menuFor && <StoreMenu store={menuFor} onClose={() => setMenuFor(null)} />}
+      {menuFor && (
+        <StoreMenu
+          store={menuFor.store}
+          isPinned={menuFor.store.id === pinnedId}
+          onEdit={isManager ? () => edit(menuFor) : undefined}
+          onClose={() => setMenuFor(null)}
+        />
+      )}
       {editing && <StoreFormSheet listed={editing.listed} onClose={() => setEditing(null)} />}
     </WideScreen>
   );

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Table, type Column } from '@/components/ui/Table';
 import type { ListedStore } from '@/hooks/stores/use-stores';
 
-import { StoreButtons, StoreTags, type StoreCardProps } from './StoreCard';
+import { StoreMenuButton, StoreTags, type StoreCardProps } from './StoreCard';
 
 interface StoresTableProps {
   stores: StoreCardProps[];
@@ -16,12 +16,12 @@ export function StoresTable({ stores, empty }: StoresTableProps): ReactElement {
   const field = (name: keyof Pick<ListedStore['store'], 'name' | 'code' | 'city'>) => (row: StoreCardProps) =>
     row.listed.store[name];
   const columns: Column<StoreCardProps>[] = [
-    { title: t('navigation.columns.store'), width: { share: 3 }, opens: true, cell: field('name') },
-    { title: t('navigation.columns.code'), width: { share: 1 }, cell: field('code') },
+    { title: t('navigation.columns.store'), width: { share: 4 }, opens: true, cell: field('name') },
+    { title: t('navigation.columns.code'), width: { share: 1.5 }, cell: field('code') },
     { title: t('navigation.columns.city'), width: { share: 2 }, cell: field('city') },
     { title: t('navigation.columns.planograms'), width: 100, cell: ({ listed }) => listed.planogramCount },
-    { title: t('navigation.columns.offline'), width: 250, cell: (row) => <StoreTags {...row} /> },
-    { title: t('navigation.columns.actions'), width: 88, atRight: true, cell: (row) => <StoreButtons {...row} /> },
+    { title: t('navigation.columns.offline'), width: 220, cell: (row) => <StoreTags {...row} /> },
+    { title: t('navigation.columns.actions'), width: 56, atRight: true, cell: (row) => <StoreMenuButton {...row} /> },
   ];
   return (
     <Table
