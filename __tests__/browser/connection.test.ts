@@ -63,7 +63,7 @@ test('nothing moves or is covered when the connection changes, and Back from Syn
 
   for (const leave of [() => button(page, 'Back').tap(), () => page.goBack()]) {
     await openStatus(page);
-    await page.getByText('Nothing is waiting').waitFor();
+    await page.getByText('Nothing is pending').waitFor();
     await expectStillWhileOffline(page);
     await openStatus(page);
     await leave();
@@ -198,7 +198,7 @@ test('a planogram can be edited while the catalogue is still to come, and a seco
   await page.getByRole('progressbar', { name: 'Download' }).waitFor();
 
   release();
-  await page.getByText('Up to date').waitFor();
+  await page.getByText('Everything is synced').waitFor();
   await button(page, 'Back').tap();
   await page.waitForURL(`/planograms/${planogram.id}`);
 

@@ -88,7 +88,7 @@ test('forty stores take eight steps, offline, and a store then resets from its t
 
   await app.server.seed({ positions: [{ ...position, facingsWide: 3 }] });
   await openPublish(page);
-  await page.getByText('1 change since number 1').waitFor();
+  await page.getByText('1 difference from number 1').waitFor();
   await page.getByRole('radio', { name: 'Same as last time (40)' }).tap();
   await button(page, 'Publish').tap();
   await goOnline(field);

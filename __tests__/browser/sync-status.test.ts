@@ -62,7 +62,7 @@ test.each([
 
   await button(conflict, choice).tap();
 
-  await mine.page.getByText('Nothing is waiting').waitFor();
+  await mine.page.getByText('Nothing is pending').waitFor();
   await badgeSays(mine.page, 'Synced');
   await serverHas('positions', a, { facingsWide });
   await theirs.says('facings-count', String(facingsWide));
@@ -86,7 +86,7 @@ test('a reload with no network keeps the queue, which is sent once the network i
 
   await goOnline(page);
 
-  await page.getByText('Up to date').waitFor();
+  await page.getByText('Everything is synced').waitFor();
   await serverHas('positions', a, { facingsWide: 3 });
 });
 

@@ -36,7 +36,7 @@ test('a manager adds a user, sets their store and role, resets their password an
   expect(await seriousAxeViolations(page)).toEqual([]);
 
   await page.getByLabel('E-mail', { exact: true }).fill('Ana@example.com');
-  await button(page, 'Single store: All stores').tap();
+  await button(page, 'Single store: Off').tap();
   await page.getByLabel('Search', { exact: true }).fill('b27');
   await page.getByRole('radio', { name: 'Branch 27 (B27)' }).tap();
   await button(page, 'Save').tap();

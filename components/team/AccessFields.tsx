@@ -24,7 +24,7 @@ export function AccessFields<Values extends Access>({ stores, ...form }: AccessF
   const storeIds = (!isManager && limit.value) || null;
   const isDeleted = storeId !== null && !stores.some(({ id }) => id === storeId);
   const storeChoices = [
-    { value: null, label: t(storeIds ? 'team.limit.all' : 'team.allStores') },
+    { value: null, label: t('team.noSingleStore') },
     ...(isDeleted ? [{ value: storeId, label: t('team.deletedStore') }] : []),
     ...stores
       .filter(({ id }) => id === storeId || mayUseStore({ storeIds }, id))

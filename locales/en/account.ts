@@ -4,7 +4,7 @@ export const account = {
   email: 'E-mail',
   notNow: 'Not now',
   password: 'Password',
-  renew: 'Your session has ended. Your edits are safe on this device.',
+  renew: 'Your session has ended. Your changes are safe on this device.',
   secondTab: 'Already open in another tab',
   secondTabHint: 'Only one tab can hold your data. Close the other one, then try again.',
   signIn: 'Sign in',
@@ -13,7 +13,7 @@ export const account = {
   storage: 'Your data could not be opened',
   tagline: 'Shelf plans that work without a signal',
   unsentTitle: 'Sign out with unsent work?',
-  unsent_one: '1 edit or file has not reached the server. It stays on this device until you sign in here again.',
+  unsent_one: '1 change or file has not reached the server. It stays on this device until you sign in here again.',
   unsent_other:
-    '{{count}} edits or files have not reached the server. They stay on this device until you sign in here again.',
+    '{{count}} changes or files have not reached the server. They stay on this device until you sign in here again.',
 } as const;

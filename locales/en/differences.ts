@@ -30,9 +30,9 @@ export const differences = {
   facings: { facingsWide: '{{count}} wide', facingsHigh: '{{count}} high', facingsDeep: '{{count}} deep' },
   faces: {
     front: 'front',
-    front90: 'front, lying down',
+    front90: 'front, turned 90°',
     side: 'side',
-    side90: 'side, lying down',
+    side90: 'side, turned 90°',
     top: 'top',
     top90: 'top, turned 90°',
   },

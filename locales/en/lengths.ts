@@ -5,7 +5,7 @@ export const lengths = {
   depthCm: 'Depth',
   size: '{{widthCm, amount}} × {{heightCm, amount}} × {{depthCm, length}}',
   setting: 'Units',
-  settingHint: 'For everyone in the workspace, on screens, PDFs and exports. No size changes.',
+  settingHint: 'For everyone in the workspace, on screens, PDFs and exports. Nothing is resized.',
   names: { cm: 'Centimetres', in: 'Inches' },
 } as const;
 

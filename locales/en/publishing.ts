@@ -1,10 +1,10 @@
 export const publishing = {
   changes: {
-    absent: 'Number {{number}} is not on this device, so the changes cannot be shown.',
-    all: 'Show all changes',
+    absent: 'Number {{number}} is not on this device, so the differences cannot be shown.',
+    all: 'Show all differences',
     none: 'The layout is the same as in number {{number}}.',
-    since_one: '{{count}} change since number {{number}}',
-    since_other: '{{count}} changes since number {{number}}',
+    since_one: '{{count}} difference from number {{number}}',
+    since_other: '{{count}} differences from number {{number}}',
   },
   due: {
     inPast: 'Choose today or a later day',

@@ -21,6 +21,7 @@ export const team = {
   roles: { field: 'Field merchandiser', manager: 'Manager' },
   roleHint: 'Managers also edit stores, products and the team.',
   singleStore: 'Single store',
+  noSingleStore: 'Off',
   allStores: 'All stores',
   limit: {
     label: 'May work in',
@@ -28,7 +29,6 @@ export const team = {
     count_one: '1 store',
     count_other: '{{count}} stores',
     none: 'No store',
-    all: 'All their stores',
     search: 'Search by name, code or city',
     chosen: 'Chosen stores',
     change: 'Change ({{stores}})',
