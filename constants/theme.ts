@@ -29,6 +29,7 @@ export const radii = { input: 14, card: 20, sheet: 24 } as const;
 
 /** Font size and line height. */
 export const typeScale = {
+  '2xs': [11, 14],
   xs: [12, 16],
   sm: [14, 20],
   base: [16, 22],
@@ -44,4 +45,4 @@ export const durations = { quick: 140, slide: 220, toast: 3000, toastWithAction:
 /** The margin above every header, where the strip about the connection appears. */
 export const STRIP_HEIGHT = 20;
 
-export const widths = { tablet: 700, sheet: 720, content: 840, rail: 80 } as const;
+export const widths = { narrow: 360, toast: 512, tablet: 700, sheet: 720, content: 840, rail: 80 } as const;

@@ -40,7 +40,8 @@ export function AccountScreen(): ReactElement {
         />
         <SignInAgain />
         <UnitsSetting />
-        <Panel>
+        <Panel className="gap-0 py-2">
+          <TeamMenuRows />
           {user.role === 'manager' && (
             <MenuRow
               icon="trash-2"
@@ -49,7 +50,6 @@ export function AccountScreen(): ReactElement {
               onPress={() => router.push('/deleted')}
             />
           )}
-          <TeamMenuRows />
           <MenuRow icon="log-out" label={t('account.signOut')} destructive onPress={leave} />
         </Panel>
       </ScreenBody>

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { timeText } from '@/components/sync-status/words';
-import { Copy, IconButton, ListCard, Tag } from '@/components/ui';
+import { Copy, IconButton, IconSquare, ListCard, Tag } from '@/components/ui';
 import { sizeText } from '@/hooks/attachments/file-texts';
 import type { ListedFile } from '@/hooks/attachments/use-attachments';
 import { useFileActions } from '@/hooks/attachments/use-file-actions';
@@ -35,7 +35,7 @@ export function FileCard({ file, where, leading }: FileCardProps): ReactElement 
     <>
       <ListCard
         testID={`attachment-${id}`}
-        leading={leading ?? ICONS[kind]}
+        leading={leading ?? <IconSquare name={ICONS[kind]} />}
         title={fileName}
         subtitle={facts}
         caption={author}

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { ScanButton } from '@/components/scanning/ScanButton';
 import { FieldRow, FormSize, FormText } from '@/components/ui';
@@ -13,20 +12,14 @@ export function ProductFields({ control }: { control: Control<ProductValues> }):
   return (
     <>
       <FormText control={control} name="name" label={t('catalogue.fields.name')} />
-      <FieldRow>
-        <FormText
-          inRow
-          control={control}
-          name="upc"
-          label={t('catalogue.fields.upc')}
-          hint={t('catalogue.upcHint')}
-          inputMode="numeric"
-        />
-        {/* Level with the field, under its label. */}
-        <View className="pt-[26px]">
-          <ScanButton onCode={upc.onChange} />
-        </View>
-      </FieldRow>
+      <FormText
+        control={control}
+        name="upc"
+        label={t('catalogue.fields.upc')}
+        hint={t('catalogue.upcHint')}
+        inputMode="numeric"
+        beside={<ScanButton onCode={upc.onChange} />}
+      />
       <FormText control={control} name="sku" label={t('catalogue.fields.sku')} autoCapitalize="none" />
       <FieldRow>
         <FormText inRow control={control} name="brand" label={t('catalogue.fields.brand')} />

@@ -5,16 +5,18 @@ import { View } from 'react-native';
 import { CameraAccessNotice } from '@/components/attachments/CameraAccessNotice';
 import { Button, Copy, IconButton, Notice } from '@/components/ui';
 import type { ImageDraft } from '@/hooks/catalogue/use-image-draft';
+import { useIsNarrow } from '@/hooks/ui/use-is-narrow';
 
 import { ImageSquare } from './ProductImage';
 
 export function ProductImageField({ draft }: { draft: ImageDraft }): ReactElement {
   const { t } = useTranslation();
   const { uri, hasImage, busy, problem, pick, remove } = draft;
+  const isNarrow = useIsNarrow();
   return (
     <View className="gap-2">
-      <View className="flex-row items-center gap-4">
-        <ImageSquare uri={uri} size={104} label={t('catalogue.image.label')} />
+      <View className="flex-row items-center gap-3">
+        <ImageSquare uri={uri} size={isNarrow ? 72 : 104} label={t('catalogue.image.label')} />
         <View className="flex-1 gap-2">
           <Button
             kind="tinted"

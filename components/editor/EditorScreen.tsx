@@ -11,6 +11,7 @@ import { editorState, openSheet, useEditor } from '@/hooks/editor/use-editor';
 import { useOpenPlanogram } from '@/hooks/editor/use-open-planogram';
 import { useStoreName } from '@/hooks/planograms/use-planograms';
 import { useGoBack } from '@/hooks/ui/use-go-back';
+import { useIsNarrow } from '@/hooks/ui/use-is-narrow';
 import { useOpenVisit } from '@/hooks/visits/use-open-visit';
 import { useVisit } from '@/hooks/visits/use-visit';
 
@@ -47,12 +48,14 @@ export function EditorScreen({ planogramId, itemId }: EditorScreenProps): ReactE
   const loadError = useEditor((state) => state.loadError);
   const goBack = useGoBack(planogram ? `/stores/${planogram.storeId}` : '/stores');
   const storeName = useStoreName(planogram?.storeId);
+  // The name then gets both lines.
+  const isNarrow = useIsNarrow();
   const size = planogram && t('editor.size', { width: planogram.widthCm, height: planogram.heightCm });
   return (
     <View className="flex-1 bg-card">
       <ScreenHeader
         title={planogram?.name ?? t('editor.title')}
-        subtitle={[storeName, planogram?.category, size].filter(Boolean).join(' · ')}
+        subtitle={isNarrow ? undefined : [storeName, planogram?.category, size].filter(Boolean).join(' · ')}
         onBack={goBack}
         actions={
           <>

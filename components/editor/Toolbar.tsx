@@ -29,10 +29,10 @@ function Tool({ icon, caption, label = caption, checked, lit = checked, onPress 
       onPress={onPress}
       className="min-h-14 min-w-11 max-w-24 grow items-center justify-center gap-0.5 rounded-input active:bg-fill"
     >
-      <View className={`h-7 w-11 items-center justify-center rounded-full ${lit ? 'bg-brand-tint' : 'bg-transparent'}`}>
+      <View className={`h-7 w-9 items-center justify-center rounded-full ${lit ? 'bg-brand-tint' : 'bg-transparent'}`}>
         <Icon name={icon} ink={ink} />
       </View>
-      <Copy variant="caption" ink={ink} numberOfLines={1} maxFontSizeMultiplier={1.15}>
+      <Copy variant="tiny" ink={ink} numberOfLines={1} maxFontSizeMultiplier={1.15}>
         {caption}
       </Copy>
     </Pressable>
@@ -46,7 +46,7 @@ export function Toolbar(): ReactElement {
   const showLabels = useViewSettings((settings) => settings.showLabels);
   const highlighting = useActiveRule() !== null;
   return (
-    <View className="flex-row justify-center border-t border-line bg-card px-1">
+    <View className="flex-row justify-center border-t border-line bg-card">
       <Tool
         icon="layout"
         caption={t('editor.tools.fixture')}

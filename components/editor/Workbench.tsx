@@ -11,6 +11,7 @@ import { useClipboard } from '@/hooks/editor/use-clipboard';
 import { useEditor } from '@/hooks/editor/use-editor';
 import { useShortcuts } from '@/hooks/editor/use-shortcuts';
 import { useUnits } from '@/hooks/settings/use-units';
+import { useIsShort } from '@/hooks/ui/use-is-short';
 
 import { Canvas } from './Canvas';
 import { Dock } from './dock/Dock';
@@ -20,13 +21,11 @@ import { Toolbar } from './Toolbar';
 
 const COLUMN = 340;
 const WIDE_FROM = 600;
-/** Any lower, and a few products, the selection's controls and the toolbar do not fit one above the other. */
-const TALL_FROM = 680;
 
 type PickerPlace = 'inColumn' | 'besideDrawing' | 'overDrawing';
 
-function pickerPlace(isWide: boolean, width: number, height: number): PickerPlace {
-  if (isWide && height >= TALL_FROM) return 'inColumn';
+function pickerPlace(isWide: boolean, isShort: boolean, width: number): PickerPlace {
+  if (isWide && !isShort) return 'inColumn';
   const room = isWide ? width - COLUMN : width;
   return room >= widths.tablet ? 'besideDrawing' : 'overDrawing';
 }
@@ -36,14 +35,15 @@ export function Workbench(): ReactElement {
   const { width, height } = useWindowDimensions();
   const { bottom } = useSafeAreaInsets();
   const isWide = width > height && width >= WIDE_FROM;
+  const isShort = useIsShort();
   // Under another screen the picker would take that screen's Back.
   const isFocused = useIsFocused();
-  const picker = useEditor((state) => state.isPicking) && isFocused ? pickerPlace(isWide, width, height) : null;
+  const picker = useEditor((state) => state.isPicking) && isFocused ? pickerPlace(isWide, isShort, width) : null;
   const isCovered = picker === 'overDrawing';
   const isMarking = useEditor(
     ({ isVisiting, step, selection }) => isVisiting && (step !== null || selection?.kind === 'position'),
   );
-  const hasToolbar = height >= TALL_FROM || !(isMarking || (isCovered && !isWide));
+  const hasToolbar = !isShort || !(isMarking || (isCovered && !isWide));
   // Texts that are made outside components are memoised, so what shows them is drawn anew in other units.
   const units = useUnits();
   const { copy, paste } = useClipboard();

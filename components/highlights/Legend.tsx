@@ -9,6 +9,7 @@ import { useActiveRule } from '@/hooks/editor/use-active-rule';
 import { useEditor } from '@/hooks/editor/use-editor';
 import { changeViewSettings } from '@/hooks/editor/use-view-settings';
 import { useRuleText } from '@/hooks/highlights/use-rule-text';
+import { useClearOfToast } from '@/hooks/ui/use-toast-place';
 
 import { Swatch } from './Swatch';
 
@@ -16,8 +17,9 @@ function RuleLegend({ rule }: { rule: HighlightRule }): ReactElement {
   const { t } = useTranslation();
   const condition = useRuleText(rule);
   const count = useEditor(({ plan }) => (plan ? matchCount(plan, rule) : 0));
+  const bar = useClearOfToast();
   return (
-    <View testID="legend" className="flex-row items-center gap-3 border-t border-line bg-card pl-4 pr-1">
+    <View ref={bar} testID="legend" className="flex-row items-center gap-3 border-t border-line bg-card pl-4 pr-1">
       <Swatch colour={rule.colour} />
       <View className="flex-1 py-1">
         <Copy variant="label" numberOfLines={1}>

@@ -56,7 +56,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
               >
                 <Icon name={icon} ink={ink} />
               </View>
-              <Copy variant="tag" ink={ink} numberOfLines={1}>
+              <Copy variant="tag" ink={ink} numberOfLines={1} maxFontSizeMultiplier={1.15}>
                 {t(`navigation.${title}`)}
               </Copy>
             </Pressable>

@@ -5,7 +5,7 @@ import { Tag, type IconName } from '@/components/ui';
 import type { Tone } from '@/constants/theme';
 import type { AssignmentState } from '@/domain/publishing';
 
-export const STATE_LOOKS: Record<AssignmentState, { tone: Tone; icon: IconName }> = {
+const STATE_LOOKS: Record<AssignmentState, { tone: Tone; icon: IconName }> = {
   due: { tone: 'brand', icon: 'calendar' },
   overdue: { tone: 'alert', icon: 'alert-circle' },
   started: { tone: 'brand', icon: 'play' },

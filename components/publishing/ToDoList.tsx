@@ -3,10 +3,10 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button, Copy, Icon, IconSquare, ListCard, SectionTitle } from '@/components/ui';
+import { Button, Copy, Icon, ListCard, SectionTitle } from '@/components/ui';
 import type { AssignmentState, Task } from '@/domain/publishing';
 
-import { STATE_LOOKS, StateTag } from './StateTag';
+import { StateTag } from './StateTag';
 import { dueText } from './words';
 
 /** The store's planograms stay within a short scroll. */
@@ -27,7 +27,7 @@ function TaskCard({ state, due, note, ...card }: TaskCardProps): ReactElement {
     <ListCard
       {...card}
       testID="task"
-      leading={<IconSquare name="clipboard" tone={STATE_LOOKS[state].tone} />}
+      leading="clipboard"
       below={
         note ? (
           <View className="flex-row gap-2 border-t border-line px-4 py-3">

@@ -13,6 +13,7 @@ const VARIANTS = {
   note: 'text-sm',
   tag: 'text-xs font-semibold',
   caption: 'text-xs',
+  tiny: 'text-2xs',
 } as const;
 
 export type Ink = Tone | 'plain' | 'inverse';

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Pressable, View, type ViewProps } from 'react-native';
 
+import { useIsNarrow } from '@/hooks/ui/use-is-narrow';
 import { oncePerTap } from '@/hooks/ui/use-tap-shield';
 
 import { Copy } from './Copy';
@@ -15,9 +16,9 @@ export function Panel({ className = '', ...rest }: ViewProps): ReactElement {
 interface ListCardProps {
   title: string;
   subtitle?: string;
-  /** One small line under the subtitle. */
+  /** Small print under the subtitle. */
   caption?: string | null;
-  /** An icon's name, or something to show in its place, such as a picture. */
+  /** An icon's name, which a narrow screen leaves out to make room for the words, or something that always shows. */
   leading: IconName | ReactElement;
   /** Tags under the subtitle. */
   children?: ReactNode;
@@ -43,11 +44,12 @@ export function ListCard({
   height,
   testID,
 }: ListCardProps): ReactElement {
+  const isNarrow = useIsNarrow();
   const lines = height ? 1 : 2;
   const layout = `flex-1 flex-row items-center gap-3 self-stretch py-3 pl-4 ${trailing ? 'pr-0' : 'pr-4'}`;
   const content = (
     <>
-      {typeof leading === 'string' ? <IconSquare name={leading} /> : leading}
+      {typeof leading === 'string' ? !isNarrow && <IconSquare name={leading} /> : leading}
       <View className="flex-1 gap-0.5">
         <Copy variant="strong" numberOfLines={lines}>
           {title}
@@ -58,7 +60,7 @@ export function ListCard({
           </Copy>
         ) : null}
         {caption ? (
-          <Copy variant="caption" ink="neutral" numberOfLines={1}>
+          <Copy variant="caption" ink="neutral" numberOfLines={lines}>
             {caption}
           </Copy>
         ) : null}

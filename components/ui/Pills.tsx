@@ -27,9 +27,9 @@ export function Pills<Value>({ label, choices, value, onChange }: PillsProps<Val
             role="radio"
             aria-checked={chosen}
             onPress={() => onChange(choice.value)}
-            className={`min-h-11 min-w-12 max-w-full items-center justify-center rounded-full border px-3 active:opacity-70 ${chosen ? 'border-brand bg-brand' : 'border-line bg-card'}`}
+            className={`min-h-11 min-w-12 max-w-full items-center justify-center rounded-sheet border px-3 py-1 active:opacity-70 ${chosen ? 'border-brand bg-brand' : 'border-line bg-card'}`}
           >
-            <Copy variant="label" ink={chosen ? 'inverse' : 'neutral'}>
+            <Copy variant="label" ink={chosen ? 'inverse' : 'neutral'} className="text-center">
               {choice.label}
             </Copy>
           </Pressable>

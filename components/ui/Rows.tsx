@@ -6,14 +6,14 @@ import { oncePerTap } from '@/hooks/ui/use-tap-shield';
 import { Copy } from './Copy';
 import { Icon, IconSquare, type IconName } from './Icon';
 
-/** A named value that cannot be edited. */
+/** A named value that cannot be edited. A long one goes under its name. */
 export function FactRow({ label, value }: { label: string; value: string }): ReactElement {
   return (
-    <View className="flex-row justify-between gap-4">
+    <View className="flex-row flex-wrap justify-between gap-x-4">
       <Copy variant="note" ink="neutral">
         {label}
       </Copy>
-      <Copy variant="label" className="flex-1 text-right">
+      <Copy variant="label" className="max-w-full">
         {value}
       </Copy>
     </View>

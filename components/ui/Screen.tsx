@@ -4,9 +4,14 @@ import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { STRIP_HEIGHT } from '@/constants/theme';
+import { useIsNarrow } from '@/hooks/ui/use-is-narrow';
+import { useClearOfToast } from '@/hooks/ui/use-toast-place';
 
 import { IconButton } from './Button';
 import { Copy } from './Copy';
+
+/** A header stays in view and shares its line with buttons, so larger text would only show fewer words. */
+const MOST_TEXT_SCALE = 1.3;
 
 interface ScreenHeaderProps {
   title: string;
@@ -18,18 +23,26 @@ interface ScreenHeaderProps {
 
 export function ScreenHeader({ title, subtitle, onBack, actions }: ScreenHeaderProps): ReactElement {
   const { t } = useTranslation();
+  const bar = useClearOfToast();
+  const smallTitle = useIsNarrow() ? 'strong' : 'heading';
   return (
     <View
+      ref={bar}
       className={`min-h-14 flex-row items-center gap-1 pr-4 ${onBack ? 'pl-1' : 'pl-4'}`}
       style={{ marginTop: STRIP_HEIGHT }}
     >
       {onBack && <IconButton icon="arrow-left" label={t('common.back')} onPress={onBack} />}
       <View className="flex-1">
-        <Copy role="heading" variant={onBack ? 'heading' : 'display'} numberOfLines={1}>
+        <Copy
+          role="heading"
+          variant={onBack ? smallTitle : 'display'}
+          numberOfLines={onBack && !subtitle ? 2 : 1}
+          maxFontSizeMultiplier={MOST_TEXT_SCALE}
+        >
           {title}
         </Copy>
         {subtitle ? (
-          <Copy variant="note" ink="neutral" numberOfLines={1}>
+          <Copy variant="note" ink="neutral" numberOfLines={1} maxFontSizeMultiplier={MOST_TEXT_SCALE}>
             {subtitle}
           </Copy>
         ) : null}

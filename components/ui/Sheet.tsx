@@ -6,10 +6,12 @@ import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colours, durations, radii, widths } from '@/constants/theme';
+import { useIsNarrow } from '@/hooks/ui/use-is-narrow';
 import { useIsTablet } from '@/hooks/ui/use-is-tablet';
 import { usePressOnLift } from '@/hooks/ui/use-press-on-lift';
 import { ask } from '@/hooks/ui/use-question';
 import { raiseShield } from '@/hooks/ui/use-tap-shield';
+import { placeToastAgain, useClearOfToast } from '@/hooks/ui/use-toast-place';
 
 import { IconButton } from './Button';
 import { Copy } from './Copy';
@@ -67,6 +69,7 @@ function SheetPanel({
   const insets = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
   const floats = useIsTablet();
+  const isNarrow = useIsNarrow();
   const paddingBottom = floats ? MARGIN : insets.bottom + 16;
   const topInset = insets.top + MARGIN;
   const bottomInset = floats ? insets.bottom + MARGIN : 0;
@@ -87,10 +90,11 @@ function SheetPanel({
   }
 
   const closeLift = usePressOnLift(close);
+  const bar = useClearOfToast();
   const header = (
-    <View className={`flex-row items-start gap-2 ${tall ? 'pb-3 pl-4 pr-2' : '-mr-2'}`}>
+    <View ref={bar} className={`flex-row items-start gap-2 ${tall ? 'pb-3 pl-4 pr-2' : '-mr-2'}`}>
       <View className="flex-1 pt-2">
-        <Copy role="heading" aria-level={2} variant="title" numberOfLines={2}>
+        <Copy role="heading" aria-level={2} variant={isNarrow ? 'heading' : 'title'} numberOfLines={2}>
           {title}
         </Copy>
         {subtitle ? (
@@ -118,6 +122,7 @@ function SheetPanel({
           enablePanDownToClose={!unsaved}
           enableContentPanningGesture={false}
           keyboardBlurBehavior="restore"
+          onChange={placeToastAgain}
           onClose={onClose}
           // Attached, its container scrolls in a browser when a field takes focus during the slide.
           detached

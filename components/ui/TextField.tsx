@@ -1,6 +1,6 @@
 import { useState, type ComponentProps, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View, type TextStyle } from 'react-native';
+import { useWindowDimensions, View, type TextStyle } from 'react-native';
 
 import { colours, typeScale } from '@/constants/theme';
 
@@ -23,6 +23,9 @@ const INPUT: TextStyle = {
 
 const SEVERAL_LINES: TextStyle = { minHeight: 92, paddingVertical: 12, textAlignVertical: 'top' };
 
+/** A label such as "Thickness (cm)" fits on one line. Fields that would be narrower go on to the next row. */
+const LEAST_WIDTH_IN_ROW = 106;
+
 interface LabelledProps {
   label: string;
   error?: string;
@@ -39,8 +42,9 @@ export function Labelled({
   children,
 }: LabelledProps & { children: ReactNode }): ReactElement {
   const note = error ?? hint;
+  const { fontScale } = useWindowDimensions();
   return (
-    <View className={`gap-1.5 ${inRow ? 'flex-1' : ''}`}>
+    <View className="gap-1.5" style={inRow && { flex: 1, minWidth: LEAST_WIDTH_IN_ROW * fontScale }}>
       <Copy variant="label" ink="neutral" aria-hidden>
         {label}
       </Copy>
@@ -55,28 +59,35 @@ export function Labelled({
 }
 
 export function FieldRow({ children }: { children: ReactNode }): ReactElement {
-  return <View className="flex-row items-start gap-3">{children}</View>;
+  return <View className="flex-row flex-wrap items-start gap-3">{children}</View>;
 }
 
-export type TextFieldProps = LabelledProps & Omit<ComponentProps<typeof Input>, 'style' | 'onFocus' | 'onBlur'>;
+export type TextFieldProps = LabelledProps &
+  Omit<ComponentProps<typeof Input>, 'style' | 'onFocus' | 'onBlur'> & {
+    /** A button at the field's right. */
+    beside?: ReactNode;
+  };
 
-export function TextField({ label, error, hint, inRow, ...rest }: TextFieldProps): ReactElement {
+export function TextField({ label, error, hint, inRow, beside, ...rest }: TextFieldProps): ReactElement {
   const [focused, setFocused] = useState(false);
   const enterKey = useEnterKey(rest);
   const border = error ? 'border-alert-solid' : focused ? 'border-brand' : 'border-line-firm';
   return (
     <Labelled label={label} error={error} hint={hint} inRow={inRow}>
-      <View className={`flex-row rounded-input border bg-page ${border}`}>
-        <Input
-          aria-label={label}
-          aria-invalid={Boolean(error)}
-          placeholderTextColor={colours.ink.faint}
-          style={[INPUT, { paddingHorizontal: 14 }, rest.multiline && SEVERAL_LINES]}
-          onFocus={() => setFocused(true)}
-          onBlur={() => setFocused(false)}
-          {...enterKey}
-          {...rest}
-        />
+      <View className="flex-row items-center gap-2">
+        <View className={`flex-1 flex-row rounded-input border bg-page ${border}`}>
+          <Input
+            aria-label={label}
+            aria-invalid={Boolean(error)}
+            placeholderTextColor={colours.ink.faint}
+            style={[INPUT, { paddingHorizontal: 14 }, rest.multiline && SEVERAL_LINES]}
+            onFocus={() => setFocused(true)}
+            onBlur={() => setFocused(false)}
+            {...enterKey}
+            {...rest}
+          />
+        </View>
+        {beside}
       </View>
     </Labelled>
   );

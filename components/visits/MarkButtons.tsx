@@ -8,6 +8,7 @@ import type { Mark, SubjectKey } from '@/domain/visits';
 import { useAttach } from '@/hooks/attachments/use-attach';
 import type { Parent } from '@/hooks/attachments/use-attachments';
 import { openSheet, useEditor } from '@/hooks/editor/use-editor';
+import { useIsShort } from '@/hooks/ui/use-is-short';
 import { oncePerTap } from '@/hooks/ui/use-tap-shield';
 import { useMarks } from '@/hooks/visits/use-marks';
 import { useVisit } from '@/hooks/visits/use-visit';
@@ -32,13 +33,14 @@ interface TileProps {
 
 function Tile({ icon, label, look = 'plain', count = 0, disabled, onPress }: TileProps): ReactElement {
   const { surface, ink } = LOOKS[look];
+  const isShort = useIsShort();
   return (
     <Pressable
       role="button"
       aria-label={label}
       disabled={disabled}
       onPress={oncePerTap(onPress)}
-      className={`min-h-14 min-w-11 shrink items-center justify-center gap-0.5 rounded-input px-1 ${look === 'main' ? 'grow-[3]' : 'grow'} ${surface} ${disabled ? 'opacity-40' : ''}`}
+      className={`min-h-12 min-w-11 shrink items-center justify-center gap-0.5 rounded-input px-1 ${isShort ? '' : 'py-2'} ${look === 'main' ? 'grow-[3]' : 'grow'} ${surface} ${disabled ? 'opacity-40' : ''}`}
     >
       <Icon name={icon} ink={ink} />
       <Copy variant="tag" ink={ink} maxFontSizeMultiplier={1.15} className="text-center">

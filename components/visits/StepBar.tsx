@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { Copy, IconButton } from '@/components/ui';
 import { differenceWords } from '@/hooks/differences/words';
 import { useShortcuts } from '@/hooks/editor/use-shortcuts';
+import { useIsShort } from '@/hooks/ui/use-is-short';
 import { showStep } from '@/hooks/visits/route';
 import { useVisit } from '@/hooks/visits/use-visit';
 
@@ -16,6 +17,7 @@ import { MarkTag } from './MarkTag';
 export function StepBar({ step }: { step: number }): ReactElement | null {
   const { t } = useTranslation();
   const steps = useVisit((state) => state.steps);
+  const isShort = useIsShort();
   const turn = (by: number) => (): void => showStep((step + by + steps.length) % steps.length);
   useShortcuts({ ArrowLeft: turn(-1), ArrowRight: turn(1) });
   const difference = steps[step];
@@ -24,8 +26,12 @@ export function StepBar({ step }: { step: number }): ReactElement | null {
   const product = 'product' in difference ? difference.product : null;
   return (
     <View className="gap-2">
-      <View testID="step" aria-live="polite" className="min-h-28 flex-row items-center gap-3">
-        <DifferencePicture difference={difference} size={72} />
+      <View
+        testID="step"
+        aria-live="polite"
+        className={`flex-row items-center gap-3 ${isShort ? 'min-h-20' : 'min-h-28'}`}
+      >
+        <DifferencePicture difference={difference} size={isShort ? 56 : 72} />
         <View className="flex-1">
           <Copy variant="strong" ink="brand">
             {change}

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { FileCard } from '@/components/attachments/FileCard';
 import { parentText } from '@/components/attachments/words';
 import { DifferenceRow } from '@/components/differences/DifferenceRow';
-import { IconButton, ListCard } from '@/components/ui';
+import { Copy, IconButton, ListCard, Tag } from '@/components/ui';
 import type { Finding } from '@/domain/rows';
 import { keyOf, photoIdsIn, reportedIn } from '@/domain/visits';
 import { useAttachments } from '@/hooks/attachments/use-attachments';
@@ -24,8 +24,7 @@ function FindingCard({ finding }: { finding: Finding }): ReactElement {
     <ListCard
       leading={FINDING_ICONS[kind]}
       title={name || text}
-      subtitle={name && text ? text : what}
-      caption={wasLeftOut ? t('visits.notInCatalogue') : place}
+      subtitle={wasLeftOut ? t('visits.notInCatalogue') : place}
       trailing={
         <IconButton
           icon="trash-2"
@@ -33,7 +32,15 @@ function FindingCard({ finding }: { finding: Finding }): ReactElement {
           onPress={() => drop(id)}
         />
       }
-    />
+    >
+      {name && text ? (
+        <Copy variant="note" className="shrink">
+          {text}
+        </Copy>
+      ) : (
+        <Tag tone={kind === 'note' ? 'neutral' : 'caution'} label={what} />
+      )}
+    </ListCard>
   );
 }
 

@@ -6,6 +6,7 @@ import { Button, Copy, IconButton } from '@/components/ui';
 import { sum } from '@/domain/layout';
 import { numberOnRoute } from '@/domain/visits';
 import { openSheet, useEditor } from '@/hooks/editor/use-editor';
+import { useClearOfToast } from '@/hooks/ui/use-toast-place';
 import { leaveVisit } from '@/hooks/visits/route';
 import { showDifferences, useDifferences } from '@/hooks/visits/use-differences';
 import { useVisit } from '@/hooks/visits/use-visit';
@@ -64,18 +65,19 @@ function Strip({ isVisiting, showsDifferences }: Record<'isVisiting' | 'showsDif
   const hasVisit = useVisit(({ visitId }) => visitId !== null);
   const hasSteps = useVisit(({ steps }) => steps.length > 0);
   const hasPlan = useVisit(({ planId }) => planId !== null);
+  const bar = useClearOfToast();
   useDifferences();
   const toggle = (): void => showDifferences(!showsDifferences);
   const toggleLabel = t(showsDifferences ? 'visits.hideDifferences' : 'visits.showDifferences');
   if (!isVisiting)
     return (
-      <View className={STRIP}>
+      <View ref={bar} className={STRIP}>
         <DifferenceCount />
         <IconButton icon="x" label={toggleLabel} onPress={toggle} />
       </View>
     );
   return (
-    <View className={STRIP}>
+    <View ref={bar} className={STRIP}>
       <Progress />
       {hasSteps && <IconButton icon="list" label={t('visits.steps')} onPress={() => openSheet('steps')} />}
       {hasPlan && (

@@ -7,6 +7,7 @@ import { FacingsBar } from '@/components/editor/dock/FacingsBar';
 import { Copy, Tag } from '@/components/ui';
 import { addressText } from '@/hooks/analysis/address-text';
 import { selectedPlace, useEditor } from '@/hooks/editor/use-editor';
+import { useIsShort } from '@/hooks/ui/use-is-short';
 import { useSelectedAddress } from '@/hooks/visits/use-selected-address';
 import { useVisit } from '@/hooks/visits/use-visit';
 
@@ -35,27 +36,40 @@ interface WalkBarProps {
 function WalkHeading({ positionId, expanded }: WalkBarProps): ReactElement | null {
   const product = useEditor((state) => selectedPlace(state)?.position?.product);
   const where = useSelectedAddress();
+  // Under a low drawing every line counts, so the code is left out.
+  const isTight = useIsShort() && !expanded;
   if (!product) return null;
+  const mark = <MarkTag subjectKey={positionId} />;
   return (
-    <View testID="walk-heading" className={`justify-center ${expanded ? 'min-h-32' : 'min-h-20'}`}>
+    <View
+      testID="walk-heading"
+      className={`justify-center ${expanded ? 'min-h-32' : isTight ? 'min-h-14' : 'min-h-20'}`}
+    >
       <View className="flex-row items-center gap-2">
-        <View className="h-14 w-14 items-center">
-          <ProductImage product={product} size={52} />
+        <View className={`items-center ${isTight ? 'w-11' : 'h-14 w-14'}`}>
+          <ProductImage product={product} size={isTight ? 40 : 52} />
           <PlannedTag positionId={positionId} />
         </View>
         <View className="flex-1">
-          <Copy variant="label">{product.name}</Copy>
-          <View className="min-h-6 flex-row flex-wrap items-center gap-x-2">
-            <Copy variant="caption" ink="neutral">
-              {product.upc}
-            </Copy>
-            <MarkTag subjectKey={positionId} />
-          </View>
+          <Copy variant="label" numberOfLines={isTight ? 2 : undefined}>
+            {product.name}
+          </Copy>
+          {!isTight && (
+            <View className="min-h-6 flex-row flex-wrap items-center gap-x-2">
+              <Copy variant="caption" ink="neutral">
+                {product.upc}
+              </Copy>
+              {mark}
+            </View>
+          )}
         </View>
       </View>
-      <Copy variant="caption" ink="neutral">
-        {where && addressText(where)}
-      </Copy>
+      <View className="flex-row items-center gap-1">
+        <Copy variant="caption" ink="neutral" className="flex-1">
+          {where && addressText(where)}
+        </Copy>
+        {isTight && mark}
+      </View>
     </View>
   );
 }

@@ -11,9 +11,11 @@ import {
   seriousAxeViolations,
   setUpBrowser,
   shown,
+  SMALL_PHONE,
 } from '../../support/browser';
 import { editorOn, openEditor } from '../../support/editor';
 import { aJpeg } from '../../support/files';
+import { restingBox } from '../../support/touch';
 import { aResetWaiting, tablesOf } from '../../support/visits';
 
 const app = setUpBrowser();
@@ -118,4 +120,23 @@ test('a visit is finished after its planogram has been deleted', async () => {
   await button(page, 'Finish and send').tap();
   await eventually(async () => expect((await app.server.liveRows('visits'))[0].finishedAt).not.toBeNull());
   expect(await kindsOnServer()).toEqual(['outOfStock']);
+});
+
+test('on a small phone a walk leaves a third of the screen to the drawing, and a toast covers no bar', async () => {
+  const { shelf } = await seed();
+  const { page } = await openEditor(app, shelf.planogram.id, { role: 'field', viewport: SMALL_PHONE });
+  const toastIsUnder = (name: string) =>
+    eventually(async () => {
+      const { y, height } = await restingBox(button(page, name));
+      expect((await restingBox(page.getByTestId('toast'))).y).toBeGreaterThan(y + height);
+    });
+  await button(page, 'Walk the shelves').tap();
+  await button(page, 'Done').tap();
+  expect((await restingBox(page.getByTestId('canvas'))).height).toBeGreaterThan(SMALL_PHONE.height / 3);
+
+  await button(page, 'Height, depth and more').tap();
+  await button(page, 'Delete position').tap();
+  await toastIsUnder('Finish');
+  await page.getByTestId('walk-heading').tap();
+  await toastIsUnder('Close');
 });

@@ -6,6 +6,7 @@ import { Copy, IconButton } from '@/components/ui';
 import { placeText } from '@/hooks/analysis/places';
 import { useEditor } from '@/hooks/editor/use-editor';
 import { closePicker, pickerTarget } from '@/hooks/editor/use-picker';
+import { useClearOfToast } from '@/hooks/ui/use-toast-place';
 
 /** The picker's header: the fixture that products go to, and the way to its neighbours. */
 export function PickerTarget({ onWalk }: { onWalk: (step: 1 | -1) => void }): ReactElement {
@@ -14,8 +15,9 @@ export function PickerTarget({ onWalk }: { onWalk: (step: 1 | -1) => void }): Re
     const target = pickerTarget(state);
     return state.plan && target && placeText(state.plan, target);
   });
+  const bar = useClearOfToast();
   return (
-    <View className="min-h-14 flex-row items-center pl-4 pr-1">
+    <View ref={bar} className="min-h-14 flex-row items-center pl-4 pr-1">
       <View className="flex-1">
         <Copy role="heading" aria-level={2} variant="strong" numberOfLines={1}>
           {t('editor.addProduct')}
