@@ -1,10 +1,10 @@
-import { randomUUID } from 'node:crypto';
+import { createHash, randomUUID } from 'node:crypto';
 import { mkdirSync, rmSync, truncateSync, utimesSync, writeFileSync } from 'node:fs';
 import { request } from 'node:http';
 import { join } from 'node:path';
 
 import { deletion } from '@/__tests__/support/changes';
-import { aJpeg, anMp4, aPdf, mediaFiles, uploadForm } from '@/__tests__/support/files';
+import { aJpeg, anMp4, aPdf, flipByte, mediaFiles, uploadForm } from '@/__tests__/support/files';
 import { aProduct, aStockedShelf } from '@/__tests__/support/rows';
 import {
   ENGINES,
@@ -70,12 +70,21 @@ describe.each(ENGINES)('attachments on %s', (engine) => {
     expect(mediaFiles(server.dataDir)).toEqual([onShelf.id]);
   });
 
+  test('a file that differs from its checksum is not stored', async () => {
+    const sha256 = createHash('sha256').update(aJpeg()).digest('hex');
+    const send = (bytes: Buffer) => ana.upload(uploadForm({ ...onShelf, sha256 }, bytes));
+    expect(await send(aJpeg().fill(7, 500, 501))).toMatchObject({ status: 409, body: { error: 'damaged' } });
+    expect(mediaFiles(server.dataDir)).toEqual([]);
+    expect((await send(aJpeg())).status).toBe(200);
+  });
+
   const check = async (client: TestClient) =>
     (await client.call('POST', '/attachments/check', { ids: [onShelf.id, randomUUID()] })).body.lost;
 
   describe.each([
     ['lost', (path: string) => rmSync(path)],
     ['cut short', (path: string) => truncateSync(path, 1000)],
+    ['damaged', flipByte],
   ])('a file that is %s', (_name, damage) => {
     async function uploadAndDamage(between = async () => {}) {
       await ana.upload(uploadForm(onShelf, aJpeg()));
@@ -92,6 +101,7 @@ describe.each(ENGINES)('attachments on %s', (engine) => {
       expect([await check(mender), await check(ben)]).toEqual([[onShelf.id], []]);
       expect((await ben.upload(uploadForm(onShelf, aJpeg()))).body.error).toBe('id_taken');
       expect((await mender.upload(uploadForm(onShelf, aJpeg(3000)))).body.error).toBe('id_taken');
+      expect((await mender.upload(uploadForm(onShelf, aJpeg().fill(7, 500, 501)))).body.error).toBe('id_taken');
       expect((await mender.upload(uploadForm(onShelf, aJpeg()))).body.row.createdBy).toBe(ana.user.id);
       expect((await download(ben)).bytes).toEqual(aJpeg());
     });

@@ -1,14 +1,15 @@
 import { randomUUID } from 'node:crypto';
-import { mkdtempSync, rmSync, truncateSync } from 'node:fs';
+import { mkdtempSync, readFileSync, rmSync, statSync, truncateSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
 import { edit, grouped } from '@/__tests__/support/changes';
-import { aJpeg, mediaFiles, uploadForm } from '@/__tests__/support/files';
+import { aJpeg, flipByte, mediaFiles, uploadForm } from '@/__tests__/support/files';
 import { aRule, aStockedShelf } from '@/__tests__/support/rows';
 import { ENGINES, httpClient, startTestServer, type TestClient, type TestServer } from '@/__tests__/support/server';
 import { findWorkspace } from '@/server/accounts/workspaces';
 import { backUp, restore } from '@/server/backup/backup';
+import { attachmentPath } from '@/server/media/files';
 import { liveRows } from '@/server/storage/rows';
 import { withStorage } from '@/server/storage/storage';
 
@@ -96,12 +97,39 @@ describe.each(ENGINES)('backup and restore on %s', (engine) => {
     expect(await backUpLive()).toMatchObject({ files: 0, missing: [{ id }] });
   });
 
+  test('a damaged file is reported, and left for the devices to send again', async () => {
+    const id = await attach();
+    flipByte(attachmentPath(await server.storageOf(), id));
+    expect(await backUpLive()).toMatchObject({ files: 0, missing: [{ id }] });
+    expect((await client.call('POST', '/attachments/check', { ids: [id] })).body.lost).toEqual([id]);
+  });
+
+  test('a restore mends a damaged file, and names one that is damaged in the backup too, however old', async () => {
+    const [mended, lost] = [await attach(), await attach()];
+    const live = await server.storageOf();
+    await live.db.deleteFrom('file_digests').execute();
+    await backUpLive();
+    for (const id of [mended, lost]) flipByte(attachmentPath(live, id));
+    flipByte(attachmentPath({ ...live, dataDir: folder }, lost));
+
+    await server.stop();
+    const report = await withStorage(server, (storage) => restore(storage, folder, { overwrite: true }));
+    expect(report).toMatchObject({ files: 1, missing: [{ id: lost }] });
+    expect(readFileSync(attachmentPath(live, mended))).toEqual(aJpeg());
+  });
+
   test('nothing is overwritten unasked, and an unfinished backup is refused', async () => {
     await backUpLive();
     await server.seed({ highlightRules: [aRule()] });
     await expect(backUpLive()).rejects.toThrow('not empty');
     await expect(restoreInto(server)).rejects.toThrow('--overwrite');
-    truncateSync(join(folder, 'planogram.db'));
+    const database = join(folder, 'planogram.db');
+    flipByte(database, readFileSync(database).indexOf('Oat flakes'));
+    await expect(restoreInto(server, { overwrite: true })).rejects.toThrow('is damaged');
+    writeFileSync(join(folder, 'backup.json'), '{"madeAt":"2030-01-01T00:00:00.000Z","files":0}');
+    truncateSync(database, statSync(database).size - 100);
+    await expect(restoreInto(server, { overwrite: true })).rejects.toThrow('is damaged');
+    truncateSync(database);
     await expect(restoreInto(server, { overwrite: true })).rejects.toThrow('holds no data');
     rmSync(join(folder, 'backup.json'));
     await expect(restoreInto(server, { overwrite: true })).rejects.toThrow('not a whole backup');

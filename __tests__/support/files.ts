@@ -1,4 +1,4 @@
-import { readdirSync } from 'node:fs';
+import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 /** A file that starts as its type does and is filled up to `bytes`. */
@@ -23,4 +23,11 @@ export function mediaFiles(dataDir: string) {
   return readdirSync(dataDir, { recursive: true, withFileTypes: true })
     .filter((entry) => entry.isFile() && entry.parentPath.startsWith(join(dataDir, 'media')))
     .map((entry) => entry.name);
+}
+
+/** Changes one byte of a file, as a failing disk does, and leaves its size. */
+export function flipByte(path: string, at = 500) {
+  const bytes = readFileSync(path);
+  bytes.writeUInt8(bytes.readUInt8(at) ^ 0xff, at);
+  writeFileSync(path, bytes);
 }

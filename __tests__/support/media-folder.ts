@@ -1,4 +1,4 @@
-import { randomUUID } from 'node:crypto';
+import { createHash, randomUUID } from 'node:crypto';
 import { mkdirSync, readdirSync, readFileSync, renameSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
@@ -29,6 +29,11 @@ export async function openDiskFolder(root: string, storageName = 'user'): Promis
     keep: async (name, { uri }) => renameSync(uri, at(name)),
     release: ({ uri }) => rmSync(uri, { force: true }),
     uriOf: async (name) => at(name),
+    checksumOf: async (name) => ({
+      md5: createHash('md5')
+        .update(readFileSync(at(name)))
+        .digest('hex'),
+    }),
     remove: async (name) => rmSync(at(name), { force: true }),
     async upload(name, { url, headers, start, end, signal }) {
       const body = readFileSync(at(name)).subarray(start, end);

@@ -64,7 +64,13 @@ jest.mock('expo-network', () => ({
   useNetworkState: () => ({ isConnected: true }),
   addNetworkStateListener: jest.fn(() => ({ remove() {} })),
 }));
-jest.mock('expo-file-system/legacy', () => ({ getFreeDiskStorageAsync: jest.fn(async () => 10 * 2 ** 30) }));
+jest.mock('expo-file-system/legacy', () => ({
+  getFreeDiskStorageAsync: jest.fn(async () => 10 * 2 ** 30),
+  async getInfoAsync(uri: string) {
+    const bytes = await new (jest.requireActual('expo-file-system').File)(uri).bytes();
+    return { exists: true, md5: jest.requireActual('node:crypto').createHash('md5').update(bytes).digest('hex') };
+  },
+}));
 jest.mock('@react-native-community/datetimepicker', () => ({
   __esModule: true,
   default: 'DateTimePicker',

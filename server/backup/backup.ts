@@ -1,4 +1,4 @@
-import { createReadStream, createWriteStream, existsSync, readdirSync, readFileSync } from 'node:fs';
+import { createReadStream, createWriteStream, existsSync, readdirSync, readFileSync, statSync } from 'node:fs';
 import { mkdir, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { pipeline } from 'node:stream/promises';
@@ -6,18 +6,26 @@ import { pipeline } from 'node:stream/promises';
 import { sql } from 'kysely';
 
 import { listWorkspaces } from '@/server/accounts/workspaces';
+import { digestOf, verifyFile } from '@/server/media/digests';
 import { flush } from '@/server/media/files';
 import { withIncomingPath } from '@/server/media/receive-file';
 import { rowById } from '@/server/storage/rows';
 import { SQLITE_FILE, withStorage, type Storage } from '@/server/storage/storage';
 
 import { copyDatabase } from './copy-database';
-import { copyFilesOf, type CopyReport, type StoredFile } from './copy-media';
+import { addMissingDigests, copyFilesOf, type CopyReport, type StoredFile } from './copy-media';
 import { keepNewerAccounts, type AccountsReport } from './keep-accounts';
 import { lockForRestoring } from './serving-lock';
 
 /** Written last, so a folder without it is not a whole backup. */
 const MANIFEST = 'backup.json';
+
+interface Manifest {
+  madeAt: string;
+  files: number;
+  /** Of the database, which holds those of the files. Backups of 1.2.0 and earlier have none. */
+  sha256?: string;
+}
 
 async function holdsData(storage: Storage): Promise<boolean> {
   return (await listWorkspaces(storage)).length > 0;
@@ -52,8 +60,11 @@ export async function backUp(storage: Storage, folder: string): Promise<CopyRepo
     throw new Error(`${folder} is not empty. Name a new folder.`);
   await mkdir(folder, { recursive: true, mode: 0o700 });
   const report = await copyOneMoment(storage, folder);
-  const manifest = JSON.stringify({ madeAt: new Date(storage.now()).toISOString(), files: report.files });
-  await writeFile(join(folder, MANIFEST), `${manifest}\n`, { flush: true });
+  for (const file of report.missing) await verifyFile({ ...storage, workspaceId: file.workspaceId }, file);
+  await withStorage({ dataDir: folder }, addMissingDigests);
+  const madeAt = new Date(storage.now()).toISOString();
+  const manifest: Manifest = { madeAt, files: report.files, sha256: await digestOf(join(folder, SQLITE_FILE)) };
+  await writeFile(join(folder, MANIFEST), `${JSON.stringify(manifest)}\n`, { flush: true });
   await flush(folder);
   return report;
 }
@@ -62,27 +73,34 @@ export interface RestoreReport extends CopyReport {
   accounts: AccountsReport;
 }
 
-/** When the backup was made. It throws if `folder` is not one. */
-export function readBackupTime(folder: string): string {
+/** It throws if `folder` is not a backup. */
+export function readManifest(folder: string): Manifest {
   const manifest = join(folder, MANIFEST);
   const isWhole = existsSync(manifest) && existsSync(join(folder, SQLITE_FILE));
   const text = isWhole ? readFileSync(manifest, 'utf8') : '';
   if (!text) throw new Error(`${folder} is not a whole backup: it needs ${MANIFEST} and ${SQLITE_FILE}.`);
-  return (JSON.parse(text) as { madeAt: string }).madeAt;
+  return JSON.parse(text) as Manifest;
+}
+
+/** Without a digest only a cut shows. SQLite refuses a file that lacks whole pages, but fills up a part of one. */
+async function isAsBackedUp(copy: Storage, { sha256 }: Manifest, original: string): Promise<boolean> {
+  if (sha256) return sha256 === (await digestOf(original));
+  const { rows } = await sql<{ page_size: number }>`select page_size from pragma_page_size`.execute(copy.db);
+  return statSync(original).size % (rows[0]?.page_size ?? 1) === 0;
 }
 
 /** Opening a database migrates it, and the backup must stay as it is. It may also be read-only. */
-function withCopyOf<T>(folder: string, storage: Storage, work: (copy: Storage) => Promise<T>): Promise<T> {
+function withCopyOf<T>(file: string, storage: Storage, work: (copy: Storage) => Promise<T>): Promise<T> {
   return withIncomingPath(storage, async (scratch) => {
     await mkdir(scratch);
-    await pipeline(createReadStream(join(folder, SQLITE_FILE)), createWriteStream(join(scratch, SQLITE_FILE)));
+    await pipeline(createReadStream(file), createWriteStream(join(scratch, SQLITE_FILE)));
     return withStorage({ dataDir: scratch, now: storage.now }, work);
   });
 }
 
 /** The files go first and the database changes in one commit, so an interrupted restore leaves the old data whole. */
 export async function restore(storage: Storage, folder: string, { overwrite = false } = {}): Promise<RestoreReport> {
-  readBackupTime(folder);
+  const [manifest, file] = [readManifest(folder), join(folder, SQLITE_FILE)];
   const unlock = await lockForRestoring(storage);
   try {
     if (!overwrite && (await holdsData(storage))) {
@@ -90,9 +108,11 @@ export async function restore(storage: Storage, folder: string, { overwrite = fa
         'This server already holds data. Restore into an empty one, or add --overwrite to replace the data.',
       );
     }
-    return await withCopyOf(folder, storage, async (copy) => {
+    return await withCopyOf(file, storage, async (copy) => {
+      if (!(await isAsBackedUp(copy, manifest, file)))
+        throw new Error(`${file} is damaged, or has been changed since the backup. Nothing was restored.`);
       // SQLite takes a file that a failed copy left empty for a new database.
-      if (!(await holdsData(copy))) throw new Error(`${join(folder, SQLITE_FILE)} holds no data.`);
+      if (!(await holdsData(copy))) throw new Error(`${file} holds no data.`);
       const files = await copyFilesOf(copy, { ...copy, dataDir: folder }, storage);
       // Some of these tokens may have been ended since.
       await copy.db.deleteFrom('sessions').execute();

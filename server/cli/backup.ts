@@ -3,7 +3,7 @@ import { join, resolve } from 'node:path';
 
 import type { Command } from 'commander';
 
-import { backUp, readBackupTime, restore } from '@/server/backup/backup';
+import { backUp, readManifest, restore } from '@/server/backup/backup';
 import type { CopyReport } from '@/server/backup/copy-media';
 import { readSettings } from '@/server/settings';
 import { SQLITE_FILE, withStorage } from '@/server/storage/storage';
@@ -13,7 +13,7 @@ import { print, printError } from './print';
 function printFiles(done: string, { files, missing }: CopyReport): void {
   print(`${done}, with ${files} attached ${files === 1 ? 'file' : 'files'}.`);
   for (const { fileName, id } of missing)
-    printError(`The file of attachment ${id} (${fileName}) is missing or cut short.`);
+    printError(`The file of attachment ${id} (${fileName}) is missing or damaged.`);
   if (missing.length > 0) process.exitCode = 1;
 }
 
@@ -30,7 +30,7 @@ async function runRestore(folder: string, options: { overwrite?: boolean }): Pro
   const settings = readSettings();
   if (resolve(folder) === settings.dataDir) throw new Error('The backup and DATA_DIR are the same folder.');
   // Before a data folder is made for a mistyped name.
-  const madeAt = readBackupTime(folder);
+  const { madeAt } = readManifest(folder);
   const report = await withStorage(settings, (storage) => restore(storage, resolve(folder), options));
   const { kept, dropped } = report.accounts;
   printFiles(`Restored from ${folder} the data of ${madeAt}`, report);

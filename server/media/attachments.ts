@@ -8,7 +8,8 @@ import { withLockedClock, writeRow } from '@/server/storage/locked-clock';
 import { rowById, rowsById, type WorkspaceStorage } from '@/server/storage/rows';
 import { push } from '@/server/sync/push';
 
-import { attachmentPath, isWhole, moveDurably } from './files';
+import { saveDigest, storedDigest, verifyFile } from './digests';
+import { attachmentPath, hasItsSize, moveDurably } from './files';
 import { mayReach, parentToTake, type Caller } from './reach';
 import type { ReceivedFile } from './receive-file';
 
@@ -23,8 +24,8 @@ function noSuchParent(parentType: string): RequestRefusal {
 }
 
 /**
- * A repeated upload changes nothing and revives nothing, but it mends a file that the disk has lost or cut short.
- * Nothing proves that the bytes are the same, so only those who could delete the file are trusted with it.
+ * A repeated upload changes nothing and revives nothing, but it mends a file that the disk has lost or damaged.
+ * Without a digest nothing proves that the bytes are the same, so only those who could delete the file may send it.
  */
 async function repeatUpload(
   workspace: WorkspaceStorage,
@@ -33,11 +34,12 @@ async function repeatUpload(
   file: ReceivedFile,
 ): Promise<void> {
   if (known.deleted) return;
-  if (!mayDeleteAttachment(caller, known) || known.sizeBytes !== file.sizeBytes || known.mime !== file.mime) {
+  const sha256 = await storedDigest(workspace, known.id);
+  const isSame = sha256 ? sha256 === file.sha256 : known.sizeBytes === file.sizeBytes && known.mime === file.mime;
+  if (!mayDeleteAttachment(caller, known) || !isSame)
     throw new RequestRefusal(409, 'id_taken', 'Another file has this id.');
-  }
   const path = attachmentPath(workspace, known.id);
-  if (!(await isWhole(path, known))) await moveDurably(file.path, path);
+  if (sha256 || !(await hasItsSize(path, known))) await moveDurably(file.path, path);
 }
 
 /** The file is in its place and flushed before its row commits, so no device learns of a file that is not there. */
@@ -57,8 +59,9 @@ export async function addAttachment(
     }
     const parentId = await parentToTake(locked, caller, fields);
     if (!parentId) throw noSuchParent(fields.parentType);
-    const { path, ...content } = file;
+    const { path, sha256, ...content } = file;
     await moveDurably(path, attachmentPath(locked, id));
+    await saveDigest(locked, id, sha256);
     const row = newRow<'attachments'>(id, { ...fields, ...content, parentId, remoteId: id });
     const createdAt = editTimeOf({ editedAt, sentAt }, locked.clock.now);
     return writeRow(locked, 'attachments', { ...row, createdBy: caller.id, createdAt }, caller.id, createdAt);
@@ -71,10 +74,11 @@ export async function attachmentToServe(
   workspace: WorkspaceStorage,
   caller: Caller,
   id: string,
+  bySizeOnly: boolean,
 ): Promise<StoredAttachment> {
   const row = await rowById(workspace, 'attachments', id);
   if (!row || row.deleted || !(await mayReach(workspace, caller, row))) throw noSuchAttachment();
-  if (!(await isWhole(attachmentPath(workspace, id), row))) {
+  if (!(await (bySizeOnly ? hasItsSize(attachmentPath(workspace, id), row) : verifyFile(workspace, row)))) {
     throw new RequestRefusal(410, 'file_lost', 'The server has lost this file.');
   }
   return row;
@@ -85,7 +89,7 @@ export async function lostAmong(workspace: WorkspaceStorage, caller: Caller, ids
   const lost: string[] = [];
   for (const row of await rowsById(workspace, 'attachments', ids)) {
     if (row.deleted || !mayDeleteAttachment(caller, row)) continue;
-    if (await isWhole(attachmentPath(workspace, row.id), row)) continue;
+    if (await hasItsSize(attachmentPath(workspace, row.id), row)) continue;
     if (await mayReach(workspace, caller, row)) lost.push(row.id);
   }
   return lost;

@@ -28,14 +28,22 @@ export function attachmentPath(workspace: Pick<WorkspaceStorage, 'dataDir' | 'wo
   return join(mediaFolder(workspace), workspace.workspaceId, nameOnDisk(id));
 }
 
-/** Whether the file is there, with the size that its row states. */
-export async function isWhole(path: string, { sizeBytes }: { sizeBytes: number }): Promise<boolean> {
-  try {
-    return (await stat(path)).size === sizeBytes;
-  } catch (error) {
-    if ((error as NodeJS.ErrnoException).code === 'ENOENT') return false;
+/** Where a file is kept once it has been found damaged. Most of a photo can often still be seen. */
+export function damagedPath(path: string): string {
+  return `${path}.damaged`;
+}
+
+/** Null if the file that `work` is about is not there. */
+export function unlessGone<T>(work: Promise<T>): Promise<T | null> {
+  return work.catch((error: NodeJS.ErrnoException) => {
+    if (error.code === 'ENOENT') return null;
     throw error;
-  }
+  });
+}
+
+/** Whether the file is there, with the size that its row states. */
+export async function hasItsSize(path: string, { sizeBytes }: { sizeBytes: number }): Promise<boolean> {
+  return (await unlessGone(stat(path)))?.size === sizeBytes;
 }
 
 /** Returns once a file, or a folder's list of names, is on the disk. */
@@ -57,6 +65,8 @@ export async function moveDurably(from: string, to: string): Promise<void> {
 export async function removeFilesOf(workspace: WorkspaceStorage, written: TableRow[]): Promise<void> {
   if (!workspace.dataDir) return;
   for (const { table, row } of written) {
-    if (table === 'attachments' && row.deleted) await rm(attachmentPath(workspace, row.id), { force: true });
+    if (table !== 'attachments' || !row.deleted) continue;
+    const path = attachmentPath(workspace, row.id);
+    for (const kept of [path, damagedPath(path)]) await rm(kept, { force: true });
   }
 }

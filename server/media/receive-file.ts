@@ -7,10 +7,12 @@ import { pipeline } from 'node:stream/promises';
 
 import { fileTypeFromFile } from 'file-type/node';
 
+import type { Checksum } from '@/domain/media/checksum';
 import { ATTACHMENT_TYPES, MAX_ATTACHMENT_BYTES, MEGABYTE, type AttachmentKind } from '@/domain/rows';
 import { RequestRefusal } from '@/server/request-refusal';
 import type { Storage } from '@/server/storage/storage';
 
+import { digestOf } from './digests';
 import { incomingFolder } from './files';
 
 const ACCEPTED = Object.values(ATTACHMENT_TYPES).map(({ extension }) => extension.toUpperCase());
@@ -23,6 +25,7 @@ export interface ReceivedFile {
   kind: AttachmentKind;
   mime: string;
   sizeBytes: number;
+  sha256: string;
 }
 
 /** A file of no known type may yet turn out to be a video, which has the largest limit. */
@@ -60,7 +63,13 @@ export async function identifyFile(path: string, claimedMime: string): Promise<R
     throw unsupported(`This file was sent as ${claimedMime}, but its content is ${mime}.`);
   }
   checkSize(mime, sizeBytes);
-  return { path, kind, mime, sizeBytes };
+  return { path, kind, mime, sizeBytes, sha256: await digestOf(path) };
+}
+
+/** Refuses a file that is not what its sender says it sent. Sending it again may well succeed. */
+export async function checkAsSent(path: string, { sha256, md5 }: Checksum): Promise<void> {
+  const differs = (sha256 && sha256 !== (await digestOf(path))) || (md5 && md5 !== (await digestOf(path, 'md5')));
+  if (differs) throw new RequestRefusal(409, 'damaged', 'The file was damaged on its way. Send it again.');
 }
 
 /** Streams a file to `path`, flushes it and checks it. */

@@ -4,11 +4,12 @@ import { join } from 'node:path';
 import { FileStore } from '@tus/file-store';
 import { MemoryLocker, Server, type ServerOptions } from '@tus/server';
 
+import type { Checksum } from '@/domain/media/checksum';
 import { RequestRefusal } from '@/server/request-refusal';
 import type { Storage } from '@/server/storage/storage';
 
 import { flush, nameOnDisk, resumableFolder } from './files';
-import { identifyFile, type ReceivedFile } from './receive-file';
+import { checkAsSent, identifyFile, type ReceivedFile } from './receive-file';
 
 /** Bounds the disk space that one account can hold with uploads that it never finishes. */
 const MOST_UNFINISHED = 20;
@@ -68,12 +69,12 @@ export class ResumableUploads {
   }
 
   /** Hands the whole, checked file to `keep`. If that fails the bytes stay, so that another try need not send them. */
-  async finish<T>(name: UploadName, keep: (file: ReceivedFile) => Promise<T>): Promise<T> {
+  async finish<T>(name: UploadName, sent: Checksum, keep: (file: ReceivedFile) => Promise<T>): Promise<T> {
     const key = keyOf(name);
     const lock = this.locker.newLock(key);
     await lock.lock(new AbortController().signal, () => undefined);
     try {
-      const kept = await keep(await this.wholeFile(key));
+      const kept = await keep(await this.wholeFile(key, sent));
       await this.discard(key);
       return kept;
     } finally {
@@ -81,16 +82,19 @@ export class ResumableUploads {
     }
   }
 
-  private async wholeFile(key: string): Promise<ReceivedFile> {
+  private async wholeFile(key: string, sent: Checksum): Promise<ReceivedFile> {
     const upload = await (await this.store()).getUpload(key).catch(() => null);
     if (!upload?.storage || upload.offset !== upload.size) {
       throw new RequestRefusal(409, 'incomplete', 'The server does not have all of this upload.');
     }
     await flush(upload.storage.path);
-    return identifyFile(upload.storage.path, upload.metadata?.filetype ?? '').catch(async (error: unknown) => {
+    try {
+      await checkAsSent(upload.storage.path, sent);
+      return await identifyFile(upload.storage.path, upload.metadata?.filetype ?? '');
+    } catch (error) {
       if (error instanceof RequestRefusal) await this.discard(key);
       throw error;
-    });
+    }
   }
 
   private async discard(key: string): Promise<void> {

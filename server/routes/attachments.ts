@@ -4,13 +4,14 @@ import multipart from '@fastify/multipart';
 import serveFiles from '@fastify/static';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 
+import { checksumFields } from '@/domain/media/checksum';
 import { lostFilesRequest, type LostFilesReply } from '@/domain/media/lost-files';
 import type { UploadReply } from '@/domain/protocol/wire';
 import { ATTACHMENT_TYPES, MAX_ATTACHMENT_BYTES, type Attachment } from '@/domain/rows';
 import { addAttachment, attachmentToServe, deleteAttachment, lostAmong } from '@/server/media/attachments';
 import { attachmentPath } from '@/server/media/files';
 import { keepRemovingLeftovers } from '@/server/media/leftovers';
-import { checkSize, receiveFile, withIncomingPath, type ReceivedFile } from '@/server/media/receive-file';
+import { checkAsSent, checkSize, receiveFile, withIncomingPath, type ReceivedFile } from '@/server/media/receive-file';
 import { parseInput, RequestRefusal } from '@/server/request-refusal';
 import type { Storage } from '@/server/storage/storage';
 
@@ -52,6 +53,7 @@ async function upload(request: FastifyRequest): Promise<UploadReply> {
   checkSize('video/mp4', Number(request.headers['content-length'] ?? 0) - FORM_BYTES);
   return withIncomingPath(request.workspace, async (path) => {
     const { form, file } = await readForm(request, path);
+    await checkAsSent(path, parseInput(checksumFields, form));
     const row = await addAttachment(request.workspace, request.user, form, file);
     return { remoteId: row.id, row };
   });
@@ -65,7 +67,9 @@ function downloadName({ fileName, mime }: Attachment): string {
 }
 
 async function download(request: FastifyRequest, reply: FastifyReply): Promise<FastifyReply> {
-  const attachment = await attachmentToServe(request.workspace, request.user, idInPath(request));
+  // A player asks for one range after another, and the file is read through only for the first.
+  const isContinued = /^bytes=[1-9]/.test(request.headers.range ?? '');
+  const attachment = await attachmentToServe(request.workspace, request.user, idInPath(request), isContinued);
   const path = attachmentPath(request.workspace, attachment.id);
   return reply
     .type(attachment.mime)

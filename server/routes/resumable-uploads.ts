@@ -2,6 +2,7 @@ import { ERRORS, Metadata } from '@tus/server';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { z } from 'zod';
 
+import { checksumFields } from '@/domain/media/checksum';
 import type { UploadReply } from '@/domain/protocol/wire';
 import { id } from '@/domain/rows/values';
 import { addAttachment } from '@/server/media/attachments';
@@ -61,7 +62,7 @@ export async function resumableUploadRoutes(app: FastifyInstance, storage: Stora
   app.post(`${PATH}/:id/finish`, async (request): Promise<UploadReply> => {
     const { workspace, user, body } = request;
     const form = { ...(body as object), id: idInPath(request) };
-    const row = await uploads.finish({ userId: user.id, id: form.id }, (file) =>
+    const row = await uploads.finish({ userId: user.id, id: form.id }, parseInput(checksumFields, form), (file) =>
       addAttachment(workspace, user, form, file),
     );
     return { remoteId: row.id, row };

@@ -1,4 +1,5 @@
 import { Directory, File, FileMode, Paths, UploadType } from 'expo-file-system';
+import { getInfoAsync } from 'expo-file-system/legacy';
 
 import { HEAD_BYTES } from '@/domain/media/content-type';
 import { checkRoomFor } from '@/services/media/picking/disk-space.adapter';
@@ -64,6 +65,11 @@ export async function openMediaFolder(storageName: string): Promise<MediaFolder>
       if (isAppCopy(uri)) deleteIfThere(new File(uri));
     },
     uriOf: async (name) => fileAt(name).uri,
+    async checksumOf(name) {
+      // Unlike `File.md5`, this reads a large video off the thread that answers taps.
+      const info = await getInfoAsync(fileAt(name).uri, { md5: true });
+      return info.exists ? { md5: info.md5 } : {};
+    },
     remove: async (name) => deleteIfThere(fileAt(name)),
 
     async upload(name, { url, headers, start, end, signal, onProgress }) {

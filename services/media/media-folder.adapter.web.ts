@@ -1,3 +1,4 @@
+import { toHex } from '@exodus/bytes/hex.js';
 import axios from 'axios';
 import { openDB } from 'idb';
 
@@ -66,6 +67,10 @@ export async function openMediaFolder(storageName: string): Promise<MediaFolder>
       return url;
     },
     blobOf: read,
+    async checksumOf(name) {
+      const digest = await crypto.subtle.digest('SHA-256', await (await read(name)).arrayBuffer());
+      return { sha256: toHex(new Uint8Array(digest)) };
+    },
     async remove(name) {
       await database.delete(FILES, name);
       URL.revokeObjectURL(urls.get(name) ?? '');

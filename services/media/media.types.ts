@@ -1,3 +1,4 @@
+import type { Checksum } from '@/domain/media/checksum';
 import type { UploadReply } from '@/domain/protocol/wire';
 import type { Attachment } from '@/domain/rows';
 
@@ -82,6 +83,7 @@ export interface MediaFolder {
   uriOf(name: string): Promise<string>;
   /** Only in a browser, where it is far quicker than fetching the URI. */
   blobOf?(name: string): Promise<Blob>;
+  checksumOf(name: string): Promise<Checksum>;
   remove(name: string): Promise<void>;
   /** Sends the piece as the body of a PATCH. Resolves with any reply, and rejects if there is none. */
   upload(name: string, request: TransferRequest & Piece): Promise<RawReply>;

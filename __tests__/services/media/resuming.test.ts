@@ -11,7 +11,7 @@ import { createMediaApi } from '@/services/media/media-api.service';
 import { MediaService } from '@/services/media/media.service';
 
 import { openDevice } from '../../support/device';
-import { aJpeg, mediaFiles } from '../../support/files';
+import { aJpeg, flipByte, mediaFiles } from '../../support/files';
 import { openFlakyLink } from '../../support/flaky-link';
 import { openDiskFolder, pickedFile } from '../../support/media-folder';
 import { aStockedShelf } from '../../support/rows';
@@ -76,4 +76,15 @@ it('resumes after both the app and the server have restarted', async () => {
   await start(again);
   await arrives(id, again);
   expect(link.bytesUp).toBeLessThan(1.2 * MEGABYTE);
+});
+
+it('sends a file again from its start if the part that the server held was damaged', async () => {
+  const { server, link, me, attach, arrives } = await setUp(3.5 * MEGABYTE);
+  link.onDrop = () => (link.isDown = true);
+  const { id } = await attach();
+  await eventually(() => expect(me.state().online).toBe(false));
+  flipByte(join(server.dataDir, 'media', 'resumable', me.database.userId, id));
+  Object.assign(link, { isDown: false, onDrop: () => undefined });
+
+  await arrives(id);
 });

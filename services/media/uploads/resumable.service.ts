@@ -68,10 +68,11 @@ export class ResumableUploader {
       const wasQuick = performance.now() - startedAt < QUICK_PIECE_MS;
       pieceBytes = wasQuick ? Math.min(LARGEST_PIECE_BYTES, 2 * pieceBytes) : FIRST_PIECE_BYTES;
     }
+    const checksum = await this.folder.checksumOf(name);
     return this.http.request({
       method: 'POST',
       path: `${PATH}/${id}/finish`,
-      body: { parentType, parentId, fileName, ...timesOf(attachment, now()) },
+      body: { parentType, parentId, fileName, ...checksum, ...timesOf(attachment, now()) },
       signal,
       expects: ({ remoteId, row }) => remoteId === id && isRecord(row),
     });
