@@ -5,7 +5,8 @@ import type { Sql } from './sql.types';
  * would grow with the square of the workspace. Queries and migrations must not count on them before it has finished.
  */
 const LATE_INDEXES = {
-  products_by_search: 'products (search) WHERE deleted = 0',
+  // With the id, Find product can ask where a match stands without reading its row.
+  products_by_search: 'products (search, id) WHERE deleted = 0',
   products_by_code: 'products (substr(search, -14)) WHERE deleted = 0',
   positions_by_product: 'positions (productId)',
 };

@@ -1,8 +1,7 @@
 import { looksLikeCode } from '@/domain/finding';
 import { groupBy } from '@/domain/group-by';
 import { isValidGtin, type Product } from '@/domain/rows';
-import { searchProducts } from '@/services/catalogue/products.queries';
-import { searchCondition, selectRows } from '@/services/database/rows.queries';
+import { searchCondition, selectByIds } from '@/services/database/rows.queries';
 import type { Sql } from '@/services/database/sql.types';
 import { findProductWithCode } from '@/services/editor/product-code.queries';
 
@@ -33,15 +32,26 @@ async function isPlacedCondition(sql: Sql): Promise<string> {
   return index ? `EXISTS (${inStore} AND p.productId = products.id)` : `+products.id IN (${inStore})`;
 }
 
-/** The first `count` matches, counting those that the store places before any other. */
+/** The first `count` matches, counting those that the store places before any other. The catalogue is scanned once. */
 async function searchPlacedFirst(sql: Sql, storeId: string, text: string, count: number): Promise<Product[]> {
-  const { products, hasMore } = await searchProducts(sql, text, count);
-  if (!hasMore) return products;
   const { where, params } = searchCondition('products', text);
-  const clauses = `WHERE ${where} AND ${await isPlacedCondition(sql)} ORDER BY search LIMIT ?`;
-  const placed = await selectRows(sql, 'products', clauses, [...params, storeId, count]);
-  const placedIds = new Set(placed.map(({ id }) => id));
-  return [...placed, ...products.filter(({ id }) => !placedIds.has(id))].slice(0, count);
+  const isPlaced = await isPlacedCondition(sql);
+  const first = await sql.all<{ id: string; search: string; isPlaced: number }>(
+    `SELECT id, search, ${isPlaced} AS isPlaced FROM products WHERE ${where} ORDER BY search, id LIMIT ?`,
+    [storeId, ...params, count],
+  );
+  const others = first.filter((match) => !match.isPlaced);
+  const last = first[count - 1];
+  const later =
+    last && others.length > 0
+      ? await sql.all<{ id: string }>(
+          `SELECT id FROM products WHERE (search, id) > (?, ?) AND ${where} AND ${isPlaced} ORDER BY search, id LIMIT ?`,
+          [last.search, last.id, ...params, storeId, others.length],
+        )
+      : [];
+  const ids = [...first.filter((match) => match.isPlaced), ...later, ...others].slice(0, count).map(({ id }) => id);
+  const found = await selectByIds(sql, 'products', ids);
+  return found.sort((one, other) => ids.indexOf(one.id) - ids.indexOf(other.id));
 }
 
 async function selectMatches(sql: Sql, storeId: string, { text, isWhole }: Sought, count: number): Promise<Product[]> {
@@ -57,9 +67,9 @@ async function selectMatches(sql: Sql, storeId: string, { text, isWhole }: Sough
 /** The first `limit` products that match, each with all its places in the store. */
 export async function findInStore(sql: Sql, storeId: string, sought: Sought, limit: number): Promise<Found> {
   const matches = await selectMatches(sql, storeId, sought, limit + 1);
-  const ids = matches.map(({ id }) => id);
+  const shown = matches.slice(0, limit);
+  const ids = shown.map(({ id }) => id);
   const placesOf = groupBy(await selectPlaces(sql, ids, storeId), ({ position }) => position.productId);
-  const found = matches.map((product) => ({ product, places: placesOf.get(product.id) ?? [] }));
-  found.sort((one, other) => Math.sign(other.places.length) - Math.sign(one.places.length));
-  return { sought, products: found.slice(0, limit), hasMore: found.length > limit };
+  const products = shown.map((product) => ({ product, places: placesOf.get(product.id) ?? [] }));
+  return { sought, products, hasMore: matches.length > limit };
 }

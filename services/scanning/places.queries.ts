@@ -1,8 +1,7 @@
 import { placesOf } from '@/domain/finding';
 import { groupBy } from '@/domain/group-by';
 import { addressOf, compareText, planOf, type Address } from '@/domain/layout';
-import { sortKey, type Planogram, type Position, type Row, type TableName } from '@/domain/rows';
-import { selectByIds, selectRows } from '@/services/database/rows.queries';
+import { bringUpToDate, sortKey, type Planogram, type Position, type Row } from '@/domain/rows';
 import type { Sql } from '@/services/database/sql.types';
 
 export interface ProductPlace {
@@ -22,30 +21,37 @@ export const LIVE_POSITIONS = `positions p
   CROSS JOIN planograms g ON g.id = s.planogramId
   WHERE p.deleted + f.deleted + s.deleted + g.deleted = 0 AND +g.id IN wholePlanograms`;
 
-const AMONG = 'IN (SELECT value FROM json_each(?))';
+/** An address counts only siblings, so the rest of each planogram is left unread. */
+const AROUND_PLACES = {
+  stores: 'deleted = 0 AND id IN (SELECT storeId FROM holders)',
+  planograms: 'id IN (SELECT planogramId FROM holders)',
+  segments: 'deleted = 0 AND planogramId IN (SELECT planogramId FROM holders)',
+  fixtures: 'deleted = 0 AND segmentId IN (SELECT segmentId FROM holders)',
+  positions: 'deleted = 0 AND fixtureId IN (SELECT fixtureId FROM holders)',
+  products:
+    'id IN (SELECT productId FROM positions WHERE deleted = 0 AND fixtureId IN (SELECT fixtureId FROM holders))',
+};
+
+type Around = keyof typeof AROUND_PLACES;
+
+/** One statement, since each costs several trips to the database's thread. */
+const SELECT_AROUND = `WITH holders AS MATERIALIZED (
+    SELECT DISTINCT fixtureId, segmentId, planogramId, storeId FROM ${LIVE_POSITIONS}
+      AND p.productId IN (SELECT value FROM json_each(?)) AND g.storeId = coalesce(?, g.storeId))
+  SELECT ${Object.entries(AROUND_PLACES)
+    .map(([table, where]) => `(SELECT group_concat(doc) FROM ${table} WHERE ${where}) AS ${table}`)
+    .join(', ')}`;
 
 /** The places of these products in one store, or in every store on the device: by store, planogram and walking order. */
 export async function selectPlaces(sql: Sql, productIds: string[], storeId: string | null): Promise<ProductPlace[]> {
-  const holders = await sql.all<{ fixtureId: string; segmentId: string; planogramId: string }>(
-    `SELECT DISTINCT fixtureId, segmentId, planogramId FROM ${LIVE_POSITIONS}
-      AND p.productId ${AMONG} AND g.storeId = coalesce(?, g.storeId)`,
-    [JSON.stringify(productIds), storeId],
-  );
-  if (holders.length === 0) return [];
-  const liveIn = <T extends TableName>(table: T, parent: keyof (typeof holders)[number]): Promise<Row<T>[]> =>
-    selectRows(sql, table, `WHERE deleted = 0 AND ${parent} ${AMONG}`, [
-      JSON.stringify(holders.map((holder) => holder[parent])),
-    ]);
-
-  // An address counts only siblings, so the rest of each planogram is left unread.
-  const planograms = await selectByIds(sql, 'planograms', new Set(holders.map(({ planogramId }) => planogramId)));
-  const segmentsOf = groupBy(await liveIn('segments', 'planogramId'), ({ planogramId }) => planogramId);
-  const fixturesOf = groupBy(await liveIn('fixtures', 'segmentId'), ({ segmentId }) => segmentId);
-  const neighbours = await liveIn('positions', 'fixtureId');
-  const positionsOf = groupBy(neighbours, ({ fixtureId }) => fixtureId);
-  const placed = await selectByIds(sql, 'products', new Set(neighbours.map(({ productId }) => productId)));
-  const productOf = new Map(placed.map((product) => [product.id, product]));
-  const stores = await selectByIds(sql, 'stores', new Set(planograms.map((planogram) => planogram.storeId)));
+  if (productIds.length === 0) return [];
+  const [docs] = await sql.all<Record<Around, string | null>>(SELECT_AROUND, [JSON.stringify(productIds), storeId]);
+  const rowsOf = <T extends Around>(table: T): Row<T>[] =>
+    (JSON.parse(`[${docs?.[table] ?? ''}]`) as Row<T>[]).map((row) => bringUpToDate(table, row));
+  const segmentsOf = groupBy(rowsOf('segments'), ({ planogramId }) => planogramId);
+  const fixturesOf = groupBy(rowsOf('fixtures'), ({ segmentId }) => segmentId);
+  const positionsOf = groupBy(rowsOf('positions'), ({ fixtureId }) => fixtureId);
+  const productOf = new Map(rowsOf('products').map((product) => [product.id, product]));
 
   function placesIn(planogram: Planogram, storeName: string): ProductPlace[] {
     const segments = segmentsOf.get(planogram.id) ?? [];
@@ -58,9 +64,8 @@ export async function selectPlaces(sql: Sql, productIds: string[], storeId: stri
       .map((place) => ({ position: place.position.position, address: addressOf(plan, place), planogram, storeName }));
   }
 
-  const planogramsOf = groupBy(planograms.sort(byName), (planogram) => planogram.storeId);
-  return stores
-    .filter(({ deleted }) => !deleted)
+  const planogramsOf = groupBy(rowsOf('planograms').sort(byName), (planogram) => planogram.storeId);
+  return rowsOf('stores')
     .sort(byName)
     .flatMap(({ id, name }) => planogramsOf.get(id)?.flatMap((planogram) => placesIn(planogram, name)) ?? []);
 }
