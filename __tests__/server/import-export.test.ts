@@ -66,7 +66,7 @@ describe.each(ENGINES)('files by command, on %s', (engine) => {
     );
     const pulled = (await device.pull({ since: cursor })).tables;
     expect(pulled.planograms).toMatchObject([{ id: planogram.id, widthCm: 90 }]);
-    expect(pulled.positions).toMatchObject([{ deleted: false }, { id: position.id, deleted: true }]);
+    expect(pulled.positions).toMatchObject([{ id: position.id, deleted: true }, { deleted: false }]);
   });
 
   test('pictures from a folder or a ZIP are scaled, and a repeat changes nothing', async () => {

@@ -14,7 +14,7 @@ import type { Units } from '@/domain/units';
 import { productCells, productHeaders } from './lists';
 
 /** From the floor up. Signs and obstructions come last, so that shelves have the numbers that people give them. */
-export function fixturesInListOrder({ fixtures }: SegmentLayout): FixtureLayout[] {
+function fixturesInListOrder({ fixtures }: SegmentLayout): FixtureLayout[] {
   const rank = ({ fixture }: FixtureLayout): number => Number(!holdsPositions(fixture.type));
   return [...fixtures].sort(
     (one, other) =>

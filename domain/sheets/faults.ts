@@ -57,6 +57,8 @@ export const FAULT_TEXTS = {
   holdsNothing: 'A sign or an obstruction holds no products',
   planogramTooLarge:
     '“{{name}}” is left out: it is wider or taller than {{mostLength}} {{units}}, or has more than {{limit}} items',
+  notReplaced:
+    '“{{name}}” is not replaced, since it could lose the position of line {{line}}. Correct or delete that line',
   noMatch: 'No product has this UPC or article number',
   manyMatches: 'Several products have this article number. Name the image by its UPC',
   secondPicture: 'Its product already gets {{name}}',

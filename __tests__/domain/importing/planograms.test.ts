@@ -136,6 +136,43 @@ test('importing over a planogram is one action, and what stays keeps its id', as
   expect(riceIn(after)).toBe(riceIn(before));
 });
 
+async function stocked(file: string) {
+  const opened = await device();
+  const { id } = (await opened.list(file)).planograms[0]!.rows.planogram;
+  const stored = async () => (await opened.reader.planogramRows(id))!;
+  return { ...opened, stored, ids: async () => (await stored()).positions.map((position) => position.id).sort() };
+}
+
+test('a product that moves to another shelf or segment keeps its id, and so its photos', async () => {
+  const { list, stored, ids } = await stocked(`bay,shelf,upc\n1,1,${rice.upc}\n1,2,${tea.upc}\n1,2,${jam.upc}`);
+  const before = await ids();
+  await list(`bay,shelf,upc\n1,1,${tea.upc}\n1,2,${rice.upc}\n2,1,${jam.upc}`);
+  expect(drawn(await stored())).toEqual([['1 Tea at 0', '1 Rice at 0'], ['1 Jam at 0']]);
+  expect(await ids()).toEqual(before);
+});
+
+test('a product that only slides along its shelf is saved', async () => {
+  const { list, stored } = await stocked(`shelf,upc\n1,${rice.upc}`);
+  expect(await list(`shelf,upc,X on fixture\n1,${rice.upc},40`)).toMatchObject({ updated: 1 });
+  expect(drawn(await stored())).toEqual([['1 Rice at 40']]);
+});
+
+test.each([
+  ['facings', `Pantry,1,${tea.upc},many`],
+  ['code', `Pantry,1,${tea.upc}9,1`],
+  ['name', `,1,${tea.upc},1`],
+])('a slip in a row’s %s does not delete its position', async (_, slip) => {
+  const start = `pog,shelf,upc,facings\nPantry,1,${rice.upc},1\nPantry,1,${jam.upc},1\n`;
+  const { list, ids } = await stocked(`${start}Pantry,1,${tea.upc},1`);
+  const before = await ids();
+  const { refused, added, updated } = await list(`${start}${slip}\nDrinks,1,${tea.upc},1`);
+  expect([added, updated, await ids()]).toEqual([1, 0, before]);
+  expect(refused[0]).toContain('“Pantry” is not replaced, since it could lose the position of line 4');
+
+  expect(await list(`${start}Drinks,1,${tea.upc},many\nTotal,,,2`)).toMatchObject({ updated: 1 });
+  expect(await ids()).toHaveLength(2);
+});
+
 test('a preview is not saved over what was added to the planogram since', async () => {
   const { list, preview, me } = await device();
   const { fixtures } = (await list(LIST)).planograms[0]!.rows;

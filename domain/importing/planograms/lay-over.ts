@@ -1,107 +1,54 @@
-import {
-  added,
-  changeSet,
-  removed,
-  updated,
-  type ChangeSet,
-  type NewId,
-  type RowChange,
-} from '@/domain/editing/change-set';
-import { fixturesInListOrder } from '@/domain/exporting/positions';
-import { groupBy } from '@/domain/group-by';
-import {
-  greatest,
-  isPegboard,
-  planOf,
-  sum,
-  topOf,
-  type FixtureLayout,
-  type Plan,
-  type SegmentLayout,
-} from '@/domain/layout';
-import {
-  newRow,
-  sameFields,
-  toCm,
-  toLength,
-  type Fields,
-  type PlanogramRows,
-  type Row,
-  type TableName,
-} from '@/domain/rows';
+import { makeEqual } from '@/domain/compare';
+import { added, changeSet, updated, type ChangeSet, type NewId, type RowChange } from '@/domain/editing/change-set';
+import { greatest, planOf, sum, withChanges, type Plan } from '@/domain/layout';
+import { newRow, toCm, toLength, type Fields, type PlanogramRows, type Product } from '@/domain/rows';
 
-import type { FixtureDraft, SegmentDraft } from './draft';
+import type { SegmentDraft } from './draft';
 
 type Heading = Omit<Fields<'planograms'>, 'widthCm' | 'heightCm'>;
 
-/** Hands out the earlier items of each kind in their order, each once. */
-function pool<Item>(items: readonly Item[], kindOf: (item: Item) => string): (kind: string) => Item | undefined {
-  const groups = groupBy(items, kindOf);
-  return (kind) => groups.get(kind)?.shift();
-}
-
-/** Stored places may differ from the drawn ones, which are what a list has. */
-function isDrawnAs({ fixture, positions }: FixtureLayout, draft: FixtureDraft): boolean {
-  const isAlike = positions.every((item, at) => {
-    const drawn = { ...item.position, xCm: toCm(item.x), yCm: isPegboard(fixture.type) ? toCm(topOf(item)) : 0 };
-    return sameFields('positions', drawn, { ...draft.positions[at], fixtureId: fixture.id });
-  });
-  return isAlike && positions.length === draft.positions.length && fixture.widthCm === draft.fields.widthCm;
-}
-
-function removalsFrom(plan: Plan, kept: PlanogramRows): RowChange[] {
-  return (['positions', 'fixtures', 'segments'] as const).flatMap((table) => {
-    const ids = new Set(kept[table].map(({ id }) => id));
-    return [...plan.rows[table].values()].filter(({ id }) => !ids.has(id)).map((row) => removed(table, row));
-  });
-}
-
-/** The one action that makes `earlier` as drafted. Whatever stays keeps its id, and so its photos. */
-export function layOver(
-  earlier: PlanogramRows | null,
-  heading: Heading,
-  drafts: SegmentDraft[],
-  newId: NewId,
-): { rows: PlanogramRows; changeSet: ChangeSet } {
-  const plan = earlier && planOf(earlier);
-  const changes: RowChange[] = [];
-  function put<T extends TableName>(table: T, before: Row<T> | undefined, fields: Fields<T>): Row<T> {
-    const after = (before ? { ...before, ...fields } : newRow(newId(), fields)) as Row<T>;
-    changes.push(before ? updated(table, before, after) : added(table, after));
-    return after;
-  }
-
+/** A new planogram as drafted. */
+export function rowsOf(heading: Heading, drafts: SegmentDraft[], products: Product[], newId: NewId): PlanogramRows {
   const widthCm = toCm(sum(drafts, (draft) => toLength(draft.widthCm)));
   const heightCm = greatest(drafts, (draft) => draft.heightCm);
-  const planogram = put('planograms', plan?.planogram, { ...heading, widthCm, heightCm });
-  const rows: PlanogramRows = { planogram, segments: [], fixtures: [], positions: [], products: [] };
-
-  function putFixture(segmentId: string, draft: FixtureDraft, before: FixtureLayout | undefined): void {
-    const fixture = put('fixtures', before?.fixture, { ...draft.fields, segmentId });
-    const held = before?.positions.map(({ position }) => position) ?? [];
-    const take = pool(held, ({ productId }) => productId);
-    rows.fixtures.push(fixture);
-    rows.positions.push(
-      ...(before && isDrawnAs(before, draft)
-        ? held
-        : draft.positions.map((fields) =>
-            put('positions', take(fields.productId), { ...fields, fixtureId: fixture.id }),
-          )),
-    );
-  }
-
+  const planogram = newRow<'planograms'>(newId(), { ...heading, widthCm, heightCm });
+  const rows: PlanogramRows = { planogram, segments: [], fixtures: [], positions: [], products };
   let x = 0;
   for (const [index, { fixtures, ...size }] of drafts.entries()) {
-    const before: SegmentLayout | undefined = plan?.segments[index];
-    const segment = put('segments', before?.segment, { ...size, planogramId: planogram.id, index, xCm: toCm(x) });
-    const take = pool(before ? fixturesInListOrder(before) : [], ({ fixture }) => fixture.type);
+    const segment = newRow<'segments'>(newId(), { ...size, planogramId: planogram.id, index, xCm: toCm(x) });
     rows.segments.push(segment);
-    for (const draft of fixtures) putFixture(segment.id, draft, take(draft.fields.type));
     x += toLength(size.widthCm);
+    for (const { fields, positions } of fixtures) {
+      const fixture = newRow<'fixtures'>(newId(), { ...fields, segmentId: segment.id });
+      rows.fixtures.push(fixture);
+      for (const one of positions) rows.positions.push(newRow<'positions'>(newId(), { ...one, fixtureId: fixture.id }));
+    }
   }
-  const removals = plan ? removalsFrom(plan, rows) : [];
-  return {
-    rows,
-    changeSet: changeSet({ verb: 'import', table: 'planograms', rowId: planogram.id }, [...changes, ...removals]),
-  };
+  return rows;
+}
+
+function changesTo(current: Plan, target: Plan): RowChange[] {
+  const between = (one: Plan, other: Plan): RowChange[] => makeEqual(one, other, (id) => id);
+  const changes = between(current, target);
+  if (changes.length === 0 || changes.some(({ incidental }) => !incidental)) return changes;
+  // Stored places may differ from the drawn ones, which are what a list has.
+  const asDrawn = withChanges(current, between(current, current));
+  return between(asDrawn, target).length > 0 ? changes : [];
+}
+
+/** The one action that adds `rows`, or makes `earlier` like them. What stays or moves keeps its id, and so its photos. */
+export function layOver(earlier: PlanogramRows | null, rows: PlanogramRows): ChangeSet {
+  const action = { verb: 'import', table: 'planograms', rowId: (earlier ?? rows).planogram.id } as const;
+  if (!earlier) {
+    const inside = (['segments', 'fixtures', 'positions'] as const).flatMap((table) =>
+      rows[table].map((row) => added(table, row)),
+    );
+    return changeSet(action, [added('planograms', rows.planogram), ...inside]);
+  }
+  const { category, status, widthCm, heightCm } = rows.planogram;
+  const inside = changesTo(planOf(earlier), planOf(rows)).filter(({ table }) => table !== 'planograms');
+  return changeSet(action, [
+    updated('planograms', earlier.planogram, { category, status, widthCm, heightCm }),
+    ...inside,
+  ]);
 }
