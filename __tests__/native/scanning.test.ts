@@ -21,9 +21,9 @@ beforeAll(async () => {
 beforeEach(() => answerPermission(true));
 
 /** The native view reports a code in frame after frame, and each system names a UPC-A differently. */
-async function holdUp(data: string) {
+async function holdUp(data: string, type = Platform.OS === 'ios' ? 'ean13' : 'upc_a') {
   const { onBarcodeScanned } = (await screen.findByTestId('viewfinder')).props;
-  const read = { type: Platform.OS === 'ios' ? 'ean13' : 'upc_a', data };
+  const read = { type, data };
   act(() => [read, read].forEach(onBarcodeScanned));
 }
 
@@ -35,7 +35,8 @@ async function openScanner() {
 
 test('a scanned pack leads to its place, and the camera closes', async () => {
   await openScanner();
-  await holdUp('LOT-2291');
+  await holdUp('LOT-2291', 'code128');
+  await holdUp('96385074', 'itf14');
   await holdUp(shelf.product.upc);
   await screen.findByText('Segment 1, shelf 1, 1st from left');
   expect(screen.queryByTestId('viewfinder')).not.toBeOnTheScreen();

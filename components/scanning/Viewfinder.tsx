@@ -2,6 +2,7 @@ import { CameraView, type BarcodeSettings } from 'expo-camera';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { isPartRead } from '@/domain/finding';
 import { useCameraAccess } from '@/hooks/scanning/use-camera-access';
 
 import { AimFrame } from './AimFrame';
@@ -23,7 +24,7 @@ export function Viewfinder({ onRead }: { onRead: (text: string) => void }): Reac
           testID="viewfinder"
           style={StyleSheet.absoluteFill}
           barcodeScannerSettings={RETAIL_CODES}
-          onBarcodeScanned={({ data }) => onRead(data)}
+          onBarcodeScanned={({ data, type }) => isPartRead(data, type === 'itf14') || onRead(data)}
           onMountError={() => setHasFailed(true)}
         />
       )}

@@ -1,3 +1,5 @@
+import { isPartRead } from '@/domain/finding';
+
 const REST_MS = 80;
 /** At a browser's default of 640 pixels, the bars of a pack at arm's length run together. */
 const REAR_CAMERA = { video: { facingMode: 'environment', width: { ideal: 1280 } } };
@@ -7,7 +9,9 @@ async function readFrames(video: HTMLVideoElement, onRead: (text: string) => voi
   const decoder = await createDecoder();
   while (!stop.aborted) {
     const hasFrame = video.readyState >= video.HAVE_CURRENT_DATA;
-    for (const { rawValue } of hasFrame ? await decoder.detect(video) : []) if (!stop.aborted) onRead(rawValue);
+    for (const { rawValue, format } of hasFrame ? await decoder.detect(video) : []) {
+      if (!stop.aborted && !isPartRead(rawValue, format.startsWith('itf'))) onRead(rawValue);
+    }
     await new Promise((resolve) => setTimeout(resolve, REST_MS));
   }
 }
