@@ -15,7 +15,8 @@ export type RowChange<T extends TableName = TableName> = {
     before: Row<K> | null;
     after: Row<K> | null;
     incidental?: true;
-    /** Part of an action that a colleague may also take: the server skips it where it would conflict. */ optional?: true;
+    /** Part of an action that a colleague may also take: the server skips it where it would conflict. */
+    optional?: true;
     origin?: EditOrigin;
   };
 }[T];

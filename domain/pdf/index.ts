@@ -1,4 +1,4 @@
 export * from './document';
 export * from './images';
 export { PAPER_NAMES, PAPERS, type PaperName } from './paper';
-export { PDF_KINDS, type PdfKind, type PdfOptions, type PdfSource, type PdfTexts } from './types';
+export { PDF_KINDS, type PdfOptions, type PdfSource, type PdfTexts } from './types';

@@ -4,8 +4,6 @@ import type { SourceFile } from '@/domain/importing';
 import { showToast } from '@/hooks/ui/use-shown-toast';
 import { pickSourceFiles, type FileChoice } from '@/services/importing/source-files.adapter';
 
-export type { FileChoice };
-
 interface SourceFiles {
   files: SourceFile[];
   /** Counts the picks, so that each can start afresh. */

@@ -1,6 +1,7 @@
 import * as Haptics from 'expo-haptics';
+import { Platform } from 'react-native';
 
-export type Feel = 'tick' | 'overflow' | 'refused';
+type Feel = 'tick' | 'overflow' | 'refused';
 
 const PLAY: Record<Feel, () => Promise<void>> = {
   tick: Haptics.selectionAsync,
@@ -8,7 +9,15 @@ const PLAY: Record<Feel, () => Promise<void>> = {
   refused: () => Haptics.notificationAsync(Haptics.NotificationFeedbackType.Error),
 };
 
+/** There the calls above buzz the motor, whatever the user's setting. Every version of Android has these. */
+const ON_ANDROID: Record<Feel, Haptics.AndroidHaptics> = {
+  tick: Haptics.AndroidHaptics.Virtual_Key,
+  overflow: Haptics.AndroidHaptics.Long_Press,
+  refused: Haptics.AndroidHaptics.Long_Press,
+};
+
 export function playHaptic(feel: Feel): void {
+  const played = Platform.OS === 'android' ? Haptics.performAndroidHapticsAsync(ON_ANDROID[feel]) : PLAY[feel]();
   // A device without a motor still makes the edit.
-  PLAY[feel]().catch(() => undefined);
+  played.catch(() => undefined);
 }
