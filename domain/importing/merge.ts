@@ -47,9 +47,14 @@ export function stepsOf<T extends Listed>(
   return [{ changeSet: { action, changes }, seen, lookAgain: (reader) => list.withKeys(reader, keys) }];
 }
 
+interface FirstEntry<T extends Listed> {
+  line: number;
+  entry: Entry<T>;
+}
+
 /** Gathers a file's entries by their codes, and works out how they change the list. Nothing is ever deleted. */
 export class Merge<T extends Listed> {
-  private readonly entries = new Map<string, { line: number; entry: Entry<T> }>();
+  private readonly entries = new Map<string, FirstEntry<T>>();
 
   constructor(
     private readonly list: CodedList<T>,
@@ -65,18 +70,20 @@ export class Merge<T extends Listed> {
     else throw new RowFault('repeated', { field, cell, line: first.line });
   }
 
+  /** Uses the entries up. */
   async into(reader: WorkspaceReader, pace: Pace): Promise<{ steps: Step[]; changes: RowChange<T>[] }> {
     const { list, report } = this;
-    const pieces = inPiecesOf(ROWS_PER_STEP, [...this.entries]);
+    const pieces = inPiecesOf(ROWS_PER_STEP, [...this.entries.keys()]);
     const steps: Step[] = [];
     const all: RowChange[] = [];
-    for (const [at, piece] of pieces.entries()) {
-      const keys = piece.map(([key]) => key);
+    for (const [at, keys] of pieces.entries()) {
       const seen = await list.withKeys(reader, keys);
       // Two managers who are offline can each add a row with the same code.
       const stored = groupBy(seen, (row) => list.keyOf(String(fieldValue(row, list.codeField))));
       const changes: RowChange[] = [];
-      await eachPaced(piece, stage(pace, at / pieces.length, (at + 1) / pieces.length), ([key, { line, entry }]) => {
+      await eachPaced(keys, stage(pace, at / pieces.length, (at + 1) / pieces.length), (key) => {
+        const { line, entry } = this.entries.get(key) as FirstEntry<T>;
+        this.entries.delete(key);
         const fault = faultOf(() => changes.push(...this.changesFor(entry, stored.get(key))));
         if (fault) report.refused.push({ place: line, fault });
       });

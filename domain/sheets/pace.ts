@@ -23,3 +23,17 @@ export async function eachPaced<Item>(items: readonly Item[], pace: Pace, handle
     for (const item of items.slice(at, at + ITEMS_PER_PIECE)) handle(item);
   }
 }
+
+/** As `groupBy`, for a list that is too long for one turn. An item without a key is left out. */
+export async function groupPaced<Item, Key>(
+  items: readonly Item[],
+  pace: Pace,
+  keyOf: (item: Item) => Key | undefined,
+): Promise<Map<Key, Item[]>> {
+  const groups = new Map<Key, Item[]>();
+  await eachPaced(items, pace, (item) => {
+    const key = keyOf(item);
+    if (key !== undefined && !groups.get(key)?.push(item)) groups.set(key, [item]);
+  });
+  return groups;
+}

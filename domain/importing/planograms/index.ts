@@ -1,4 +1,3 @@
-import { groupBy } from '@/domain/group-by';
 import { Cells } from '@/domain/importing/cells';
 import { codeReader } from '@/domain/importing/codes';
 import {
@@ -18,7 +17,7 @@ import {
   type Row,
   type Store,
 } from '@/domain/rows';
-import { FileError, stage, type Fault } from '@/domain/sheets';
+import { FileError, groupPaced, stage, type Fault } from '@/domain/sheets';
 import type { WorkspaceReader } from '@/domain/workspace-reader';
 
 import { draftSegments } from './draft';
@@ -102,12 +101,13 @@ export const importPlanograms: Importer = async (job, pace) => {
   });
   const { byKey, fresh, steps } = await listedProducts(job, cells, rows, report, stage(pace, 0.5, 0.6));
   const refusedLines = new Set(report.refused.map(({ place }) => place));
-  const usable = rows.filter(({ source }) => !refusedLines.has(source.line));
+  const waiting = stage(pace, 0.6, 0.6);
+  const usable = await groupPaced(rows, waiting, ({ source, store }) =>
+    refusedLines.has(source.line) ? undefined : store,
+  );
 
   const listings: Listing[] = [];
-  for (const [store, itsRows] of groupBy(usable, (row) => row.store)) {
-    listings.push(...(await listingsOf(store, itsRows, job.reader)));
-  }
+  for (const [store, itsRows] of usable) listings.push(...(await listingsOf(store, itsRows, job.reader, waiting)));
   const refusalOf = refusalFinder(cells, storeOf, refusedLines);
   const planograms: ImportedPlanogram[] = [];
   for (const [at, listing] of listings.entries()) {

@@ -21,7 +21,7 @@ export function rowsOf(heading: Heading, drafts: SegmentDraft[], products: Produ
     for (const { fields, positions } of fixtures) {
       const fixture = newRow<'fixtures'>(newId(), { ...fields, segmentId: segment.id });
       rows.fixtures.push(fixture);
-      for (const one of positions) rows.positions.push(newRow<'positions'>(newId(), { ...one, fixtureId: fixture.id }));
+      for (const one of positions) rows.positions.push(newRow<'positions'>(newId(), { fixtureId: fixture.id, ...one }));
     }
   }
   return rows;

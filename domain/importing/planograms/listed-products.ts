@@ -1,11 +1,10 @@
 import { added } from '@/domain/editing/change-set';
-import { groupBy } from '@/domain/group-by';
 import { faultOf, type Cells } from '@/domain/importing/cells';
 import type { ImportJob, ImportReport, Step } from '@/domain/importing/job';
 import { ROWS_PER_STEP, stepsOf } from '@/domain/importing/merge';
 import { catalogueOf, checkPackSizes, readProduct } from '@/domain/importing/products';
 import { gtinKey, type Product } from '@/domain/rows';
-import { eachPaced, inPiecesOf, RowFault, type Fault, type Pace } from '@/domain/sheets';
+import { groupPaced, inPiecesOf, RowFault, stage, type Fault, type Pace } from '@/domain/sheets';
 
 import type { ListRow } from './list-row';
 
@@ -36,34 +35,38 @@ export async function listedProducts(
     return product;
   }
 
-  const placing = rows.filter(({ position }) => position);
-  for (const piece of inPiecesOf(ROWS_PER_STEP, [
-    ...groupBy(placing, ({ position }) => gtinKey(position?.upc ?? '')),
-  ])) {
+  /** Refuses all the rows if none describes it. */
+  function firstProductIn(itsRows: ListRow[]): Product | undefined {
+    const refused = [];
+    for (const row of itsRows) {
+      let product: Product | undefined;
+      const fault = faultOf(() => (product = productFrom(row)));
+      if (!fault) return product;
+      refused.push({ place: row.source.line, fault });
+    }
+    for (const remark of refused) report.refused.push(remark);
+    return undefined;
+  }
+
+  const placing = await groupPaced(rows, stage(pace, 0, 0.5), ({ position }) => position && gtinKey(position.upc));
+  const pieces = inPiecesOf(ROWS_PER_STEP, [...placing]);
+  for (const [at, piece] of pieces.entries()) {
+    await pace(0.5 + at / pieces.length / 2);
     const known = await job.reader.productsWithKeys(piece.map(([key]) => key));
     for (const product of known) found.byKey.set(gtinKey(product.upc), product);
     const unknown = piece.filter(([key]) => !found.byKey.has(key));
     if (unknown.length > 0 && job.mayAddProducts) checkPackSizes(cells);
 
     const fresh: Product[] = [];
-    await eachPaced(unknown, pace, ([key, itsRows]) => {
-      const refused = [];
-      for (const row of itsRows) {
-        const fault = faultOf(() => fresh.push(productFrom(row)));
-        if (!fault) return void found.byKey.set(key, fresh.at(-1) as Product);
-        refused.push({ place: row.source.line, fault });
-      }
-      for (const remark of refused) report.refused.push(remark);
-    });
+    for (const [key, itsRows] of unknown) {
+      const product = firstProductIn(itsRows);
+      if (!product) continue;
+      fresh.push(product);
+      found.byKey.set(key, product);
+    }
     const keys = fresh.map(({ upc }) => gtinKey(upc));
-    found.steps.push(
-      ...stepsOf(
-        catalogue,
-        keys,
-        [],
-        fresh.map((product) => added('products', product)),
-      ),
-    );
+    const additions = fresh.map((product) => added('products', product));
+    found.steps.push(...stepsOf(catalogue, keys, [], additions));
     found.fresh.push(...fresh);
   }
   return found;

@@ -1,8 +1,7 @@
-import { groupBy } from '@/domain/group-by';
 import { faultOf, type Cells } from '@/domain/importing/cells';
 import type { ImportJob } from '@/domain/importing/job';
 import { foldCase, type Planogram, type Store } from '@/domain/rows';
-import { FileError, quoted, RowFault, tidy, type SheetRow } from '@/domain/sheets';
+import { FileError, groupPaced, quoted, RowFault, tidy, type Pace, type SheetRow } from '@/domain/sheets';
 import type { WorkspaceReader } from '@/domain/workspace-reader';
 
 import { firstSaid } from './draft';
@@ -46,7 +45,12 @@ export interface Listing {
 }
 
 /** The planograms of one store, each with the stored one that it replaces: that of its id, or else of its name. */
-export async function listingsOf(store: Store, rows: ListRow[], reader: WorkspaceReader): Promise<Listing[]> {
+export async function listingsOf(
+  store: Store,
+  rows: ListRow[],
+  reader: WorkspaceReader,
+  pace: Pace,
+): Promise<Listing[]> {
   const free = new Set(await reader.planogramsOf(store.id));
   const expected = new Set([...free].map(({ id }) => id));
   const claim = (matches: (planogram: Planogram) => boolean): Planogram | undefined => {
@@ -54,8 +58,8 @@ export async function listingsOf(store: Store, rows: ListRow[], reader: Workspac
     if (found) free.delete(found);
     return found;
   };
-  const groups = [...groupBy(rows, ({ planogram: { id, name } }) => `${id} ${name.toLowerCase()}`).values()];
-  return groups
+  const groups = await groupPaced(rows, pace, ({ planogram: { id, name } }) => `${id} ${name.toLowerCase()}`);
+  return [...groups.values()]
     .map((group) => ({ store, expected, rows: group, said: firstSaid(group.map(({ planogram }) => planogram)) }))
     .map((listing) => ({
       ...listing,
