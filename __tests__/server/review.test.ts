@@ -113,6 +113,16 @@ describe.each(ENGINES)('the review on %s', (engine) => {
     expect(await lines()).toEqual([]);
   });
 
+  test('a product that keeps its size has no planogram counted again', async () => {
+    await review();
+    const { db } = await server.storageOf();
+    const versions = () => db.selectFrom('review_stores').select('version').orderBy('store_id').execute();
+    const before = await versions();
+    await server.seed({ products: [{ ...published.product, name: 'Rolled oats' }] });
+    await review();
+    expect(await versions()).toEqual(before);
+  });
+
   test('a later check neither hides a reset that awaits an answer, nor is lost behind it', async () => {
     const opening = {
       storeId: done.store.id,

@@ -37,7 +37,7 @@ export function shownSubject(): Subject {
 function openSite(): Site {
   const planogram = editorState().plan?.planogram;
   if (!planogram) throw new Error(t('editor.missing'));
-  return { storeId: planogram.storeId, planogramId: planogram.id };
+  return { storeId: planogram.storeId, planogramId: planogram.id, visitId: visitState().visitId };
 }
 
 interface Marks {

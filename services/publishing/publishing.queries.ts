@@ -20,17 +20,20 @@ export const ASSIGNMENT_TOPICS = ['publishedPlans', 'assignments', 'visits', 've
 
 const OF_STORE = 'WHERE deleted = 0 AND storeId = ?';
 
+export function selectVisitHeads(sql: Sql, where: string, params: (string | null)[]): Promise<VisitHead[]> {
+  return selectDocs(sql, `SELECT json_remove(doc, '$.steps', '$.differences') AS doc FROM visits ${where}`, params);
+}
+
 export async function selectPublishingRows(
   sql: Sql,
   storeId: string,
 ): Promise<PublishingRows & { planograms: Planogram[] }> {
   const assignments = await selectRows(sql, 'assignments', OF_STORE, [storeId]);
   const plans = await selectByIds(sql, 'publishedPlans', new Set(assignments.map(({ planId }) => planId)));
-  const heads = `SELECT json_remove(doc, '$.steps', '$.differences') AS doc FROM visits ${OF_STORE}`;
   return {
     assignments,
     plans: plans.filter(({ deleted }) => !deleted),
-    visits: await selectDocs<VisitHead>(sql, heads, [storeId]),
+    visits: await selectVisitHeads(sql, OF_STORE, [storeId]),
     verdicts: await selectRows(sql, 'verdicts', OF_STORE, [storeId]),
     planograms: await selectRows(sql, 'planograms', OF_STORE, [storeId]),
   };

@@ -48,8 +48,8 @@ export const currentVisit = createStore<VisitState>(() => ({
   plannedFacings: new Map(),
 }));
 
-/** No edit of the layout is among them. */
-const TOPICS = ['visits', 'findings', 'assignments', 'publishedPlans'] as const;
+/** Neither a mark nor an edit of the layout is among them, since reading a store's visits takes long. */
+const TOPICS = ['visits', 'assignments', 'publishedPlans'] as const;
 
 function newsOf({ plan }: StoreAssignment, all: StoreAssignment[]): OpenVisit['news'] {
   if (plan.withdrawn) return 'withdrawn';
@@ -110,15 +110,22 @@ export function followVisit(
   observer: QueryObserver<OpenVisit>,
 ): () => void {
   const query = (sql: Sql): Promise<OpenVisit> => selectOpenVisit(sql, database, planogramId, currentVisit.getState());
-  const stop = watchQuery(database, query, TOPICS, {
-    error: observer.error,
-    next(visit) {
-      currentVisit.setState({ ...visit, marks: withUnsaved(visit.marks) });
-      observer.next(visit);
-    },
-  });
+  const marked = async (sql: Sql): Promise<Finding[]> => selectFindings(sql, currentVisit.getState().visitId ?? '');
+  const stops = [
+    watchQuery(database, query, TOPICS, {
+      error: observer.error,
+      next(visit) {
+        currentVisit.setState({ ...visit, marks: withUnsaved(visit.marks) });
+        observer.next(visit);
+      },
+    }),
+    watchQuery(database, marked, ['findings'], {
+      error: observer.error,
+      next: (findings) => currentVisit.setState({ findings, marks: withUnsaved(marksIn(findings)) }),
+    }),
+  ];
   return () => {
-    stop();
+    stops.forEach((stop) => stop());
     currentVisit.setState(NO_VISIT);
   };
 }

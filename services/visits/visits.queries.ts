@@ -2,26 +2,29 @@ import type { StrandedVisit, Task, VisitHead } from '@/domain/publishing';
 import { mergedIntoOf, type Finding, type Product } from '@/domain/rows';
 import type { Catalogue } from '@/domain/visits';
 import type { LocalDatabase } from '@/services/database/local-database.service';
-import { selectByIds, selectDocs, selectRows } from '@/services/database/rows.queries';
+import { selectByIds, selectRows } from '@/services/database/rows.queries';
 import type { Sql } from '@/services/database/sql.types';
-import { selectToDo } from '@/services/publishing/publishing.queries';
+import { selectToDo, selectVisitHeads } from '@/services/publishing/publishing.queries';
 
 /** Without a planogram, the store at large. */
 export interface Site {
   storeId: string;
   planogramId?: string;
+  /** The user's visit there, if the caller knows of one. While it is open, no other is looked through. */
+  visitId?: string | null;
 }
 
 /** The visit that the user began there last, unless it is finished. One that the server has not seen is theirs. */
 export async function findOpenVisit(
   sql: Sql,
   user: Pick<LocalDatabase, 'isMe'>,
-  { storeId, planogramId }: Site,
+  { storeId, planogramId, visitId }: Site,
 ): Promise<VisitHead | null> {
-  const heads = await selectDocs<VisitHead>(
+  const [known] = visitId ? await selectVisitHeads(sql, 'WHERE deleted = 0 AND id = ?', [visitId]) : [];
+  if (known && !known.finishedAt && known.planogramId === planogramId) return known;
+  const heads = await selectVisitHeads(
     sql,
-    `SELECT json_remove(doc, '$.steps', '$.differences') AS doc FROM visits
-     WHERE deleted = 0 AND storeId = ? AND doc ->> 'planogramId' = coalesce(?, doc ->> 'planogramId')
+    `WHERE deleted = 0 AND storeId = ? AND doc ->> 'planogramId' = coalesce(?, doc ->> 'planogramId')
      ORDER BY visits.doc ->> 'startedAt' DESC, rowid DESC`,
     [storeId, planogramId ?? null],
   );
@@ -48,7 +51,7 @@ export async function selectTasks(sql: Sql, storeId: string, today: string, user
 }
 
 /** A deleted planogram's too, since its visit goes on. */
-export async function findSite(sql: Sql, planogramId: string): Promise<Required<Site> | null> {
+export async function findSite(sql: Sql, planogramId: string): Promise<Site | null> {
   const [found] = await sql.all<{ storeId: string }>(
     `SELECT storeId FROM planograms WHERE id = ? UNION ALL SELECT storeId FROM visits WHERE doc ->> 'planogramId' = ? LIMIT 1`,
     [planogramId, planogramId],

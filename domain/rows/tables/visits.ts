@@ -20,7 +20,7 @@ const OWN_TABLE = {
 
 const time = z.iso.datetime(problem('date'));
 
-export const VISIT_KINDS = ['check', 'reset'] as const;
+const VISIT_KINDS = ['check', 'reset'] as const;
 
 /** One person's check or reset of one planogram. It names what it is about, and blocks no edit or delete of it. */
 export const visits = describeTable({
@@ -45,7 +45,7 @@ export const visits = describeTable({
   subject: OF_STORE,
 });
 
-export const FINDING_KINDS = ['done', 'outOfStock', 'missing', 'unknownCode', 'note', 'photo'] as const;
+const FINDING_KINDS = ['done', 'outOfStock', 'missing', 'unknownCode', 'note', 'photo'] as const;
 
 /** One mark in a visit. It never changes the layout. */
 export const findings = describeTable({
