@@ -9,6 +9,7 @@ import {
   type ImagePickerAsset,
   type ImagePickerResult,
 } from 'expo-image-picker';
+import { Platform } from 'react-native';
 
 import { ATTACHMENT_TYPES, MAX_VIDEO_SECONDS } from '@/domain/rows';
 import type { PickedFile } from '@/services/media/media.types';
@@ -48,20 +49,31 @@ function filesOf({ assets }: ImagePickerResult): PickedFile[] {
   }));
 }
 
+let unanswered = 0;
+
+/** Android's picker calls a request cancelled while it owes an earlier one, as it does for good once its activity is destroyed. */
+async function askPicker(launch: () => Promise<ImagePickerResult>): Promise<PickedFile[]> {
+  if (unanswered > 0 && Platform.OS === 'android')
+    throw new Error('The last pick has not ended. If this stays so, close the app and open it again.');
+  unanswered++;
+  return filesOf(await launch().finally(() => unanswered--));
+}
+
 async function openCamera(source: CameraSource): Promise<PickedFile[]> {
   if (!(await requestCameraPermissionsAsync()).granted) throw new CameraDeniedError();
   await checkRoomToCapture(source === 'photo' ? 'image' : 'video');
-  const result = await launchCameraAsync({
-    mediaTypes: source === 'photo' ? 'images' : 'videos',
-    quality: PHOTO_QUALITY,
-    videoMaxDuration: MAX_VIDEO_SECONDS,
-    // iOS only. Three minutes at its default quality can pass the size limit.
-    videoQuality: UIImagePickerControllerQualityType.VGA640x480,
-  }).catch((error: Error & { code?: string }) => {
+  return askPicker(() =>
+    launchCameraAsync({
+      mediaTypes: source === 'photo' ? 'images' : 'videos',
+      quality: PHOTO_QUALITY,
+      videoMaxDuration: MAX_VIDEO_SECONDS,
+      // iOS only. Three minutes at its default quality can pass the size limit.
+      videoQuality: UIImagePickerControllerQualityType.VGA640x480,
+    }),
+  ).catch((error: Error & { code?: string }) => {
     // Up to Android 9 the camera also asks for storage, and this is how it reports a refusal.
     throw error.code === 'ERR_USER_REJECTED_PERMISSIONS' ? new CameraDeniedError() : error;
   });
-  return filesOf(result);
 }
 
 async function pickDocuments(): Promise<PickedFile[]> {
@@ -74,10 +86,13 @@ export async function pickFiles(source: FileSource): Promise<PickedFile[]> {
   if (source === 'document') return pickDocuments();
   if (isCamera(source)) return openCamera(source);
   // The system's picker needs no permission.
-  const result = await launchImageLibraryAsync(
-    source === 'image' ? { mediaTypes: 'images' } : { mediaTypes: ['images', 'videos'], allowsMultipleSelection: true },
+  return askPicker(() =>
+    launchImageLibraryAsync(
+      source === 'image'
+        ? { mediaTypes: 'images' }
+        : { mediaTypes: ['images', 'videos'], allowsMultipleSelection: true },
+    ),
   );
-  return filesOf(result);
 }
 
 /** What the camera or gallery returned after Android had ended the app. Always empty elsewhere. */
