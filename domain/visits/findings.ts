@@ -31,6 +31,13 @@ export function reportedIn<Found extends Pick<Finding, 'kind'>>(findings: readon
   return findings.filter(({ kind }) => kind !== 'done' && kind !== 'photo');
 }
 
+/** What a reset that was given up passes on to the next, whose steps are others. */
+export function carriedOver(findings: readonly Finding[]): FindingDraft[] {
+  return findings
+    .filter(({ kind }) => kind !== 'done')
+    .map(({ kind, positionId, productId, name, place, text }) => ({ kind, positionId, productId, name, place, text }));
+}
+
 /** The ids of the attachments that were added during the visit. */
 export function photoIdsIn(findings: readonly Pick<Finding, 'kind' | 'text'>[]): string[] {
   return findings.flatMap(({ kind, text }) => (kind === 'photo' ? text : []));

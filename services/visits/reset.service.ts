@@ -3,7 +3,15 @@ import { inTurn } from '@/domain/in-turn';
 import { planOf, type Plan } from '@/domain/layout';
 import { dayOf, isOpen, type StoreAssignment } from '@/domain/publishing';
 import type { Product, Visit } from '@/domain/rows';
-import { newVisit, noting, planReset, starting, writeDifferences } from '@/domain/visits';
+import {
+  carriedOver,
+  newVisit,
+  noting,
+  planReset,
+  starting,
+  writeDifferences,
+  type FindingDraft,
+} from '@/domain/visits';
 import type { LocalDatabase } from '@/services/database/local-database.service';
 import { findRow } from '@/services/database/rows.queries';
 import type { Sql } from '@/services/database/sql.types';
@@ -13,7 +21,7 @@ import { findAssignment } from '@/services/publishing/publishing.queries';
 import type { SyncEngine } from '@/services/sync/sync-engine.service';
 
 import { finishOf } from './finish.service';
-import { findOpenVisit, selectCatalogue } from './visits.queries';
+import { findOpenVisit, selectCatalogue, selectFindings } from './visits.queries';
 
 interface Device {
   database: LocalDatabase;
@@ -65,12 +73,18 @@ async function visiting(
   const now = database.serverNow();
   const open = await findOpenVisit(sql, database, { storeId, planogramId });
   const visit = newVisit(database.newId(), now, { kind: 'reset', storeId, planogramId, assignmentId, steps });
+  const missing = leftOut.map(({ id, name }): FindingDraft => ({ kind: 'missing', productId: id, name }));
+  // An open reset to another plan will never be finished, and so would never reach a manager.
+  const earlier = open?.kind === 'reset' ? carriedOver(await selectFindings(sql, open.id)) : [];
+  const stillTrue = earlier.filter(
+    ({ kind, productId }) => kind !== 'missing' || !leftOut.some(({ id }) => id === productId),
+  );
   return [
     // What a check has found so far is about the old layout.
     ...(open?.kind === 'check' ? await finishOf(sql, open.id, now, '') : []),
     ...changeSets,
     starting(visit),
-    ...leftOut.map(({ id, name }) => noting(visit.id, { kind: 'missing', productId: id, name }, database.newId)),
+    ...[...stillTrue, ...missing].map((draft) => noting(visit.id, draft, database.newId)),
   ];
 }
 

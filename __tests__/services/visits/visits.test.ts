@@ -84,6 +84,24 @@ test('a reset makes the shelf equal to the plan, keeps what stays, and reports w
   await expect(me.start()).rejects.toMatchObject({ reason: 'closed' });
 });
 
+test('what was found in a reset that a newer number overtakes reaches the manager with the newer one', async () => {
+  await stockTheStore();
+  const me = await person();
+  await me.start();
+  await me.tick(0);
+  await setMark(me.database, me.site, { step: 1, name: 'Muesli' }, 'outOfStock');
+  await addFinding(me.database, me.site, { kind: 'note', text: 'The shelf is bent' });
+  const newer = publishedTo(world.store.id, world.source, [world.plan]);
+  await server.seed(newer.tables);
+  await me.sync();
+
+  await me.start(newer.assignmentId);
+  expect((await me.visit()).findings).toMatchObject([
+    { kind: 'outOfStock', name: 'Muesli', step: null },
+    { kind: 'note', text: 'The shelf is bent' },
+  ]);
+});
+
 test('quick marks start one check, leave one mark on a position, and never touch the layout', async () => {
   await stockTheStore();
   const me = await person();
