@@ -4,12 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, Pressable, View } from 'react-native';
 
 import { FileViewer } from '@/components/attachments/FileViewer';
-import { Button, Copy } from '@/components/ui';
+import { Copy } from '@/components/ui';
 import type { Attachment } from '@/domain/rows';
 import { useRemotePhoto } from '@/hooks/review/use-remote-photo';
 import type { NameOf } from '@/hooks/review/use-user-names';
 import { oncePerTap } from '@/hooks/ui/use-tap-shield';
 
+import { Gradually } from './Gradually';
 import { deedText } from './words';
 
 const SIZE = 140;
@@ -57,25 +58,20 @@ interface PhotosProps {
 }
 
 export function Photos({ title, photos, nameOf }: PhotosProps): ReactElement | null {
-  const { t } = useTranslation();
-  const [shown, setShown] = useState(AT_ONCE);
   if (!photos) return null;
-  const more = Math.min(photos.length - shown, AT_ONCE);
+  const renderPhoto = (photo: Attachment): ReactElement => (
+    <Photo
+      key={photo.id}
+      attachment={photo}
+      notes={[title, deedText({ at: photo.createdAt, by: photo.createdBy }, nameOf)]}
+    />
+  );
   return (
     <View role="group" aria-label={title} className="gap-2">
       <Copy variant="label">{title}</Copy>
-      <View className="flex-row flex-wrap gap-2">
-        {photos.slice(0, shown).map((photo) => (
-          <Photo
-            key={photo.id}
-            attachment={photo}
-            notes={[title, deedText({ at: photo.createdAt, by: photo.createdBy }, nameOf)]}
-          />
-        ))}
-      </View>
-      {more > 0 && (
-        <Button kind="outline" label={t('review.showMore', { n: more })} onPress={() => setShown(shown + more)} />
-      )}
+      <Gradually items={photos} atOnce={AT_ONCE}>
+        {(shown) => <View className="flex-row flex-wrap gap-2">{shown.map(renderPhoto)}</View>}
+      </Gradually>
     </View>
   );
 }

@@ -6,18 +6,8 @@ import type { Assignment, PublishedPlan, Verdict, Visit } from '@/domain/rows';
 
 import { newestFirst } from './numbers';
 
-export const ASSIGNMENT_STATES = [
-  'due',
-  'overdue',
-  'started',
-  'done',
-  'accepted',
-  'returned',
-  'withdrawn',
-  'replaced',
-] as const;
-
-export type AssignmentState = (typeof ASSIGNMENT_STATES)[number];
+export type AssignmentState =
+  'due' | 'overdue' | 'started' | 'done' | 'accepted' | 'returned' | 'withdrawn' | 'replaced';
 
 /** A visit without its long texts. */
 export type VisitHead = Pick<

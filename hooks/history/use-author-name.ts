@@ -1,9 +1,8 @@
 import { t } from 'i18next';
 
-import { useLocalQuery } from '@/hooks/data/use-local-query';
-import { selectUserNames } from '@/services/history/held.queries';
+import { useUserNames, type NameOf } from '@/hooks/review/use-user-names';
 
-export function useAuthorName(): (userId: string | null) => string {
-  const { data: names } = useLocalQuery(selectUserNames, [], ['users']);
-  return (userId) => (userId === null ? t('history.commandLine') : (names?.get(userId) ?? t('history.someone')));
+export function useAuthorName(): NameOf {
+  const nameOf = useUserNames();
+  return (userId) => nameOf(userId) || t(userId === null ? 'history.commandLine' : 'history.someone');
 }

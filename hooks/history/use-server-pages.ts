@@ -14,7 +14,7 @@ export interface ServerPages<Page> {
   reload: () => void;
 }
 
-function isUnreachable(error: Error): boolean {
+export function isUnreachable(error: Error): boolean {
   return error instanceof CallError && (error.kind === 'offline' || error.kind === 'timeout');
 }
 

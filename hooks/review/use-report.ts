@@ -2,10 +2,10 @@ import { useIsFocused } from 'expo-router';
 import { useEffect, useState } from 'react';
 
 import { useLocalQuery } from '@/hooks/data/use-local-query';
+import { isUnreachable } from '@/hooks/history/use-server-pages';
 import { useWorkspace } from '@/hooks/session/use-workspace';
 import { useSyncState } from '@/hooks/sync/use-sync-state';
 import type { Sql } from '@/services/database/sql.types';
-import { CallError } from '@/services/http/call-error';
 import type { HttpClient } from '@/services/http/http-client.service';
 import { HELD_REVIEW_TOPICS } from '@/services/review/held-review.queries';
 
@@ -66,6 +66,5 @@ export function useReport<Query, Reply extends { isCurrent: boolean }>(
     held.reload();
   };
   if (!failure) return { data: reply, loading: outcome.request !== request, trouble: null, error: null, reload };
-  const isOffline = failure instanceof CallError && (failure.kind === 'offline' || failure.kind === 'timeout');
-  return { ...held, trouble: { isOffline, message: failure.message }, reload };
+  return { ...held, trouble: { isOffline: isUnreachable(failure), message: failure.message }, reload };
 }

@@ -1,4 +1,12 @@
-import { mayUseStore, ownerOf, type Actor, type Attachment, type RowRef, type StampedRow } from '@/domain/rows';
+import {
+  mayUseStore,
+  mergedIntoOf,
+  ownerOf,
+  type Actor,
+  type Attachment,
+  type RowRef,
+  type StampedRow,
+} from '@/domain/rows';
 import { rowById, type WorkspaceStorage } from '@/server/storage/rows';
 
 /** With no `storeIds`, every store is open to them. */
@@ -38,8 +46,7 @@ async function survivingTwin(workspace: WorkspaceStorage, productId: string): Pr
   let id = productId;
   while (!seen.has(id)) {
     seen.add(id);
-    const product = await rowById(workspace, 'products', id);
-    if (product?.deleted && product.mergedInto) id = product.mergedInto;
+    id = mergedIntoOf(await rowById(workspace, 'products', id)) ?? id;
   }
   return id;
 }

@@ -4,9 +4,9 @@ import type { LocalDatabase } from '@/services/database/local-database.service';
 import type { Sql } from '@/services/database/sql.types';
 import { parentInName } from '@/services/media/file-names';
 import type { Outbox } from '@/services/media/uploads/outbox.service';
-import { selectDeletedIds, selectKnownIds, selectOldFootageIds } from '@/services/media/uploads/uploads.queries';
 
 import type { DeviceFiles } from './device-files.service';
+import { selectDeletedIds, selectKnownIds, selectOldFootageIds } from './sweeper.queries';
 
 /** For this long, a device can give a restored server its files back. */
 const DAYS_KEPT = 30;

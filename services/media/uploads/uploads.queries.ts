@@ -2,11 +2,11 @@ import {
   ancestryOf,
   ATTACHMENT_PARENT_TABLES,
   isLive,
+  mergedIntoOf,
   readAncestry,
   rowKey,
   type Attachment,
   type LookUp,
-  type Product,
   type RowRef,
 } from '@/domain/rows';
 import { selectDocs, selectRows } from '@/services/database/rows.queries';
@@ -54,34 +54,6 @@ export function selectMendable(sql: Sql, ids: string[], userId: string, limit: n
   );
 }
 
-/** Those of `ids` that have a row on this device, live or not. */
-export async function selectKnownIds(sql: Sql, ids: string[]): Promise<string[]> {
-  const found = await sql.all<{ id: string }>(
-    'SELECT id FROM attachments WHERE id IN (SELECT value FROM json_each(?))',
-    [JSON.stringify(ids)],
-  );
-  return found.map(({ id }) => id);
-}
-
-/** Those of `ids` that the server has deleted. One whose delete is still queued may yet be refused. */
-export async function selectDeletedIds(sql: Sql, ids: string[]): Promise<string[]> {
-  const found = await sql.all<{ id: string }>(
-    'SELECT id FROM attachments WHERE deleted = 1 AND server IS NULL AND id IN (SELECT value FROM json_each(?))',
-    [JSON.stringify(ids)],
-  );
-  return found.map(({ id }) => id);
-}
-
-/** Those of `ids` that are shelf photos or videos, and that the server has held since before `stamp`. */
-export async function selectOldFootageIds(sql: Sql, ids: string[], stamp: string): Promise<string[]> {
-  const found = await sql.all<{ id: string }>(
-    `SELECT id FROM attachments WHERE id IN (SELECT value FROM json_each(?))
-      AND updatedAt < ? AND doc ->> 'kind' <> 'document' AND doc ->> 'parentType' <> 'product'`,
-    [JSON.stringify(ids), stamp],
-  );
-  return found.map(({ id }) => id);
-}
-
 export function parentRef({ parentType, parentId }: Parent): RowRef {
   return { table: ATTACHMENT_PARENT_TABLES[parentType], rowId: parentId };
 }
@@ -94,8 +66,8 @@ async function followMerges(
 ): Promise<RowRef[]> {
   const rowOf = await read(refs);
   const twins = refs.map((ref) => {
-    const product = ref.table === 'products' ? (rowOf(ref) as Product | null | undefined) : null;
-    return product?.deleted && product.mergedInto ? { ...ref, rowId: product.mergedInto } : ref;
+    const twinId = mergedIntoOf(rowOf(ref) ?? null);
+    return twinId ? { ...ref, rowId: twinId } : ref;
   });
   return hops > 0 && twins.some((twin, at) => twin !== refs[at]) ? followMerges(twins, read, hops - 1) : refs;
 }
