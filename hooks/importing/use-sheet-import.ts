@@ -72,8 +72,10 @@ export function useImportPlan(
   useEffect(
     () =>
       workspace.database.subscribe(({ origin, topics }) => {
-        if (origin !== 'acknowledged' && FOLLOWED[kind].some((topic) => topics.has(topic)))
-          setReader(readerOf(workspace));
+        // The plan itself waits for its stores, and would start again for each piece of them.
+        const isNews = (topic: Topic): boolean =>
+          topics.has(topic) && !(origin === 'download' && topic === 'planograms');
+        if (origin !== 'acknowledged' && FOLLOWED[kind].some(isNews)) setReader(readerOf(workspace));
       }),
     [workspace, kind],
   );
