@@ -40,7 +40,7 @@ export class SessionService {
       try {
         const saved = JSON.parse((await this.ports.vault.read()) ?? 'null') as SavedSession | null;
         // A token goes only to the server that issued it.
-        if (saved?.baseUrl === this.ports.serverUrl()) await this.open(saved);
+        if (saved?.baseUrl === this.ports.serverUrl()) await this.open(saved, this.ports.vault.outlivesApp);
         else this.state.setState({ status: 'signedOut' }, true);
       } catch (error) {
         this.fail(error);
@@ -88,19 +88,22 @@ export class SessionService {
 
   /** Unsent work stays in the user's database, and is sent when they next sign in here. */
   signOut(): Promise<void> {
-    return inTurn(this, async () => {
-      const { baseUrl, token } = this.workspace?.http ?? {};
-      if (baseUrl && token) await this.signOuts.add({ baseUrl, token });
-      await this.ports.vault.clear();
-      await this.close({ status: 'signedOut' });
-    });
+    return inTurn(this, () => this.end());
+  }
+
+  private async end(): Promise<void> {
+    const { baseUrl, token } = this.workspace?.http ?? {};
+    if (baseUrl && token) await this.signOuts.add({ baseUrl, token });
+    await this.ports.vault.clear();
+    await this.close({ status: 'signedOut' });
   }
 
   private anonymous(): HttpClient {
     return new HttpClient({ baseUrl: this.ports.serverUrl() });
   }
 
-  private async open(saved: SavedSession): Promise<void> {
+  /** `mayBeInherited`: without its database, the session is of an earlier install, and so maybe of another owner. */
+  private async open(saved: SavedSession, mayBeInherited = false): Promise<void> {
     // The first sync starts at once, and can be refused before the session shows as open.
     let needsSignIn = false;
     let isCurrent = (): boolean => false;
@@ -111,6 +114,7 @@ export class SessionService {
     isCurrent = () => this.workspace === workspace;
     this.workspace = workspace;
     const { database, engine } = workspace;
+    if (mayBeInherited && database.isNew) return this.end();
     const freshest = async (user: User): Promise<User> => {
       const synced = await database.read((sql) => findRow(sql, 'users', user.id)).catch(() => null);
       return synced && (synced.updatedAt ?? '') >= (user.updatedAt ?? '') ? synced : user;

@@ -14,6 +14,8 @@ export interface SavedSession extends LoginReply {
 }
 
 export interface SessionVault {
+  /** Whether it can still be there after the app and its data were removed. */
+  outlivesApp?: boolean;
   read(): Promise<string | null>;
   write(value: string): Promise<void>;
   clear(): Promise<void>;

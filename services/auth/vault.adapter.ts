@@ -7,6 +7,8 @@ const OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE
 
 export function vaultFor(key: string): SessionVault {
   return {
+    // iOS keeps an app's keychain items when it is deleted.
+    outlivesApp: true,
     read: () => SecureStore.getItemAsync(key, OPTIONS),
     write: (value) => SecureStore.setItemAsync(key, value, OPTIONS),
     clear: () => SecureStore.deleteItemAsync(key, OPTIONS),

@@ -36,6 +36,8 @@ export class LocalDatabase {
     readonly userId: string,
     readonly newId: NewId,
     readonly now: () => Date,
+    /** Whether opening it has created it. */
+    readonly isNew: boolean,
   ) {
     this.lineage = new Lineage(userId, journal);
   }
@@ -49,7 +51,7 @@ export class LocalDatabase {
   }: LocalDatabaseOptions): Promise<LocalDatabase> {
     try {
       await driver.exec(SETTINGS);
-      await migrate(driver);
+      const isNew = (await migrate(driver)) === 0;
       const journal = await Journal.load(driver);
       const database = new LocalDatabase(
         new Connection(driver),
@@ -58,6 +60,7 @@ export class LocalDatabase {
         userId,
         newId,
         now,
+        isNew,
       );
       if (!database.isMe(userId)) await database.noteUserIds(email);
       return database;

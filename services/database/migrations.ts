@@ -91,14 +91,16 @@ async function renewSearchTexts(sql: Sql): Promise<void> {
   }
 }
 
-export async function migrate(driver: SqlDriver, migrations: readonly string[] = MIGRATIONS): Promise<void> {
+/** Returns the version that it found, which is 0 for a new database. */
+export async function migrate(driver: SqlDriver, migrations: readonly string[] = MIGRATIONS): Promise<number> {
   const [stored] = await driver.all<{ user_version: number }>('PRAGMA user_version');
   const version = stored?.user_version ?? 0;
   if (version > migrations.length) {
     throw new Error('The data on this device was saved by a newer version of the app. Update the app to open it.');
   }
-  if (version === migrations.length) return;
+  if (version === migrations.length) return version;
   await driver.exec(`BEGIN; ${migrations.slice(version).join(';')};`);
   await renewSearchTexts(driver);
   await driver.exec(`PRAGMA user_version = ${migrations.length}; COMMIT;`);
+  return version;
 }

@@ -219,3 +219,22 @@ it('reports a second tab without signing out', async () => {
   expect(session.state.getState()).toMatchObject({ status: 'failed', reason: 'secondTab' });
   expect(saved).not.toBeNull();
 });
+
+test('a session that the keychain kept through a reinstall is ended, on the server too', async () => {
+  const vault = {
+    outlivesApp: true,
+    read: async () => saved,
+    write: async (value: string) => void (saved = value),
+    clear: async () => void (saved = null),
+  };
+  await (await startApp({ vault })).signIn(await server.addUser());
+  const { token } = JSON.parse(saved ?? '');
+  expect((await startApp({ vault })).open().status).toBe('open');
+
+  const reinstalled = await startApp({ vault, openDatabase: async () => openNodeSqlite() });
+
+  expect([reinstalled.session.state.getState().status, saved]).toEqual(['signedOut', null]);
+  await eventually(async () =>
+    expect((await httpClient(server.url, token).call('GET', '/sync/pull')).status).toBe(401),
+  );
+});
