@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { ROLES } from '@/domain/rows';
 import { email, id, password, text } from '@/domain/rows/values';
 
-export const MAX_STORES_PER_USER = 2000;
+const MAX_STORES_PER_USER = 2000;
 
 /** Any text may be tried as a password; only a new one must meet the rules. */
 const triedPassword = z.string().max(1000);

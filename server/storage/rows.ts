@@ -57,18 +57,6 @@ export function liveRows<T extends TableName>(workspace: WorkspaceStorage, table
   );
 }
 
-/** Tombstones too, oldest first. */
-export function rowsStampedAfter<T extends TableName>(
-  workspace: WorkspaceStorage,
-  table: T,
-  stamp: number,
-): Promise<StampedRow<T>[]> {
-  return rowsWhere(
-    workspace,
-    sql`workspace_id = ${workspace.workspaceId} and stamp > ${stamp} and table_name = ${table} order by stamp`,
-  );
-}
-
 function columnOf(table: TableName, { field }: Reference): string {
   return field === descriptorOf(table).parent?.field ? 'parent_id' : 'product_id';
 }

@@ -56,7 +56,7 @@ export const assignments = describeTable({
   editing: 'final',
 });
 
-export const VERDICTS = ['accepted', 'returned'] as const;
+const VERDICTS = ['accepted', 'returned'] as const;
 
 /** A manager's answer to a visit. It is a row of its own, so it needs nothing of the store on the device. The last counts. */
 export const verdicts = describeTable({

@@ -7,7 +7,7 @@ import { UNITS } from '@/domain/units/units';
 /** A workspace has one such row, or none while all is as by default. */
 export const SETTINGS_ID = '00000000-0000-7000-8000-000000000001';
 
-export const settingsFields = z.object({
+const settingsFields = z.object({
   units: z.enum(UNITS, problem('choice')).default('cm'),
 });
 

@@ -4,7 +4,7 @@ import { describeTable, ROLES } from '@/domain/rows/descriptor';
 import { problem } from '@/domain/rows/problems';
 import { email, id, text } from '@/domain/rows/values';
 
-export const userFields = z.object({
+const userFields = z.object({
   email,
   name: text(80).optional(),
   role: z.enum(ROLES, problem('choice')),
