@@ -10,6 +10,7 @@ import {
   isLive,
   ownerOf,
   rowKey,
+  sameFields,
   type FieldValues,
   type LookUp,
   type RowRef,
@@ -63,7 +64,8 @@ export function unpack([table, rowId, before, after]: StoredChange): RecordedCha
 }
 
 function isRecorded({ table, row, stored }: WrittenRow): boolean {
-  return RECORDED_TABLES.has(table) && (!row.deleted || isLive(stored));
+  if (!RECORDED_TABLES.has(table)) return false;
+  return isLive(stored) ? row.deleted || !sameFields(table, stored, row) : !row.deleted;
 }
 
 function kindOf(deliberate: WrittenRow[], isDated = false): PastAction['kind'] {
