@@ -12,17 +12,20 @@ export interface FailedAction {
  * those inside a row that it never got. They leave with the refusal, so the user never decides on half of a conflict.
  */
 export function dependentsOf(
-  unmade: PendingChange[],
+  unmade: { refused: PendingChange[]; skipped: PendingChange[] },
   queue: Iterable<QueuedAction>,
   answered: ReadonlySet<QueuedAction>,
   isUnknownToServer: (change: PendingChange) => boolean,
 ): FailedAction[] {
-  const changes = unmade.filter(isDeliberate);
+  const changes = [...unmade.refused, ...unmade.skipped].filter(isDeliberate);
   if (changes.length === 0) return [];
   const failedIds = new Set(changes.map(({ id }) => id));
+  const skippedIds = new Set(unmade.skipped.map(({ id }) => id));
   const neverAdded = new Set(changes.filter(isUnknownToServer).map(rowKey));
 
-  const causeOf = ({ table, rowId, after, payload }: PendingChange): Cause[] => {
+  const causeOf = ({ table, rowId, op, after, payload }: PendingChange): Cause[] => {
+    // A skipped add breaks no chain, and the server accepts a delete of what it lacks.
+    if (after && op === 'delete' && skippedIds.has(after)) return [];
     if (after && failedIds.has(after)) return [{ table, rowId, reason: 'chain', message: null }];
     const isOrphan = referencesIn(table, payload).some((parent) => neverAdded.has(rowKey(parent)));
     return isOrphan ? [{ table, rowId, reason: 'parent_deleted', message: null }] : [];

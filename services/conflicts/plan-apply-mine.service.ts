@@ -3,7 +3,7 @@ import type { Sql } from '@/services/database/sql.types';
 import { selectPlanogramsPlacing } from '@/services/planograms/planogram-rows.queries';
 import type { ConflictEntry } from '@/services/queue/queue.types';
 
-import { dormantPartOf } from './dormant-entry';
+import { dormantPartOf } from './agreed-work';
 import { changesOf, type EntryRows } from './entry-rows.service';
 import { Reapplication, type Block, type Correction } from './reapplication';
 import type { Replay } from './replay';

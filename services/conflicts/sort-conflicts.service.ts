@@ -4,8 +4,8 @@ import type { LocalDatabase } from '@/services/database/local-database.service';
 import type { Transaction } from '@/services/database/sql.types';
 import type { ConflictEntry } from '@/services/queue/queue.types';
 
+import { confirmAgreedRows, dormantPartOf, wokenIfUndone } from './agreed-work';
 import { disagreementsIn } from './differences';
-import { dormantPartOf, wokenIfUndone } from './dormant-entry';
 import { EntryRows, isDecidable, isFromRestore } from './entry-rows.service';
 import { Replay } from './replay';
 import { replaceEntries } from './resolve-conflict.service';
@@ -48,7 +48,9 @@ export class ConflictSorter {
     const entries = database.journal.allEntries.filter((entry) => isDecidable(database, entry));
     const rows = await EntryRows.load(tx, database, entries);
     const replay = new Replay(rows.cache);
-    const sorted = entries.flatMap((entry) => (isFromRestore(entry) ? [entry] : sortEntry(rows, replay, entry)));
+    const sorted = entries.flatMap((entry) =>
+      isFromRestore(entry) ? [confirmAgreedRows(rows, replay, entry)] : sortEntry(rows, replay, entry),
+    );
     const open = joined(rows, sorted).flatMap((entry) => {
       if (entry.isDormant) return wokenIfUndone(rows, entry);
       return disagreementsIn(rows, entry).length > 0 ? [entry] : dormantPartOf(rows, entry);

@@ -61,7 +61,7 @@ export interface ConflictEntry {
   causes: Cause[];
   /** The action that conflicted, then those that failed because of it. */
   actions: RefusedAction[];
-  /** The restored server agrees with it, and it asks nothing unless a colleague brings back an older version. */
+  /** It only deletes rows that a restore has lost anyway, and asks nothing unless a colleague brings one back. */
   isDormant?: boolean;
   /** Deleted rows that the user deleted too, or never had. They do not come back with what they lay in. */
   deletedToo?: string[];

@@ -40,8 +40,8 @@ async function settle(
   const isUnknownToServer = (change: PendingChange): boolean =>
     !rows.get(rowKey(change))?.server && !results.get(change.id)?.row && !results.get(change.id)?.set;
 
-  const skippedAdds = changesOf(accepted).filter(({ id, optional }) => optional && results.get(id)?.row === null);
-  const unmade = [...changesOf(refused.map(({ action }) => action)), ...skippedAdds];
+  const skipped = changesOf(accepted).filter(({ id, optional }) => optional && results.get(id)?.row === null);
+  const unmade = { refused: changesOf(refused.map(({ action }) => action)), skipped };
   const dependents = dependentsOf(unmade, journal.actions, new Set(answered), isUnknownToServer);
   const unread = changesOf(dependents.map(({ action }) => action)).filter((change) => !rows.has(rowKey(change)));
   for (const [key, row] of await readStoredRows(tx, unread)) rows.set(key, row);

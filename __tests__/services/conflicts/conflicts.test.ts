@@ -1,5 +1,5 @@
 import { twoDevices } from '@/__tests__/support/device';
-import { aPlanogram, aPosition, aProduct, aStore } from '@/__tests__/support/rows';
+import { aFixture, aPlanogram, aPosition, aProduct, aStore } from '@/__tests__/support/rows';
 import { addSegment, deletePlanogram, deleteSegment, type Accepted } from '@/domain/editing';
 import { added, removed, updated } from '@/domain/editing/change-set';
 import { planOf } from '@/domain/layout';
@@ -270,4 +270,30 @@ test('an edit of a row that the server skipped becomes an entry, which brings th
   await me.sync();
   await colleague.sync();
   expect(await colleague.row('positions', placed.id)).toMatchObject({ xCm: 50, facingsWide: 2, deleted: false });
+});
+
+test('a delete of a row that the server skipped is sent, with the rest of its action', async () => {
+  const { server, me, colleague, position, fixture, product } = await twoDevices();
+  const [shelf, placed] = [aFixture({ segmentId: fixture.segmentId }), aPosition({ productId: product.id })];
+  await me.add('fixtures', shelf);
+  await me.sync();
+  await colleague.sync();
+  await colleague.remove('fixtures', shelf.id);
+  await colleague.sync();
+  await me.act('add', [{ ...added('positions', { ...placed, fixtureId: shelf.id }), optional: true }]);
+  const push = me.api.push.bind(me.api);
+  jest.spyOn(me.api, 'push').mockImplementationOnce(async (request) => {
+    const rows = await Promise.all([placed, position].map(({ id }) => me.row('positions', id)));
+    await me.act(
+      'delete',
+      rows.map((row) => removed('positions', row)),
+    );
+    return push(request);
+  });
+
+  await me.sync();
+  await me.sync();
+
+  expect(me.counts()).toEqual([0, 0]);
+  expect(server.row('positions', position.id)).toMatchObject({ deleted: true });
 });
