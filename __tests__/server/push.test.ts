@@ -122,6 +122,15 @@ describe.each(ENGINES)('push on %s', (engine) => {
   });
 
   describe('chains', () => {
+    test("a chain that agreed with a colleague's edit goes on once that is seen, though the row has made room since", async () => {
+      const [{ row: theirs }] = (await ben.push([facings(2)])).results;
+      const shift = edit('positions', position, { xCm: 5 }, { incidental: { xCm: position.xCm } });
+      const same = facings(2);
+      const more = facings(3, { after: same.id });
+      const reply = await ana.push([shift, same, more, deletion('positions', theirs, { after: more.id })]);
+      expect(outcomes(reply)).toEqual(['ok', 'ok', 'ok', 'ok']);
+    });
+
     test('taps that share a base follow each other, within a push and across pushes', async () => {
       const first = facings(2);
       const second = facings(3, { after: first.id });

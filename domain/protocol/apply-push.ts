@@ -111,7 +111,7 @@ function resultOf(
   if (agreed) result.agreed = agreed;
   if (row && verdict === 'agreed')
     result.agreed = {
-      stamp: row.updatedAt,
+      stamp: row.editStamp ?? row.updatedAt,
       fields: FIELD_NAMES[table].filter((field) => field in (change.payload ?? {}) || agreed?.fields.includes(field)),
     };
   if (!row || !(verdict instanceof Written)) return Object.assign(result, echo);

@@ -41,6 +41,9 @@ export function checkNoInventedConflict(phone: Phone, { outcomes }: Network) {
     // An action that was bound to fail may reach the server late, when its other rows have moved on too.
     const isInSameAction = (other: Change) => change.groupId !== undefined && other.groupId === change.groupId;
     if (outcomes.some((other) => other.reason === 'chain' && isInSameAction(other.change))) continue;
+    // An edit of a row whose add the server skipped has nothing to build on.
+    const add = outcomes.find((other) => other.change.optional && other.change.id === change.after);
+    if (add && outcomes.find((other) => other.stamp === add.stamp)?.change.op === 'delete') continue;
     // A pull can slide a colleague's version in beneath an unanswered change, which still hides it from the user.
     const chained = outcomes.find((other) => other.change.id === change.after)?.stamp;
     const base = chained && chained < (change.baseUpdatedAt ?? '') ? chained : (change.baseUpdatedAt ?? '');
