@@ -1,4 +1,5 @@
 export * from './address';
+export * from './by-planogram';
 export * from './extent';
 export * from './find';
 export * from './fit';

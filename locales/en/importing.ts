@@ -172,7 +172,7 @@ export const importing = {
     products: { action: 'Export products', name: 'Products' },
     stores: { action: 'Export stores', name: 'Stores' },
     positions: { action: 'Export positions', name: 'Positions' },
-    planogram: 'Export positions',
+    planogram: 'Export as a list',
     content: 'What to export',
     wholeCatalogue: 'The whole catalogue',
     allStores: 'All stores',

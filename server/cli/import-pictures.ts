@@ -62,15 +62,15 @@ export async function importPictures(place: string, flags: { workspace?: string;
   const source = await openPictures(filesAt(place));
   await inWorkspace(flags.workspace, async ({ workspace, reader, units }) => {
     const plan = await planPictures(source, reader, unpaced);
-    if (flags.dryRun) return printReport('Pictures', plan.report, units, true);
+    if (flags.dryRun) return printReport('Images', plan.report, units, true);
 
     const manager = (await liveRows(workspace, 'users')).find(({ role, disabled }) => role === 'manager' && !disabled);
-    if (!manager) throw new Error('Pictures are stored in the name of a manager, and this workspace has none.');
+    if (!manager) throw new Error('Images are stored in the name of a manager, and this workspace has none.');
     const store = async (planned: PlannedPicture, bytes: Uint8Array): Promise<boolean> => {
       const picture = await scaled(bytes);
       if (picture) await setPicture(workspace, manager, planned, picture);
       return picture !== null;
     };
-    printReport('Pictures', await savePictures(source, plan, store, unpaced), units);
+    printReport('Images', await savePictures(source, plan, store, unpaced), units);
   });
 }

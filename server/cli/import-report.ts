@@ -48,5 +48,5 @@ export function printReport(title: string, report: ImportReport, units: Units, d
   for (const remark of refused) print(lineOf(remark));
   print(dryRun ? `Dry run, nothing was saved: ${counts}` : `${title}: ${counts}`);
   if (added + updated + unchanged > 0) return;
-  throw new Error(title === 'Pictures' ? 'No picture could be imported.' : 'No row of the file could be imported.');
+  throw new Error(title === 'Images' ? 'No image could be imported.' : 'No row of the file could be imported.');
 }

@@ -48,7 +48,7 @@ export function addImportCommands(program: Command): void {
     .option('--segment-width <length>', 'where the file gives none, such as 48in')
     .option('--top-shelf-first', 'shelf 1 is the highest')
     .option('--replace', 'overwrite planograms of the same name');
-  importCommand(parent, 'images <folder|zip>', 'give products pictures named by barcode or article number').action(
+  importCommand(parent, 'images <folder|zip>', 'give products images named by barcode or article number').action(
     importPictures,
   );
 }

@@ -1,6 +1,5 @@
 import { misfitsAfter, type Misfit } from '@/domain/analysis';
-import { groupBy } from '@/domain/group-by';
-import { planOf } from '@/domain/layout';
+import { byPlanogram, planOf } from '@/domain/layout';
 import { type Planogram, type PlanogramRows, type Product, type Row, type TableName } from '@/domain/rows';
 import { selectByIds, selectRows } from '@/services/database/rows.queries';
 import type { Sql } from '@/services/database/sql.types';
@@ -56,21 +55,8 @@ async function selectPlansHolding(sql: Sql, productIds: string[]): Promise<Plano
   const fixtures = await selectChildren(sql, 'fixtures', 'segmentId', holding);
   const positions = await selectChildren(sql, 'positions', 'fixtureId', fixtures);
   const products = await selectByIds(sql, 'products', new Set(positions.map(({ productId }) => productId)));
-
-  const segmentsOf = groupBy(
-    await selectChildren(sql, 'segments', 'planogramId', planograms),
-    (row) => row.planogramId,
-  );
-  const fixturesOf = groupBy(fixtures, ({ segmentId }) => segmentId);
-  const positionsOf = groupBy(positions, ({ fixtureId }) => fixtureId);
-  const productOf = new Map(products.map((product) => [product.id, product]));
-  return planograms.map((planogram) => {
-    const segments = segmentsOf.get(planogram.id) ?? [];
-    const itsFixtures = segments.flatMap(({ id }) => fixturesOf.get(id) ?? []);
-    const itsPositions = itsFixtures.flatMap(({ id }) => positionsOf.get(id) ?? []);
-    const itsProducts = itsPositions.flatMap(({ productId }) => productOf.get(productId) ?? []);
-    return { planogram, segments, fixtures: itsFixtures, positions: itsPositions, products: itsProducts };
-  });
+  const segments = await selectChildren(sql, 'segments', 'planogramId', planograms);
+  return byPlanogram({ planograms, segments, fixtures, positions, products });
 }
 
 export interface PlanogramMisfit extends ProductUse, Misfit {}

@@ -1,12 +1,6 @@
 import type { ExportReader } from '@/domain/exporting';
-import { groupBy } from '@/domain/group-by';
-import {
-  MAX_PLANOGRAMS_PER_SNAPSHOT,
-  type PulledTables,
-  type PullReply,
-  type PullRequest,
-  type SyncApi,
-} from '@/domain/protocol/wire';
+import { byPlanogram } from '@/domain/layout';
+import { MAX_PLANOGRAMS_PER_SNAPSHOT, type PullReply, type PullRequest, type SyncApi } from '@/domain/protocol/wire';
 import type { Planogram, PlanogramRows } from '@/domain/rows';
 import { FileError } from '@/domain/sheets';
 import { selectRows } from '@/services/database/rows.queries';
@@ -18,19 +12,6 @@ const ROWS_PER_REPLY = 2500;
 
 function notReached(): never {
   throw new FileError('storeNotHere');
-}
-
-function planogramsIn(tables: PulledTables): Omit<PlanogramRows, 'products'>[] {
-  const segmentsOf = groupBy(tables.segments, ({ planogramId }) => planogramId);
-  const fixturesOf = groupBy(tables.fixtures, ({ segmentId }) => segmentId);
-  const positionsOf = groupBy(tables.positions, ({ fixtureId }) => fixtureId);
-  return tables.planograms
-    .filter(({ deleted }) => !deleted)
-    .map((planogram) => {
-      const segments = segmentsOf.get(planogram.id) ?? [];
-      const fixtures = segments.flatMap(({ id }) => fixturesOf.get(id) ?? []);
-      return { planogram, segments, fixtures, positions: fixtures.flatMap(({ id }) => positionsOf.get(id) ?? []) };
-    });
 }
 
 async function listOnServer(api: SyncApi, storeId: string): Promise<Planogram[]> {
@@ -54,14 +35,11 @@ export function exportReaderOf(device: Pick<Workspace, 'database' | 'engine'>, a
   /** The first of these planograms, and as many more as fit in one reply. Null for one that is gone. */
   async function fetchFirst(ids: string[]): Promise<Map<string, PlanogramRows | null>> {
     const request = { ids: ids.slice(0, MAX_PLANOGRAMS_PER_SNAPSHOT), live: true, placed: true, limit: ROWS_PER_REPLY };
-    const reply = await api.snapshot(request).catch(notReached);
-    const { products } = reply.tables;
-    const own = await local.productsWithIds(products.map(({ id }) => id));
-    const productOf = new Map([...products, ...own].map((product) => [product.id, product]));
-    const found = new Map<string, PlanogramRows | null>(reply.ids.map((id) => [id, null]));
-    for (const rows of planogramsIn(reply.tables)) {
-      const placed = [...new Set(rows.positions.flatMap(({ productId }) => productOf.get(productId) ?? []))];
-      found.set(rows.planogram.id, { ...rows, products: placed });
+    const { tables, ids: answered } = await api.snapshot(request).catch(notReached);
+    const own = await local.productsWithIds(tables.products.map(({ id }) => id));
+    const found = new Map<string, PlanogramRows | null>(answered.map((id) => [id, null]));
+    for (const rows of byPlanogram({ ...tables, products: [...tables.products, ...own] })) {
+      if (!rows.planogram.deleted) found.set(rows.planogram.id, rows);
     }
     return found;
   }

@@ -1,6 +1,6 @@
 import { placesOf } from '@/domain/finding';
 import { groupBy } from '@/domain/group-by';
-import { addressOf, compareText, planOf, type Address } from '@/domain/layout';
+import { addressOf, byPlanogram, compareText, planOf, type Address, type Plan } from '@/domain/layout';
 import { bringUpToDate, sortKey, type Planogram, type Position, type Row } from '@/domain/rows';
 import type { Sql } from '@/services/database/sql.types';
 
@@ -48,26 +48,25 @@ export async function selectPlaces(sql: Sql, productIds: string[], storeId: stri
   const [docs] = await sql.all<Record<Around, string | null>>(SELECT_AROUND, [JSON.stringify(productIds), storeId]);
   const rowsOf = <T extends Around>(table: T): Row<T>[] =>
     (JSON.parse(`[${docs?.[table] ?? ''}]`) as Row<T>[]).map((row) => bringUpToDate(table, row));
-  const segmentsOf = groupBy(rowsOf('segments'), ({ planogramId }) => planogramId);
-  const fixturesOf = groupBy(rowsOf('fixtures'), ({ segmentId }) => segmentId);
-  const positionsOf = groupBy(rowsOf('positions'), ({ fixtureId }) => fixtureId);
-  const productOf = new Map(rowsOf('products').map((product) => [product.id, product]));
+  const plans = byPlanogram({
+    planograms: rowsOf('planograms').sort(byName),
+    segments: rowsOf('segments'),
+    fixtures: rowsOf('fixtures'),
+    positions: rowsOf('positions'),
+    products: rowsOf('products'),
+  }).map((rows) => planOf(rows));
 
-  function placesIn(planogram: Planogram, storeName: string): ProductPlace[] {
-    const segments = segmentsOf.get(planogram.id) ?? [];
-    const fixtures = segments.flatMap(({ id }) => fixturesOf.get(id) ?? []);
-    const positions = fixtures.flatMap(({ id }) => positionsOf.get(id) ?? []);
-    const products = positions.flatMap(({ productId }) => productOf.get(productId) ?? []);
-    const plan = planOf({ planogram, segments, fixtures, positions, products });
+  function placesIn(plan: Plan, storeName: string): ProductPlace[] {
+    const { planogram } = plan;
     return productIds
       .flatMap((id) => placesOf(plan, id))
       .map((place) => ({ position: place.position.position, address: addressOf(plan, place), planogram, storeName }));
   }
 
-  const planogramsOf = groupBy(rowsOf('planograms').sort(byName), (planogram) => planogram.storeId);
+  const plansOf = groupBy(plans, ({ planogram }) => planogram.storeId);
   return rowsOf('stores')
     .sort(byName)
-    .flatMap(({ id, name }) => planogramsOf.get(id)?.flatMap((planogram) => placesIn(planogram, name)) ?? []);
+    .flatMap(({ id, name }) => plansOf.get(id)?.flatMap((plan) => placesIn(plan, name)) ?? []);
 }
 
 function byName(one: { name: string }, other: { name: string }): number {
