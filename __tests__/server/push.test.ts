@@ -124,7 +124,12 @@ describe.each(ENGINES)('push on %s', (engine) => {
   describe('chains', () => {
     test("a chain that agreed with a colleague's edit goes on once that is seen, though the row has made room since", async () => {
       const [{ row: theirs }] = (await ben.push([facings(2)])).results;
-      const shift = edit('positions', position, { xCm: 5 }, { incidental: { xCm: position.xCm } });
+      const shift = edit(
+        'positions',
+        position,
+        { xCm: 5 },
+        { incidental: { xCm: position.xCm, fixtureId: fixture.id } },
+      );
       const same = facings(2);
       const more = facings(3, { after: same.id });
       const reply = await ana.push([shift, same, more, deletion('positions', theirs, { after: more.id })]);
