@@ -1,5 +1,6 @@
 import { groupBy } from '@/domain/group-by';
-import { mayUseStore, TABLE_NAMES, type RowRef } from '@/domain/rows';
+import { isInsidePlanogram } from '@/domain/protocol/ledger';
+import { descriptorOf, mayUseStore, TABLE_NAMES, type Reference, type RowRef } from '@/domain/rows';
 import { selectInside, type InnerRow } from '@/services/database/inside.queries';
 import type { LocalDatabase } from '@/services/database/local-database.service';
 import { findRow } from '@/services/database/rows.queries';
@@ -72,12 +73,25 @@ export async function loseStores(tx: Transaction, database: LocalDatabase, ids: 
   for (const id of ids) if (!(await drop(tx, database, id))) await database.holdings.release(tx, [id]);
 }
 
-/** Deletes what was left of dropped stores for the sake of work that has since been sent, or has aged. */
+/**
+ * A pull can bring a row without what it lies in, and dropping its store then misses it. It would hear of no delete,
+ * and show again if that parent came back.
+ */
+async function deleteOrphans(tx: Transaction): Promise<void> {
+  for (const table of TABLE_NAMES.filter(isInsidePlanogram)) {
+    const { field, table: parentTable } = descriptorOf(table).parent as Reference;
+    await tx.run(`DELETE FROM ${table} WHERE deleted = 0 AND server IS NULL
+      AND ${field} IN (SELECT ${field} FROM ${table} EXCEPT SELECT id FROM ${parentTable})`);
+  }
+}
+
+/** Deletes what was left of dropped stores, also for the sake of work that has since been sent, or has aged. */
 export async function sweepLeftovers(tx: Transaction, database: LocalDatabase): Promise<void> {
   const left = await tx.all<{ id: string }>(
     'SELECT DISTINCT storeId AS id FROM planograms EXCEPT SELECT id FROM keptStores',
   );
   for (const { id } of left) await drop(tx, database, id);
+  await deleteOrphans(tx);
 }
 
 /** The stores that the user may use, if the workspace is small enough to keep them all. */

@@ -163,3 +163,30 @@ test('an address that holds no id is missing, and holds up nothing', async () =>
   await device.sync();
   expect([device.engine.isUnknown('not-an-id'), device.state().waiting]).toEqual([true, null]);
 });
+
+test('a row that arrives while its store is being removed does not outlive its delete', async () => {
+  const { north } = await largeChain();
+  const { fixture, rows } = north;
+  const device = await chain.addDevice();
+  await device.engine.ensureStores([north.storeId]);
+  await chain.server.seed({ positions: rows.positions });
+  const { pull } = device.api;
+  jest.spyOn(device.api, 'pull').mockImplementationOnce(async (request) => {
+    await removeStore(device.database, north.storeId);
+    return pull(request);
+  });
+  await device.sync();
+  await chain.server.seed({
+    fixtures: [{ ...fixture, deleted: true }],
+    positions: rows.positions.map((position) => ({ ...position, deleted: true })),
+  });
+  await device.engine.ensureStores([north.storeId]);
+
+  await chain.server.seed({ fixtures: [fixture] });
+  await device.sync();
+
+  expect(await device.database.loadPlanogram(north.id)).toMatchObject({
+    fixtures: [{ id: fixture.id }],
+    positions: [],
+  });
+});
