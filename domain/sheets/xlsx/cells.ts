@@ -1,7 +1,8 @@
+import { FileError } from '@/domain/sheets/faults';
+import { checkSheetSize, isBlank, type Cell, type SheetRow } from '@/domain/sheets/rows';
+
 import type { Dates } from './dates';
 import type { Attributes, XmlListener } from './xml';
-import { FileError } from '../faults';
-import { checkSheetSize, isBlank, type Cell, type SheetRow } from '../rows';
 
 const LAST = { row: 1_048_576, column: 16_384 };
 

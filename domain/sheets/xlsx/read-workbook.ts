@@ -1,10 +1,11 @@
+import { FileError } from '@/domain/sheets/faults';
+import { eachPaced, stage, type Pace } from '@/domain/sheets/pace';
+import type { SheetRow } from '@/domain/sheets/rows';
+import { listZip } from '@/domain/sheets/zip';
+
 import { sharedStringsListener, Worksheet, type Shared } from './cells';
 import { Dates, type FirstYear } from './dates';
 import { readXml, unescaped, type XmlListener } from './xml';
-import { FileError } from '../faults';
-import { eachPaced, stage, type Pace } from '../pace';
-import type { SheetRow } from '../rows';
-import { listZip } from '../zip';
 
 const MOST_UNPACKED_MEGABYTES = 200;
 

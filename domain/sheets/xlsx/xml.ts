@@ -1,9 +1,9 @@
 import { TextDecoder } from '@exodus/bytes/encoding-browser.js';
 import { decode, Parser } from 'saxen';
 
-import { FileError } from '../faults';
-import type { Pace } from '../pace';
-import { orDamaged, unpackInPieces, type PackedFile } from '../zip';
+import { FileError } from '@/domain/sheets/faults';
+import type { Pace } from '@/domain/sheets/pace';
+import { orDamaged, unpackInPieces, type PackedFile } from '@/domain/sheets/zip';
 
 export type Attributes = Partial<Record<string, string>>;
 
