@@ -54,6 +54,21 @@ test('the images of placed products are fetched ahead, and another once its prod
   expect(files.has(imageIdOf(unplaced)!)).toBe(true);
 });
 
+test('a shelf’s photo starts no search for images', async () => {
+  const { server, fixture, images, products, syncAndWait } = await setUp(1);
+  await syncAndWait();
+  const search = jest.spyOn(images.fetcher, 'fetchAhead');
+  server.seed({
+    attachments: [{ ...attachmentOf(products[0]), id: randomUUID(), parentType: 'fixture', parentId: fixture.id }],
+  });
+  await syncAndWait();
+  expect(search).not.toHaveBeenCalled();
+
+  server.seed({ attachments: products.map(attachmentOf) });
+  await syncAndWait();
+  expect(search).toHaveBeenCalledTimes(1);
+});
+
 test('images that nobody is looking at give way to a sync', async () => {
   const { server, me, download, files, images, products, syncAndWait } = await setUp(10);
   server.seed({ attachments: products.map(attachmentOf) });

@@ -72,11 +72,14 @@ export class ProductImages {
     for (const id of ids) this.watchers.get(id)?.forEach((listener) => listener());
   }
 
-  /** A tap on + changes a position too, and must not cost a search of the whole workspace. */
+  /** A tap on + changes a position too, and a shelf's photo is a file too. Neither must cost a search of the workspace. */
   private notice({ origin, topics, rows }: DataChange): void {
     const hasNewFiles = origin === 'reset' || topics.has('attachments');
     const placesMore = rows.some(({ table, row }) => table === 'positions' && row && !this.placed?.has(row.productId));
-    if (hasNewFiles || placesMore || NAMING_IMAGES.some((topic) => topics.has(topic))) this.placed = null;
+    const files = rows.flatMap(({ table, row }) => (table === 'attachments' ? [row] : []));
+    const areOfShelves = files.length > 0 && files.every((file) => file?.parentType !== 'product');
+    if ((hasNewFiles && !areOfShelves) || placesMore || NAMING_IMAGES.some((topic) => topics.has(topic)))
+      this.placed = null;
     if (hasNewFiles) this.fetcher.fetchFirst(this.watchers.keys());
   }
 
