@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { copyFileSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
+import Database from 'better-sqlite3';
 import Papa from 'papaparse';
 
 import { creation, deletion, edit, outcomes } from '@/__tests__/support/changes';
@@ -21,7 +22,7 @@ import { compareShelf, mayReturn, reviewQuery, type ReviewReply } from '@/domain
 import { newRow } from '@/domain/rows';
 import { newVisit } from '@/domain/visits';
 import { backUp, restore } from '@/server/backup/backup';
-import { isBehind } from '@/server/review/catch-up';
+import { catchUp, isBehind } from '@/server/review/catch-up';
 import { withStorage } from '@/server/storage/storage';
 import { HttpClient } from '@/services/http/http-client.service';
 import { fetchReview } from '@/services/review/review-api.service';
@@ -322,6 +323,31 @@ test('a database of the first release is summarised after its upgrade', async ()
         { store: { name: 'North 12' }, state: 'edited', overflows: 0 },
       ]),
     );
+  } finally {
+    await server.close();
+  }
+});
+
+test('the summaries that 1.2.0 stored are made again, though no row has changed', async () => {
+  const server = await startTestServer();
+  try {
+    await server.stop();
+    const file = join(server.dataDir, 'planogram.db');
+    copyFileSync(join(__dirname, '../support/released/1.2.0/planogram.db'), file);
+    new Database(file)
+      .exec(
+        `delete from review_stale; delete from review_progress; delete from review_stores;
+        insert into review_progress select id, stamp from workspaces;
+        insert into review_stores select workspace_id, id, 'old', '{}' from synced_rows where table_name = 'stores'`,
+      )
+      .close();
+    await server.start();
+    const workspace = await server.storageOf();
+    const versions = async () =>
+      (await workspace.db.selectFrom('review_stores').select('version').execute()).map(({ version }) => version);
+    expect(await versions()).toContain('old');
+    await catchUp(workspace);
+    expect(await versions()).not.toContain('old');
   } finally {
     await server.close();
   }

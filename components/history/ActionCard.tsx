@@ -66,8 +66,8 @@ export function ActionCard({ action, names, author, isBusy, onTakeBack }: Action
       onPress={opener(names.plan, subject)}
       below={
         hasMore && (
-          <View className="min-h-11 flex-row items-center gap-2 border-t border-line pl-4 pr-1">
-            <View className="flex-1 gap-0.5 py-2">
+          <View className="min-h-11 flex-row flex-wrap items-center justify-end gap-x-2 border-t border-line pl-4 pr-1">
+            <View className="min-w-48 flex-1 gap-0.5 py-2">
               {lines.map((line) => (
                 <Copy key={line} variant="label" ink={subject.after ? 'plain' : 'alert'}>
                   {line}

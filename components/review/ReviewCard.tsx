@@ -32,7 +32,7 @@ export function ReviewCard({ row, nameOf, selection, onOpen }: ReviewCardProps):
       trailing={awaitsVerdict(row) && <ChooseVisit row={row} selection={selection} />}
       onPress={onOpen}
     >
-      <StateTag row={row} />
+      {row.state !== 'due' && <StateTag row={row} />}
       {!!row.alsoAwaiting?.length && (
         <Tag tone="brand" label={t('review.moreToReview', { n: row.alsoAwaiting.length })} />
       )}

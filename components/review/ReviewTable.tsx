@@ -85,7 +85,7 @@ export function ReviewTable({ review, nameOf, selection, ...rest }: ReviewTableP
     },
     planogram: { width: { share: 3 }, cell: (row) => <Lines first={nameText(row)} second={planText(row)} /> },
     state: { width: 104, cell: (row) => <State row={row} /> },
-    due: { width: 84, cell: ({ plan }) => (plan ? dayText(plan.dueOn) : '') },
+    due: { width: 112, cell: ({ plan }) => (plan ? dayText(plan.dueOn) : '') },
     visit: {
       width: 124,
       cell: (row) => <Lines first={lastSeen(row, nameOf)?.when} second={lastSeen(row, nameOf)?.who} />,

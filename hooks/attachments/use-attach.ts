@@ -14,8 +14,6 @@ import type { Workspace } from '@/services/workspace/workspace.service';
 
 import { refusalText } from './file-texts';
 
-export type { FileSource };
-
 interface Outcome {
   cameraDenied: boolean;
   /** One line for each file of the last pick that was not attached. */

@@ -13,7 +13,7 @@ import {
 import { isPending, isStranded } from '@/services/media/media.service';
 import type { OutboxItem, Parent } from '@/services/media/media.types';
 
-export type { ListedFile, OutboxItem, Parent, PlanogramChoice };
+export type { ListedFile, OutboxItem, Parent };
 export { isStranded };
 
 const TOPICS: Topic[] = [
