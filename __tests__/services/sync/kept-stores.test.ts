@@ -180,6 +180,7 @@ test('a row that arrives while its store is being removed does not outlive its d
     fixtures: [{ ...fixture, deleted: true }],
     positions: rows.positions.map((position) => ({ ...position, deleted: true })),
   });
+  await device.sync();
   await device.engine.ensureStores([north.storeId]);
 
   await chain.server.seed({ fixtures: [fixture] });
