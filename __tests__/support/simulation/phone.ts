@@ -95,7 +95,8 @@ export class Phone {
       return this.inBackground(app.act('undo', this.lastEdit));
     }
     if (!this.screen || dice.chance(0.7)) this.screen = await app.database.loadPlanogram(planogramId);
-    if (!this.screen || !app.database.holdings.hasPlanogram(planogramId)) return;
+    // A new shelf reaches the server a row at a time.
+    if (!this.screen?.segments.length || !app.database.holdings.hasPlanogram(planogramId)) return this.closeScreen();
     const [verb, changes] = randomAction(dice, this.screen, productId);
     this.lastEdit = changes;
     this.inBackground(app.act(verb, changes));
