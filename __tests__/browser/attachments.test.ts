@@ -143,6 +143,8 @@ test('a download that the browser has no room for does not count as being offlin
   await fileIs(page, 'large.jpg', 'Uploaded');
 
   const colleague = await openEditor(app, rows.planogram.id);
+  // The file takes all the room for a moment, in which a sync could not write either.
+  await badgeSays(colleague.page, 'Synced');
   const tools = await colleague.context.newCDPSession(colleague.page);
   await tools.send('Storage.overrideQuotaForOrigin', { origin: app.server.url, quotaSize: 12 * MEGABYTE });
   await openPlanogramFiles(colleague.page);
