@@ -10,6 +10,7 @@ import { Button, Copy, IconButton, LoadFailure, Loading, Placeholder } from '@/c
 import { Dialog } from '@/components/ui/Dialog';
 import type { Attachment } from '@/domain/rows';
 import { useFileSharing, useFileUri, useSystemViewer } from '@/hooks/attachments/use-preview';
+import { useClearOfToast } from '@/hooks/ui/use-toast-place';
 
 import { ZoomablePhoto, type PlayerProps } from './ZoomablePhoto';
 
@@ -63,6 +64,7 @@ function ViewerPanel({ attachment, notes, onClose }: FileViewerProps): ReactElem
   const { top, right, bottom, left } = useSafeAreaInsets();
   const file = useFileUri(attachment.id);
   const share = useFileSharing(attachment);
+  const bar = useClearOfToast();
   const isWeb = Platform.OS === 'web';
   return (
     <Dialog label={attachment.fileName} onDismiss={onClose}>
@@ -70,7 +72,7 @@ function ViewerPanel({ attachment, notes, onClose }: FileViewerProps): ReactElem
         className="absolute inset-0 bg-card"
         style={{ paddingTop: top, paddingRight: right, paddingBottom: bottom, paddingLeft: left }}
       >
-        <View className="flex-row items-center pl-4 pr-2 pt-2">
+        <View ref={bar} className="flex-row items-center pl-4 pr-2 pt-2">
           <Copy role="heading" aria-level={2} variant="title" numberOfLines={1} className="flex-1">
             {attachment.fileName}
           </Copy>

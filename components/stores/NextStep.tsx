@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { ListCard } from '@/components/ui';
+import { IconSquare, ListCard } from '@/components/ui';
 import { useHasCatalogue } from '@/hooks/catalogue/use-has-catalogue';
 import { useProductSearch } from '@/hooks/catalogue/use-product-search';
 
@@ -18,7 +18,7 @@ export function NextStep({ onOpenStore }: { onOpenStore: () => void }): ReactEle
     <View className="px-4 pb-3">
       <ListCard
         testID="next-step"
-        leading={step === 'products' ? 'package' : 'layout'}
+        leading={<IconSquare name="arrow-right" />}
         title={t(`stores.next.${step}`)}
         subtitle={t(`stores.next.${step}Hint`)}
         onPress={step === 'products' ? () => router.navigate('/products') : onOpenStore}

@@ -6,7 +6,7 @@ import { IconButton, ListCard, Tag } from '@/components/ui';
 import { useStoreShare } from '@/hooks/stores/use-kept-store';
 import type { ListedStore } from '@/hooks/stores/use-stores';
 
-export function KeptTag({ store, planogramCount }: ListedStore): ReactElement {
+function KeptTag({ store, planogramCount }: ListedStore): ReactElement {
   const { t } = useTranslation();
   const percent = useStoreShare(store.id, planogramCount);
   if (percent === null) return <Tag icon="cloud" label={t('keeping.absent')} />;

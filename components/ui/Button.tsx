@@ -58,16 +58,16 @@ export function Button({
 
 interface IconButtonProps extends Omit<ButtonProps, 'busy'> {
   icon: IconName;
-  /** A double tap presses it once, as it does one that deletes. Other icons, such as Undo, count every tap. */
-  once?: boolean;
 }
 
-/** A 44 pt square whose label is for screen readers. */
+/** Previous and next, undo and redo, and the zoom: quick taps on these are meant. */
+const STEPPING_ICON = /^(arrow|chevron|corner|zoom)-/;
+
+/** A 44 pt square whose label is for screen readers. A double tap presses it once, unless it steps. */
 export function IconButton({
   label,
   icon,
   kind = 'quiet',
-  once = icon === 'trash-2',
   disabled,
   onPress,
   className = '',
@@ -79,7 +79,7 @@ export function IconButton({
       role="button"
       aria-label={label}
       disabled={disabled}
-      onPress={once ? oncePerTap(onPress) : onPress}
+      onPress={STEPPING_ICON.test(icon) ? onPress : oncePerTap(onPress)}
       className={`min-h-11 min-w-11 items-center justify-center rounded-input ${surface} ${disabled ? 'opacity-40' : ''} ${className}`}
       {...rest}
     >

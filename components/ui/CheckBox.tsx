@@ -9,6 +9,16 @@ interface CheckBoxProps {
   onChange: (checked: boolean) => void;
 }
 
+export function Tick({ checked }: { checked: boolean }): ReactElement {
+  return (
+    <View
+      className={`h-6 w-6 items-center justify-center rounded-lg border-2 ${checked ? 'border-brand bg-brand' : 'border-ink-faint bg-card'}`}
+    >
+      {checked && <Icon name="check" size={16} ink="inverse" />}
+    </View>
+  );
+}
+
 /** A 44 pt square whose label is for screen readers. */
 export function CheckBox({ label, checked, onChange }: CheckBoxProps): ReactElement {
   return (
@@ -19,11 +29,7 @@ export function CheckBox({ label, checked, onChange }: CheckBoxProps): ReactElem
       onPress={() => onChange(!checked)}
       className="h-11 w-11 items-center justify-center rounded-input active:bg-line"
     >
-      <View
-        className={`h-6 w-6 items-center justify-center rounded-lg border-2 ${checked ? 'border-brand bg-brand' : 'border-ink-faint bg-card'}`}
-      >
-        {checked && <Icon name="check" size={16} ink="inverse" />}
-      </View>
+      <Tick checked={checked} />
     </Pressable>
   );
 }

@@ -3,8 +3,9 @@ import { Pressable, View } from 'react-native';
 
 import { oncePerTap } from '@/hooks/ui/use-tap-shield';
 
+import { Tick } from './CheckBox';
 import { Copy } from './Copy';
-import { Icon, IconSquare, type IconName } from './Icon';
+import { IconSquare, type IconName } from './Icon';
 
 /** A named value that cannot be edited. A long one goes under its name. */
 export function FactRow({ label, value }: { label: string; value: string }): ReactElement {
@@ -69,11 +70,7 @@ export function CheckRow({ label, checked, onChange }: CheckRowProps): ReactElem
       onPress={() => onChange(!checked)}
       className="-mx-2 min-h-12 flex-row items-center gap-3 rounded-input p-2 active:bg-fill"
     >
-      <View
-        className={`h-6 w-6 items-center justify-center rounded-lg border-2 ${checked ? 'border-brand bg-brand' : 'border-ink-faint bg-card'}`}
-      >
-        {checked && <Icon name="check" size={16} ink="inverse" />}
-      </View>
+      <Tick checked={checked} />
       <Copy className="flex-1">{label}</Copy>
     </Pressable>
   );

@@ -1,6 +1,7 @@
 export * from './Button';
 export * from './Panel';
 export * from './CardList';
+export * from './CheckBox';
 export * from './ChoiceField';
 export * from './Copy';
 export * from './FormFields';
@@ -18,4 +19,5 @@ export * from './Sheet';
 export * from './Tag';
 export * from './TapShield';
 export * from './TextField';
+export * from './Tile';
 export * from './ToastHost';

@@ -1,15 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 import { CameraAccessNotice } from '@/components/attachments/CameraAccessNotice';
-import { Copy, Icon, Notice, type IconName } from '@/components/ui';
+import { Copy, Notice, Tile, type TileProps } from '@/components/ui';
 import type { Mark, SubjectKey } from '@/domain/visits';
 import { useAttach } from '@/hooks/attachments/use-attach';
 import type { Parent } from '@/hooks/attachments/use-attachments';
 import { openSheet, useEditor } from '@/hooks/editor/use-editor';
 import { useIsShort } from '@/hooks/ui/use-is-short';
-import { oncePerTap } from '@/hooks/ui/use-tap-shield';
 import { useMarks } from '@/hooks/visits/use-marks';
 import { useVisit } from '@/hooks/visits/use-visit';
 
@@ -21,37 +20,27 @@ const LOOKS = {
   chosen: { surface: 'border-2 border-caution bg-caution-tint active:opacity-80', ink: 'caution' },
 } as const;
 
-interface TileProps {
-  icon: IconName;
-  label: string;
+interface MarkTileProps extends Omit<TileProps, 'className'> {
   look?: keyof typeof LOOKS;
   /** How many have been added, in its corner. */
   count?: number;
-  disabled?: boolean;
-  onPress: () => void;
 }
 
-function Tile({ icon, label, look = 'plain', count = 0, disabled, onPress }: TileProps): ReactElement {
+function MarkTile({ look = 'plain', count = 0, ...tile }: MarkTileProps): ReactElement {
   const { surface, ink } = LOOKS[look];
-  const isShort = useIsShort();
+  const height = useIsShort() ? 'min-h-12' : 'min-h-14';
   return (
-    <Pressable
-      role="button"
-      aria-label={label}
-      disabled={disabled}
-      onPress={oncePerTap(onPress)}
-      className={`min-h-12 min-w-11 shrink items-center justify-center gap-0.5 rounded-input px-1 ${isShort ? '' : 'py-2'} ${look === 'main' ? 'grow-[3]' : 'grow'} ${surface} ${disabled ? 'opacity-40' : ''}`}
+    <Tile
+      {...tile}
+      ink={ink}
+      className={`min-w-11 shrink ${height} ${look === 'main' ? 'grow-[3]' : 'grow'} ${surface}`}
     >
-      <Icon name={icon} ink={ink} />
-      <Copy variant="tag" ink={ink} maxFontSizeMultiplier={1.15} className="text-center">
-        {label}
-      </Copy>
       {count > 0 && (
         <Copy variant="tag" ink="brand" maxFontSizeMultiplier={1.15} className="absolute right-1.5 top-1">
           {count}
         </Copy>
       )}
-    </Pressable>
+    </Tile>
   );
 }
 
@@ -85,7 +74,7 @@ export function MarkButtons({ subjectKey, positionId = '', isStock }: MarkButton
   }
 
   const fault = (kind: Mark): ReactElement => (
-    <Tile
+    <MarkTile
       icon={FINDING_ICONS[kind]}
       label={t(`visits.kinds.${kind}`)}
       look={held === kind ? 'chosen' : 'plain'}
@@ -100,15 +89,15 @@ export function MarkButtons({ subjectKey, positionId = '', isStock }: MarkButton
       <View className="flex-row gap-1.5">
         {fault('outOfStock')}
         {fault('missing')}
-        <Tile icon={FINDING_ICONS.note} label={t('visits.kinds.note')} onPress={() => openSheet('visitNote')} />
-        <Tile
+        <MarkTile icon={FINDING_ICONS.note} label={t('visits.kinds.note')} onPress={() => openSheet('visitNote')} />
+        <MarkTile
           icon={FINDING_ICONS.photo}
           label={t('visits.kinds.photo')}
           count={photoCount}
           disabled={!!savingFrom}
           onPress={takePhoto}
         />
-        <Tile icon={FINDING_ICONS.done} label={t('visits.kinds.done')} look="main" onPress={() => mark('done')} />
+        <MarkTile icon={FINDING_ICONS.done} label={t('visits.kinds.done')} look="main" onPress={() => mark('done')} />
       </View>
     </>
   );

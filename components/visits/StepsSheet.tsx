@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable } from 'react-native';
 
-import { CardList, Copy, Icon, ListCard, Sheet } from '@/components/ui';
+import { CardList, CheckBox, Copy, ListCard, Sheet } from '@/components/ui';
 import type { Difference } from '@/domain/compare';
 import { differenceWords } from '@/hooks/differences/words';
 import { closeSheet } from '@/hooks/editor/use-editor';
+import { oncePerTap } from '@/hooks/ui/use-tap-shield';
 import { showStep } from '@/hooks/visits/route';
 import { useMarks } from '@/hooks/visits/use-marks';
 import { useVisit } from '@/hooks/visits/use-visit';
@@ -25,15 +25,11 @@ function StepCard({ step, difference }: { step: number; difference: Difference }
   }
 
   const box = (
-    <Pressable
-      role="checkbox"
-      aria-checked={!!mark}
-      aria-label={t('visits.tick', { name: `${subject}, ${change}` })}
-      onPress={() => tick(step, !mark)}
-      className="h-12 w-12 items-center justify-center rounded-input active:bg-fill"
-    >
-      <Icon name={mark ? 'check-square' : 'square'} size={26} ink={mark ? 'good' : 'neutral'} />
-    </Pressable>
+    <CheckBox
+      label={t('visits.tick', { name: `${subject}, ${change}` })}
+      checked={!!mark}
+      onChange={oncePerTap((checked: boolean) => tick(step, checked))}
+    />
   );
   const picture = <DifferencePicture difference={difference} size={48} />;
   return (

@@ -5,7 +5,7 @@ import type { Credentials } from '@/domain/protocol/wire';
 import { appSession } from '@/services/auth/app-session.service';
 import type { SignInState } from '@/services/auth/session.types';
 
-export { CallError, type CallErrorKind } from '@/services/http/call-error';
+export { CallError } from '@/services/http/call-error';
 
 interface SessionActions {
   /** Also answers `needsSignIn`. Rejects with a `CallError`: `offline`, `unauthorized` for a wrong password, `busy`… */

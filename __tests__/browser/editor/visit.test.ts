@@ -140,3 +140,17 @@ test('on a small phone a walk leaves a third of the screen to the drawing, and a
   await page.getByTestId('walk-heading').tap();
   await toastIsUnder('Close');
 });
+
+test('a double tap on a step’s box leaves it ticked', async () => {
+  const { plan, assignmentId } = await seed();
+  const { page } = await app.openDevice({ role: 'field', path: `/published/${plan.id}?assignment=${assignmentId}` });
+  await button(page, /^Start/).tap();
+  await button(page, 'Steps').tap();
+  const box = page.getByRole('checkbox').first();
+  await restingBox(box);
+  await box.dblclick();
+  await button(page, 'Close').tap();
+  await badgeSays(page, 'Synced');
+  await serverHas(['done']);
+  await editorOn(page).says('visit-progress', '1 of 3 done');
+});

@@ -34,7 +34,7 @@ export function PickerTarget({ onWalk }: { onWalk: (step: 1 | -1) => void }): Re
           <IconButton icon="arrow-down" label={t('editorSheets.picker.next')} onPress={() => onWalk(1)} />
         </>
       ) : null}
-      <IconButton icon="x" once label={t('common.close')} onPress={closePicker} />
+      <IconButton icon="x" label={t('common.close')} onPress={closePicker} />
     </View>
   );
 }
