@@ -198,8 +198,12 @@ test('a photo zooms by buttons, a double tap and a pinch, and is saved whole', a
   await touch('touchEnd');
   await zoomIs(1);
 
-  const [saved] = await Promise.all([page.waitForEvent('download'), button(viewer, 'Save').tap()]);
+  let downloads = 0;
+  page.on('download', () => downloads++);
+  const [saved] = await Promise.all([page.waitForEvent('download'), button(viewer, 'Save').dblclick()]);
   expect([saved.suggestedFilename(), photo.buffer.equals(readFileSync(await saved.path()))]).toEqual(['bay.jpg', true]);
+  await page.getByTestId('tap-shield').waitFor({ state: 'detached' });
+  expect(downloads).toBe(1);
 });
 
 test('a refused upload says why, and Retry sends it', async () => {

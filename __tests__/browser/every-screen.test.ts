@@ -86,3 +86,9 @@ test('a form keeps its text and its button in reach when the phone turns', async
   });
   expect(await page.getByLabel('Name').inputValue()).toBe(LONG_NAME);
 });
+
+test('a manager reaches every tab on a phone that lies on its side', async () => {
+  const { page } = await app.openDevice({ viewport: { width: 740, height: 336 } });
+  const { y, height } = await restingBox(page.getByRole('tab', { name: 'Account' }));
+  expect(y + height).toBeLessThanOrEqual(336);
+});

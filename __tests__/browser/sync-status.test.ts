@@ -231,7 +231,7 @@ test('a double tap decides one card, and the rest are decided at once after one 
   await badgeSays(page, '2 conflicts');
   await button(page, 'Decide several at once').tap();
   await page.getByText('in these 2 conflicts').waitFor();
-  await button(page, 'Use all of mine').tap();
+  await button(page, 'Apply all of mine').tap();
 
   await badgeSays(page, 'Synced');
   for (const [id, facingsWide] of [

@@ -35,7 +35,7 @@ function showNextFaulty(): void {
   if (next) selectAndReveal({ kind: 'fixture', id: next.fixture.fixture.id });
 }
 
-function FaultCounter(): ReactElement | null {
+function FaultCounter({ narrow }: { narrow: boolean }): ReactElement | null {
   const { t } = useTranslation();
   const { count, allOverfull } = useEditor(
     useShallow(({ plan }) => {
@@ -53,8 +53,8 @@ function FaultCounter(): ReactElement | null {
       className="min-h-11 min-w-11 shrink flex-row items-center justify-center gap-1 rounded-input bg-alert-solid px-2 active:bg-alert"
       style={RAISED}
     >
-      <Icon name="alert-triangle" size={14} ink="inverse" />
-      <Copy variant="label" ink="inverse" numberOfLines={1} className="shrink">
+      {!narrow && <Icon name="alert-triangle" size={14} ink="inverse" />}
+      <Copy variant="label" ink="inverse" numberOfLines={1} maxFontSizeMultiplier={1.2} className="shrink">
         {t(allOverfull ? 'editor.overfull' : 'layout.faulty', { count })}
       </Copy>
     </Pressable>
@@ -63,7 +63,7 @@ function FaultCounter(): ReactElement | null {
 
 interface CanvasControlsProps {
   zoom: number;
-  /** The narrowest phones have no room for the percentage beside the red counter. */
+  /** The narrowest phones have no room for the percentage, or for the red counter's icon. */
   narrow: boolean;
   onZoom: (direction: 1 | -1) => void;
   onFit: () => void;
@@ -75,7 +75,7 @@ export function CanvasControls({ zoom, narrow, onZoom, onFit }: CanvasControlsPr
   return (
     <View className="absolute bottom-2 left-2 right-2 flex-row justify-between gap-1" pointerEvents="box-none">
       <UndoRedo />
-      <FaultCounter />
+      <FaultCounter narrow={narrow} />
       <View className={CLUSTER} style={RAISED}>
         <IconButton
           icon="zoom-out"

@@ -7,6 +7,7 @@ import { Pressable, View } from 'react-native';
 import logo from '@/assets/logo.png';
 import { Copy, Icon, type IconName } from '@/components/ui';
 import { useCurrentUser } from '@/hooks/session/use-workspace';
+import { useIsShort } from '@/hooks/ui/use-is-short';
 import { useIsTablet } from '@/hooks/ui/use-is-tablet';
 
 const TABS = [
@@ -21,6 +22,8 @@ const TABS = [
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const { t } = useTranslation();
   const isRail = useIsTablet();
+  // A phone on its side has a rail too, with only just room for the tabs.
+  const isLowRail = useIsShort() && isRail;
   const isManager = useCurrentUser().role === 'manager';
   const tabs = TABS.filter(({ route }) => isManager || route !== 'review');
 
@@ -36,7 +39,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
       className={`border-line bg-card ${isRail ? 'w-rail gap-5 border-r pt-6' : 'border-t'}`}
       style={{ paddingBottom: insets.bottom }}
     >
-      {isRail && (
+      {isRail && !isLowRail && (
         <Image source={logo} alt="" accessibilityLabel="" style={{ width: 44, height: 44, alignSelf: 'center' }} />
       )}
       <View role="tablist" className={isRail ? 'gap-1' : 'flex-row'}>
@@ -49,7 +52,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
               role="tab"
               aria-selected={isOpen}
               onPress={() => open(route)}
-              className={`items-center gap-1 py-2 active:opacity-60 ${isRail ? '' : 'flex-1'}`}
+              className={`items-center active:opacity-60 ${isLowRail ? 'py-1' : 'gap-1 py-2'} ${isRail ? '' : 'flex-1'}`}
             >
               <View
                 className={`h-8 w-14 items-center justify-center rounded-full ${isOpen ? 'bg-brand-tint' : 'bg-card'}`}

@@ -3,9 +3,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
-import { Copy, Tag } from '@/components/ui';
+import { Copy, IconButton, Tag } from '@/components/ui';
 import { useHoldings } from '@/hooks/sync/use-holdings';
 import { useSyncCounts, useWaitingReason } from '@/hooks/sync/use-sync-state';
+import { useIsNarrow } from '@/hooks/ui/use-is-narrow';
+import { oncePerTap } from '@/hooks/ui/use-tap-shield';
 
 /** The state of one planogram, or of all the user's work. */
 export function SyncTag({ planogramId, testID }: { planogramId?: string; testID?: string }): ReactElement {
@@ -14,9 +16,12 @@ export function SyncTag({ planogramId, testID }: { planogramId?: string; testID?
   const isDownloaded = useHoldings((holdings) =>
     planogramId ? holdings.hasPlanogram(planogramId) : holdings.isSettled,
   );
+  const isNarrow = useIsNarrow();
   const waiting = t('badge.pending', { count: pending });
   if (conflicts > 0) {
-    const label = [t('badge.conflicts', { count: conflicts }), ...(pending > 0 ? [waiting] : [])].join(', ');
+    const label = [t('badge.conflicts', { count: conflicts }), ...(pending > 0 && !isNarrow ? [waiting] : [])].join(
+      ', ',
+    );
     return <Tag testID={testID} tone="alert" icon="alert-triangle" label={label} />;
   }
   if (pending > 0) return <Tag testID={testID} tone="caution" icon="upload-cloud" label={waiting} />;
@@ -27,13 +32,12 @@ export function SyncTag({ planogramId, testID }: { planogramId?: string; testID?
 /** Shows only once the server has ended the session. */
 function RenewButton(): ReactElement | null {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrow();
   if (useWaitingReason() !== 'signIn') return null;
+  const signIn = (): void => router.push('/sign-in');
+  if (isNarrow) return <IconButton kind="primary" icon="log-in" label={t('account.signIn')} onPress={signIn} />;
   return (
-    <Pressable
-      role="button"
-      onPress={() => router.push('/sign-in')}
-      className="min-h-11 justify-center active:opacity-60"
-    >
+    <Pressable role="button" onPress={oncePerTap(signIn)} className="min-h-11 justify-center active:opacity-60">
       <View className="rounded-full bg-brand px-3 py-1.5">
         <Copy variant="label" ink="inverse">
           {t('account.signIn')}
@@ -54,7 +58,7 @@ export function SyncBadge(): ReactElement | null {
       <Pressable
         role="link"
         onPress={() => router.navigate(isInTabs ? '/(app)/(tabs)/sync-status' : '/(app)/(visit)/sync-status')}
-        className="min-h-11 justify-center active:opacity-60"
+        className="min-h-11 shrink justify-center active:opacity-60"
       >
         <SyncTag testID="sync-badge" />
       </Pressable>

@@ -32,7 +32,7 @@ export function ScreenHeader({ title, subtitle, onBack, actions }: ScreenHeaderP
       style={{ marginTop: STRIP_HEIGHT }}
     >
       {onBack && <IconButton icon="arrow-left" label={t('common.back')} onPress={onBack} />}
-      <View className="flex-1">
+      <View className="min-w-12 flex-1">
         <Copy
           role="heading"
           variant={onBack ? smallTitle : 'display'}

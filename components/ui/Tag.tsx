@@ -15,9 +15,12 @@ interface TagProps extends Pick<ViewProps, 'testID'> {
 /** A small status in words and colour. */
 export function Tag({ label, tone = 'neutral', icon, testID }: TagProps): ReactElement {
   return (
-    <View className="flex-row items-center gap-1 rounded-full px-2 py-1" style={{ backgroundColor: tones[tone].tint }}>
+    <View
+      className="max-w-full flex-row items-center gap-1 rounded-input px-2 py-1"
+      style={{ backgroundColor: tones[tone].tint }}
+    >
       {icon && <Icon name={icon} size={12} ink={tone} />}
-      <Copy variant="tag" ink={tone} testID={testID}>
+      <Copy variant="tag" ink={tone} testID={testID} className="shrink">
         {label}
       </Copy>
     </View>

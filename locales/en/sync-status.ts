@@ -199,8 +199,8 @@ export const syncStatus = {
     question_one: 'Whose version should stand in this conflict? Yours replaces theirs, and brings back what it needs.',
     question_other:
       'Whose version should stand in these {{count}} conflicts? Yours replaces theirs, also any newer edit, and brings back what it needs.',
-    mine: 'Use all of mine',
-    theirs: 'Use all of theirs',
+    mine: 'Apply all of mine',
+    theirs: 'Keep all of theirs',
     stay_one: 'The rest is queued. {{count}} conflict needs a look of its own.',
     stay_other: 'The rest is queued. {{count}} conflicts need a look of their own.',
   },

@@ -39,7 +39,7 @@ export function PlanSummary(): ReactElement | null {
         {TOTALS.map((name) => (
           <View key={name} accessible className="flex-1 items-center rounded-input bg-page py-2">
             <Copy variant="heading">{totals[name]}</Copy>
-            <Copy variant="caption" ink="neutral" numberOfLines={1}>
+            <Copy variant="caption" ink="neutral" numberOfLines={1} maxFontSizeMultiplier={1.15}>
               {t(`editor.totals.${name}`, { count: totals[name] })}
             </Copy>
           </View>
