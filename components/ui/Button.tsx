@@ -58,16 +58,19 @@ export function Button({
 
 interface IconButtonProps extends Omit<ButtonProps, 'busy'> {
   icon: IconName;
+  /** A double tap presses it once. It does unless its icon is one that steps. */
+  once?: boolean;
 }
 
 /** Previous and next, undo and redo, and the zoom: quick taps on these are meant. */
 const STEPPING_ICON = /^(arrow|chevron|corner|zoom)-/;
 
-/** A 44 pt square whose label is for screen readers. A double tap presses it once, unless it steps. */
+/** A 44 pt square whose label is for screen readers. */
 export function IconButton({
   label,
   icon,
   kind = 'quiet',
+  once = !STEPPING_ICON.test(icon),
   disabled,
   onPress,
   className = '',
@@ -79,7 +82,7 @@ export function IconButton({
       role="button"
       aria-label={label}
       disabled={disabled}
-      onPress={STEPPING_ICON.test(icon) ? onPress : oncePerTap(onPress)}
+      onPress={once ? oncePerTap(onPress) : onPress}
       className={`min-h-11 min-w-11 items-center justify-center rounded-input ${surface} ${disabled ? 'opacity-40' : ''} ${className}`}
       {...rest}
     >
