@@ -5,6 +5,8 @@ import { join } from 'node:path';
 
 import { build } from 'esbuild';
 
+import { dependencies } from '@/package.json';
+
 import { buildWeb } from './build-web';
 import { ROOT } from './run';
 
@@ -42,7 +44,8 @@ async function buildServer(folder: string): Promise<void> {
     entryPoints: [join(ROOT, 'server/cli/main.ts')],
     outfile: join(folder, 'planogram.js'),
     bundle: true,
-    packages: 'external',
+    // An installed server has only these. Any other package that it reaches is bundled.
+    external: Object.keys(dependencies),
     platform: 'node',
     format: 'esm',
     target: 'node20',

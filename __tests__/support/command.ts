@@ -5,6 +5,8 @@ import { join } from 'node:path';
 
 import { buildSync } from 'esbuild';
 
+import { dependencies } from '@/package.json';
+
 const ROOT = join(__dirname, '../..');
 
 export interface Place {
@@ -20,7 +22,8 @@ export function buildCommand() {
   const outfile = join(folder, 'server/planogram.mjs');
   const entryPoints = [join(ROOT, 'server/cli/main.ts')];
   const tsconfig = join(ROOT, 'tsconfig.json');
-  buildSync({ entryPoints, outfile, tsconfig, bundle: true, packages: 'external', platform: 'node', format: 'esm' });
+  const external = Object.keys(dependencies);
+  buildSync({ entryPoints, outfile, tsconfig, bundle: true, external, platform: 'node', format: 'esm' });
 
   const launch = ({ dataDir, databaseUrl }: Place, args: string[], settings: object = {}) => {
     const env = {
