@@ -72,3 +72,31 @@ test("a limited user sees only their stores, and another store's planogram is mi
   await page.goto(`/planograms/${planogram.id}`);
   await page.getByText('This planogram is no longer here').waitFor();
 });
+
+test('new sizes are said to be checked only here, until every stocked store is on the device', async () => {
+  const { store } = await largeChain();
+  const [product] = await app.server.liveRows('products');
+  const { page } = await app.openDevice({ path: '/import?kind=products' });
+  const caveat = shown(page.getByText('checked only in the stores on this device'));
+  async function preview() {
+    const [chooser] = await Promise.all([page.waitForEvent('filechooser'), button(page, 'Choose a file').tap()]);
+    const buffer = Buffer.from(`upc,width_cm\n${product.upc},90`);
+    await chooser.setFiles({ name: 'sizes.csv', mimeType: 'text/csv', buffer });
+  }
+  await preview();
+  await caveat.waitFor();
+
+  await page.goto('/products');
+  await button(page, new RegExp(product.upc)).tap();
+  await page.getByLabel('Brand', { exact: true }).fill('Other');
+  expect(await caveat.count()).toBe(0);
+  await page.getByLabel('Width (cm)').fill('90');
+  await caveat.waitFor();
+
+  await page.goto(`/stores/${store.id}`);
+  await page.getByText('Ready offline').waitFor();
+  await page.goto('/import?kind=products');
+  await preview();
+  await page.getByText('something no longer fits').waitFor();
+  expect(await caveat.count()).toBe(0);
+});

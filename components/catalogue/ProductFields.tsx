@@ -1,14 +1,17 @@
 import type { ReactElement } from 'react';
-import { useController, type Control } from 'react-hook-form';
+import { useController, useFormState, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { ScanButton } from '@/components/scanning/ScanButton';
 import { FieldRow, FormSize, FormText } from '@/components/ui';
 import type { ProductValues } from '@/hooks/catalogue/use-save-product';
 
-export function ProductFields({ control }: { control: Control<ProductValues> }): ReactElement {
+import { FitCaveat } from './FitCaveat';
+
+export function ProductFields({ control, isNew }: { control: Control<ProductValues>; isNew: boolean }): ReactElement {
   const { t } = useTranslation();
   const { field: upc } = useController({ control, name: 'upc' });
+  const { widthCm, heightCm, depthCm } = useFormState({ control }).dirtyFields;
   return (
     <>
       <FormText control={control} name="name" label={t('catalogue.fields.name')} />
@@ -26,6 +29,7 @@ export function ProductFields({ control }: { control: Control<ProductValues> }):
         <FormText inRow control={control} name="category" label={t('catalogue.fields.category')} />
       </FieldRow>
       <FormSize control={control} withDepth />
+      {!isNew && (widthCm || heightCm || depthCm) && <FitCaveat />}
     </>
   );
 }

@@ -66,7 +66,7 @@ export function ProductFormSheet({ product, onClose, onSaved }: ProductFormSheet
       }
     >
       <ProductImageField draft={image} />
-      <ProductFields control={form.control} />
+      <ProductFields control={form.control} isNew={!product} />
     </FormSheet>
   );
 }

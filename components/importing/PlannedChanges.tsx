@@ -1,6 +1,7 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { FitCaveat } from '@/components/catalogue/FitCaveat';
 import { ProductCard } from '@/components/catalogue/ProductCard';
 import { ChoiceField, Copy, ListCard, Notice, Panel, SectionTitle } from '@/components/ui';
 import { MOST_OVERFILLS_NAMED, type ImportedPlanogram, type ImportPlan } from '@/domain/importing';
@@ -50,7 +51,7 @@ function Planograms({ planograms }: { planograms: ImportedPlanogram[] }): ReactE
 /** Enough of what would be saved to see that the file is read right. */
 export function PlannedChanges({ plan }: { plan: ImportPlan }): ReactElement {
   const { t } = useTranslation();
-  const { products, stores, planograms, overfilled, unitsUsed } = plan;
+  const { products, stores, planograms, resizes, overfilled, unitsUsed } = plan;
   const units = [...new Set(Object.values(unitsUsed).flat())].map((unit) => t(`importing.units.${unit}`));
   const names = overfilled.map(({ planogram, store }) => `${planogram.name} (${store.name})`).join(', ');
   return (
@@ -64,6 +65,7 @@ export function PlannedChanges({ plan }: { plan: ImportPlan }): ReactElement {
           })}
         />
       )}
+      {resizes && <FitCaveat />}
       <Planograms planograms={planograms} />
       {products.length + stores.length > 0 && (
         <SectionTitle>

@@ -91,6 +91,8 @@ export interface ImportPlan {
   products: Product[];
   stores: Store[];
   planograms: ImportedPlanogram[];
+  /** Whether a stored product gets another size. */
+  resizes: boolean;
   /** The first planograms in which something would no longer fit with the new sizes. */
   overfilled: { planogram: Planogram; store: Store }[];
 }
@@ -101,7 +103,17 @@ export function importPlan(report: ImportReport, parts: Partial<ImportPlan>): Im
   for (const remarks of [report.refused, report.adjusted]) {
     remarks.sort((one, other) => Number(one.place) - Number(other.place));
   }
-  return { report, steps: [], unitsUsed: {}, products: [], stores: [], planograms: [], overfilled: [], ...parts };
+  return {
+    report,
+    steps: [],
+    unitsUsed: {},
+    products: [],
+    stores: [],
+    planograms: [],
+    resizes: false,
+    overfilled: [],
+    ...parts,
+  };
 }
 
 /** The step's changes, on the rows as they are stamped now. Null if anyone has added, changed or deleted one of those. */

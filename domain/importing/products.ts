@@ -86,6 +86,7 @@ export const importProducts: Importer = async (job, pace) => {
     steps,
     unitsUsed: cells.unitsUsed,
     products: changes.flatMap(({ after }) => after ?? []),
+    resizes: resizing.length > 0,
     overfilled: await overfilledBy(
       resizing.flatMap(({ after }) => after ?? []),
       job.reader,

@@ -46,6 +46,7 @@ export const catalogue = {
     title_other: 'This size no longer fits in {{count}} places',
     line: '{{planogram}} ({{store}}). {{place}}: {{warning}}',
     confirm: 'Save anyway',
+    partial: 'New sizes are checked only in the stores on this device. They may not fit in the others.',
   },
   delete: {
     action: 'Delete product',
