@@ -8,7 +8,7 @@ import {
   type TableName,
 } from '@/domain/rows';
 
-import { RecordInsert, type SqlRecord } from './record-insert';
+import { insertFromList, RecordInsert, type SqlRecord } from './record-insert';
 
 /** The columns that a table's indexes are built on, each with how a row gives its value. */
 type IndexedColumns = Record<string, (row: Row) => unknown>;
@@ -30,29 +30,45 @@ function beneath(row: Row, server: Row | null): object | 'null' {
   return Object.fromEntries(differing.map((field) => [field, fieldValue(server, field) ?? null]));
 }
 
-/** The ways to write a table's rows, each given as a `toRecord`. */
+/** The ways to write a table's rows. */
 class RowUpsert {
   readonly always: RecordInsert;
-  readonly ifNewer: RecordInsert;
-  readonly ifNewerReturningId: RecordInsert;
+  /** Takes a `toList`. */
+  readonly ifNewer: string;
   /** SQLite rewrites the index pages of every column that is set, changed or not, and most edits move nothing. */
   readonly leavingIndexes: RecordInsert;
   private readonly indexed: IndexedColumns[string][];
 
+  private readonly searchOf?: IndexedColumns[string];
+
   constructor(table: TableName) {
     const indexed = indexedColumnsOf(table);
     this.indexed = Object.values(indexed);
+    this.searchOf = indexed.search;
     const content = ['updatedAt', 'doc', 'server'];
     const all = [...content, ...Object.keys(indexed)];
-    const setting = (changed: string[], ending = ''): RecordInsert => {
-      const updates = changed.map((column) => `${column} = excluded.${column}`).join();
-      return new RecordInsert(table, ['id', ...all], `ON CONFLICT (id) DO UPDATE SET ${updates} ${ending}`);
+    const setting = (changed: string[]): string =>
+      `ON CONFLICT (id) DO UPDATE SET ${changed.map((column) => `${column} = excluded.${column}`).join()}`;
+    this.always = new RecordInsert(table, ['id', ...all], setting(all));
+    this.leavingIndexes = new RecordInsert(table, ['id', ...all], setting(content));
+
+    const row = this.searchOf ? '$[0]' : '$';
+    const special: Record<string, string> = {
+      doc: this.searchOf ? `value -> '${row}'` : 'value',
+      server: 'NULL',
+      search: `value ->> '$[1]'`,
     };
-    const isNewer = 'WHERE excluded.updatedAt > updatedAt';
-    this.always = setting(all);
-    this.ifNewer = setting(all, isNewer);
-    this.ifNewerReturningId = setting(all, `${isNewer} RETURNING id`);
-    this.leavingIndexes = setting(content);
+    this.ifNewer = insertFromList(
+      table,
+      ['id', ...all].map((column) => [column, special[column] ?? `value ->> '${row}.${column}'`]),
+      `${setting(all)} WHERE excluded.updatedAt > updatedAt`,
+    );
+  }
+
+  /** The server's rows go in as they came, since a download is spent mostly on making and reading this text. */
+  toList(rows: Row[]): string {
+    const { searchOf } = this;
+    return JSON.stringify(searchOf ? rows.map((row) => [row, searchOf(row)]) : rows);
   }
 
   /** `server` is the version beneath the row's pending changes, or the row itself if it has none. */

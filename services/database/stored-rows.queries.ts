@@ -84,20 +84,18 @@ export async function writeStoredRows(sql: Sql, rows: Iterable<StoredRow>): Prom
   }
 }
 
-function toServerRecords(table: TableName, rows: StampedRow[]): SqlRecord[] {
-  return rows.map((row) => UPSERTS[table].toRecord(row));
-}
-
 /** For rows without pending changes. A row replaces only an older one. */
 export async function writeServerRows(sql: Sql, table: TableName, rows: StampedRow[]): Promise<void> {
+  const upsert = UPSERTS[table];
   for (let from = 0; from < rows.length; from += ROWS_PER_STATEMENT) {
-    await UPSERTS[table].ifNewer.run(sql, toServerRecords(table, rows.slice(from, from + ROWS_PER_STATEMENT)));
+    await sql.run(upsert.ifNewer, [upsert.toList(rows.slice(from, from + ROWS_PER_STATEMENT))]);
   }
 }
 
 /** As `writeServerRows`, and returns the rows that were news to the device. */
 export async function writeServerNews(sql: Sql, table: TableName, rows: StampedRow[]): Promise<StampedRow[]> {
-  const written = await UPSERTS[table].ifNewerReturningId.all<{ id: string }>(sql, toServerRecords(table, rows));
+  const upsert = UPSERTS[table];
+  const written = await sql.all<{ id: string }>(`${upsert.ifNewer} RETURNING id`, [upsert.toList(rows)]);
   const ids = new Set(written.map(({ id }) => id));
   return rows.filter(({ id }) => ids.has(id));
 }

@@ -15,7 +15,8 @@ import { CallError } from '@/services/http/call-error';
 import { RequestSize } from './request-size';
 import { rowCountOf } from './save-tables.service';
 
-const MOST_ROWS_PER_PAGE = 5_000;
+/** Larger pages come no quicker, and hold up taps for longer while they are read. */
+const MOST_ROWS_PER_PAGE = 2_500;
 const ROWS_IN_FIRST_PAGE = 1_000;
 /** A call that fails sooner had no connection at all, which no smaller page would mend. */
 const QUICK_FAILURE_MS = 1_000;
