@@ -81,7 +81,7 @@ test('a server database of format 1 opens with its accounts and rows', async () 
   await server.close();
 });
 
-test.each(['1.1.0', '1.2.0'])(
+test.each(['1.1.0', '1.2.0', '1.3.0'])(
   'a server and a device of %s, with a queue, a conflict and an unsent photo, carry on',
   async (release) => {
     const server = await startTestServer();
