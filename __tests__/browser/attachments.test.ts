@@ -143,13 +143,14 @@ test('a download that the browser has no room for does not count as being offlin
   await fileIs(page, 'large.jpg', 'Uploaded');
 
   const colleague = await openEditor(app, rows.planogram.id);
-  // The file takes all the room for a moment, in which a sync could not write either.
-  await badgeSays(colleague.page, 'Synced');
   const tools = await colleague.context.newCDPSession(colleague.page);
   await tools.send('Storage.overrideQuotaForOrigin', { origin: app.server.url, quotaSize: 12 * MEGABYTE });
   await openPlanogramFiles(colleague.page);
   await fileCard(colleague.page, 'large.jpg').getByRole('button').first().tap();
   await colleague.page.getByText('no room for this file').waitFor();
+  // The file takes all the room for a moment. A sync that writes just then fails too, and expo-sqlite logs that.
+  const logged = colleague.consoleProblems.splice(0);
+  expect(logged.filter((text) => !/disk I\/O error|cannot rollback/.test(text))).toEqual([]);
 });
 
 test('a file that the server lost says so, and comes back from the device that took it', async () => {

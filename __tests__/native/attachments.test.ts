@@ -257,9 +257,13 @@ describe('when the system ends the app behind the camera', () => {
   const pickIsOver = () =>
     waitFor(async () => expect((await AsyncStorage.getAllKeys()).join()).not.toContain('picking'));
 
+  // A real start would begin with a picker that owes no answer.
+  let endPick: (error: Error) => void;
+  afterEach(() => endPick(new Error('The process has ended.')));
+
   beforeEach(async () => {
     inCacheFolder('ImagePicker', aJpeg(9000));
-    picker.launchCameraAsync.mockReturnValue(new Promise(() => {}));
+    picker.launchCameraAsync.mockReturnValue(new Promise((_, reject) => (endPick = reject)));
     await openTab();
     await press('Take photo');
     await waitFor(() => expect(picker.launchCameraAsync).toHaveBeenCalled());
