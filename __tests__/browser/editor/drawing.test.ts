@@ -74,3 +74,14 @@ test('an overview draws small stock as blocks, and a tap on one leads to its pos
   await editor.selectPosition(id);
   expect(await page.getByTestId('stock-block').count()).toBe(0);
 });
+
+test('no overflow label covers another, and zooming in shows them all', async () => {
+  const rows = seededPlanogram({ storeId: aStore().id, positions: 130, seed: 1 });
+  const positions = rows.positions.map((position) => ({ ...position, facingsWide: position.facingsWide + 1 }));
+  const { page } = await seedAndOpen(app, { ...rows, positions });
+  const labels = page.getByTestId('canvas').getByText(/^Over by/);
+  await page.getByText('15 over').waitFor();
+  expect(await labels.count()).toBe(10);
+  await button(page, 'Zoom in').tap();
+  await eventually(async () => expect(await labels.count()).toBe(15));
+});

@@ -9,7 +9,7 @@ import { useEditor } from '@/hooks/editor/use-editor';
 import { useViewSettings } from '@/hooks/editor/use-view-settings';
 import type { Look } from './drawing';
 import { namesIn } from './names';
-import { OverflowMark } from './OverflowMark';
+import { OverflowMark, withRoomForLabel } from './OverflowMark';
 import { Patch } from './Patch';
 import { SegmentView } from './SegmentView';
 import { SelectionFrame } from './SelectionFrame';
@@ -45,6 +45,8 @@ function DrawnPlan({ zoom, nearby, overlay: Above, look }: ElevationProps & { lo
   const selectedId = useEditor((state) => state.selection?.id);
   if (!plan) return null;
   const backToFront = segmentsBackToFront(plan.segments);
+  const overfull = overfullFixtures(plan);
+  const labelled = withRoomForLabel(zoom >= MIN_ZOOM ? overfull : [], look.scale);
   return (
     <>
       <Patch style={styles.segments}>
@@ -61,13 +63,13 @@ function DrawnPlan({ zoom, nearby, overlay: Above, look }: ElevationProps & { lo
         ))}
       </Patch>
       <Patch style={styles.marks}>
-        {overfullFixtures(plan).map(({ segment, fixture }) => (
+        {overfull.map(({ segment, fixture }) => (
           <OverflowMark
             key={fixture.fixture.id}
             layout={fixture}
             segmentX={segment.x}
             scale={look.scale}
-            labelled={zoom >= MIN_ZOOM}
+            labelled={labelled.has(fixture)}
           />
         ))}
         {Above && <Above scale={look.scale} nearby={nearby} />}
