@@ -25,9 +25,17 @@ export function pairBy<Item>(start: Pairing<Item>, ...keys: ((item: Item) => str
   }, start);
 }
 
-/** Pairs each left-over item with the one that costs least, the cheapest pairs first. Infinity rules a pair out. */
+/** More places than a real segment has fixtures. It keeps the work for thousands of them linear. */
+const REACH = 40;
+
+/**
+ * Pairs each left-over item with the one that costs least, among those within reach of its own place in the list. The
+ * cheapest pairs come first, and Infinity rules a pair out.
+ */
 export function pairCheapest<Item>(known: Pairing<Item>, costOf: (pair: Pair<Item>) => number): Pairing<Item> {
-  const offers = known.from.flatMap((from) => known.to.map((to) => ({ from, to, cost: costOf({ from, to }) })));
+  const offers = known.from.flatMap((from, at) =>
+    known.to.slice(Math.max(0, at - REACH), at + REACH + 1).map((to) => ({ from, to, cost: costOf({ from, to }) })),
+  );
   const [gone, taken] = [new Set<Item>(), new Set<Item>()];
   const pairs: Pair<Item>[] = [];
   for (const { from, to } of offers.filter(({ cost }) => cost < Infinity).sort((one, other) => one.cost - other.cost)) {

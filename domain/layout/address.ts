@@ -1,3 +1,5 @@
+import { groupBy } from '@/domain/group-by';
+
 import type { Place } from './find';
 import { compareText, isPegboard, topOf } from './geometry';
 import { nearestPeg, pegGridOf } from './pegboard';
@@ -22,11 +24,22 @@ function kindOf({ fixture: { type } }: FixtureLayout): FixtureKind {
   return type === 'pegboard_multi' || type === 'pegboard_single' ? 'pegboard' : type;
 }
 
-function fixtureAddress({ fixtures }: SegmentLayout, own: FixtureLayout): Address['fixture'] {
-  const kind = kindOf(own);
-  const comesBefore = (other: FixtureLayout): boolean =>
-    (other.y - own.y || other.x - own.x || compareText(other.fixture.id, own.fixture.id)) < 0;
-  return { kind, number: fixtures.filter((other) => kindOf(other) === kind && comesBefore(other)).length + 1 };
+function fromTheFloor(one: FixtureLayout, other: FixtureLayout): number {
+  return one.y - other.y || one.x - other.x || compareText(one.fixture.id, other.fixture.id);
+}
+
+function numbersOf({ fixtures }: SegmentLayout): Map<string, number> {
+  const kinds = [...groupBy([...fixtures].sort(fromTheFloor), kindOf).values()];
+  return new Map(kinds.flatMap((ofKind) => ofKind.map(({ fixture }, at) => [fixture.id, at + 1] as const)));
+}
+
+/** A comparison asks for the address of every fixture. */
+const knownNumbers = new WeakMap<SegmentLayout, Map<string, number>>();
+
+function fixtureAddress(segment: SegmentLayout, own: FixtureLayout): Address['fixture'] {
+  const numbers = knownNumbers.get(segment) ?? numbersOf(segment);
+  knownNumbers.set(segment, numbers);
+  return { kind: kindOf(own), number: numbers.get(own.fixture.id) as number };
 }
 
 function positionAddress({ fixture, positions }: FixtureLayout, item: PositionLayout): Address['position'] {

@@ -6,7 +6,7 @@ import { planOf, withChanges } from '@/domain/layout';
 import { differenceWords, type Voice } from '@/hooks/differences/words';
 
 import { after, newId, PEGBOARD, stocked } from '../../support/plans';
-import { aProduct } from '../../support/rows';
+import { aFixture, aProduct } from '../../support/rows';
 
 const said = (from, to, voice: Voice = 'finding') =>
   resetSteps(differencesBetween(from, to)).map((step) => Object.values(differenceWords(step, voice)).join(' | '));
@@ -59,6 +59,24 @@ test('on pegs, another hole is another place', () => {
   expect(said(plan, moved, 'instruction')).toEqual([
     'A | Move here from Segment 1, pegboard 1, row 1, column 1 | Segment 1, pegboard 1, row 1, column 11',
   ]);
+});
+
+test('each of a wall of bins that was nudged is the same bin', () => {
+  const { rows, fixture } = stocked('');
+  const wall = (nudge) => {
+    const spots = Array.from({ length: 200 }, (_, at) => ({
+      xCm: (at % 10) * 11 + nudge,
+      yCm: Math.floor(at / 10) * 8,
+    }));
+    const fixtures = spots.map((spot) => aFixture({ ...spot, segmentId: fixture.segmentId, type: 'bin', widthCm: 9 }));
+    return planOf({ ...rows, fixtures });
+  };
+  const numbers = differencesBetween(wall(0), wall(1)).map(({ from, to }) =>
+    [from, to].map((side) => side.address.fixture.number),
+  );
+  expect(numbers.sort(([one], [other]) => one - other)).toEqual(
+    Array.from({ length: 200 }, (_, at) => [at + 1, at + 1]),
+  );
 });
 
 test('steps come in working order', () => {
