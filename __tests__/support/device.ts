@@ -1,5 +1,3 @@
-import { randomUUID } from 'node:crypto';
-
 import { added, removed, singleChange, updated, type ActionVerb, type RowChange } from '@/domain/editing/change-set';
 import type { SyncApi } from '@/domain/protocol/wire';
 import type { Role, Row, TableName } from '@/domain/rows';
@@ -11,6 +9,7 @@ import { findRow } from '@/services/database/rows.queries';
 import type { SqlDriver } from '@/services/database/sql.types';
 import { SyncEngine } from '@/services/sync/sync-engine.service';
 
+import { anId } from './ids';
 import { MemoryServer, MemorySyncApi } from './memory-sync-api';
 import { aStockedShelf } from './rows';
 import { openNodeSqlite } from './sqlite';
@@ -24,7 +23,7 @@ export interface DeviceOptions {
 /** The real store and engine on real SQLite. Nothing syncs until the test says so. */
 export async function openDevice<Api extends SyncApi>(api: Api, userId: string, options: DeviceOptions = {}) {
   const { driver = openNodeSqlite(), now, rowsPerPage } = options;
-  const database = await LocalDatabase.open({ driver, userId, newId: randomUUID, now });
+  const database = await LocalDatabase.open({ driver, userId, newId: anId, now });
   const engine = new SyncEngine({ database, api, rowsPerPage });
   const announced: DataChange[] = [];
   database.subscribe((change) => announced.push(change));

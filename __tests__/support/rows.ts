@@ -1,6 +1,6 @@
-import { randomUUID } from 'node:crypto';
-
 import { checkDigitFor, descriptorOf, newRow, type Fields, type Row, type TableName } from '@/domain/rows';
+
+import { anId } from './ids';
 
 let codesMade = 0;
 
@@ -11,12 +11,12 @@ export function nextUpc() {
 }
 
 function builder<T extends TableName>(_table: T, usual: () => Fields<T>) {
-  return (given: Partial<Row<T>> = {}) => ({ ...newRow(randomUUID(), usual()), ...given }) as Row<T>;
+  return (given: Partial<Row<T>> = {}) => ({ ...newRow(anId(), usual()), ...given }) as Row<T>;
 }
 
 /** A new row with the defaults of whatever fields are not given. */
 export function aRowOf<T extends TableName>(table: T, given: Partial<Fields<T>>) {
-  return newRow(randomUUID(), descriptorOf(table).fields.parse(given) as Fields<T>) as Row<T>;
+  return newRow(anId(), descriptorOf(table).fields.parse(given) as Fields<T>) as Row<T>;
 }
 
 export const aStore = builder('stores', () => ({ name: 'North 12', code: `N${++codesMade}`, city: 'Leeds' }));
@@ -34,7 +34,7 @@ export const aProduct = builder('products', () => ({
 }));
 
 export const aPlanogram = builder('planograms', () => ({
-  storeId: randomUUID(),
+  storeId: anId(),
   name: 'Breakfast',
   category: 'Cereal',
   widthCm: 120,
@@ -43,7 +43,7 @@ export const aPlanogram = builder('planograms', () => ({
 }));
 
 export const aSegment = builder('segments', () => ({
-  planogramId: randomUUID(),
+  planogramId: anId(),
   index: 0,
   xCm: 0,
   widthCm: 120,
@@ -51,7 +51,7 @@ export const aSegment = builder('segments', () => ({
 }));
 
 export const aFixture = builder('fixtures', () => ({
-  segmentId: randomUUID(),
+  segmentId: anId(),
   type: 'shelf',
   xCm: 0,
   yCm: 40,
@@ -63,8 +63,8 @@ export const aFixture = builder('fixtures', () => ({
 }));
 
 export const aPosition = builder('positions', () => ({
-  fixtureId: randomUUID(),
-  productId: randomUUID(),
+  fixtureId: anId(),
+  productId: anId(),
   xCm: 0,
   yCm: 0,
   facingsWide: 1,

@@ -28,6 +28,7 @@ import { pullJson, type Reader } from '@/server/sync/pull';
 import { push } from '@/server/sync/push';
 import { snapshotJson } from '@/server/sync/snapshot';
 
+import { anId } from './ids';
 import { aRowOf } from './rows';
 
 export const PASSWORD = 'correct horse battery';
@@ -211,7 +212,7 @@ export async function openDirectServer(now?: () => number) {
   let usersMade = 0;
   return {
     workspace,
-    async addUser(role: Role = 'manager', id: string = randomUUID()) {
+    async addUser(role: Role = 'manager', id: string = anId()) {
       const fields = { email: `${role}${++usersMade}@example.com`, role, singleStoreId: null, disabled: false };
       const user = { ...aRowOf('users', fields), id };
       return (await withLockedClock(workspace, (locked) => writeRow(locked, 'users', user, null))).value;

@@ -1,13 +1,12 @@
 import { randomUUID } from 'node:crypto';
 
-import type { Change } from '@/domain/protocol/wire';
-
 import { simulate } from '../../support/simulation/simulate';
+import type { Tamper } from '../../support/simulation/world';
 
 const SEEDS = Number(process.env.SEEDS ?? 40);
 const FIRST_SEED = Number(process.env.FIRST_SEED ?? 1);
 
-async function run(seeds: number, tamper?: (change: Change, isRepeat: boolean) => Change) {
+async function run(seeds: number, tamper?: Tamper) {
   const totals = { actions: 0, contested: 0, failures: [] as string[] };
   for (let seed = FIRST_SEED; seed < FIRST_SEED + seeds; seed++) {
     try {
@@ -31,6 +30,17 @@ it(
   },
   120_000 + SEEDS * 2_000,
 );
+
+it('sends the same changes in the same order from the same seed', async () => {
+  const sentBy = async () => {
+    const sent: string[] = [];
+    await run(3, (change) => (sent.push(`${change.id} ${change.op} ${change.rowId}`), change));
+    return sent;
+  };
+  const first = await sentBy();
+  expect(first.length).toBeGreaterThan(100);
+  expect(await sentBy()).toEqual(first);
+});
 
 it('breaks it without receipts', async () => {
   const { failures } = await run(6, (change, isRepeat) => (isRepeat ? { ...change, id: randomUUID() } : change));

@@ -1,6 +1,5 @@
 import assert from 'node:assert/strict';
 
-import type { Change } from '@/domain/protocol/wire';
 import { copyDatabase } from '@/server/backup/copy-database';
 import { closeStorage, openStorage } from '@/server/storage/storage';
 import { applyMine, keepTheirs } from '@/services/conflicts/resolve-conflict.service';
@@ -13,7 +12,8 @@ import {
   checkNothingLost,
 } from './checks';
 import { Phone, type Shelf } from './phone';
-import { Dice, Network, type DirectServer } from './world';
+import { Dice, Network, type DirectServer, type Tamper } from './world';
+import { withIdsFrom } from '../ids';
 import { aPosition, aStockedShelf } from '../rows';
 import { openDirectServer } from '../server';
 
@@ -34,7 +34,7 @@ class World {
     this.dice = new Dice(seed);
   }
 
-  async open(tamper: (change: Change, isRepeat: boolean) => Change) {
+  async open(tamper: Tamper) {
     this.server = await openDirectServer(() => (this.time += this.dice.below(2000) - 900));
     this.backup = await openStorage();
     this.network = new Network(this.server, this.dice, tamper);
@@ -147,11 +147,7 @@ class World {
   }
 }
 
-/**
- * Three devices edit, visit, keep, drop and lose several stores through a storm, which then calms. In a quarter of the runs
- * the server is restored in the storm, and in the others after it. Throws if the promise was broken.
- */
-export async function simulate(seed: number, tamper: (change: Change, isRepeat: boolean) => Change = (same) => same) {
+async function run(seed: number, tamper: Tamper) {
   const world = new World(seed);
   const { phones } = world;
   try {
@@ -174,4 +170,12 @@ export async function simulate(seed: number, tamper: (change: Change, isRepeat: 
   } finally {
     await world.close();
   }
+}
+
+/**
+ * Three devices edit, visit, keep, drop and lose several stores through a storm, which then calms. In a quarter of the runs
+ * the server is restored in the storm, and in the others after it. Throws if the promise was broken.
+ */
+export function simulate(seed: number, tamper: Tamper = (same) => same) {
+  return withIdsFrom(new Dice(~seed).id, () => run(seed, tamper));
 }

@@ -11,6 +11,9 @@ import type { openDirectServer } from '../server';
 
 export type DirectServer = Awaited<ReturnType<typeof openDirectServer>>;
 
+/** Alters a change on its way to the server. */
+export type Tamper = (change: Change, isRepeat: boolean) => Change;
+
 export class Dice {
   constructor(private state: number) {}
 
@@ -22,6 +25,7 @@ export class Dice {
   chance = (odds: number) => this.next() < odds;
   below = (limit: number) => Math.floor(this.next() * limit);
   pick = <Item>(items: Item[]) => items[this.below(items.length)];
+  id = () => `00000000-0000-4000-8000-${String(this.below(2 ** 32)).padStart(12, '0')}`;
 
   /** Lets other work run for a while, without a clock. */
   async dawdle(mostTurns: number) {
@@ -67,7 +71,7 @@ export class Network {
   constructor(
     private readonly server: DirectServer,
     private readonly dice: Dice,
-    private readonly tamper: (change: Change, isRepeat: boolean) => Change,
+    private readonly tamper: Tamper,
   ) {}
 
   apiFor(userId: string, life: Life): SyncApi {
@@ -122,14 +126,13 @@ export function randomAction(dice: Dice, rows: PlanogramRows, productId: string)
   const inOrder = <Item extends { id: string }>(items: Item[]) => items.sort((a, b) => a.id.localeCompare(b.id));
   const fixture = dice.pick(inOrder(rows.fixtures));
   const position = dice.pick(inOrder(rows.positions));
-  const id = () => `00000000-0000-4000-8000-${String(dice.below(2 ** 32)).padStart(12, '0')}`;
   const roll = dice.below(12);
   const others = rows.positions.filter((row) => row.fixtureId === fixture?.id && row !== position && dice.chance(0.7));
   const neighbours = others.map((row) => gaveWay('positions', row, { xCm: row.xCm + 1 + dice.below(3) }));
   if (!fixture || roll === 0)
-    return ['add', [added('fixtures', aFixture({ id: id(), segmentId: rows.segments[0].id }))]];
+    return ['add', [added('fixtures', aFixture({ id: dice.id(), segmentId: rows.segments[0].id }))]];
   if (!position || roll < 3)
-    return ['add', [...neighbours, added('positions', aPosition({ id: id(), fixtureId: fixture.id, productId }))]];
+    return ['add', [...neighbours, added('positions', aPosition({ id: dice.id(), fixtureId: fixture.id, productId }))]];
   if (roll === 3) return ['delete', [...neighbours, removed('positions', position)]];
   if (roll === 4) {
     const inside = rows.positions.filter(({ fixtureId }) => fixtureId === fixture.id);
