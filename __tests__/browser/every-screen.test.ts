@@ -9,31 +9,34 @@ const app = setUpBrowser();
 
 const LONG_NAME = 'Crème Brûlée Żółć Ñandú '.padEnd(80, 'W');
 
+/** The browser's Back, which closes the newest sheet or question. */
+const BACK_KEY = 'back key';
+
 /** The controls to tap from a route, by the start of their names. Each tap shows a screen, a sheet or a question. */
 const TOURS = {
   editor: [
-    ['Add fixture', 'Close', 'Add product', 'Close', 'PDF', 'Close', 'Highlight', 'New rule', 'Close', 'Close'],
-    ['More', 'Planogram details', 'Attachments', 'Close', 'More', 'Analysis', 'Warnings', 'Close'],
-    ['More', 'History', 'Close', '1 over', 'Details', 'Close', 'Actions', 'Delete fixture', 'Cancel'],
-    ['Select its segment', 'Actions', 'Details', 'Close', 'Clear selection', 'Walk the shelves'],
+    ['Add fixture', BACK_KEY, 'Add product', 'Close', 'PDF', BACK_KEY, 'Highlight', 'New rule', BACK_KEY, BACK_KEY],
+    ['More', 'Planogram details', 'Attachments', BACK_KEY, 'More', 'Analysis', 'Warnings', BACK_KEY],
+    ['More', 'History', BACK_KEY, '1 over', 'Details', BACK_KEY, 'Actions', 'Delete fixture', BACK_KEY],
+    ['Select its segment', 'Actions', 'Details', BACK_KEY, 'Clear selection', 'Walk the shelves'],
     [
       'Facings wide',
-      'Close',
+      BACK_KEY,
       'Turn',
-      'Close',
+      BACK_KEY,
       'Height, depth',
       'Replace',
-      'Close',
+      BACK_KEY,
       'Height, depth',
       'Details',
-      'Close',
+      BACK_KEY,
     ],
   ].flat(),
   tabs: [
-    ['Back', 'Add planogram', 'Close', 'Actions for', 'Duplicate', 'Close', 'Back'],
-    ['Actions for North', 'Edit store', 'Close', 'Sync'],
-    ['Products', 'Crème fraîche 1', 'Delete product', 'Close', 'Close', 'Import', 'Back'],
-    ['Account', 'Change password', 'Close', 'Team', 'Add user', 'Single store', 'Close', 'Close', 'boss@'],
+    ['Back', 'Add planogram', BACK_KEY, 'Actions for', 'Duplicate', BACK_KEY, 'Back'],
+    ['Actions for North', 'Edit store', BACK_KEY, 'Sync'],
+    ['Products', 'Crème fraîche 1', 'Delete product', BACK_KEY, BACK_KEY, 'Import', 'Back'],
+    ['Account', 'Change password', BACK_KEY, 'Team', 'Add user', 'Single store', BACK_KEY, BACK_KEY, 'boss@'],
   ].flat(),
 };
 
@@ -46,6 +49,15 @@ function control(page: Page, start: string) {
   return shown(asButton.or(asTab).or(asRadio)).last();
 }
 
+async function closeWithBack(page: Page) {
+  const titles = () => page.locator('[role$=dialog]').evaluateAll((all) => all.map((one) => one.ariaLabel));
+  const [open, url] = [await titles(), page.url()];
+  await page.evaluate(() => history.back());
+  await eventually(async () => expect(await titles()).not.toContain(open.at(-1)));
+  expect(await titles()).toEqual(expect.arrayContaining(open.slice(0, -1)));
+  expect(page.url()).toBe(url);
+}
+
 function controlsPastTheSide(page: Page) {
   return page
     .locator('[role=button]:not([data-testid=canvas] *), input')
@@ -55,13 +67,16 @@ function controlsPastTheSide(page: Page) {
 }
 
 test.each(['editor', 'tabs'] as const)(
-  'the screens of the %s pass axe and fit a small phone',
+  'the screens of the %s pass axe, fit a small phone and close with Back',
   async (tour) => {
     const rows = everyFixture({ name: LONG_NAME });
     const { page } = await seedAndOpen(app, rows, { viewport: SMALL_PHONE, email: 'boss@example.com' });
     for (const step of TOURS[tour]) {
+      if (step === BACK_KEY) {
+        await closeWithBack(page);
+        continue;
+      }
       await control(page, step).tap();
-      if (['Close', 'Cancel'].includes(step)) continue;
       // A pressed control is dimmed for a moment.
       await page.waitForFunction(() => !document.querySelector(':active') && document.getAnimations().length === 0);
       const faults = [...(await seriousAxeViolations(page)), ...(await controlsPastTheSide(page))];

@@ -1,7 +1,9 @@
 import { File, Paths } from 'expo-file-system';
+import * as Haptics from 'expo-haptics';
 import { printToFileAsync } from 'expo-print';
 import { screen, waitFor } from 'expo-router/testing-library';
 import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
 
 import { everyFixture } from '@/__tests__/support/every-fixture';
 import { layOut, press, setUpPhone } from '@/__tests__/support/native';
@@ -36,6 +38,18 @@ test('two taps on + reach the server as 3 facings', async () => {
   expect(screen.getByTestId('facings-count')).toHaveTextContent('3');
   expect(screen.getByTestId('fixture-fit')).toHaveTextContent('90 cm free');
   await waitFor(async () => expect((await phone.server.row('positions', shelf.position.id)).facingsWide).toBe(3));
+});
+
+test("a tap on + is felt, on Android in the way that follows the user's setting", async () => {
+  await openEditor();
+  await press('Walk the shelves');
+  jest.mocked(Haptics.selectionAsync).mockClear();
+  jest.mocked(Haptics.performAndroidHapticsAsync).mockClear();
+  await press('Add facing');
+  const calls = [Haptics.selectionAsync, Haptics.performAndroidHapticsAsync].map(
+    (play) => jest.mocked(play).mock.calls,
+  );
+  expect(calls).toEqual(Platform.OS === 'android' ? [[], [[Haptics.AndroidHaptics.Virtual_Key]]] : [[[]], []]);
 });
 
 test('PDF export prints A4 landscape and shares a named file, also a second time', async () => {
