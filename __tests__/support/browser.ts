@@ -3,6 +3,7 @@ import AxeBuilder from '@axe-core/playwright';
 import type { Browser, BrowserContext, Locator, Page } from 'playwright-core';
 
 import { launchChromium } from './chromium';
+import { FROZEN, isFrozen } from './frozen-page';
 import { PASSWORD, startTestServer, type TestServer, type TestUser } from './server';
 
 export { eventually } from './server';
@@ -119,8 +120,11 @@ export function setUpBrowser(launch = launchChromium) {
   });
   afterEach(async () => {
     const problems = profiles.flatMap((profile) => profile.consoleProblems);
+    const pages = browser.contexts().flatMap((context) => context.pages());
+    const frozen = await Promise.all(pages.map((page) => isFrozen(page)));
     await Promise.all(browser.contexts().map((context) => context.close()));
     await server.close();
+    if (frozen.includes(true)) throw new Error(FROZEN);
     expect(problems).toEqual([]);
   });
 
