@@ -7,7 +7,6 @@ import { A4_LANDSCAPE, documentOf, listRows, printToPdf, readPdf } from '@/__tes
 import { PEGBOARD, stocked } from '@/__tests__/support/plans';
 import { aFixture } from '@/__tests__/support/rows';
 import { seededPlanogram } from '@/bench/data/planogram';
-import { documentName } from '@/domain/pdf';
 import { lengthTerms } from '@/domain/units';
 import { packShot } from '@/scripts/demo/pack-shot';
 import { RANGES } from '@/scripts/demo/ranges';
@@ -147,9 +146,4 @@ test.each([
     expect(x + width).toBeLessThanOrEqual(1048);
     expect(y + height).toBeLessThanOrEqual(656);
   }
-});
-
-test('the file name is readable and safe', () => {
-  expect(documentName('../Crème: 50% / "A"', 'N12')).toBe('Crème 50 A - N12');
-  expect(Buffer.byteLength(documentName('🥛'.repeat(80)))).toBeLessThan(250);
 });

@@ -4,6 +4,9 @@ import { screen, waitFor } from 'expo-router/testing-library';
 import { shareAsync } from 'expo-sharing';
 
 import { goTo, press, setUpPhone } from '@/__tests__/support/native';
+import { deliverFile } from '@/services/exporting/deliver-file.adapter';
+import { sheetFile } from '@/services/exporting/out-file';
+import { asPickedFile } from '@/services/importing/source-files.adapter';
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 
@@ -41,4 +44,13 @@ test('a phone reads Windows-1252, shares a workbook, and reads that back', async
   await press('Choose a file');
   await screen.findByText('Nothing to import');
   expect(screen.getByTestId('import-unchanged')).toHaveTextContent('1');
+});
+
+test("an export and an imported picture get paths that Android's URI parser takes", async () => {
+  const bytes = new Uint8Array([1]);
+  await deliverFile(sheetFile('Dairy [new] ^2', 'csv', bytes));
+  expect(jest.mocked(shareAsync).mock.lastCall?.[0]).toMatch(/\/Dairy%20new%202\.csv$/);
+
+  const picture = asPickedFile('04252614 [front|1].jpg', bytes);
+  expect(picture).toEqual({ uri: expect.stringMatching(/\/import-[\w%.]+$/), name: '04252614 [front|1].jpg' });
 });

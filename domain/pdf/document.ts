@@ -50,15 +50,6 @@ function pagesOf(job: Job): Page[] {
   return [{ body: drawElevation(job), note: texts.elevationNote }, ...(options.list ? listPages(job) : [])];
 }
 
-/** A file name, without its ending, that every system takes. 50 letters of four bytes stay within their 255 bytes. */
-export function documentName(...parts: string[]): string {
-  const name = parts.join(' - ').replace(/[\u0000-\u001f\u007f/\\:*?"<>|%#^`[\]{}\s]+/g, ' ');
-  return [...name]
-    .slice(0, 50)
-    .join('')
-    .replace(/^[\s.]+|[\s.]+$/g, '');
-}
-
 /** The HTML that becomes the PDF. It breaks its own pages and refers to nothing outside itself. */
 export function pdfDocument(source: PdfSource): string {
   const { plan, options, units, texts, steps } = source;

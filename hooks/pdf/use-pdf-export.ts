@@ -1,8 +1,9 @@
 import { useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { plainFileName } from '@/domain/file-name';
 import type { Plan } from '@/domain/layout';
-import { documentName, pdfDocument, printedImages, type PdfOptions } from '@/domain/pdf';
+import { pdfDocument, printedImages, type PdfOptions } from '@/domain/pdf';
 import type { StoreAssignment } from '@/domain/publishing';
 import type { PublishedPlan } from '@/domain/rows';
 import { useMissingImages } from '@/hooks/catalogue/use-missing-images';
@@ -60,11 +61,8 @@ export function usePdfExport(subject: PdfSubject | null, options: PdfOptions, on
     const texts = pdfTexts(i18n, { plan, steps, units, store, published }, new Date());
     const html = pdfDocument({ plan, steps, options, units, images, texts });
     if (html.length > LONGEST_DOCUMENT) return t('pdf.tooLarge');
-    const name = documentName(
-      ...[isPack && t('pdf.kinds.pack'), plan.planogram.name, store?.code].filter((part): part is string =>
-        Boolean(part),
-      ),
-    );
+    const parts = [isPack && t('pdf.kinds.pack'), plan.planogram.name, store?.code];
+    const name = plainFileName(parts.filter(Boolean).join(' - '));
     await deliverPdf(html, name || t('pdf.untitled'), options.paper);
     return null;
   }

@@ -1,3 +1,4 @@
+import { plainFileName } from '@/domain/file-name';
 import type { SheetFormat } from '@/domain/sheets';
 
 export interface OutFile {
@@ -16,10 +17,7 @@ const TYPES = {
   },
 };
 
-const LONGEST_TITLE = 60;
-
 /** The title may be any text. */
 export function sheetFile(title: string, format: SheetFormat, bytes: Uint8Array): OutFile {
-  const plain = title.replace(/[\s\0-\x1f/\\:*?"<>|#%.]+/g, ' ');
-  return { name: `${[...plain].slice(0, LONGEST_TITLE).join('').trim()}.${format}`, bytes, ...TYPES[format] };
+  return { name: `${plainFileName(title) || format}.${format}`, bytes, ...TYPES[format] };
 }

@@ -1,6 +1,7 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 
+import { plainFileName } from '@/domain/file-name';
 import type { SourceFile } from '@/domain/importing';
 import type { PickedFile } from '@/services/media/media.types';
 
@@ -32,7 +33,7 @@ export async function pickSourceFiles(choice: FileChoice): Promise<SourceFile[]>
 
 /** The file is freed by whoever takes it. */
 export function asPickedFile(name: string, bytes: Uint8Array): PickedFile {
-  const file = new File(Paths.cache, `import-${name}`);
+  const file = new File(Paths.cache, plainFileName(`import-${name}`));
   file.write(bytes);
   return { uri: file.uri, name };
 }

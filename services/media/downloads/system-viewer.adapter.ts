@@ -3,14 +3,12 @@ import { startActivityAsync } from 'expo-intent-launcher';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 
+import { plainFileName } from '@/domain/file-name';
 import { nameWithExtension } from '@/domain/media/admit-file';
 import { ATTACHMENT_TYPES, type Attachment } from '@/domain/rows';
 import type { PickedFile } from '@/services/media/media.types';
 
 const GRANT_READ_URI_PERMISSION = 1;
-
-/** A file URL leaves these as they are, and Android's URI parser then rejects it. */
-const UNSAFE_IN_URI = /[[\]^|]/g;
 
 /** The viewer gets a copy, so that it shows the file's own name and cannot change an unsent original. */
 async function namedCopy(uri: string, { fileName, mime }: Attachment): Promise<File> {
@@ -18,7 +16,7 @@ async function namedCopy(uri: string, { fileName, mime }: Attachment): Promise<F
   // No viewer says when it is done with a copy, so each one stays until the next.
   if (folder.exists) folder.delete();
   folder.create();
-  const name = nameWithExtension(fileName.replace(UNSAFE_IN_URI, '_'), ATTACHMENT_TYPES[mime]?.extension ?? '');
+  const name = nameWithExtension(plainFileName(fileName), ATTACHMENT_TYPES[mime]?.extension ?? '');
   const copy = new File(folder, name);
   await new File(uri).copy(copy, { overwrite: true });
   return copy;
