@@ -135,6 +135,22 @@ test('the encoding, a column, the unit and the check digits are asked for, and t
   expect(await counts(page)).toEqual([0, 0, 1, 0]);
 });
 
+test('a long list of refused rows grows on request, to its end', async () => {
+  const { page } = await app.openDevice({ path: '/import?kind=products' });
+  const rows = Array.from({ length: 120 }, () => `${nextUpc()},Oats,wide,20,8`);
+  await chooseFile(page, ['upc,name,width,height,depth', `${nextUpc()},Rye,10,20,8`, ...rows].join('\n'));
+  for (const [shown, more] of [
+    [5, 100],
+    [105, 15],
+  ]) {
+    await button(page, `Show ${more} more`).waitFor();
+    expect(await page.getByTestId('refused-row').count()).toBe(shown);
+    await button(page, `Show ${more} more`).tap();
+  }
+  await button(page, /^Show \d+ more/).waitFor({ state: 'detached' });
+  expect(await page.getByTestId('refused-row').count()).toBe(120);
+});
+
 test('the preview follows a colleague’s edit, and names what would be overfilled', async () => {
   const { tables, product } = aStockedShelf();
   const other = aProduct();

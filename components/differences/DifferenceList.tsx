@@ -1,8 +1,8 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button, Copy } from '@/components/ui';
+import { Copy, Gradually } from '@/components/ui';
 import type { Difference } from '@/domain/compare';
 import type { Voice } from '@/hooks/differences/words';
 
@@ -20,26 +20,21 @@ interface DifferenceListProps {
 /** It does not scroll, so it can stand in any screen or sheet. A long one grows on request. */
 export function DifferenceList({ differences, voice, onPress }: DifferenceListProps): ReactElement {
   const { t } = useTranslation();
-  const [shown, setShown] = useState(AT_FIRST);
-  const hidden = differences.length - shown;
   return (
     <View className="gap-1">
       {differences.length === 0 && <Copy ink="neutral">{t('differences.none')}</Copy>}
-      {differences.slice(0, shown).map((difference, at) => (
-        <DifferenceRow
-          key={at}
-          difference={difference}
-          voice={voice}
-          onPress={onPress && (() => onPress(difference))}
-        />
-      ))}
-      {hidden > 0 && (
-        <Button
-          kind="outline"
-          label={t('differences.more', { count: Math.min(hidden, MORE) })}
-          onPress={() => setShown(shown + MORE)}
-        />
-      )}
+      <Gradually items={differences} atFirst={AT_FIRST} perTap={MORE}>
+        {(shown) =>
+          shown.map((difference, at) => (
+            <DifferenceRow
+              key={at}
+              difference={difference}
+              voice={voice}
+              onPress={onPress && (() => onPress(difference))}
+            />
+          ))
+        }
+      </Gradually>
     </View>
   );
 }

@@ -1,8 +1,8 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button, Copy, Panel, SectionTitle } from '@/components/ui';
+import { Copy, Gradually, Panel, SectionTitle } from '@/components/ui';
 import type { ImportReport, Remark } from '@/domain/importing';
 import { useFaultText } from '@/hooks/importing/use-fault-text';
 
@@ -12,29 +12,25 @@ const SHOWN_PER_TAP = 100;
 function RemarkList({ sort, remarks }: { sort: 'refused' | 'adjusted'; remarks: Remark[] }): ReactElement | null {
   const { t } = useTranslation();
   const faultText = useFaultText();
-  const [shown, setShown] = useState(FIRST_SHOWN);
   if (remarks.length === 0) return null;
   return (
     <>
       <SectionTitle>{t(`importing.remarks.${sort}`, { count: remarks.length })}</SectionTitle>
       <Panel>
-        {remarks.slice(0, shown).map(({ place, fault }, index) => (
-          <View key={index} accessible testID={`${sort}-row`}>
-            <Copy variant="label" ink={sort === 'refused' ? 'alert' : 'caution'}>
-              {typeof place === 'number' ? t('importing.line', { line: place }) : place}
-            </Copy>
-            <Copy variant="note" ink="neutral">
-              {faultText(fault)}
-            </Copy>
-          </View>
-        ))}
-        {remarks.length > shown && (
-          <Button
-            label={t('importing.showMore', { count: remarks.length - shown })}
-            kind="tinted"
-            onPress={() => setShown(shown + SHOWN_PER_TAP)}
-          />
-        )}
+        <Gradually items={remarks} atFirst={FIRST_SHOWN} perTap={SHOWN_PER_TAP}>
+          {(shown) =>
+            shown.map(({ place, fault }, index) => (
+              <View key={index} accessible testID={`${sort}-row`}>
+                <Copy variant="label" ink={sort === 'refused' ? 'alert' : 'caution'}>
+                  {typeof place === 'number' ? t('importing.line', { line: place }) : place}
+                </Copy>
+                <Copy variant="note" ink="neutral">
+                  {faultText(fault)}
+                </Copy>
+              </View>
+            ))
+          }
+        </Gradually>
       </Panel>
     </>
   );

@@ -2,12 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Copy, Tag } from '@/components/ui';
+import { Copy, Gradually, Tag } from '@/components/ui';
 import { compareText } from '@/domain/layout';
 import { sortKey, type Finding } from '@/domain/rows';
 import { reportedIn } from '@/domain/visits';
-
-import { Gradually } from './Gradually';
 
 const AT_ONCE = 30;
 
@@ -36,7 +34,7 @@ export function Findings({ findings }: { findings: Finding[] | null }): ReactEle
   if (reported.length === 0)
     return <Copy ink="neutral">{t(findings ? 'review.visit.noFindings' : 'review.visit.findingsOffline')}</Copy>;
   return (
-    <Gradually items={reported} atOnce={AT_ONCE}>
+    <Gradually items={reported} atFirst={AT_ONCE}>
       {(shown) => shown.map((finding) => <FindingLines key={finding.id} finding={finding} />)}
     </Gradually>
   );

@@ -4,13 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, Pressable, View } from 'react-native';
 
 import { FileViewer } from '@/components/attachments/FileViewer';
-import { Copy } from '@/components/ui';
+import { Copy, Gradually } from '@/components/ui';
 import type { Attachment } from '@/domain/rows';
 import { useRemotePhoto } from '@/hooks/review/use-remote-photo';
 import type { NameOf } from '@/hooks/review/use-user-names';
 import { oncePerTap } from '@/hooks/ui/use-tap-shield';
 
-import { Gradually } from './Gradually';
 import { deedText } from './words';
 
 const SIZE = 140;
@@ -69,7 +68,7 @@ export function Photos({ title, photos, nameOf }: PhotosProps): ReactElement | n
   return (
     <View role="group" aria-label={title} className="gap-2">
       <Copy variant="label">{title}</Copy>
-      <Gradually items={photos} atOnce={AT_ONCE}>
+      <Gradually items={photos} atFirst={AT_ONCE}>
         {(shown) => <View className="flex-row flex-wrap gap-2">{shown.map(renderPhoto)}</View>}
       </Gradually>
     </View>

@@ -6,6 +6,7 @@ export * from './ChoiceField';
 export * from './Copy';
 export * from './FormFields';
 export * from './FormSheet';
+export * from './Gradually';
 export * from './Icon';
 export * from './KeyboardAvoider';
 export * from './Meter';

@@ -6,7 +6,6 @@ export const attachments = {
   megabytes: '{{size}} MB',
   empty: 'No attachments yet',
   emptyHint: 'Add a photo, a video or a document. Offline, it stays on this device and uploads later.',
-  showMore: 'Show more ({{n}})',
   deletedParent: '{{item}} (deleted)',
   placedParent: '{{place}}: {{name}}',
   camera: {

@@ -29,5 +29,6 @@ export const common = {
   saveFailed: 'Not saved: {{reason}}',
   search: 'Search',
   tryAgain: 'Try again',
+  showMore: 'Show {{n}} more',
   undo: 'Undo',
 } as const;

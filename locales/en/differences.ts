@@ -2,7 +2,6 @@ export const differences = {
   count_one: '{{count}} difference',
   count_other: '{{count}} differences',
   none: 'No differences',
-  more: 'Show {{count}} more',
   picture: 'Front view of {{name}}',
   segmentOf: 'Segment {{number}} of {{all}}',
   /** What is so in the second plan. */

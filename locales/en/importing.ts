@@ -154,7 +154,6 @@ export const importing = {
   overfull_other: '{{count}} overflows',
   remarks: { refused: 'Refused ({{count}})', adjusted: 'Adjusted ({{count}})' },
   line: 'Line {{line}}',
-  showMore: 'Show more ({{count}} left)',
   nothingToImport: 'Nothing to import',
   replace: {
     title_one: 'Replace this planogram?',

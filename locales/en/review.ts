@@ -55,7 +55,6 @@ export const review = {
   lateStores: '{{n}} overdue',
   onlyPlan: 'Only {{plan}}',
   openPlan: 'Open {{plan}}',
-  showMore: 'Show {{n}} more',
   showAll: 'Show all',
   empty: 'Nothing to review yet',
   emptyHint: 'Planograms appear here with their edits and visits. Publish one to follow it in every store.',
