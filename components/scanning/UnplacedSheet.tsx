@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -9,27 +9,17 @@ import { addPosition } from '@/domain/editing';
 import type { Product } from '@/domain/rows';
 import { placeText } from '@/hooks/analysis/places';
 import { selectedPlace, useEditor } from '@/hooks/editor/use-editor';
-import { useEdits, type PlanEdit } from '@/hooks/editor/use-edits';
 import { pickerTarget } from '@/hooks/editor/use-picker';
+import { useSheetEdit } from '@/hooks/editor/use-sheet-edit';
 
 /** Offers a scanned product a place in the open planogram. */
 export function UnplacedSheet({ product, onClose }: { product: Product; onClose: () => void }): ReactElement {
   const { t } = useTranslation();
-  const edits = useEdits();
-  const [refusal, setRefusal] = useState<string | null>(null);
+  const { refusal, attempt } = useSheetEdit(onClose);
   const state = useEditor((all) => all);
   const target = pickerTarget(state);
   const selected = selectedPlace(state)?.position;
   const afterId = selected?.position.id;
-
-  function attempt(edit: PlanEdit): void {
-    try {
-      edits.submit(edit);
-      onClose();
-    } catch (error) {
-      setRefusal((error as Error).message);
-    }
-  }
 
   return (
     <Sheet title={t('scanning.notInPlanogram')} onClose={onClose}>
