@@ -3,6 +3,7 @@ import { join } from 'node:path';
 
 import type { Locator, Page } from 'playwright-core';
 
+import { choose } from '@/__tests__/support/attachments';
 import {
   button,
   eventually,
@@ -17,13 +18,8 @@ import { aProduct, aStockedShelf, nextUpc } from '@/__tests__/support/rows';
 
 const app = setUpBrowser();
 
-async function pick(page: Page, label: string, files: string | { name: string; mimeType: string; buffer: Buffer }) {
-  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), button(page, label).tap()]);
-  await chooser.setFiles(files);
-}
-
 function chooseFile(page: Page, content: string | Buffer, label = 'Choose a file') {
-  return pick(page, label, { name: 'range.csv', mimeType: 'text/csv', buffer: Buffer.from(content) });
+  return choose(page, label, { name: 'range.csv', mimeType: 'text/csv', buffer: Buffer.from(content) });
 }
 
 function radio(page: Page, name: string) {
@@ -49,11 +45,11 @@ test('stores, a catalogue, pictures and planograms fill an empty workspace offli
   await goOffline(page);
   let steps = 0;
   const tap = (target: Locator) => (steps++, target.tap());
-  async function bringIn(what: string, choose: () => Promise<void>, start: string, answer = async () => {}) {
+  async function bringIn(what: string, pick: () => Promise<void>, start: string, answer = async () => {}) {
     await tap(button(page, `Import ${what}`));
     // A tap, and the choice in the system's picker.
     steps += 2;
-    await choose();
+    await pick();
     await answer();
     await tap(button(page, start));
     await tap(button(page, 'Done'));
@@ -74,7 +70,7 @@ test('stores, a catalogue, pictures and planograms fill an empty workspace offli
   );
   await bringIn(
     'images',
-    () => pick(page, 'Choose a folder', folder),
+    () => choose(page, 'Choose a folder', folder),
     'Import 3 images',
     () => page.getByText('No product has this UPC or article number').waitFor(),
   );
@@ -103,7 +99,7 @@ test('stores, a catalogue, pictures and planograms fill an empty workspace offli
     expect(rows.map(({ length }) => length)).toEqual([60, 1800, 3, 3, 120]);
   });
   await button(page, 'Import images').tap();
-  await pick(page, 'Choose a folder', folder);
+  await choose(page, 'Choose a folder', folder);
   await button(page, 'Nothing to import').waitFor();
   expect(await counts(page)).toEqual([0, 0, 3, 1]);
 });

@@ -1,3 +1,4 @@
+import { choose } from '../support/attachments';
 import {
   appIsCached,
   badgeSays,
@@ -78,11 +79,9 @@ test('new sizes are said to be checked only here, until every stocked store is o
   const [product] = await app.server.liveRows('products');
   const { page } = await app.openDevice({ path: '/import?kind=products' });
   const caveat = shown(page.getByText('checked only in the stores on this device'));
-  async function preview() {
-    const [chooser] = await Promise.all([page.waitForEvent('filechooser'), button(page, 'Choose a file').tap()]);
-    const buffer = Buffer.from(`upc,width_cm\n${product.upc},90`);
-    await chooser.setFiles({ name: 'sizes.csv', mimeType: 'text/csv', buffer });
-  }
+  const sizes = { name: 'sizes.csv', mimeType: 'text/csv', buffer: Buffer.from(`upc,width_cm\n${product.upc},90`) };
+  const preview = () => choose(page, 'Choose a file', sizes);
+
   await preview();
   await caveat.waitFor();
 

@@ -103,7 +103,6 @@ export function VisitScreen(address: DetailAddress): ReactElement {
   const { row, visit } = detail;
   const actions = row.planogramId && (
     <IconButton
-      once
       icon="edit-2"
       label={t('review.visit.openEditor')}
       onPress={() => router.push(`/planograms/${row.planogramId}`)}

@@ -19,9 +19,8 @@ export function SyncTag({ planogramId, testID }: { planogramId?: string; testID?
   const isNarrow = useIsNarrow();
   const waiting = t('badge.pending', { count: pending });
   if (conflicts > 0) {
-    const label = [t('badge.conflicts', { count: conflicts }), ...(pending > 0 && !isNarrow ? [waiting] : [])].join(
-      ', ',
-    );
+    const undecided = t('badge.conflicts', { count: conflicts });
+    const label = pending > 0 && !isNarrow ? `${undecided}, ${waiting}` : undecided;
     return <Tag testID={testID} tone="alert" icon="alert-triangle" label={label} />;
   }
   if (pending > 0) return <Tag testID={testID} tone="caution" icon="upload-cloud" label={waiting} />;

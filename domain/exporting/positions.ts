@@ -1,5 +1,5 @@
 import {
-  compareText,
+  fromTheFloor,
   isPegboard,
   planOf,
   topOf,
@@ -16,10 +16,7 @@ import { productCells, productHeaders } from './lists';
 /** From the floor up. Signs and obstructions come last, so that shelves have the numbers that people give them. */
 function fixturesInListOrder({ fixtures }: SegmentLayout): FixtureLayout[] {
   const rank = ({ fixture }: FixtureLayout): number => Number(!holdsPositions(fixture.type));
-  return [...fixtures].sort(
-    (one, other) =>
-      rank(one) - rank(other) || one.y - other.y || one.x - other.x || compareText(one.fixture.id, other.fixture.id),
-  );
+  return [...fixtures].sort((one, other) => rank(one) - rank(other) || fromTheFloor(one, other));
 }
 
 export function positionHeaders(units: Units): string[] {

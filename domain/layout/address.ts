@@ -24,7 +24,7 @@ function kindOf({ fixture: { type } }: FixtureLayout): FixtureKind {
   return type === 'pegboard_multi' || type === 'pegboard_single' ? 'pegboard' : type;
 }
 
-function fromTheFloor(one: FixtureLayout, other: FixtureLayout): number {
+export function fromTheFloor(one: FixtureLayout, other: FixtureLayout): number {
   return one.y - other.y || one.x - other.x || compareText(one.fixture.id, other.fixture.id);
 }
 

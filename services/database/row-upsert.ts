@@ -72,7 +72,7 @@ class RowUpsert {
   }
 
   /** `server` is the version beneath the row's pending changes, or the row itself if it has none. */
-  toRecord(row: Row, server: Row | null = row): SqlRecord {
+  toRecord(row: Row, server: Row | null): SqlRecord {
     const record: SqlRecord = [row.id, row.updatedAt, row, server === row ? null : beneath(row, server)];
     for (const valueOf of this.indexed) record.push(valueOf(row));
     return record;
